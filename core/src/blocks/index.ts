@@ -1,0 +1,4 @@
+export * from "./links";
+export * from "./props";
+export * from "./text";
+export * from "./types";

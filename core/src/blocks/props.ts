@@ -1,0 +1,77 @@
+// Block types and their props. Stored props are untrusted: an invalid value reads as the default.
+import { LIMITS } from "../limits";
+import type { Block, Json, JsonObject } from "./types";
+
+/** Returns a valid value. `undefined` gives the default. */
+type PropReader<Value extends Json> = (stored: unknown) => Value;
+
+const booleanProp =
+  (fallback: boolean): PropReader<boolean> =>
+  (stored) =>
+    typeof stored === "boolean" ? stored : fallback;
+
+const stringProp =
+  <Fallback extends string | null>(fallback: Fallback): PropReader<string | Fallback> =>
+  (stored) =>
+    typeof stored === "string" ? stored : fallback;
+
+/** The first value is the default. */
+const enumProp =
+  <const Value extends Json>(...values: [Value, ...Value[]]): PropReader<Value> =>
+  (stored) =>
+    values.find((value) => value === stored) ?? values[0];
+
+const optionalCountProp: PropReader<number | null> = (stored) =>
+  typeof stored === "number" && Number.isSafeInteger(stored) && stored >= 0 ? stored : null;
+
+const BLOCK_DEFINITIONS = {
+  paragraph: { hasText: true, props: {} },
+  heading: { hasText: true, props: { level: enumProp(1, 2, 3) } },
+  bullet: { hasText: true, props: {} },
+  /** A null `start` continues from the previous item. */
+  numbered: { hasText: true, props: { start: optionalCountProp } },
+  checklist: { hasText: true, props: { checked: booleanProp(false) } },
+  toggle: { hasText: true, props: {} },
+  quote: { hasText: true, props: {} },
+  callout: { hasText: true, props: { icon: stringProp("💡") } },
+  code_block: { hasText: true, props: { language: stringProp("") } },
+  divider: { hasText: false, props: {} },
+  table: { hasText: false, props: { hasHeader: booleanProp(true) } },
+  page_link: {
+    hasText: false,
+    props: { documentId: stringProp(""), display: enumProp("row", "card") },
+  },
+} satisfies Record<string, { hasText: boolean; props: Record<string, PropReader<Json>> }>;
+
+export type BlockType = keyof typeof BLOCK_DEFINITIONS;
+export const BLOCK_TYPES = Object.keys(BLOCK_DEFINITIONS) as BlockType[];
+
+type ReadValues<Readers> = {
+  [Name in keyof Readers]: Readers[Name] extends PropReader<infer Value> ? Value : never;
+};
+export type BlockProps<Type extends BlockType> = { indent: number } & ReadValues<
+  (typeof BLOCK_DEFINITIONS)[Type]["props"]
+>;
+
+export function isBlockType(type: string): type is BlockType {
+  return Object.hasOwn(BLOCK_DEFINITIONS, type);
+}
+
+export function isTextBlockType(type: BlockType): boolean {
+  return BLOCK_DEFINITIONS[type].hasText;
+}
+
+export function readIndent({ props }: Pick<Block, "props">): number {
+  return Math.min(optionalCountProp(props.indent) ?? 0, LIMITS.indentDepth);
+}
+
+/** Every prop of `type`, valid. Without `stored`, the defaults. */
+export function readProps<Type extends BlockType>(
+  type: Type,
+  stored: JsonObject = {},
+): BlockProps<Type> {
+  const readers: Record<string, PropReader<Json>> = BLOCK_DEFINITIONS[type].props;
+  const props: JsonObject = { indent: readIndent({ props: stored }) };
+  for (const [name, read] of Object.entries(readers)) props[name] = read(stored[name]);
+  return props as BlockProps<Type>;
+}

@@ -1,0 +1,76 @@
+// The messages between the editor and its host, on both platforms. They hold only JSON values
+// and, in fields named `updates`, bytes, which the phone's bridge carries as base64.
+import type {
+  BlockType,
+  DocumentSummary,
+  DocumentTarget,
+  JsonObject,
+  Marks,
+  PageProps,
+  ProjectionDelta,
+} from "../blocks";
+
+export interface EditorConfig {
+  theme: "light" | "dark";
+  layout: "phone" | "desktop";
+  /** 0.5 to 2. */
+  zoom: number;
+  /** Renders every block, for screen readers. */
+  rendersAllBlocks: boolean;
+  /** The server's origin, for links to pages and blocks. */
+  origin: string;
+  /** The height of whatever covers the editor's lower edge, in pixels. */
+  bottomInset: number;
+}
+
+/** What the editor shows of another page. */
+export interface PageReference {
+  id: string;
+  status: "available" | "trashed" | "unavailable";
+  summary: DocumentSummary | null;
+}
+
+export type EditorCommand =
+  | { name: "undo" | "redo" | "indent" | "outdent" | "blur" }
+  | { name: "focus"; target: "title" | "body" }
+  | { name: "toggleMark"; mark: keyof Marks }
+  | { name: "setBlockType"; type: BlockType; props?: JsonObject }
+  | { name: "setPageProps"; props: Partial<PageProps> }
+  | { name: "revealBlock"; blockId: string };
+
+export type HostMessage =
+  /** Replaces whatever is open. Later messages of both sides repeat `sessionId`. */
+  | {
+      type: "open";
+      sessionId: string;
+      documentId: string;
+      updates: Uint8Array[];
+      isEditable: boolean;
+    }
+  | { type: "close"; sessionId: string }
+  /** Updates from other devices, tabs or screens. Some may be known already. */
+  | { type: "remoteUpdates"; sessionId: string; updates: Uint8Array[] }
+  /** The edit with this `sequence`, and all before it, are stored on the device. */
+  | { type: "editStored"; sessionId: string; sequence: number }
+  | { type: "configure"; config: EditorConfig }
+  | { type: "command"; sessionId: string; command: EditorCommand };
+
+export type EditorMessage =
+  /** The editor accepts messages. Sent again if its page was reloaded. */
+  | { type: "ready" }
+  | { type: "opened"; sessionId: string }
+  /**
+   * Sent at once for each change, and again if it is not acknowledged in time.
+   * After remote updates it carries only the projection, and no updates.
+   */
+  | {
+      type: "edit";
+      sessionId: string;
+      sequence: number;
+      updates: Uint8Array[];
+      projection: ProjectionDelta;
+    }
+  | { type: "openDocument"; sessionId: string; target: DocumentTarget }
+  | { type: "openUrl"; sessionId: string; url: string }
+  /** A message for the user, such as a limit that refused an edit. */
+  | { type: "notice"; sessionId: string; message: string };

@@ -1,0 +1,34 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Limits that hold on every plan. Content limits apply where the edit is made. */
+export const LIMITS = {
+  titleLength: 300,
+  nameLength: 80,
+  blocksPerDocument: 50_000,
+  pageDepth: 100,
+  indentDepth: 20,
+  tableRows: 50,
+  tableColumns: 50,
+  commentLength: 10_000,
+  trashRetentionDays: 30,
+} as const;
+
+/** Bounds of the sync protocol. */
+export const SYNC_LIMITS = {
+  changesPerRequest: 500,
+  documentsPerPull: 250,
+  updateBytes: 32 * MEGABYTE,
+  requestBytes: 48 * MEGABYTE,
+  /** A larger update travels over HTTP. */
+  socketUpdateBytes: MEGABYTE / 4,
+} as const;
+
+/** What the user is told when an edit would pass a limit. */
+export const LIMIT_MESSAGES = {
+  titleLength: `A title can have at most ${LIMITS.titleLength} characters`,
+  blocksPerDocument: "A document can have at most 50,000 blocks",
+  pageDepth: `Pages can be nested at most ${LIMITS.pageDepth} levels deep`,
+  tableRows: `A table can have at most ${LIMITS.tableRows} rows`,
+  tableColumns: `A table can have at most ${LIMITS.tableColumns} columns`,
+  commentLength: "A comment can have at most 10,000 characters",
+} as const;

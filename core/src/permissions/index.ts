@@ -1,0 +1,41 @@
+/** Weakest first. */
+export const ROLES = ["commenter", "editor", "owner"] as const;
+export type Role = (typeof ROLES)[number];
+
+const REQUIRED_ROLES = {
+  read: "commenter",
+  comment: "commenter",
+  edit: "editor",
+  addSubPage: "editor",
+  useHistory: "editor",
+  move: "editor",
+  trash: "editor",
+  share: "owner",
+  publish: "owner",
+  purge: "owner",
+} as const satisfies Record<string, Role>;
+
+export type DocumentAction = keyof typeof REQUIRED_ROLES;
+
+export interface ActionContext {
+  /** The user cannot edit the document's parent, so it is the root of what they may edit. */
+  isSharedRoot?: boolean;
+  /** The move would change who can read the document, or with which role. */
+  changesAccess?: boolean;
+}
+
+/** The one answer to "may this user do this?". A null `role` means no access. */
+export function isAllowed(
+  role: Role | null,
+  action: DocumentAction,
+  { isSharedRoot = false, changesAccess = false }: ActionContext = {},
+): boolean {
+  if (role === null) return false;
+  if (role === "owner") return true;
+  if ((action === "move" || action === "trash") && (isSharedRoot || changesAccess)) return false;
+  return ROLES.indexOf(role) >= ROLES.indexOf(REQUIRED_ROLES[action]);
+}
+
+export function getStrongestRole(first: Role, second: Role): Role {
+  return ROLES.indexOf(first) >= ROLES.indexOf(second) ? first : second;
+}

@@ -1,0 +1,4 @@
+export * from "./changes";
+export * from "./feed";
+export * from "./sharing";
+export * from "./sockets";

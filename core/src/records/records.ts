@@ -1,0 +1,81 @@
+// The records that sync. Times are milliseconds since the Unix epoch, by the server's clock.
+import type { Json } from "../blocks";
+import type { Role } from "../permissions";
+
+export interface User {
+  id: string;
+  email: string;
+  /** Empty until the user has given one. */
+  displayName: string;
+  plan: "free" | "pro";
+  hasPassword: boolean;
+  createdAt: number;
+}
+
+/** `version` is 1 after creation and grows by exactly 1 with each accepted change. */
+interface VersionedRecord {
+  id: string;
+  version: number;
+}
+
+export interface SpaceRecord extends VersionedRecord {
+  ownerId: string;
+  name: string;
+}
+
+export const DOCUMENT_KINDS = ["page", "daily", "template"] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export interface DocumentRecord extends VersionedRecord {
+  spaceId: string;
+  ownerId: string;
+  /** May name a document that the user cannot read. */
+  parentId: string | null;
+  kind: DocumentKind;
+  sortKey: string;
+  /** Set on the trashed root only. */
+  deletedAt: number | null;
+  createdAt: number;
+}
+
+/** One setting of one user, under the id `getPreferenceId(userId, key)`. */
+export interface PreferenceRecord extends VersionedRecord {
+  key: string;
+  value: Json;
+}
+
+export interface MemberRecord extends VersionedRecord {
+  documentId: string;
+  /** Null until the invitation is accepted. */
+  userId: string | null;
+  email: string;
+  displayName: string;
+  role: Role;
+  status: "invited" | "active";
+}
+
+/** What an invited user sees before accepting. Its id is the member's. */
+export interface InvitationRecord extends VersionedRecord {
+  documentId: string;
+  documentTitle: string;
+  inviterName: string;
+  role: Role;
+  createdAt: number;
+}
+
+/** Records that reach a user through the feed. */
+export interface UserScopedRecords {
+  space: SpaceRecord;
+  preference: PreferenceRecord;
+  invitation: InvitationRecord;
+}
+
+/** Records that follow a document's access and arrive with its revisions. */
+export interface DocumentScopedRecords {
+  member: MemberRecord;
+}
+
+export interface Records extends UserScopedRecords, DocumentScopedRecords {
+  document: DocumentRecord;
+}
+export type RecordEntity = keyof Records;

@@ -1,0 +1,38 @@
+// The fields that a device may write. A change holds only those that changed.
+import { boolean, mixed, object, string, type InferType } from "yup";
+import type { Json } from "../blocks";
+import { LIMITS } from "../limits";
+import { idSchema, sortKeySchema } from "./fields";
+
+const MAX_PREFERENCE_LENGTH = 2000;
+
+export const nameSchema = string()
+  .trim()
+  .required("Enter a name")
+  .max(LIMITS.nameLength, `A name can have at most ${LIMITS.nameLength} characters`);
+
+export const WRITABLE_FIELD_SCHEMAS = {
+  space: object({ name: nameSchema.optional() }),
+  document: object({
+    /** Ignored unless `parentId` is null: a sub-page is in its parent's space. */
+    spaceId: idSchema.optional(),
+    parentId: idSchema.optional().nullable(),
+    sortKey: sortKeySchema,
+    isTrashed: boolean().strict(),
+  }),
+  preference: object({
+    key: string().strict().min(1).max(200),
+    value: mixed<NonNullable<Json>>()
+      .nullable()
+      .test(
+        "length",
+        `\${path} must be at most ${MAX_PREFERENCE_LENGTH} characters of JSON`,
+        (value) => JSON.stringify(value ?? null).length <= MAX_PREFERENCE_LENGTH,
+      ),
+  }),
+};
+
+export type WritableEntity = keyof typeof WRITABLE_FIELD_SCHEMAS;
+export type WritableFields<Entity extends WritableEntity> = InferType<
+  (typeof WRITABLE_FIELD_SCHEMAS)[Entity]
+>;
