@@ -1,0 +1,74 @@
+// The title, the page props and whole documents as plain JSON.
+import * as Y from "yjs";
+import { DEFAULT_PAGE_PROPS, getRunsText, PAGE_STYLES } from "../blocks";
+import type { Block, DocumentContent, PageProps } from "../blocks";
+import { measureCommonEnds } from "../sequences";
+import type { DocumentModel } from "./document-model";
+import { readRuns } from "./streams";
+import { openDocumentModel, type ModelOptions } from "./updates";
+
+export function readTitle(model: DocumentModel): string {
+  return getRunsText(readRuns(model.title));
+}
+
+/** Diffs by code point: Yjs replaces both halves of a divided surrogate pair with U+FFFD. */
+export function setTitle(model: DocumentModel, title: string): void {
+  const before = [...readTitle(model)];
+  const after = [...title];
+  const { prefix, suffix } = measureCommonEnds(before, after);
+  const index = before.slice(0, prefix).join("").length;
+  model.transact(() => {
+    model.title.delete(index, before.slice(prefix, before.length - suffix).join("").length);
+    model.title.insert(index, after.slice(prefix, after.length - suffix).join(""));
+  });
+}
+
+export function readPageProps({ page }: DocumentModel): PageProps {
+  const icon = page.get("icon");
+  const cover = page.get("cover");
+  return {
+    icon: typeof icon === "string" ? icon : null,
+    cover: typeof cover === "string" ? cover : null,
+    style: PAGE_STYLES.find((style) => style === page.get("style")) ?? DEFAULT_PAGE_PROPS.style,
+  };
+}
+
+export function setPageProps(model: DocumentModel, props: Partial<PageProps>): void {
+  const current = readPageProps(model);
+  model.transact(() => {
+    for (const name of Object.keys(current) as (keyof PageProps)[]) {
+      const value = props[name];
+      if (value !== undefined && value !== current[name]) model.page.set(name, value);
+    }
+  });
+}
+
+/** Inserts copies of `blocks` after the block `afterId` (null: first). Returns their new ids. */
+export function insertBlocks(
+  model: DocumentModel,
+  blocks: readonly Block[],
+  afterId: string | null,
+): string[] {
+  return model.placeBlocks(blocks, afterId);
+}
+
+export function readContent(model: DocumentModel): DocumentContent {
+  return {
+    title: readTitle(model),
+    page: readPageProps(model),
+    blocks: model.getBlockIds().map((id) => model.readBlock(id)),
+  };
+}
+
+/** The first update of a new document. */
+export function encodeContent(content: DocumentContent, options?: ModelOptions): Uint8Array {
+  const model = openDocumentModel([], options);
+  model.transact(() => {
+    setTitle(model, content.title);
+    setPageProps(model, content.page);
+    insertBlocks(model, content.blocks, null);
+  });
+  const update = Y.encodeStateAsUpdate(model.doc);
+  model.destroy();
+  return update;
+}

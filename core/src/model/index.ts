@@ -1,0 +1,11 @@
+export * from "./anchors";
+export * from "./content";
+export * from "./document-model";
+export { isJsonObject, isSameJson } from "./json";
+export { createSeededRandom, type RandomSource } from "./keys";
+export type { LayoutChanges } from "./layout";
+export * from "./projection";
+export { MALFORMED_TYPE } from "./records";
+export { formatCellId, parseCellId, type CellAddress } from "./table-records";
+export * from "./undo";
+export * from "./updates";

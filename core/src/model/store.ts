@@ -1,0 +1,120 @@
+// The lowest layer of the model: reads and writes records, and keeps the layout informed.
+import * as Y from "yjs";
+import { isBlockType, isTextBlockType, type Block, type Json } from "../blocks";
+import { isJson, isSameJson } from "./json";
+import { KeyGenerator, type RandomSource } from "./keys";
+import { Layout } from "./layout";
+import { MALFORMED_TYPE, readRecord, readStoredProps, type BlockRecord } from "./records";
+import { concatenateRuns, type Segment } from "./streams";
+import { parseCellId, readCellSegments, readTableContent } from "./table-records";
+import type { LayoutBlock } from "./trees";
+
+export class RecordStore {
+  readonly records: Y.Map<unknown>;
+  readonly layout: Layout;
+  readonly keys: KeyGenerator;
+
+  /** Writes with `localOrigin` invalidate the layout at once, to allow reads in a transaction. */
+  constructor(doc: Y.Doc, random: RandomSource, localOrigin: unknown) {
+    this.records = doc.getMap("blocks");
+    this.layout = new Layout(this.records);
+    this.keys = new KeyGenerator(random);
+    this.records.observeDeep((events, { origin }) => {
+      if (origin !== localOrigin) events.forEach((event) => this.#invalidate(event));
+    });
+  }
+
+  #invalidate(event: Y.YEvent<Y.AbstractType<unknown>>): void {
+    const [id, field] = event.path.map(String);
+    const keys: string[] = event instanceof Y.YMapEvent ? [...event.keysChanged].map(String) : [];
+    if (id === undefined) keys.forEach((key) => this.layout.invalidateRecord(key));
+    else if (field === undefined) keys.forEach((key) => this.layout.invalidateField(id, key));
+    else if (field === "text") this.layout.invalidateStream(id);
+    else this.layout.invalidateField(id, field);
+  }
+
+  getBlock(id: string): LayoutBlock {
+    const block = this.layout.findBlock(id);
+    if (!block) throw new RangeError(`The document has no block with id "${id}"`);
+    return block;
+  }
+
+  /** `id` is a block id or a cell id. Empty if it names no text. */
+  getSegments(id: string): Segment[] {
+    const cell = parseCellId(id);
+    if (cell) {
+      const record = readRecord(this.records, cell.tableId);
+      return record ? readCellSegments(record, cell) : [];
+    }
+    const pieces = this.layout.findBlock(id)?.pieces;
+    return pieces?.[0]?.segment ? pieces.map((piece) => piece.segment!) : [];
+  }
+
+  readBlock(id: string): Block {
+    const hasText = this.getBlock(id).pieces[0]!.segment !== null;
+    const record = readRecord(this.records, id);
+    // Undoing a block's creation removes `type`, while a collaborator's text keeps it visible.
+    const storedType = hasText ? (record?.get("type") ?? "paragraph") : record?.get("atom");
+    const isValid =
+      typeof storedType === "string" &&
+      (!isBlockType(storedType) || isTextBlockType(storedType) === hasText);
+    const block: Block = {
+      id,
+      type: isValid ? storedType : MALFORMED_TYPE,
+      props: readStoredProps(record),
+      runs: hasText ? concatenateRuns(this.getSegments(id)) : null,
+    };
+    if (record && block.type === "table") block.table = readTableContent(id, record);
+    return block;
+  }
+
+  addRecord(id: string, fields: Record<string, unknown>): BlockRecord {
+    const record = new Y.Map<unknown>(Object.entries(fields));
+    this.records.set(id, record);
+    this.layout.invalidateRecord(id);
+    return record;
+  }
+
+  /** Replaces a value that is not a Y.Map, so that its placeholder can be moved or deleted. */
+  getWritableRecord(id: string): BlockRecord {
+    return readRecord(this.records, id) ?? this.addRecord(id, { key: this.getBlock(id).tree.key });
+  }
+
+  /** Null deletes. An unchanged value is not written, since it could override a concurrent one. */
+  setField(id: string, field: string, value: Json): void {
+    const record = this.getWritableRecord(id);
+    const stored = record.get(field) ?? null;
+    if (isJson(stored) && isSameJson(stored, value)) return;
+    if (value === null) record.delete(field);
+    else record.set(field, value);
+    this.layout.invalidateField(id, field);
+  }
+
+  /** Applies one Yjs delta operation at `index` of the segment's stream. */
+  editStream(segment: Segment, index: number, operation: object): void {
+    segment.stream.applyDelta([{ retain: index }, operation]);
+    if (parseCellId(segment.id)) this.layout.invalidateField(segment.ownerId, "t");
+    else this.layout.invalidateStream(segment.ownerId);
+  }
+
+  /** Edits [from, to) one segment at a time, which leaves the markers between them intact. */
+  editRange(
+    id: string,
+    from: number,
+    to: number,
+    createOperation: (length: number) => object,
+  ): void {
+    const parts = [];
+    let offset = 0;
+    for (const segment of this.getSegments(id)) {
+      const start = Math.max(from - offset, 0);
+      const length = Math.min(to - offset, segment.length) - start;
+      if (length > 0) parts.push({ segment, index: segment.start + start, length });
+      offset += segment.length;
+    }
+    // Descending, because several parts can share a stream.
+    for (const { segment, index, length } of parts.sort((a, b) => b.index - a.index)) {
+      this.editStream(segment, index, createOperation(length));
+    }
+  }
+}
