@@ -1,0 +1,24 @@
+// Paper can't scroll, so code wraps (which rules out line numbers) and tables shrink to fit.
+export const PRINT_STYLES = `
+@media print {
+  @page { margin: 18mm; }
+  .page {
+    display: block;
+    padding: 0;
+    background: none;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  .page-paper { max-width: none; padding: 0; background: none; box-shadow: none; }
+  .page-paper[data-leaves]::before, .page-paper[data-leaves]::after { content: none; }
+  .page-cover { margin: 0 0 24px; border-radius: var(--radius-card); }
+  .block[data-type="heading"], .code-header { break-after: avoid; }
+  .block[data-type="checklist"], .block tr, .callout, .page-link { break-inside: avoid; }
+  .page details::details-content { content-visibility: visible; }
+  .code pre { display: block; padding-inline: 16px; }
+  .code pre::before { content: none; }
+  .block .code pre > code { padding: 0; white-space: pre-wrap; overflow-wrap: anywhere; }
+  .table-scroll { overflow: clip; }
+  .block col { width: auto; }
+  .block td, .block th { min-width: 0; padding-inline: 6px; overflow-wrap: anywhere; }
+}`;
