@@ -1,0 +1,48 @@
+import { readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { build } from "esbuild";
+import { generateSW } from "workbox-build";
+import { runExpoExport } from "./expo-export.mts";
+import { writeWebFonts } from "./fonts.mts";
+import { WEB_BUILD_DIRECTORY } from "./paths.mts";
+import { checkSizeBudget } from "./size-budget.mts";
+import { copyWasmFiles, getWorkerBuildOptions } from "./workers.mts";
+
+/** Addresses that the server answers itself. Every other navigation opens the app. */
+const SERVER_PATHS = /^\/(account|assets|auth|billing|dev|healthz|metrics|p|sync)([/?]|$)/;
+
+async function writeBuildNumber(buildNumber: number): Promise<void> {
+  const indexPath = path.join(WEB_BUILD_DIRECTORY, "index.html");
+  const html = await readFile(indexPath, "utf8");
+  await writeFile(indexPath, html.replace(/(?<="build-number" content=")0/, String(buildNumber)));
+}
+
+async function writeServiceWorker(): Promise<void> {
+  const { warnings } = await generateSW({
+    globDirectory: WEB_BUILD_DIRECTORY,
+    globPatterns: ["**/*"],
+    // The default would skip the images of packages, which Metro puts in assets/**/node_modules.
+    globIgnores: ["metadata.json"],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    dontCacheBustURLsMatching: /^_expo\/static\//,
+    swDest: path.join(WEB_BUILD_DIRECTORY, "sw.js"),
+    navigateFallback: "/index.html",
+    navigateFallbackDenylist: [SERVER_PATHS],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  // A warning means that a file was left out, so the app would not work offline.
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+}
+
+const buildNumber = Date.now();
+runExpoExport(["--platform", "web", "--output-dir", WEB_BUILD_DIRECTORY]);
+await Promise.all([
+  build({ ...getWorkerBuildOptions(WEB_BUILD_DIRECTORY, buildNumber), minify: true }),
+  copyWasmFiles(WEB_BUILD_DIRECTORY),
+  writeWebFonts(WEB_BUILD_DIRECTORY),
+  writeBuildNumber(buildNumber),
+]);
+await writeServiceWorker();
+checkSizeBudget(WEB_BUILD_DIRECTORY);

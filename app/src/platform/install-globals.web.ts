@@ -1,0 +1,2 @@
+// Browsers already provide every global that the app needs.
+export {};
