@@ -119,3 +119,10 @@ export const PRESENCE_COLORS = {
   light: ["#BC4630", "#94650C", "#5B7524", "#14777A", "#3565BD", "#7652B8", "#B03C76", "#566574"],
   dark: ["#F2A08E", "#E3BC68", "#B5CC7F", "#7CCBCB", "#9BBAF2", "#C2ABEE", "#EDA0C5", "#AEBBC8"],
 } as const;
+
+/** The colour of a person's avatar, caret and name flag. It is the same on every device. */
+export function getPresenceColor(userId: string, theme: ThemeName): string {
+  const colors = PRESENCE_COLORS[theme];
+  const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return colors[checksum % colors.length] ?? colors[0];
+}

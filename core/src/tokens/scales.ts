@@ -40,3 +40,87 @@ export const MOTION = {
   panel: 200,
   sheet: 250,
 } as const;
+
+/** Narrower windows get the phone layout. */
+export const DESKTOP_MIN_WIDTH = 820;
+
+const DESKTOP_SIZES = {
+  icon: 16,
+  smallIcon: 14,
+  button: 32,
+  largeButton: 40,
+  field: 36,
+  iconTarget: 32,
+  checkbox: 18,
+  avatar: 24,
+  navigationRow: 30,
+  listRow: 42,
+  tabsBar: 46,
+  toolbar: 48,
+  screenPadding: 44,
+  miniatureWidth: 168,
+  miniatureHeight: 176,
+};
+
+export type Sizes = typeof DESKTOP_SIZES;
+
+export const SIZES: Record<LayoutName, Sizes> = {
+  desktop: DESKTOP_SIZES,
+  phone: {
+    icon: 21,
+    smallIcon: 16,
+    button: 48,
+    largeButton: 48,
+    field: 48,
+    iconTarget: 44,
+    checkbox: 22,
+    avatar: 36,
+    navigationRow: 46,
+    listRow: 46,
+    tabsBar: 44,
+    toolbar: 44,
+    screenPadding: 20,
+    miniatureWidth: 152,
+    miniatureHeight: 174,
+  },
+};
+
+export const WIDTHS = {
+  sidebar: 252,
+  sidePanel: 312,
+  menu: 248,
+  form: 360,
+  dialog: 440,
+  palette: 588,
+  page: 768,
+} as const;
+
+export interface TextStyleTokens {
+  font: "sans" | "serif";
+  weight: 400 | 500 | 600;
+  /** Font size and line height. */
+  desktop: readonly [number, number];
+  phone: readonly [number, number];
+  /** Letter spacing as a fraction of the font size. */
+  tracking?: number;
+}
+
+export const TEXT_STYLES = {
+  title: { font: "serif", weight: 500, desktop: [40, 46], phone: [32, 38], tracking: -0.02 },
+  heading: { font: "serif", weight: 600, desktop: [24, 30], phone: [22, 28] },
+  serifBody: { font: "serif", weight: 400, desktop: [18, 28], phone: [19, 28] },
+  numeral: { font: "serif", weight: 500, desktop: [22, 22], phone: [22, 22] },
+  panelTitle: { font: "sans", weight: 600, desktop: [16, 20], phone: [17, 22] },
+  query: { font: "sans", weight: 400, desktop: [18, 24], phone: [17, 22] },
+  body: { font: "sans", weight: 400, desktop: [14, 20], phone: [16, 22] },
+  button: { font: "sans", weight: 600, desktop: [13, 18], phone: [16, 20] },
+  small: { font: "sans", weight: 400, desktop: [13, 20], phone: [14, 20] },
+  caption: { font: "sans", weight: 400, desktop: [12, 16], phone: [13, 18] },
+  label: { font: "sans", weight: 600, desktop: [12, 16], phone: [13, 18] },
+  chip: { font: "sans", weight: 500, desktop: [12, 16], phone: [12, 16] },
+  keyHint: { font: "sans", weight: 500, desktop: [11, 16], phone: [11, 16] },
+  miniatureTitle: { font: "sans", weight: 600, desktop: [12, 16], phone: [12, 16] },
+  miniature: { font: "sans", weight: 400, desktop: [8, 12], phone: [8, 12] },
+} as const satisfies Record<string, TextStyleTokens>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,0 +1,28 @@
+import { MOTION } from "@sheaf/core/tokens";
+import { useEffect, type ReactNode } from "react";
+import { useTheme } from "./theme";
+
+/** Applies the theme to what the browser draws: focus rings, scrollbars and the title bar. */
+export function SystemAppearance({ followsSystem }: { followsSystem: boolean }): ReactNode {
+  const { name, colors } = useTheme();
+  useEffect(() => {
+    document
+      .querySelectorAll('meta[name="theme-color"]')
+      .forEach((element) => element.setAttribute("content", colors.canvas));
+  }, [colors]);
+  return (
+    <style>{`
+      :root { color-scheme: ${followsSystem ? "light dark" : name}; scrollbar-color: ${colors.control} transparent; }
+      :root, :root body { background: ${colors.canvas}; -webkit-font-smoothing: antialiased; }
+      * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
+      [data-touchable] { user-select: none; -webkit-user-select: none; transition: background-color ${MOTION.fade}ms, opacity ${MOTION.fade}ms; }
+      [data-touchable]:focus-visible { outline: 2px solid ${colors.accent}; outline-offset: -2px; }
+      [data-touchable="opacity"]:focus-visible { outline-offset: 2px; }
+      [data-no-outline] { outline: none; }
+      [data-hidden="true"] { visibility: hidden; opacity: 0; }
+      @media (hover: hover) {
+        [data-hover-group]:not(:hover, :has(:focus-visible)) [data-hover-reveal] { opacity: 0; }
+      }
+    `}</style>
+  );
+}

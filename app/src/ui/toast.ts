@@ -1,0 +1,24 @@
+import { toast } from "burnt";
+import { getErrorMessage } from "./error-message";
+
+const CONFIRMATION_SECONDS = 3;
+const ERROR_SECONDS = 6;
+
+export function showToast(title: string): void {
+  toast({ title, preset: "done", haptic: "none", duration: CONFIRMATION_SECONDS });
+}
+
+/** `error` is an `Error` or the message itself. */
+export function showErrorToast(error: unknown): void {
+  const title = getErrorMessage(error);
+  toast({ title, preset: "error", haptic: "error", duration: ERROR_SECONDS });
+}
+
+/** Runs a command for an event handler, and shows its failure as a toast. */
+export async function runCommand(command: () => unknown): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    showErrorToast(error);
+  }
+}
