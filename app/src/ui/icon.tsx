@@ -1,11 +1,10 @@
 import type { ColorName } from "@sheaf/core/tokens";
-import type { LucideIcon } from "lucide-react-native";
-import { memo } from "react";
+import { memo, type ComponentType } from "react";
 import { View } from "react-native";
 import { useTheme } from "./theme";
 
 /** The default export of `lucide-react-native/icons/<name>`. The package root adds 241 KB. */
-export type IconSource = LucideIcon;
+export type IconSource = ComponentType<{ color: string; size: number; strokeWidth: number }>;
 
 const STROKE_WIDTH = 1.75;
 
