@@ -1,16 +1,18 @@
 /** Names what a query depends on. A screen runs its query again when one of its topics changes. */
-export type Topic =
-  | "user"
-  | "spaces"
-  | "preferences"
-  | "invitations"
-  | "members"
-  /** Any document's record, role or summary. */
-  | "documents"
-  /** Any document's block rows. */
-  | "blocks"
+export const TOPICS = [
+  "user",
+  "spaces",
+  "preferences",
+  "invitations",
+  "members",
+  /** Any document's record, role or appearance. */
+  "documents",
+  /** Any document's block rows or preview. It changes with every keystroke. */
+  "blocks",
   /** The outbox or the connection. */
-  | "sync";
+  "sync",
+] as const;
+export type Topic = (typeof TOPICS)[number];
 
 /** Something that sync did and that the user has to be told. */
 export interface Notice {
@@ -26,5 +28,7 @@ export type ClientEvent =
   | { type: "notice"; notice: Notice }
   /** For the sessions that have the document open, except `sourceSessionId`. */
   | { type: "updates"; documentId: string; updates: Uint8Array[]; sourceSessionId: string | null }
-  /** The local bytes were discarded or first arrived. Open the document again, in a new session. */
-  | { type: "reset"; documentId: string };
+  /** The bytes were discarded or first arrived, or the role changed. Open the document again, in a new session. */
+  | { type: "reset"; documentId: string }
+  /** Browser only: another tab's worker took over. Call `content.open` again for each session. */
+  | { type: "reconnected" };

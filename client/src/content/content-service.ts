@@ -1,0 +1,114 @@
+import type { DocumentContent, ProjectionDelta } from "@sheaf/core/blocks";
+import { readContent } from "@sheaf/core/model";
+import { isAllowed } from "@sheaf/core/permissions";
+import type { ClientContext } from "../context";
+import { findDocumentRow } from "../documents/queries";
+import { recoverOrphanedEdit } from "../sync/recovery";
+import type { SyncEngine } from "../sync/sync-engine";
+import { changesAppearance, writeProjection } from "./projection";
+import type { Projector } from "./projector";
+import { enqueueUpdate, readDocumentModel, readStoredContent, updateDocumentRow } from "./storage";
+
+export type OpenResult =
+  | { status: "ready"; updates: Uint8Array[]; isEditable: boolean; generation: string }
+  /** A "reset" event follows when that changes. */
+  | { status: "downloading" | "missing" };
+
+export interface Edit {
+  sessionId: string;
+  documentId: string;
+  /** From the `OpenResult` whose bytes the edit builds on. */
+  generation: string;
+  /** Empty if only the projection changed, after remote updates. */
+  updates: Uint8Array[];
+  /** Null if it is no longer known. The projection is then rebuilt. */
+  projection: ProjectionDelta | null;
+}
+
+/** Connects editors to the stored bytes. Opening and typing decode nothing. */
+export class ContentService {
+  readonly #context: ClientContext;
+  readonly #sync: SyncEngine;
+  readonly #projector: Projector;
+  readonly #documentIdsBySession = new Map<string, string>();
+
+  constructor(context: ClientContext, sync: SyncEngine, projector: Projector) {
+    this.#context = context;
+    this.#sync = sync;
+    this.#projector = projector;
+  }
+
+  /**
+   * Subscribe to "updates" and "reset" events before calling this. Calling it again for a session
+   * returns the current bytes: if `generation` is unchanged, they merge into the open editor.
+   */
+  async open({
+    sessionId,
+    documentId,
+  }: {
+    sessionId: string;
+    documentId: string;
+  }): Promise<OpenResult> {
+    const { store, clock, scheduler } = this.#context;
+    this.#documentIdsBySession.set(sessionId, documentId);
+    this.#sync.joinRoom(documentId);
+    // Queued as a write, so that it includes every edit that was handed in before it.
+    const { document, confirmedUpdates, pendingUpdates } = await store.write((tx) =>
+      readStoredContent(tx.db, documentId),
+    );
+    if (!document) return { status: "missing" };
+    if (!document.isDownloaded) return { status: "downloading" };
+
+    if (this.#isOpen(documentId)) this.#projector.markOpen(documentId, document.isProjectionStale);
+    scheduler.runInBackground(() =>
+      store.write((tx) => updateDocumentRow(tx, documentId, { openedAt: clock.now() })),
+    );
+    return {
+      status: "ready",
+      updates: [...confirmedUpdates, ...pendingUpdates],
+      isEditable: isAllowed(document.role, "edit"),
+      generation: document.generation,
+    };
+  }
+
+  /** Resolves once the edit and its pending change are committed. The session may be closed. */
+  async applyEdit(edit: Edit): Promise<void> {
+    const { store, clock } = this.#context;
+    const { sessionId, documentId, updates, projection } = edit;
+    await store.write(async (tx) => {
+      const document = await findDocumentRow(tx.db, documentId);
+      if (document?.generation !== edit.generation) {
+        if (updates.length > 0) await recoverOrphanedEdit(tx, this.#context, edit);
+        return;
+      }
+      for (const update of updates) enqueueUpdate(tx, { documentId, update }, clock.now());
+      if (projection) writeProjection(tx, documentId, projection);
+      // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
+      updateDocumentRow(tx, documentId, {
+        isProjectionStale: true,
+        updatedAt: updates.length > 0 ? clock.now() : document.updatedAt,
+      });
+      if (projection?.summary && changesAppearance(document, projection.summary))
+        tx.markChanged("documents");
+      if (updates.length > 0)
+        tx.emit({ type: "updates", documentId, updates, sourceSessionId: sessionId });
+    });
+    this.#projector.requestRebuild(documentId);
+  }
+
+  async close({ sessionId }: { sessionId: string }): Promise<void> {
+    const documentId = this.#documentIdsBySession.get(sessionId);
+    this.#documentIdsBySession.delete(sessionId);
+    if (!documentId || this.#isOpen(documentId)) return;
+    this.#sync.leaveRoom(documentId);
+    this.#projector.markClosed(documentId);
+  }
+
+  async read(documentId: string): Promise<DocumentContent> {
+    return readDocumentModel(this.#context.store.db, documentId, readContent);
+  }
+
+  #isOpen(documentId: string): boolean {
+    return [...this.#documentIdsBySession.values()].includes(documentId);
+  }
+}

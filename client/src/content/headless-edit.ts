@@ -1,0 +1,24 @@
+import { captureUpdate, projectDocument, type DocumentModel } from "@sheaf/core/model";
+import { isAllowed } from "@sheaf/core/permissions";
+import { ClientError } from "../api";
+import type { Transaction } from "../database/store";
+import { replaceProjection } from "./projection";
+import { enqueueUpdate, readDocumentModel, updateDocumentRow } from "./storage";
+
+/** Edits a document without an editor, once per transaction. Open editors receive the update. */
+export async function editDocument(
+  tx: Transaction,
+  documentId: string,
+  now: number,
+  edit: (model: DocumentModel) => void,
+): Promise<void> {
+  const { update, projection } = await readDocumentModel(tx.db, documentId, (model, { role }) => {
+    if (!isAllowed(role, "edit")) throw new ClientError("forbidden", "You can't edit this page");
+    return { update: captureUpdate(model, () => edit(model)), projection: projectDocument(model) };
+  });
+  if (!update) return;
+  enqueueUpdate(tx, { documentId, update }, now);
+  updateDocumentRow(tx, documentId, { updatedAt: now });
+  await replaceProjection(tx, documentId, projection);
+  tx.emit({ type: "updates", documentId, updates: [update], sourceSessionId: null });
+}

@@ -1,0 +1,99 @@
+import type { SignInResponse } from "@sheaf/core/accounts";
+import { AccountService } from "./account/account-service";
+import type { ClientEvent, SqliteAdapter } from "./api";
+import { systemClock, type Clock } from "./clock";
+import { ContentService } from "./content/content-service";
+import { Projector } from "./content/projector";
+import type { ClientContext } from "./context";
+import { migrateDatabase } from "./database/migrate";
+import { Store } from "./database/store";
+import { DocumentService } from "./documents/document-service";
+import { ListService } from "./documents/list-service";
+import { PreferenceService } from "./preferences/preference-service";
+import { Scheduler } from "./scheduler";
+import { SearchService } from "./search/search-service";
+import { SharingService } from "./sharing/sharing-service";
+import { ensurePersonalSpace, SpaceService } from "./spaces/space-service";
+import { RequestError, ServerConnection } from "./sync/server-connection";
+import { SyncEngine } from "./sync/sync-engine";
+import { SyncService } from "./sync/sync-service";
+import type { Transport } from "./sync/transport";
+import { TabService } from "./tabs/tab-service";
+
+export interface ClientOptions {
+  /** One database per server and user. */
+  database: SqliteAdapter;
+  transport: Transport;
+  session: SignInResponse;
+  isOnline?: boolean;
+  clock?: Clock;
+  /** Receives failures of background work, other than the network's. The work is retried. */
+  onError?(error: unknown): void;
+}
+
+/** Every method is async, with arguments and results that survive structured cloning. */
+export interface ClientServices {
+  account: AccountService;
+  content: ContentService;
+  documents: DocumentService;
+  lists: ListService;
+  preferences: PreferenceService;
+  search: SearchService;
+  sharing: SharingService;
+  spaces: SpaceService;
+  sync: SyncService;
+  tabs: TabService;
+}
+
+export interface Client extends ClientServices {
+  subscribe(listener: (event: ClientEvent) => void): () => void;
+  /** Stops syncing and finishes the local writes in progress. The caller closes the database. */
+  close(): Promise<void>;
+}
+
+/** One device, headless. It starts syncing at once. */
+export async function createClient(options: ClientOptions): Promise<Client> {
+  const {
+    database,
+    transport,
+    session,
+    isOnline = true,
+    clock = systemClock,
+    onError = console.error,
+  } = options;
+  await migrateDatabase(database);
+  const store = new Store(database);
+  const scheduler = new Scheduler(clock, (error) => {
+    if (!(error instanceof RequestError)) onError(error);
+  });
+  const server = new ServerConnection(transport, session.token, scheduler, isOnline);
+  const context: ClientContext = { userId: session.user.id, store, clock, scheduler, server };
+  await ensurePersonalSpace(context);
+
+  const projector = new Projector(context);
+  const sync = new SyncEngine(context, projector);
+  sync.start();
+
+  return {
+    account: new AccountService(context, sync, session.user),
+    content: new ContentService(context, sync, projector),
+    documents: new DocumentService(context, sync),
+    lists: new ListService(context),
+    preferences: new PreferenceService(context),
+    search: new SearchService(context),
+    sharing: new SharingService(context, sync),
+    spaces: new SpaceService(context),
+    sync: new SyncService(context, sync),
+    tabs: new TabService(context),
+    subscribe: (listener) =>
+      store.subscribe((event) => {
+        // Only editors need a document's bytes, and a first sync touches thousands of documents.
+        if (!("documentId" in event) || sync.hasRoom(event.documentId)) listener(event);
+      }),
+    async close() {
+      scheduler.stop();
+      sync.disconnect();
+      await store.close();
+    },
+  };
+}

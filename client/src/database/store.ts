@@ -1,0 +1,99 @@
+import type { Query, SQL } from "drizzle-orm";
+import { SQLiteAsyncDialect } from "drizzle-orm/sqlite-core";
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { ClientEvent, SqliteAdapter, SqlStatement, SqlValue, Topic } from "../api";
+
+export type Database = SqliteRemoteDatabase;
+
+const CASING = { casing: "snake_case" } as const;
+const dialect = new SQLiteAsyncDialect(CASING);
+
+/** Collects writes and events. Reads through `db` see the state before the transaction. */
+export class Transaction {
+  readonly db: Database;
+  readonly statements: SqlStatement[] = [];
+  readonly events: ClientEvent[] = [];
+  readonly topics = new Set<Topic>();
+
+  constructor(db: Database) {
+    this.db = db;
+  }
+
+  add(...queries: (SQL | { toSQL(): Query })[]): void {
+    for (const query of queries) {
+      const { sql, params } = "toSQL" in query ? query.toSQL() : dialect.sqlToQuery(query);
+      this.statements.push({ sql, params: params as SqlValue[] });
+    }
+  }
+
+  markChanged(...topics: Topic[]): void {
+    for (const topic of topics) this.topics.add(topic);
+  }
+
+  emit(event: ClientEvent): void {
+    this.events.push(event);
+  }
+}
+
+/** The local database and its change events. */
+export class Store {
+  readonly db: Database;
+  readonly #adapter: SqliteAdapter;
+  readonly #listeners = new Set<(event: ClientEvent) => void>();
+  #lastWrite: Promise<unknown> = Promise.resolve();
+  #isClosed = false;
+
+  constructor(adapter: SqliteAdapter) {
+    this.#adapter = adapter;
+    const executeQueries = async (queries: (SqlStatement & { method: string })[]) => {
+      const results = await this.#executeBatch(queries);
+      return results.map((rows, index) => ({
+        rows: (queries[index]?.method === "get" ? rows[0] : rows) as unknown[],
+      }));
+    };
+    this.db = drizzle(
+      async (sql, params, method) => (await executeQueries([{ sql, params, method }]))[0]!,
+      executeQueries,
+      CASING,
+    );
+  }
+
+  /**
+   * Runs `build` while no other write runs, commits what it added, then emits its events.
+   * drizzle's own transactions are not isolated on the proxy driver.
+   */
+  write<Result>(build: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
+    const write = this.#lastWrite.then(async () => {
+      const tx = new Transaction(this.db);
+      const result = await build(tx);
+      if (tx.statements.length > 0) await this.#executeBatch(tx.statements);
+      for (const event of tx.events) this.emit(event);
+      if (tx.topics.size > 0) this.emit({ type: "changed", topics: [...tx.topics] });
+      return result;
+    });
+    this.#lastWrite = write.catch(() => undefined);
+    return write;
+  }
+
+  subscribe(listener: (event: ClientEvent) => void): () => void {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  }
+
+  emit(event: ClientEvent): void {
+    for (const listener of this.#listeners) listener(event);
+  }
+
+  /** Finishes the writes that have been requested. Later reads and writes fail. */
+  async close(): Promise<void> {
+    await this.write(() => {
+      this.#isClosed = true;
+      this.#listeners.clear();
+    });
+  }
+
+  async #executeBatch(statements: SqlStatement[]): Promise<SqlValue[][][]> {
+    if (this.#isClosed) throw new Error("The store is closed");
+    return this.#adapter.executeBatch(statements);
+  }
+}

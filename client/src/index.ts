@@ -1,0 +1,21 @@
+export * from "./api";
+export { systemClock, type Clock } from "./clock";
+export type { Edit, OpenResult } from "./content/content-service";
+export {
+  createClient,
+  type Client,
+  type ClientOptions,
+  type ClientServices,
+} from "./create-client";
+export { SCHEMA_VERSION } from "./database/migrate";
+export type { Backlink, TrashItem } from "./documents/list-service";
+export type { Destination } from "./documents/position";
+export type { DocumentItem, DocumentWithPath } from "./documents/queries";
+export type { Tree, TreeQuery, TreeRow } from "./documents/tree";
+export type { TextPart } from "./search/highlight";
+export type { SearchResult } from "./search/search-service";
+export type { Invitation, Member } from "./sharing/sharing-service";
+export type { SpaceItem } from "./spaces/space-service";
+export type { SyncState, SyncStatus } from "./sync/sync-service";
+export { createFetchTransport, type Transport } from "./sync/transport";
+export type { OpenTab } from "./tabs/tab-service";

@@ -1,0 +1,97 @@
+import { inviteRequestSchema, type MemberRole } from "@sheaf/core/protocol";
+import { and, desc, eq, inArray, ne } from "drizzle-orm";
+import type { ClientContext } from "../context";
+import { isInList, isOutsideTrash } from "../database/expressions";
+import { documents, invitations, members } from "../database/schema";
+import type { Database } from "../database/store";
+import { listDocuments, readDocumentsWithPaths, type DocumentItem } from "../documents/queries";
+import type { SyncEngine } from "../sync/sync-engine";
+import { parseInput } from "../validation";
+
+export type Member = typeof members.$inferSelect;
+export type Invitation = typeof invitations.$inferSelect;
+
+/** Reads work offline. Commands need the server, and resolve once their result has arrived. */
+export class SharingService {
+  readonly #db: Database;
+  readonly #sync: SyncEngine;
+
+  constructor({ store }: ClientContext, sync: SyncEngine) {
+    this.#db = store.db;
+    this.#sync = sync;
+  }
+
+  /**
+   * The members of each document and of its ancestors, by document id. An inherited member's
+   * `documentId` is the ancestor's. Topics: members, documents.
+   */
+  async getMembers(documentIds: string[]): Promise<Record<string, Member[]>> {
+    const found = await readDocumentsWithPaths(this.#db, documentIds);
+    const lineages = found.map(({ id, path }) => ({
+      id,
+      ids: [id, ...path.map((ancestor) => ancestor.id)],
+    }));
+    const rows = await this.#db
+      .select()
+      .from(members)
+      .where(
+        isInList(
+          members.documentId,
+          lineages.flatMap(({ ids }) => ids),
+        ),
+      )
+      .orderBy(members.email);
+    return Object.fromEntries(
+      lineages.map(({ id, ids }) => [id, rows.filter((row) => ids.includes(row.documentId))]),
+    );
+  }
+
+  /** The user's own pages that others have joined. Topics: members, documents. */
+  async listSharedByUser(): Promise<DocumentItem[]> {
+    const sharedIds = this.#db
+      .select({ id: members.documentId })
+      .from(members)
+      .where(and(eq(members.status, "active"), ne(members.role, "owner")));
+    return listDocuments(this.#db, {
+      where: and(
+        inArray(documents.id, sharedIds),
+        eq(documents.role, "owner"),
+        isOutsideTrash(documents.id),
+      ),
+      orderBy: [documents.title],
+    });
+  }
+
+  /** Topic: invitations. */
+  async listInvitations(): Promise<Invitation[]> {
+    return this.#db.select().from(invitations).orderBy(desc(invitations.createdAt));
+  }
+
+  async invite({
+    documentId,
+    ...request
+  }: {
+    documentId: string;
+    emails: string[];
+    role: MemberRole;
+  }): Promise<void> {
+    const body = parseInput(inviteRequestSchema, request);
+    await this.#sync.runCommand(
+      { method: "POST", path: `/documents/${documentId}/members`, body },
+      documentId,
+    );
+  }
+
+  async acceptInvitation(memberId: string): Promise<void> {
+    await this.#sync.runCommand({ method: "POST", path: `/members/${memberId}/accept` });
+  }
+
+  async setRole(memberId: string, role: MemberRole): Promise<void> {
+    await this.#sync.runCommand({ method: "PATCH", path: `/members/${memberId}`, body: { role } });
+  }
+
+  /** Removes a member, leaves a page or declines an invitation. */
+  async removeMember(memberId: string): Promise<void> {
+    await this.#sync.runCommand({ method: "DELETE", path: `/members/${memberId}` });
+  }
+}

@@ -1,0 +1,70 @@
+// Reads the feed: which documents and records this user has, and each document's revision.
+import type { FeedDocument, FeedPage } from "@sheaf/core/protocol";
+import { sendPendingDisplayName, writeUser } from "../account/user";
+import { writeSummary } from "../content/projection";
+import { updateDocumentRow } from "../content/storage";
+import type { ClientContext } from "../context";
+import { readDeviceValue, writeDeviceValue } from "../database/device-values";
+import { isInList } from "../database/expressions";
+import { documents, type DocumentRow } from "../database/schema";
+import type { Database, Transaction } from "../database/store";
+import { loadRecords } from "../records/local-record";
+import { evictDocuments } from "./eviction";
+
+const CURSOR_KEY = "feedCursor";
+const SYNCED_AT_KEY = "syncedAt";
+
+/** When the device last reached the end of its feed. Null before the first sync has. */
+export async function readSyncedAt(db: Database): Promise<number | null> {
+  return readDeviceValue<number>(db, SYNCED_AT_KEY);
+}
+
+function applyFeedDocument(
+  tx: Transaction,
+  entry: FeedDocument,
+  stored: DocumentRow | undefined,
+): void {
+  const { record, role, revision, updatedAt, summary } = entry;
+  const isDownloaded = stored?.isDownloaded ?? revision === 0;
+  const serverRevision = Math.max(revision, stored?.serverRevision ?? 0);
+  updateDocumentRow(tx, record.id, { role, updatedAt, isDownloaded, serverRevision });
+  // The server's summary lags behind, so it only stands in until the content is here.
+  if (!isDownloaded && summary) writeSummary(tx, record.id, summary);
+  if (stored?.role !== role) tx.emit({ type: "reset", documentId: record.id });
+}
+
+async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Promise<void> {
+  const documentIds = page.documents.map(({ record }) => record.id);
+  const getRecord = await loadRecords(tx, [...documentIds, ...page.records.map(({ id }) => id)]);
+  const storedRows = await tx.db
+    .select()
+    .from(documents)
+    .where(isInList(documents.id, documentIds));
+  const storedById = new Map(storedRows.map((row) => [row.id, row]));
+
+  for (const { entity, id, record } of page.records) getRecord(entity, id).receiveState(record);
+  for (const entry of page.documents) {
+    getRecord("document", entry.record.id).receiveState(entry.record);
+    applyFeedDocument(tx, entry, storedById.get(entry.record.id));
+  }
+  await writeUser(tx, page.user);
+  writeDeviceValue(tx, CURSOR_KEY, page.cursor);
+  if (!page.hasMore) writeDeviceValue(tx, SYNCED_AT_KEY, now);
+  tx.markChanged("sync");
+}
+
+/** Fetches and applies one page. Returns whether more follow. Calls must not overlap. */
+export async function readFeedPage(context: ClientContext): Promise<boolean> {
+  const { store, server, clock } = context;
+  await sendPendingDisplayName(context);
+  const cursor = await readDeviceValue<string>(store.db, CURSOR_KEY);
+  const path = cursor ? `/sync?since=${encodeURIComponent(cursor)}` : "/sync";
+  const page = await server.request<FeedPage>({ method: "GET", path });
+
+  // Before the cursor moves: after a crash in between, removing again is harmless.
+  const removedIds = page.removedDocuments.map(({ id }) => id);
+  if (removedIds.length > 0)
+    await store.write((tx) => evictDocuments(tx, context, removedIds, "remove"));
+  await store.write((tx) => applyFeedPage(tx, page, clock.now()));
+  return page.hasMore;
+}

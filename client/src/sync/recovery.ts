@@ -1,0 +1,120 @@
+// Copies work that can no longer be sent to private "Recovered" pages.
+import {
+  DEFAULT_PAGE_PROPS,
+  getDisplayTitle,
+  type Block,
+  type DocumentContent,
+} from "@sheaf/core/blocks";
+import { deriveId } from "@sheaf/core/ids";
+import { LIMITS } from "@sheaf/core/limits";
+import { insertBlocks, readContent } from "@sheaf/core/model";
+import type { Edit } from "../content/content-service";
+import { editDocument } from "../content/headless-edit";
+import { readModel, readStoredContent } from "../content/storage";
+import type { ClientContext } from "../context";
+import type { DocumentRow } from "../database/schema";
+import type { Database, Transaction } from "../database/store";
+import { insertDocument } from "../documents/create";
+import { resolvePosition } from "../documents/position";
+import { findDocumentRow } from "../documents/queries";
+
+function getRecoveredId(documentId: string, generation: string): string {
+  return deriveId(documentId, `recovered/${generation}`);
+}
+
+function formatRecoveredTitle(title: string): string {
+  return [...`Recovered: ${getDisplayTitle(title)}`].slice(0, LIMITS.titleLength).join("");
+}
+
+function createParagraphs(text: string): Block[] {
+  const lines = text.split("\n").filter((line) => line !== "");
+  return lines.map((line) => ({ type: "paragraph", props: {}, runs: [{ insert: line }] }));
+}
+
+/** The blocks that differ from what the server has. Null if nothing was written. */
+async function readUnsentContent(
+  db: Database,
+  documentId: string,
+): Promise<DocumentContent | null> {
+  const { confirmedUpdates, pendingUpdates } = await readStoredContent(db, documentId);
+  if (pendingUpdates.length === 0) return null;
+  const confirmed = readModel(confirmedUpdates, readContent);
+  const current = readModel([...confirmedUpdates, ...pendingUpdates], readContent);
+  const confirmedBlocks = new Set(confirmed.blocks.map((block) => JSON.stringify(block)));
+  const blocks = current.blocks.filter((block) => !confirmedBlocks.has(JSON.stringify(block)));
+  if (blocks.length === 0 && current.title === confirmed.title) return null;
+  return { ...current, blocks };
+}
+
+async function insertRecoveredPage(
+  tx: Transaction,
+  { userId, clock }: ClientContext,
+  id: string,
+  content: DocumentContent,
+  recoveredParentId: string | null,
+): Promise<void> {
+  const position = await resolvePosition(tx.db, userId, {}, { id, height: 1 });
+  const title = formatRecoveredTitle(content.title);
+  const truncatedTitle = title.endsWith(content.title.trim())
+    ? []
+    : createParagraphs(content.title);
+  insertDocument(
+    tx,
+    {
+      id,
+      position: { ...position, parentId: recoveredParentId },
+      content: { ...content, title, blocks: [...truncatedTitle, ...content.blocks] },
+    },
+    clock.now(),
+  );
+  if (recoveredParentId) return;
+  const message = `Some changes couldn't be synced. They are safe in “${title}”.`;
+  tx.emit({ type: "notice", notice: { kind: "recovered", message, documentId: id } });
+}
+
+/** A document that follows its parent in the list stays beneath it. */
+export async function recoverUnsentWork(
+  tx: Transaction,
+  context: ClientContext,
+  documents: DocumentRow[],
+): Promise<void> {
+  const recoveredIds = new Map<string | null, string>();
+  for (const { id, parentId, generation } of documents) {
+    const content = await readUnsentContent(tx.db, id);
+    if (!content) continue;
+    const recoveredId = getRecoveredId(id, generation);
+    await insertRecoveredPage(
+      tx,
+      context,
+      recoveredId,
+      content,
+      recoveredIds.get(parentId) ?? null,
+    );
+    recoveredIds.set(id, recoveredId);
+  }
+}
+
+/**
+ * For an edit that was on its way from the editor while the document was evicted. Its update
+ * builds on discarded bytes, but its projection holds the text.
+ */
+export async function recoverOrphanedEdit(
+  tx: Transaction,
+  context: ClientContext,
+  edit: Edit,
+): Promise<void> {
+  if (!edit.projection) return;
+  const { summary, changedRows } = edit.projection;
+  const title = summary?.title ?? "";
+  const texts = changedRows.length > 0 ? changedRows.map((row) => row.text) : [title];
+  const blocks = texts.flatMap(createParagraphs);
+  if (blocks.length === 0) return;
+  const id = getRecoveredId(edit.documentId, edit.generation);
+  if (await findDocumentRow(tx.db, id)) {
+    await editDocument(tx, id, context.clock.now(), (model) => {
+      insertBlocks(model, blocks, model.getBlockIds().at(-1) ?? null);
+    });
+  } else {
+    await insertRecoveredPage(tx, context, id, { title, page: DEFAULT_PAGE_PROPS, blocks }, null);
+  }
+}

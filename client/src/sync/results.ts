@@ -1,0 +1,146 @@
+// Applies the server's answers to the outbox.
+import { getDisplayTitle } from "@sheaf/core/blocks";
+import { decodeBase64 } from "@sheaf/core/encoding";
+import { REFUSAL_CODES, type ChangeResult } from "@sheaf/core/protocol";
+import { sql } from "drizzle-orm";
+import { appendConfirmedUpdate, updateDocumentRow } from "../content/storage";
+import type { ClientContext } from "../context";
+import { isInList } from "../database/expressions";
+import { pendingChanges } from "../database/schema";
+import type { Database, Transaction } from "../database/store";
+import { findDocumentRow } from "../documents/queries";
+import { loadRecords, type RecordLookup } from "../records/local-record";
+import { evictDocuments } from "./eviction";
+import type { OutgoingChange } from "./outbox";
+
+export interface Answer extends OutgoingChange {
+  /** Absent if no answer arrived. */
+  result: ChangeResult | undefined;
+}
+
+/** An eviction can drop changes while they are in flight. Their answers no longer matter. */
+async function filterStillPending(db: Database, answers: Answer[]): Promise<Answer[]> {
+  const rows = await db
+    .select({ id: pendingChanges.id })
+    .from(pendingChanges)
+    .where(
+      isInList(
+        pendingChanges.id,
+        answers.map(({ change }) => change.changeId),
+      ),
+    );
+  const pendingIds = new Set(rows.map(({ id }) => id));
+  return answers.filter(({ change }) => pendingIds.has(change.changeId));
+}
+
+function isFinalRefusal({ change, rows, result }: Answer): boolean {
+  if (result?.status !== "refused" || !REFUSAL_CODES.includes(result.code)) return false;
+  // A recovered copy of unacceptable initial content would be refused again, without end.
+  const isInitialContent = change.entity === "content" && rows.some((row) => row.isCreate);
+  return !isInitialContent || result.code === "forbidden" || result.code === "gone";
+}
+
+/** Refused content refreshes its document, and a refused creation removes it. */
+async function evictIfRequired(
+  tx: Transaction,
+  context: ClientContext,
+  answer: Answer,
+): Promise<void> {
+  const { change, rows } = answer;
+  if ((await filterStillPending(tx.db, [answer])).length === 0) return;
+  if (change.entity === "content") {
+    await evictDocuments(tx, context, [change.id], "refresh");
+  } else if (change.entity === "document" && rows[0]?.isCreate) {
+    const document = await findDocumentRow(tx.db, change.id);
+    if (document?.version === 0) await evictDocuments(tx, context, [change.id], "remove");
+  }
+}
+
+function confirmContent(
+  tx: Transaction,
+  { queueId, rows }: Answer,
+  update: string,
+  revision: number,
+): void {
+  tx.add(
+    tx.db.delete(pendingChanges).where(
+      isInList(
+        pendingChanges.sequence,
+        rows.map((row) => row.sequence),
+      ),
+    ),
+  );
+  appendConfirmedUpdate(tx, queueId, decodeBase64(update));
+  updateDocumentRow(tx, queueId, {
+    localRevision: sql`iif(local_revision = ${revision - 1}, ${revision}, local_revision)`,
+    serverRevision: sql`max(server_revision, ${revision})`,
+    wasRefused: false,
+    // The projector also compacts the log.
+    isProjectionStale: true,
+  });
+}
+
+/** Returns whether the change stays in the outbox. */
+function applyAnswer(tx: Transaction, getRecord: RecordLookup, answer: Answer): boolean {
+  const { queueId, change, result } = answer;
+  if (change.entity === "content") {
+    if (result?.status !== "done" || result.revision === undefined) return true;
+    confirmContent(tx, answer, change.update, result.revision);
+    return false;
+  }
+  const record = getRecord(change.entity, change.id);
+  if (result?.status === "done") {
+    record.settleChange(change.changeId, result.record);
+    updateDocumentRow(tx, queueId, { wasRefused: false });
+    return false;
+  }
+  if (result?.status === "refused" && isFinalRefusal(answer)) {
+    record.settleChange(change.changeId, record.isConfirmed ? undefined : null);
+    updateDocumentRow(tx, queueId, { wasRefused: true });
+    tx.emit({ type: "notice", notice: { kind: "refused", message: result.message } });
+    return false;
+  }
+  if (result?.status === "retry" && result.record)
+    record.rebaseChange(change.changeId, result.record);
+  return true;
+}
+
+async function reportTrashedDocument(tx: Transaction, answers: Answer[]): Promise<void> {
+  const late = answers.find(({ result }) => result?.status === "done" && result.isInTrash);
+  const document = late && (await findDocumentRow(tx.db, late.queueId));
+  if (!document) return;
+  const message = `“${getDisplayTitle(document.title)}” is in Trash, with your latest changes`;
+  tx.emit({ type: "notice", notice: { kind: "trashed", message, documentId: document.id } });
+}
+
+/** Returns the answers whose changes have to be sent again. */
+export async function applyAnswers(context: ClientContext, answers: Answer[]): Promise<Answer[]> {
+  // First, since an accepted update is invisible if it builds on a refused one.
+  for (const answer of answers.filter(isFinalRefusal)) {
+    await context.store.write((tx) => evictIfRequired(tx, context, answer));
+  }
+  return context.store.write(async (tx) => {
+    const pending = await filterStillPending(tx.db, answers);
+    const recordIds = pending.flatMap(({ change }) =>
+      change.entity === "content" ? [] : change.id,
+    );
+    const getRecord = await loadRecords(tx, recordIds);
+    const unsettled = pending.filter((answer) => applyAnswer(tx, getRecord, answer));
+    if (unsettled.length > 0) {
+      tx.add(
+        tx.db
+          .update(pendingChanges)
+          .set({ attempts: sql`attempts + 1` })
+          .where(
+            isInList(
+              pendingChanges.id,
+              unsettled.map(({ change }) => change.changeId),
+            ),
+          ),
+      );
+    }
+    await reportTrashedDocument(tx, pending);
+    tx.markChanged("sync");
+    return unsettled;
+  });
+}

@@ -1,0 +1,142 @@
+import type { ErrorResponse } from "@sheaf/core/protocol";
+import { ClientError } from "../api";
+import type { Scheduler } from "../scheduler";
+import type { HttpRequest, Socket, SocketHandlers, Transport } from "./transport";
+
+const REQUEST_TIMEOUT_MS = 20_000;
+/** A large body gets more time: enough for a 10 KB/s uplink. */
+const SLOWEST_BYTES_PER_MS = 10;
+
+export interface ServerRequest extends Pick<HttpRequest, "method" | "path"> {
+  body?: unknown;
+  timeoutMs?: number;
+}
+
+/** A request that did not succeed. `status` is 0 if no response arrived. */
+export class RequestError extends ClientError {
+  readonly status: number;
+
+  constructor(status: number, { code, message }: ErrorResponse) {
+    super(code, message);
+    this.status = status;
+  }
+}
+
+const NO_RESPONSE = { code: "offline", message: "Can't reach the server. Check your connection." };
+const UNEXPECTED_RESPONSE = {
+  code: "unavailable",
+  message: "The server isn't available. Try again.",
+};
+
+function parseResponse(status: number, body: string): unknown {
+  if (status === 204) return undefined;
+  let parsed: Partial<ErrorResponse> | null;
+  try {
+    parsed = JSON.parse(body) as Partial<ErrorResponse> | null;
+  } catch {
+    // A proxy's error page or a captive portal.
+    throw new RequestError(status, UNEXPECTED_RESPONSE);
+  }
+  if (status >= 200 && status < 300) return parsed;
+  const { code, message } = parsed ?? {};
+  throw new RequestError(status, code && message ? { code, message } : UNEXPECTED_RESPONSE);
+}
+
+export interface ConnectionState {
+  /** What the platform last reported. Only a hint: a server on this machine needs no network. */
+  hasNetwork: boolean;
+  /** Whether the last request reached the server. */
+  isReachable: boolean;
+  isSessionExpired: boolean;
+}
+
+/** Authenticated access to the server, and what it reveals about the connection. */
+export class ServerConnection {
+  readonly #transport: Transport;
+  readonly #token: string;
+  readonly #scheduler: Scheduler;
+  readonly #listeners: ((previous: ConnectionState) => void)[] = [];
+  readonly #activeRequests = new Set<AbortController>();
+  #state: ConnectionState;
+
+  constructor(transport: Transport, token: string, scheduler: Scheduler, hasNetwork: boolean) {
+    this.#transport = transport;
+    this.#token = token;
+    this.#scheduler = scheduler;
+    this.#state = { hasNetwork, isReachable: hasNetwork, isSessionExpired: false };
+  }
+
+  get state(): ConnectionState {
+    return this.#state;
+  }
+
+  get isOffline(): boolean {
+    return !this.#state.hasNetwork && !this.#state.isReachable;
+  }
+
+  onStateChange(listener: (previous: ConnectionState) => void): void {
+    this.#listeners.push(listener);
+  }
+
+  updateState(changes: Partial<ConnectionState>): void {
+    const previous = this.#state;
+    this.#state = { ...previous, ...changes };
+    if (JSON.stringify(previous) === JSON.stringify(this.#state)) return;
+    for (const listener of this.#listeners) listener(previous);
+  }
+
+  /** Resolves with the JSON response, or rejects with a `RequestError`. */
+  async request<Response = void>(request: ServerRequest): Promise<Response> {
+    const response = await this.#send(request).catch(() => {
+      this.updateState({ isReachable: false });
+      throw new RequestError(0, NO_RESPONSE);
+    });
+    this.updateState({ isReachable: ![502, 503, 504].includes(response.status) });
+    try {
+      return parseResponse(response.status, response.body) as Response;
+    } catch (error) {
+      if (error instanceof RequestError && error.code === "unauthenticated") {
+        this.updateState({ isSessionExpired: true });
+      }
+      throw error;
+    }
+  }
+
+  /** Opens a socket and authenticates on it. */
+  connect(path: string, handlers: Omit<SocketHandlers, "onOpen">): Socket {
+    const socket = this.#transport.connect(path, {
+      ...handlers,
+      onOpen: () => socket.send(JSON.stringify({ type: "authenticate", token: this.#token })),
+    });
+    return socket;
+  }
+
+  abortRequests(): void {
+    for (const controller of this.#activeRequests) controller.abort();
+  }
+
+  async #send({ method, path, body, timeoutMs = REQUEST_TIMEOUT_MS }: ServerRequest) {
+    const json = body === undefined ? undefined : JSON.stringify(body);
+    const headers: Record<string, string> = { Authorization: `Bearer ${this.#token}` };
+    if (json) headers["Content-Type"] = "application/json";
+    const controller = new AbortController();
+    const uploadMs = (json?.length ?? 0) / SLOWEST_BYTES_PER_MS;
+    const cancelTimeout = this.#scheduler.setTimeout(
+      () => controller.abort(),
+      timeoutMs + uploadMs,
+    );
+    this.#activeRequests.add(controller);
+    try {
+      return await this.#transport.request({
+        method,
+        path,
+        headers,
+        body: json,
+        signal: controller.signal,
+      });
+    } finally {
+      cancelTimeout();
+      this.#activeRequests.delete(controller);
+    }
+  }
+}

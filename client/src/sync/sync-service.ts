@@ -1,0 +1,114 @@
+import { count, max, sql } from "drizzle-orm";
+import { updateDocumentRow } from "../content/storage";
+import type { ClientContext } from "../context";
+import { documents, pendingChanges } from "../database/schema";
+import { readSyncedAt } from "./feed";
+import { isBehindServer } from "./pull";
+import type { SyncEngine } from "./sync-engine";
+
+const FAILURES_UNTIL_NOT_SYNCED = 5;
+
+export type SyncState =
+  | "synced"
+  | "syncing"
+  /** The device has no network. */
+  | "offline"
+  /** The device has a network, but the server doesn't answer. */
+  | "unreachable"
+  /** The server answers, but a change keeps failing. */
+  | "failing"
+  /** The session has ended. The data stays, and sync continues after signing in again. */
+  | "expired";
+
+export interface SyncStatus {
+  state: SyncState;
+  pendingChangeCount: number;
+  /** Documents with revisions still to download. */
+  downloadCount: number;
+  /** Null until the first sync has listed every document. */
+  syncedAt: number | null;
+  /** The documents that show "Not synced". */
+  notSyncedIds: string[];
+}
+
+export class SyncService {
+  readonly #context: ClientContext;
+  readonly #engine: SyncEngine;
+
+  constructor(context: ClientContext, engine: SyncEngine) {
+    this.#context = context;
+    this.#engine = engine;
+  }
+
+  /** Topic: sync. */
+  async getStatus(): Promise<SyncStatus> {
+    const { store, server } = this.#context;
+    const { db } = store;
+    const [queues, refused, [downloads]] = await db.batch([
+      db
+        .select({
+          id: pendingChanges.queueId,
+          length: count(),
+          attempts: max(pendingChanges.attempts),
+        })
+        .from(pendingChanges)
+        .groupBy(pendingChanges.queueId),
+      db
+        .select({ id: documents.id })
+        .from(documents)
+        .where(sql`was_refused`),
+      db.select({ count: count() }).from(documents).where(isBehindServer),
+    ]);
+    const failing = queues.filter(({ attempts }) => (attempts ?? 0) >= FAILURES_UNTIL_NOT_SYNCED);
+    // In an outage only the oldest changes are tried, and the others wait behind them.
+    const isBlocked =
+      server.isOffline ||
+      server.state.isSessionExpired ||
+      (!server.state.isReachable && failing.length > 0);
+    const downloadCount = downloads?.count ?? 0;
+    const syncedAt = await readSyncedAt(db);
+    const isBusy = queues.length > 0 || downloadCount > 0 || syncedAt === null;
+    return {
+      state: this.#getState(failing.length > 0, isBusy),
+      pendingChangeCount: queues.reduce((total, { length }) => total + length, 0),
+      downloadCount,
+      syncedAt,
+      notSyncedIds: [
+        ...new Set([...(isBlocked ? queues : failing), ...refused].map(({ id }) => id)),
+      ],
+    };
+  }
+
+  /** Call when the platform reports a network change. */
+  async setOnline(isOnline: boolean): Promise<void> {
+    this.#context.server.updateState({ hasNetwork: isOnline, isReachable: isOnline });
+    if (isOnline) this.#engine.resume();
+  }
+
+  /** Syncs now. Call when the app returns to the foreground, or the user asks to retry. */
+  async resume(): Promise<void> {
+    this.#engine.resume();
+  }
+
+  /** Resolves once the device has everything that the server has. Rejects when offline. */
+  async refresh(): Promise<void> {
+    await this.#engine.receiveAll();
+  }
+
+  /** Clears the "Not synced" that a refusal left on a document, once the user has seen it. */
+  async dismissRefusal(documentId: string): Promise<void> {
+    await this.#context.store.write((tx) => {
+      updateDocumentRow(tx, documentId, { wasRefused: false });
+      tx.markChanged("sync");
+    });
+  }
+
+  #getState(isFailing: boolean, isBusy: boolean): SyncState {
+    const { server } = this.#context;
+    if (server.state.isSessionExpired) return "expired";
+    if (server.isOffline) return "offline";
+    if (!server.state.isReachable) return "unreachable";
+    if (isFailing) return "failing";
+    return isBusy ? "syncing" : "synced";
+  }
+}

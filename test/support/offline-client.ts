@@ -1,0 +1,32 @@
+import { createClient } from "@sheaf/client";
+import { createId } from "@sheaf/core/ids";
+import { createSqliteAdapter } from "./sqlite-adapter";
+
+const offlineTransport = {
+  request: () => Promise.reject(new TypeError("fetch failed")),
+  connect: () => ({ send() {}, close() {} }),
+};
+
+/** A real client that has never reached a server. */
+export async function createOfflineClient({
+  database = createSqliteAdapter(),
+  userId = createId(),
+  ...options
+} = {}) {
+  const user = {
+    id: userId,
+    email: "maya@example.com",
+    displayName: "Maya",
+    plan: "free",
+    hasPassword: false,
+    createdAt: 0,
+  };
+  const client = await createClient({
+    database,
+    transport: offlineTransport,
+    session: { token: "unused", user },
+    isOnline: false,
+    ...options,
+  });
+  return { client, database, user };
+}
