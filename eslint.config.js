@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
 
-/** The workspaces that each workspace may import. `dev` and `test` may import any. */
+/** The workspaces that each workspace may import. `dev` and tests may import any. */
 const ALLOWED_IMPORTS = {
   core: [],
   formats: ["core"],
@@ -25,6 +25,7 @@ function restrictImports(directory, allowedWorkspaces) {
   };
   return {
     files: [`${directory}/**`],
+    ignores: [`${directory}/test/**`],
     rules: { "no-restricted-imports": ["error", { patterns: [pattern] }] },
   };
 }
