@@ -13,6 +13,7 @@ export const PAPER_STYLES = `
   -webkit-font-smoothing: antialiased;
   -webkit-text-size-adjust: 100%;
 }
+body.page { min-height: 100vh; margin: 0; }
 .page-paper {
   position: relative;
   flex: 1 0 auto;

@@ -9,6 +9,7 @@ export const PRINT_STYLES = `
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }
+  body.page { min-height: 0; }
   .page-paper { max-width: none; padding: 0; background: none; box-shadow: none; }
   .page-paper[data-leaves]::before, .page-paper[data-leaves]::after { content: none; }
   .page-cover { margin: 0 0 24px; border-radius: var(--radius-card); }

@@ -1,0 +1,4 @@
+export type { ReadOptions, ResolvedPage, WriteOptions } from "../content/options";
+export { parseHtml } from "./reader/parse-html";
+export { serializeClipboardHtml } from "./writer/clipboard";
+export { type PageHtmlOptions, renderPageFragment, renderPageHtml } from "./writer/page";

@@ -1,0 +1,46 @@
+// The framed content of code and table blocks.
+import { type Block, getBlockText, readProps } from "@sheaf/core/blocks";
+import { type CodeToken, getLanguageLabel, type Highlighter } from "../../highlight";
+import { formatLineNumbers } from "../../page";
+import { type InlineOptions, renderRuns } from "./inline";
+import { escapeHtml, renderElement, renderStartTag, renderTextElement } from "./markup";
+import { renderTableSections } from "./table";
+
+/** The width of a column that was never resized, beside one that was. */
+const DEFAULT_COLUMN_WIDTH = 140;
+
+function renderTokens(code: string, tokens: CodeToken[]): string {
+  let html = "";
+  let offset = 0;
+  for (const { from, to, kind } of tokens) {
+    html += escapeHtml(code.slice(offset, from));
+    html += renderTextElement("span", { class: `token-${kind}` }, code.slice(from, to));
+    offset = to;
+  }
+  return html + escapeHtml(code.slice(offset));
+}
+
+export function renderCodeFrame(
+  block: Block,
+  highlighters: ReadonlyMap<string, Highlighter>,
+): string {
+  const { language } = readProps("code_block", block.props);
+  const text = getBlockText(block);
+  const tokens = highlighters.get(language)?.(text) ?? [];
+  const header = renderTextElement("div", { class: "code-header" }, getLanguageLabel(language));
+  const code = renderElement("code", {}, renderTokens(text, tokens));
+  const pre = renderElement("pre", { "data-lines": formatLineNumbers(text) }, code);
+  return renderElement("div", { class: "code" }, header + pre);
+}
+
+export function renderTableFrame(block: Block, options: InlineOptions): string {
+  const columns = block.table?.columns ?? [];
+  const isFixed = columns.some(({ width }) => width !== undefined);
+  const cols = columns.map(({ width = DEFAULT_COLUMN_WIDTH }) => renderStartTag("col", { width }));
+  const colgroup = isFixed ? renderElement("colgroup", {}, cols.join("")) : "";
+  const sections = renderTableSections(block, (tag, runs, align) =>
+    renderElement(tag, { "data-align": align }, renderRuns(runs, options)),
+  );
+  const table = renderElement("table", { "data-fixed": isFixed }, colgroup + sections);
+  return renderElement("div", { class: "table-scroll" }, table);
+}

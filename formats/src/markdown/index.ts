@@ -1,0 +1,4 @@
+export type { ReadOptions, ResolvedPage, WriteOptions } from "../content/options";
+export { parseDelimitedText } from "./reader/delimited-text";
+export { type MarkdownReadOptions, parseMarkdown } from "./reader/parse-markdown";
+export { serializeMarkdown } from "./writer/serialize-markdown";
