@@ -38,15 +38,18 @@ export function createAnchor(
   };
 }
 
-/** Null if the anchor's text has not arrived yet. */
+/**
+ * Null if the anchor's text has not arrived yet. Only the replica that undid a deletion can follow
+ * it to the restored text, so `followsUndo` is for anchors that no other replica resolves.
+ */
 export function resolveAnchor(
   model: DocumentModel,
   { ownerId, position }: Anchor,
+  followsUndo = false,
 ): TextPosition | null {
   if (!position) return { id: ownerId, offset: 0 };
-  // Only the replica that undid a deletion could follow it, so no replica does.
   const relative = Y.createRelativePositionFromJSON(position);
-  const absolute = Y.createAbsolutePositionFromRelativePosition(relative, model.doc, false);
+  const absolute = Y.createAbsolutePositionFromRelativePosition(relative, model.doc, followsUndo);
   if (!(absolute?.type instanceof Y.Text)) return null;
   const containsPosition = ({ stream, start, length }: Segment) =>
     stream === absolute.type && start <= absolute.index && absolute.index <= start + length;

@@ -1,0 +1,30 @@
+import type { BlockType } from "@sheaf/core/blocks";
+import { bullet } from "./bullet";
+import { callout } from "./callout";
+import { checklist } from "./checklist";
+import { codeBlock } from "./code-block";
+import type { BlockDefinition } from "./definition";
+import { divider } from "./divider";
+import { heading } from "./heading";
+import { numbered } from "./numbered";
+import { pageLink } from "./page-link";
+import { paragraph } from "./paragraph";
+import { quote } from "./quote";
+import { table } from "./table";
+import { toggle } from "./toggle";
+
+/** `paragraph` is first, which makes it the schema's default block. */
+export const BLOCK_DEFINITIONS: Record<BlockType, BlockDefinition> = {
+  paragraph,
+  heading,
+  bullet,
+  numbered,
+  checklist,
+  toggle,
+  quote,
+  callout,
+  code_block: codeBlock,
+  divider,
+  table,
+  page_link: pageLink,
+};

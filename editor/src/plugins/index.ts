@@ -1,0 +1,40 @@
+import { BLOCK_TYPES } from "@sheaf/core/blocks";
+import { gapCursor } from "prosemirror-gapcursor";
+import { Plugin } from "prosemirror-state";
+import { tableEditing } from "prosemirror-tables";
+import type { NodeViewConstructor } from "prosemirror-view";
+import { BLOCK_DEFINITIONS } from "../blocks";
+import { createBlockView } from "../blocks/block-view";
+import type { EditorContext } from "../context";
+import { createEditGuardPlugin } from "./edit-guard";
+import { createKeyPlugins } from "./keys";
+import { createLinkClicksPlugin } from "./link-clicks";
+import { createPlaceholderPlugin } from "./placeholder";
+import { createShorthandPlugins } from "./shorthand";
+import { createWindowingPlugin } from "./windowing";
+
+function createBlockViewsPlugin(context: EditorContext): Plugin {
+  const nodeViews: Record<string, NodeViewConstructor> = {};
+  for (const type of BLOCK_TYPES) {
+    nodeViews[type] =
+      BLOCK_DEFINITIONS[type].createView?.(context) ?? ((node) => createBlockView(node));
+  }
+  return new Plugin({ props: { nodeViews } });
+}
+
+/** The plugins of the document body. Earlier ones handle an event first. */
+export function createBodyPlugins(context: EditorContext): Plugin[] {
+  return [
+    createEditGuardPlugin(context),
+    createWindowingPlugin(context),
+    createBlockViewsPlugin(context),
+    ...Object.values(BLOCK_DEFINITIONS).flatMap((each) => each.createPlugins?.(context) ?? []),
+    createLinkClicksPlugin(context),
+    ...createShorthandPlugins(),
+    ...createKeyPlugins(context),
+    ...(context.isEditable ? [createPlaceholderPlugin()] : []),
+    gapCursor(),
+    // Last, as its documentation advises, because it handles arrow keys and the mouse broadly.
+    tableEditing({ allowTableNodeSelection: true }),
+  ];
+}

@@ -1,0 +1,154 @@
+import { BLOCK_TYPES, type Marks } from "@sheaf/core/blocks";
+import { chainCommands, deleteSelection, selectAll } from "prosemirror-commands";
+import { undoInputRule } from "prosemirror-inputrules";
+import { keydownHandler, keymap } from "prosemirror-keymap";
+import { Plugin, Selection, type Command } from "prosemirror-state";
+import type { HistoryDirection } from "../binding/history";
+import { BLOCK_DEFINITIONS } from "../blocks";
+import { setBlockType } from "../commands/block-type";
+import { indentBlocks, outdentBlocks } from "../commands/indent";
+import {
+  clearBlockFormat,
+  findBlockWithCaretAt,
+  joinBackward,
+  joinForward,
+} from "../commands/join";
+import { toggleNamedMark } from "../commands/marks";
+import {
+  insertLineBreak,
+  insertParagraphBelow,
+  leaveEmptyBlock,
+  splitBlock,
+} from "../commands/split";
+import type { EditorContext } from "../context";
+import { BLOCK_DEPTH, countBlocks, getBlockEnd } from "../document/block-queries";
+import { MARK_DEFINITIONS } from "../schema/marks";
+
+type KeysContext = Pick<EditorContext, "applyHistoryStep" | "focusTitle">;
+
+/** Keeps the browser from handling the key, which for Tab would move the focus. */
+const consumeKey: Command = () => true;
+
+/** Tab indents, so keyboard users need another way out of the editor. */
+const blurEditor: Command = (_state, _dispatch, view) => {
+  view?.dom.blur();
+  return true;
+};
+
+const BLOCK_TYPE_KEYS: Record<string, Command> = {
+  "Mod-Alt-0": setBlockType("paragraph"),
+  "Mod-Alt-1": setBlockType("heading", { level: 1 }),
+  "Mod-Alt-2": setBlockType("heading", { level: 2 }),
+  "Mod-Alt-3": setBlockType("heading", { level: 3 }),
+  "Mod-Shift-7": setBlockType("numbered"),
+  "Mod-Shift-8": setBlockType("bullet"),
+  "Mod-Shift-9": setBlockType("checklist"),
+};
+
+const MARK_KEYS: Record<string, Command> = Object.fromEntries(
+  Object.entries(MARK_DEFINITIONS).flatMap(([name, { shortcuts }]) =>
+    shortcuts.map((shortcut) => [
+      shortcut,
+      chainCommands(toggleNamedMark(name as keyof Marks), consumeKey),
+    ]),
+  ),
+);
+
+/** The title and the body share one history, so both use this plugin. */
+export function createHistoryPlugin(context: Pick<EditorContext, "applyHistoryStep">): Plugin {
+  const applyStep = (direction: HistoryDirection) => {
+    context.applyHistoryStep(direction);
+    return true;
+  };
+  return new Plugin({
+    props: {
+      handleKeyDown: keydownHandler({
+        "Mod-z": () => applyStep("undo"),
+        "Mod-Shift-z": () => applyStep("redo"),
+        "Mod-y": () => applyStep("redo"),
+      }),
+      handleDOMEvents: {
+        // The Edit menu and the undo gestures of iOS.
+        beforeinput(_view, event) {
+          if (!event.inputType.startsWith("history")) return false;
+          event.preventDefault();
+          return applyStep(event.inputType === "historyUndo" ? "undo" : "redo");
+        },
+      },
+    },
+  });
+}
+
+function createBlockKeysPlugin(): Plugin {
+  const handlers = new Map<string, ReturnType<typeof keydownHandler>>(
+    BLOCK_TYPES.map((type) => [type, keydownHandler(BLOCK_DEFINITIONS[type].keys ?? {})]),
+  );
+  return new Plugin({
+    props: {
+      handleKeyDown(view, event) {
+        const { $from } = view.state.selection;
+        if ($from.depth < BLOCK_DEPTH) return false;
+        return handlers.get($from.node(BLOCK_DEPTH).type.name)?.(view, event);
+      },
+    },
+  });
+}
+
+export function createKeyPlugins(context: KeysContext): Plugin[] {
+  const moveToTitle =
+    (direction: "up" | "left"): Command =>
+    ({ doc, selection }, _dispatch, view) => {
+      const { $from } = Selection.atStart(doc);
+      const isAtStart = selection.$from.parent.isTextblock
+        ? selection.$from.sameParent($from) && view?.endOfTextblock(direction)
+        : selection.from <= $from.pos;
+      if (!selection.empty || !isAtStart) return false;
+      context.focusTitle();
+      return true;
+    };
+
+  /** Follows `joinBackward`, so it applies only to the first block. */
+  const deleteToTitle: Command = (state, dispatch) => {
+    const block = findBlockWithCaretAt(state, "start");
+    if (!block) return false;
+    if (!block.node.content.size && countBlocks(state.doc) > 1) {
+      dispatch?.(state.tr.delete(block.pos, getBlockEnd(block)));
+    }
+    context.focusTitle();
+    return true;
+  };
+
+  const deleteBackward = chainCommands(
+    deleteSelection,
+    clearBlockFormat,
+    joinBackward,
+    deleteToTitle,
+  );
+  const deleteForward = chainCommands(deleteSelection, joinForward);
+  const generalKeys = keymap({
+    Enter: chainCommands(leaveEmptyBlock, splitBlock),
+    "Shift-Enter": insertLineBreak,
+    "Mod-Enter": insertParagraphBelow,
+    Backspace: deleteBackward,
+    "Shift-Backspace": deleteBackward,
+    "Mod-Backspace": deleteBackward,
+    "Alt-Backspace": deleteBackward,
+    Delete: deleteForward,
+    "Mod-Delete": deleteForward,
+    "Alt-Delete": deleteForward,
+    Tab: chainCommands(indentBlocks, consumeKey),
+    "Shift-Tab": chainCommands(outdentBlocks, consumeKey),
+    ArrowUp: moveToTitle("up"),
+    ArrowLeft: moveToTitle("left"),
+    Escape: blurEditor,
+    "Mod-a": selectAll,
+    ...BLOCK_TYPE_KEYS,
+    ...MARK_KEYS,
+  });
+  return [
+    createHistoryPlugin(context),
+    keymap({ Backspace: undoInputRule }),
+    createBlockKeysPlugin(),
+    generalKeys,
+  ];
+}

@@ -1,0 +1,57 @@
+import type { EditorCommand } from "@sheaf/core/editor-messages";
+import { setPageProps } from "@sheaf/core/model";
+import { Selection, type Command } from "prosemirror-state";
+import type { EditorView } from "prosemirror-view";
+import { setBlockType } from "../commands/block-type";
+import { indentBlocks, outdentBlocks } from "../commands/indent";
+import { toggleNamedMark } from "../commands/marks";
+import type { EditorContext } from "../context";
+import { findBlockById } from "../document/block-queries";
+
+function revealBlock({ binding }: EditorContext, view: EditorView, blockId: string): void {
+  // A block that was joined onto another is revealed as part of that one.
+  const currentId = binding.model.store.layout.findBlock(blockId)?.id;
+  const { doc, tr } = view.state;
+  const block = currentId && findBlockById(doc, currentId);
+  if (!block) return;
+  view.dispatch(tr.setSelection(Selection.near(doc.resolve(block.pos)))); // This renders its chunk.
+  const dom = view.nodeDOM(block.pos);
+  if (dom instanceof Element) dom.scrollIntoView({ block: "center" });
+}
+
+function blurEditor({ frame }: EditorContext): void {
+  const element = document.activeElement;
+  if (element instanceof HTMLElement && frame.scroller.contains(element)) element.blur();
+}
+
+export function runHostCommand(
+  context: EditorContext,
+  view: EditorView,
+  command: EditorCommand,
+): void {
+  const runInBody = (bodyCommand: Command) => void bodyCommand(view.state, view.dispatch, view);
+  switch (command.name) {
+    case "undo":
+    case "redo":
+      return context.applyHistoryStep(command.name);
+    case "indent":
+      return runInBody(indentBlocks);
+    case "outdent":
+      return runInBody(outdentBlocks);
+    case "toggleMark":
+      return runInBody(toggleNamedMark(command.mark));
+    case "setBlockType":
+      return runInBody(setBlockType(command.type, command.props));
+    case "setPageProps":
+      if (context.isEditable) setPageProps(context.binding.model, command.props);
+      return;
+    case "focus":
+      return command.target === "title" ? context.focusTitle() : context.focusBody();
+    case "blur":
+      return blurEditor(context);
+    case "revealBlock":
+      return revealBlock(context, view, command.blockId);
+    default:
+      return command satisfies never;
+  }
+}

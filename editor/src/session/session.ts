@@ -1,0 +1,156 @@
+import type {
+  EditorCommand,
+  EditorConfig,
+  EditorMessage,
+  HostMessage,
+} from "@sheaf/core/editor-messages";
+import { openDocumentModel, readPageProps } from "@sheaf/core/model";
+import { Selection } from "prosemirror-state";
+import type { EditorView } from "prosemirror-view";
+import { Binding } from "../binding/binding";
+import type { HistoryDirection } from "../binding/history";
+import { selectDocumentEnd } from "../commands/split";
+import type { EditorContext, SessionMessage } from "../context";
+import { schema } from "../schema";
+import { createBodyView, getScrollProps } from "./body-view";
+import { EditReporter } from "./edit-reporter";
+import { runHostCommand } from "./host-commands";
+import type { PageFrame } from "./page-frame";
+import { preserveScrollPosition } from "./scroll-anchor";
+import { createTitleView } from "./title-view";
+
+/** ProseMirror can end a composition without any event, so held updates are retried on a timer. */
+const COMPOSITION_POLL_MS = 100;
+
+/** One open document: its model, its two views and their connection to the host. */
+export class Session implements EditorContext {
+  readonly id: string;
+  readonly documentId: string;
+  readonly isEditable: boolean;
+  readonly binding: Binding;
+  readonly frame: PageFrame;
+  config: EditorConfig;
+
+  readonly #sendToHost: (message: EditorMessage) => void;
+  readonly #reporter: EditReporter;
+  readonly #title: EditorView;
+  readonly #body: EditorView;
+  readonly #listeners = new AbortController();
+  readonly #resizeObserver = new ResizeObserver(() => this.#revealCaret());
+  #compositionTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    message: Extract<HostMessage, { type: "open" }>,
+    frame: PageFrame,
+    config: EditorConfig,
+    send: (message: EditorMessage) => void,
+  ) {
+    this.id = message.sessionId;
+    this.documentId = message.documentId;
+    this.isEditable = message.isEditable;
+    this.frame = frame;
+    this.config = config;
+    this.#sendToHost = send;
+    this.binding = new Binding(openDocumentModel(message.updates), schema);
+    this.#reporter = new EditReporter(this);
+    this.#showPageStyle();
+    this.#title = createTitleView(this);
+    this.#body = createBodyView(this);
+    this.#addListeners();
+  }
+
+  send(message: SessionMessage): void {
+    this.#sendToHost({ ...message, sessionId: this.id });
+  }
+
+  receiveUpdates(updates: readonly Uint8Array[]): void {
+    this.binding.receiveUpdates(updates);
+    clearTimeout(this.#compositionTimer);
+    if (!this.#isComposing()) return;
+    this.#compositionTimer = setTimeout(() => this.receiveUpdates([]), COMPOSITION_POLL_MS);
+  }
+
+  applyConfig(config: EditorConfig): void {
+    const hasInsetGrown = config.bottomInset > this.config.bottomInset;
+    this.config = config;
+    this.#body.setProps(getScrollProps(config));
+    this.binding.dispatch(this.binding.state.tr);
+    if (hasInsetGrown) this.#revealCaret();
+  }
+
+  runCommand(command: EditorCommand): void {
+    runHostCommand(this, this.#body, command);
+  }
+
+  focusTitle(): void {
+    const { tr, doc } = this.#title.state;
+    this.#title.focus();
+    this.#title.dispatch(tr.setSelection(Selection.atEnd(doc)).scrollIntoView());
+  }
+
+  focusBody(edge?: "start" | "end"): void {
+    this.#body.focus();
+    const { state, dispatch } = this.binding;
+    if (edge === "end") selectDocumentEnd(state, dispatch);
+    if (edge === "start")
+      dispatch(state.tr.setSelection(Selection.atStart(state.doc)).scrollIntoView());
+  }
+
+  applyHistoryStep(direction: HistoryDirection): void {
+    const views = [this.#title, this.#body];
+    const oldDocs = views.map(({ state }) => state.doc);
+    this.binding.applyHistoryStep(direction);
+    const changedView = views.find(({ state }, index) => state.doc !== oldDocs[index]);
+    if (!changedView || changedView.hasFocus() || !views.some((view) => view.hasFocus())) return;
+    changedView.focus();
+    changedView.dispatch(changedView.state.tr.scrollIntoView());
+  }
+
+  close(): void {
+    this.#listeners.abort();
+    this.#resizeObserver.disconnect();
+    clearTimeout(this.#compositionTimer);
+    this.binding.flushUpdates(); // The host awaits the projection of updates that were held.
+    this.#reporter.flushReport();
+    this.#title.destroy();
+    this.#body.destroy();
+    this.binding.model.destroy();
+  }
+
+  #addListeners(): void {
+    const { binding, frame } = this;
+    binding.delegate = {
+      isComposing: () => this.#isComposing(),
+      onStateChange: (state) => this.#body.updateState(state),
+      wrapRemoteChange: (apply) => {
+        preserveScrollPosition(frame.scroller, apply);
+        this.#reporter.scheduleReport();
+      },
+    };
+    binding.model.page.observe(() => this.#showPageStyle());
+    this.#resizeObserver.observe(frame.scroller);
+    const { signal } = this.#listeners;
+    frame.paper.addEventListener("mousedown", (event) => this.#focusBelowBody(event), { signal });
+    frame.paper.addEventListener("focusin", () => binding.history.closeStep(), { signal });
+  }
+
+  #isComposing(): boolean {
+    return !this.#listeners.signal.aborted && (this.#title.composing || this.#body.composing);
+  }
+
+  #showPageStyle(): void {
+    this.frame.page.dataset.style = readPageProps(this.binding.model).style;
+  }
+
+  /** The virtual keyboard either shrinks the editor or covers part of it. */
+  #revealCaret(): void {
+    if (this.#body.hasFocus()) this.binding.dispatch(this.binding.state.tr.scrollIntoView());
+  }
+
+  #focusBelowBody(event: MouseEvent): void {
+    if (!this.isEditable || event.target !== this.frame.paper || event.button !== 0) return;
+    if (event.clientY < this.#body.dom.getBoundingClientRect().bottom) return;
+    event.preventDefault();
+    this.focusBody("end");
+  }
+}
