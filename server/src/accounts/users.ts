@@ -1,0 +1,78 @@
+import { hash } from "@node-rs/argon2";
+import { createId } from "@sheaf/core/ids";
+import type { User } from "@sheaf/core/records";
+import type { Store, WriteTransaction } from "../database/store";
+import type { Queries, Tables } from "../database/tables";
+import { purgeOwnedDocuments } from "../documents/trash";
+import { announceWaitingInvitations } from "../sharing/invitations";
+import { announceMemberships, removeMemberships } from "../sharing/members";
+import { createPersonalSpace } from "../spaces/space-entity";
+
+type UserRow = Tables["users"];
+
+export function presentUser({
+  id,
+  email,
+  displayName,
+  plan,
+  passwordHash,
+  createdAt,
+}: UserRow): User {
+  return { id, email, displayName, plan, hasPassword: passwordHash !== null, createdAt };
+}
+
+export function findUserByEmail(queries: Queries, email: string): Promise<UserRow | undefined> {
+  return queries.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
+}
+
+export async function createUser(transaction: WriteTransaction, email: string): Promise<UserRow> {
+  const user: UserRow = {
+    id: createId(),
+    email,
+    displayName: "",
+    plan: "free",
+    passwordHash: null,
+    createdAt: transaction.now,
+  };
+  await transaction.queries.insertInto("users").values(user).execute();
+  await createPersonalSpace(transaction, user.id);
+  await announceWaitingInvitations(transaction, user);
+  return user;
+}
+
+async function updateUser(
+  transaction: WriteTransaction,
+  userId: string,
+  columns: Partial<UserRow>,
+): Promise<User> {
+  const row = await transaction.queries
+    .updateTable("users")
+    .set(columns)
+    .where("id", "=", userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  transaction.feedUserIds.add(userId);
+  return presentUser(row);
+}
+
+export async function renameUser(
+  transaction: WriteTransaction,
+  userId: string,
+  displayName: string,
+): Promise<User> {
+  await announceMemberships(transaction, userId);
+  return updateUser(transaction, userId, { displayName });
+}
+
+export async function setPassword(store: Store, userId: string, password: string): Promise<User> {
+  // Keyboards differ in how they encode an accented letter.
+  const passwordHash = await hash(password.normalize());
+  return store.write((transaction) => updateUser(transaction, userId, { passwordHash }));
+}
+
+/** Deletes the user's documents and memberships. The foreign keys delete the rest. */
+export async function deleteUser(transaction: WriteTransaction, user: User): Promise<void> {
+  await purgeOwnedDocuments(transaction, user.id);
+  await removeMemberships(transaction, user.email);
+  await transaction.queries.deleteFrom("users").where("id", "=", user.id).execute();
+}

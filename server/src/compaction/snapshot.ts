@@ -1,0 +1,76 @@
+import type { DocumentSummary } from "@sheaf/core/blocks";
+import { openDocumentModel, projectSummary } from "@sheaf/core/model";
+import * as Y from "yjs";
+
+export interface SnapshotInput {
+  snapshot: Uint8Array | null;
+  updates: { revision: number; data: Uint8Array }[];
+}
+
+export interface Snapshot {
+  data: Uint8Array;
+  summary: DocumentSummary;
+  /** The updates that could not be applied, and that the snapshot leaves out. */
+  failedRevisions: number[];
+}
+
+export interface SnapshotBuilder {
+  build(input: SnapshotInput): Promise<Snapshot>;
+  close(): Promise<void>;
+}
+
+function loadDocument(updates: Uint8Array[]): Y.Doc {
+  const document = new Y.Doc();
+  document.transact(() => {
+    for (const update of updates) Y.applyUpdate(document, update);
+  });
+  return document;
+}
+
+/** Null when the updates do not apply, or when their snapshot does not load to the same state. */
+function tryMerge({ snapshot, updates }: SnapshotInput): Uint8Array | null {
+  const log = updates.map((update) => update.data);
+  try {
+    const document = loadDocument(snapshot ? [snapshot, ...log] : log);
+    const data = Y.encodeStateAsUpdate(document);
+    const reloadedState = Y.decodeStateVector(Y.encodeStateVector(loadDocument([data])));
+    const state = Y.decodeStateVector(Y.encodeStateVector(document));
+    const isComplete = [...state].every(
+      ([client, clock]) => (reloadedState.get(client) ?? 0) >= clock,
+    );
+    return isComplete ? data : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Bisects for the first update that makes the merge fail. */
+function findFailingIndex({ snapshot, updates }: SnapshotInput): number {
+  let passingCount = 0;
+  let failingCount = updates.length;
+  while (failingCount - passingCount > 1) {
+    const count = Math.floor((passingCount + failingCount) / 2);
+    if (tryMerge({ snapshot, updates: updates.slice(0, count) })) passingCount = count;
+    else failingCount = count;
+  }
+  return passingCount;
+}
+
+/** Merges a log into its snapshot. Passing through a Y.Doc discards the deleted text. */
+export function buildSnapshot(input: SnapshotInput): Snapshot {
+  const remaining = { snapshot: input.snapshot, updates: [...input.updates] };
+  const failedRevisions: number[] = [];
+  let data = tryMerge(remaining);
+  while (!data) {
+    const [failed] = remaining.updates.splice(findFailingIndex(remaining), 1);
+    if (!failed) throw new Error("The stored snapshot does not load");
+    failedRevisions.push(failed.revision);
+    data = tryMerge(remaining);
+  }
+  return { data, summary: projectSummary(openDocumentModel([data])), failedRevisions };
+}
+
+/** Builds on the calling thread: no start-up cost, but a large document blocks the server. */
+export function createInlineSnapshotBuilder(): SnapshotBuilder {
+  return { build: async (input) => buildSnapshot(input), close: () => Promise.resolve() };
+}

@@ -1,0 +1,84 @@
+import { Kysely, PostgresDialect, sql } from "kysely";
+import pg from "pg";
+import { RateLimiterPostgres } from "rate-limiter-flexible";
+import type { Database, NotificationChannel } from "./database";
+import type { Tables } from "./tables";
+
+const CHANNEL_NAME = "sheaf_commits";
+const RECONNECT_DELAY_MS = 1000;
+const CONNECTION_TIMEOUT_MS = 10_000;
+/** Releases the commit counter's lock when a process freezes while holding it. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+export function openPostgresDatabase(url: string): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const config: pg.ClientConfig = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  };
+  const pool = new pg.Pool(config);
+  // A lost connection fails its query and is replaced. Unhandled, its event would end the process.
+  const ignoreError = () => {};
+  pool.on("error", ignoreError).on("connect", (client) => client.on("error", ignoreError));
+
+  const queries = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return {
+    queries,
+    channel: createChannel(config),
+    readSnapshot: (read) =>
+      queries.transaction().setIsolationLevel("repeatable read").execute(read),
+    async lockSchema(transaction) {
+      await sql`select pg_advisory_xact_lock(hashtext(current_schema()))`.execute(transaction);
+    },
+    createRateLimiter: (options) =>
+      new RateLimiterPostgres({
+        ...options,
+        storeClient: pool,
+        storeType: "pool",
+        tableName: "rateLimits",
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+      }),
+    close: () => queries.destroy(),
+  };
+}
+
+function createChannel(config: pg.ClientConfig): NotificationChannel {
+  return {
+    async notify(transaction, commitNumber) {
+      await sql`select pg_notify(${CHANNEL_NAME}, ${String(commitNumber)})`.execute(transaction);
+    },
+    listen(onCommit, onError) {
+      let isStopped = false;
+      let reconnectTimer: NodeJS.Timeout | undefined;
+      let currentClient = connectClient();
+
+      function connectClient(): pg.Client {
+        const client = new pg.Client(config);
+        client.on("notification", ({ payload }) => onCommit(Number(payload)));
+        client.on("error", onError);
+        client.once("end", () => {
+          if (isStopped) return;
+          reconnectTimer = setTimeout(() => (currentClient = connectClient()), RECONNECT_DELAY_MS);
+        });
+        client
+          .connect()
+          .then(() => client.query(`listen ${CHANNEL_NAME}`))
+          .catch((error: unknown) => {
+            if (!isStopped) onError(error);
+          });
+        return client;
+      }
+
+      return () => {
+        isStopped = true;
+        clearTimeout(reconnectTimer);
+        return currentClient.end();
+      };
+    },
+  };
+}

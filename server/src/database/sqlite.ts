@@ -1,0 +1,27 @@
+import { mkdirSync } from "node:fs";
+import { dirname } from "node:path";
+import Sqlite from "better-sqlite3";
+import { Kysely, SqliteDialect } from "kysely";
+import { RateLimiterMemory } from "rate-limiter-flexible";
+import type { Database } from "./database";
+import type { Tables } from "./tables";
+
+/** Opens or creates the database file at `path`, or a temporary database for ":memory:". */
+export function openSqliteDatabase(path: string): Database {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  const connection = new Sqlite(path);
+  connection.pragma("journal_mode = WAL");
+  // An acknowledged commit must survive a power cut. macOS flushes only with `fullfsync`.
+  connection.pragma("synchronous = FULL");
+  connection.pragma("fullfsync = ON");
+  connection.pragma("foreign_keys = ON");
+  const queries = new Kysely<Tables>({ dialect: new SqliteDialect({ database: connection }) });
+  return {
+    queries,
+    channel: null,
+    readSnapshot: (read) => queries.transaction().execute(read),
+    lockSchema: () => Promise.resolve(),
+    createRateLimiter: (options) => new RateLimiterMemory(options),
+    close: () => queries.destroy(),
+  };
+}

@@ -1,0 +1,107 @@
+// The rows of every table. Times are milliseconds since the Unix epoch.
+import type { Role } from "@sheaf/core/permissions";
+import type {
+  DocumentKind,
+  DocumentScopedRecords,
+  MemberRecord,
+  RecordEntity,
+  User,
+  UserScopedRecords,
+} from "@sheaf/core/records";
+import type { Generated, Kysely } from "kysely";
+
+/** SQLite has no boolean type. */
+export type SqlBoolean = 0 | 1;
+
+interface WritableRecordColumns {
+  id: string;
+  version: number;
+  /** The last accepted change, so that its repetition is recognised. */
+  lastChangeId: string | null;
+}
+
+export interface Tables {
+  migrations: { name: string };
+  /** One row. Every write transaction locks it, so `commitNumber` order is commit order. */
+  serverState: { commitNumber: number; epoch: string; signingSecret: string };
+  /** The events of recent commits, for the other server processes. */
+  commitLog: { commitNumber: number; events: string; createdAt: number };
+  /** Written by rate-limiter-flexible, on PostgreSQL only. `expire` is system time. */
+  rateLimits: { key: string; points: number; expire: number | null };
+  users: Omit<User, "hasPassword"> & { passwordHash: string | null };
+  sessions: {
+    id: string;
+    userId: string;
+    deviceName: string;
+    createdAt: number;
+    lastSeenAt: number;
+  };
+  signInCodes: { email: string; codeHash: string; expiresAt: number; attemptCount: number };
+  /** The feed's index of user-scoped records. */
+  userRecords: {
+    userId: string;
+    entity: keyof UserScopedRecords;
+    recordId: string;
+    commitNumber: number;
+  };
+  /** The pull's index of document-scoped records. */
+  documentRecords: {
+    documentId: string;
+    entity: keyof DocumentScopedRecords;
+    recordId: string;
+    revision: number;
+  };
+  tombstones: { entity: RecordEntity; id: string; ownerId: string };
+  spaces: WritableRecordColumns & { ownerId: string; name: string };
+  preferences: WritableRecordColumns & { userId: string; key: string; value: string };
+  documents: WritableRecordColumns & {
+    spaceId: string;
+    ownerId: string;
+    parentId: string | null;
+    kind: DocumentKind;
+    sortKey: string;
+    /** 1 at the top level. */
+    depth: number;
+    deletedAt: number | null;
+    /** The document or one of its ancestors has `deletedAt`. */
+    isInTrash: SqlBoolean;
+    createdAt: number;
+    /** The `DocumentSummary` of the snapshot, as JSON. */
+    summary: string | null;
+  };
+  /** The counters that each edit changes, in a narrow row of their own. */
+  documentHeads: {
+    documentId: string;
+    revision: Generated<number>;
+    /** The last revision that was a content update. */
+    contentRevision: Generated<number>;
+    snapshotRevision: Generated<number>;
+    /** The last revision that the readers' feeds announce. */
+    feedRevision: Generated<number>;
+    snapshotBytes: Generated<number>;
+    logBytes: Generated<number>;
+    /** No process starts a background compaction before this time. */
+    leaseExpiresAt: Generated<number>;
+    updatedAt: number;
+  };
+  updates: { documentId: string; revision: number; data: Buffer };
+  /** Updates that compaction could not apply. They are kept, but never served. */
+  quarantinedUpdates: Tables["updates"];
+  snapshots: { documentId: string; data: Buffer };
+  access: {
+    userId: string;
+    documentId: string;
+    /** Null once revoked or purged. The row stays, so that the feed reports the removal. */
+    role: Role | null;
+    commitNumber: number;
+    /** The `contentRevision` at the grant. The user never receives the log up to it. */
+    grantRevision: number;
+  };
+  members: Omit<MemberRecord, "displayName" | "status"> & {
+    documentTitle: string;
+    inviterName: string;
+    createdAt: number;
+  };
+}
+
+export type Queries = Kysely<Tables>;

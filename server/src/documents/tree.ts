@@ -1,0 +1,82 @@
+import type { DocumentSummary } from "@sheaf/core/blocks";
+import type { Role } from "@sheaf/core/permissions";
+import type { DocumentRecord } from "@sheaf/core/records";
+import type { Queries, Tables } from "../database/tables";
+
+export type DocumentRow = Tables["documents"];
+export type DocumentWithRole = DocumentRow & { role: Role | null };
+export type TreeNode = Pick<DocumentRow, "id" | "parentId" | "depth" | "deletedAt">;
+
+const NODE_COLUMNS = [
+  "documents.id",
+  "documents.parentId",
+  "documents.depth",
+  "documents.deletedAt",
+] as const;
+
+export function presentDocument(row: DocumentRecord): DocumentRecord {
+  const { id, version, spaceId, ownerId, parentId, kind, sortKey, deletedAt, createdAt } = row;
+  return { id, version, spaceId, ownerId, parentId, kind, sortKey, deletedAt, createdAt };
+}
+
+export function parseSummary({ summary }: Pick<DocumentRow, "summary">): DocumentSummary | null {
+  return summary === null ? null : (JSON.parse(summary) as DocumentSummary);
+}
+
+/** The document, with the role that `userId` has on it. */
+export function findDocument(
+  queries: Queries,
+  userId: string,
+  documentId: string,
+): Promise<DocumentWithRole | undefined> {
+  return queries
+    .selectFrom("documents")
+    .leftJoin("access", (join) =>
+      join.onRef("access.documentId", "=", "documents.id").on("access.userId", "=", userId),
+    )
+    .selectAll("documents")
+    .select("access.role")
+    .where("documents.id", "=", documentId)
+    .executeTakeFirst();
+}
+
+/** The document `rootId` and its descendants, parents first. */
+export function loadSubtree(queries: Queries, rootId: string): Promise<TreeNode[]> {
+  return queries
+    .withRecursive("subtree", (builder) =>
+      builder
+        .selectFrom("documents")
+        .select(NODE_COLUMNS)
+        .where("id", "=", rootId)
+        .unionAll(
+          builder
+            .selectFrom("subtree")
+            .innerJoin("documents", "documents.parentId", "subtree.id")
+            .select(NODE_COLUMNS),
+        ),
+    )
+    .selectFrom("subtree")
+    .selectAll()
+    .orderBy("depth")
+    .execute();
+}
+
+/** The document `documentId` and its ancestors. */
+export function loadAncestry(queries: Queries, documentId: string): Promise<TreeNode[]> {
+  return queries
+    .withRecursive("ancestry", (builder) =>
+      builder
+        .selectFrom("documents")
+        .select(NODE_COLUMNS)
+        .where("id", "=", documentId)
+        .unionAll(
+          builder
+            .selectFrom("ancestry")
+            .innerJoin("documents", "documents.id", "ancestry.parentId")
+            .select(NODE_COLUMNS),
+        ),
+    )
+    .selectFrom("ancestry")
+    .selectAll()
+    .execute();
+}

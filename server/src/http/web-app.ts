@@ -1,0 +1,27 @@
+import { extname } from "node:path";
+import { serveStatic } from "@hono/node-server/serve-static";
+import { Hono } from "hono";
+
+/** The web build puts a content hash in the name of every file in these directories. */
+const HASHED_FILE_PATTERN = /^\/(_expo\/static|assets|static)\/.+\.\w+$/;
+
+/** Serves the built web app in `directory`, preferring a file's `.br` or `.gz` sibling. */
+export function createWebAppRoutes(directory: string): Hono {
+  const serveFile = serveStatic({ root: directory, precompressed: true });
+  const serveIndex = serveStatic({ root: directory, path: "index.html", precompressed: true });
+
+  return new Hono().get("*", (context, next) => {
+    const { path } = context.req;
+    const isImmutable = HASHED_FILE_PATTERN.test(path);
+    context.header(
+      "Cache-Control",
+      isImmutable ? "public, max-age=31536000, immutable" : "no-cache",
+    );
+    // A path without an extension is a screen. A missing file is never answered with HTML.
+    const servePath = extname(path) === "" ? serveIndex : serveFile;
+    return servePath(context, () => {
+      context.header("Cache-Control", "no-store");
+      return next();
+    });
+  });
+}

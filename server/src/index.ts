@@ -1,0 +1,24 @@
+export { createSmtpSender } from "./adapters/smtp";
+export { createInlineSnapshotBuilder, type SnapshotBuilder } from "./compaction/snapshot";
+export type { Database } from "./database/database";
+export { openDatabase } from "./database/open";
+export { openPostgresDatabase } from "./database/postgres";
+export { openSqliteDatabase } from "./database/sqlite";
+export type { ListeningAddress, ListenOptions } from "./http/listener";
+export { createWebAppRoutes } from "./http/web-app";
+export { createLogger } from "./logger";
+export type { Mail, MailSender } from "./mail/mail-queue";
+export { createServer, type Server, type ServerOptions } from "./server";
+export {
+  parseSettings,
+  SettingsError,
+  type ServerSettings,
+  type Settings,
+} from "./settings/environment";
+export {
+  scaleRateLimits,
+  type Clock,
+  type Limits,
+  type RateLimits,
+  type Timings,
+} from "./settings/tuning";

@@ -1,0 +1,62 @@
+// Each job finds its work in the database, so any process finishes what a crashed one left.
+import { deleteExpiredCodes } from "../accounts/codes";
+import { revokeExpiredSessions } from "../accounts/sessions";
+import { announceRevisions } from "../content/announce-revisions";
+import { pruneCommitLog, type Store } from "../database/store";
+import { purgeExpiredTrash } from "../documents/trash";
+import { deleteExpiredRateLimits } from "../http/rate-limiter";
+import type { Services } from "../services";
+import { DelayedJob } from "./delayed-job";
+
+export async function flushFeeds(store: Store): Promise<void> {
+  let hasMore = true;
+  while (hasMore) hasMore = await store.write(announceRevisions);
+}
+
+/** Deletes everything that has expired. */
+export async function runMaintenance(store: Store): Promise<void> {
+  await store.write(async (transaction) => {
+    await deleteExpiredCodes(transaction);
+    await revokeExpiredSessions(transaction);
+    await deleteExpiredRateLimits(transaction.queries);
+    await pruneCommitLog(transaction);
+  });
+  let hasMore = true;
+  while (hasMore) hasMore = await store.write(purgeExpiredTrash);
+}
+
+/** Returns the function that stops the jobs. */
+export function startBackgroundJobs({
+  store,
+  compactor,
+  timings,
+  logger,
+}: Services): () => Promise<void> {
+  const feedJob = new DelayedJob(timings.feedDelayMs, logger.child({ job: "feed" }), () =>
+    store.write(announceRevisions),
+  );
+  const compactionJob = new DelayedJob(
+    timings.compactionDelayMs / 2,
+    logger.child({ job: "compaction" }),
+    (signal) => compactor.compactDueDocuments(signal),
+  );
+  const maintenanceJob = new DelayedJob(
+    timings.maintenanceIntervalMs,
+    logger.child({ job: "maintenance" }),
+    async () => {
+      await runMaintenance(store);
+      return true;
+    },
+  );
+
+  store.subscribe(({ type }) => {
+    if (type !== "updates" && type !== "revision" && type !== "gap") return;
+    feedJob.schedule();
+    compactionJob.schedule();
+  });
+  const jobs = [feedJob, compactionJob, maintenanceJob];
+  for (const job of jobs) job.schedule();
+  return async () => {
+    await Promise.all(jobs.map((job) => job.close()));
+  };
+}

@@ -1,0 +1,26 @@
+import type { Logger } from "pino";
+import type { SigningKey } from "./accounts/signing-key";
+import type { Compactor } from "./compaction/compactor";
+import type { Database } from "./database/database";
+import type { Store } from "./database/store";
+import type { RateLimiter } from "./http/rate-limiter";
+import type { MailQueue } from "./mail/mail-queue";
+import type { ServerSettings } from "./settings/environment";
+import type { Clock, Limits, Timings } from "./settings/tuning";
+import type { ChangeQueue } from "./sync/change-queue";
+
+/** The parts of one server that its routes and commands share. */
+export interface Services {
+  database: Database;
+  store: Store;
+  clock: Clock;
+  logger: Logger;
+  settings: ServerSettings;
+  timings: Timings;
+  limits: Limits;
+  signingKey: SigningKey;
+  rateLimiter: RateLimiter;
+  mailQueue: MailQueue;
+  changeQueue: ChangeQueue;
+  compactor: Compactor;
+}

@@ -1,0 +1,30 @@
+import type { RoomClientMessage } from "@sheaf/core/protocol";
+import { MAX_CHANGE_ID_LENGTH } from "../sync/parse-change";
+
+type Fields = Record<string, unknown>;
+
+// Plain checks, because a schema library would cost more than the rest of the typing path.
+const MESSAGE_VALIDATORS: Record<RoomClientMessage["type"], (message: Fields) => boolean> = {
+  authenticate: ({ token }) => typeof token === "string",
+  ping: () => true,
+  block_changed: ({ changeId, update }) =>
+    typeof changeId === "string" &&
+    changeId.length <= MAX_CHANGE_ID_LENGTH &&
+    typeof update === "string",
+};
+
+export const CLIENT_MESSAGE_TYPES = Object.keys(MESSAGE_VALIDATORS) as RoomClientMessage["type"][];
+
+/** Null unless `text` is a well-formed message. */
+export function parseClientMessage(text: string): RoomClientMessage | null {
+  let message: Fields | null;
+  try {
+    message = JSON.parse(text) as Fields | null;
+  } catch {
+    return null;
+  }
+  const type = CLIENT_MESSAGE_TYPES.find((candidate) => candidate === message?.type);
+  return message && type && MESSAGE_VALIDATORS[type](message)
+    ? (message as RoomClientMessage)
+    : null;
+}

@@ -1,0 +1,6 @@
+// A vitest global setup, so that the notice appears once a run.
+export function setup() {
+  if (!process.env.TEST_DATABASE_URL) {
+    console.warn("TEST_DATABASE_URL is not set: the server's tests do not run on PostgreSQL.");
+  }
+}
