@@ -54,6 +54,7 @@ export const TABLE_STYLES = `
   scrollbar-width: thin;
 }
 .block table {
+  width: var(--table-width);
   min-width: 100%;
   border-spacing: 0;
   font: 400 var(--interface-type) var(--font-sans);
@@ -62,6 +63,7 @@ export const TABLE_STYLES = `
 .block td, .block th {
   position: relative;
   min-width: 76px;
+  max-width: var(--cell-max-width);
   padding: 7px 14px;
   border: 0 solid var(--line);
   font-weight: inherit;
@@ -116,7 +118,7 @@ export const PAGE_LINK_STYLES = `
   .page-link:not([data-missing]):hover .page-link-title { color: var(--page-accent); }
 }
 
-.block[data-display="card"] { padding-block: 10px; }
+.block[data-display="card"] { padding-block: 12px; }
 .block[data-display="card"] > .page-link {
   gap: 12px;
   padding: 8px;

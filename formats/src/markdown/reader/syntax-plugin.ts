@@ -4,14 +4,21 @@ import { findCalloutIcon } from "../callouts";
 /** Below markdown-it's `maxNesting` of 100, past which it drops content. */
 const MAX_CONTAINER_LEVEL = 90;
 
+const FOOTNOTE_DEFINITION = /^\[\^[^\]]+\]:/;
 const TASK_MARKER = /^\[([ xX])\](?:[ \t\n]+|$)/;
 /** An emoji that is alone in the title's place is the callout's icon. */
 const CALLOUT_MARKER =
   /^\[!([\w-]+)\][+-]?[ \t]*(?:((?:.\uFE0F|\p{So})[^\s\p{L}]*)(?=\n|$))?\n?[ \t]*/u;
 
-/** Reads a line of a too deeply nested container as a paragraph. */
-function readOverflowLine(state: StateBlock, line: number): boolean {
-  if (state.level < MAX_CONTAINER_LEVEL) return false;
+/**
+ * Reads as a paragraph a line that markdown-it would drop: one that is nested too deeply, or a
+ * footnote, which it takes for a link definition.
+ */
+function readLiteralLine(state: StateBlock, line: number): boolean {
+  const offset = (state.bMarks[line] ?? 0) + (state.tShift[line] ?? 0);
+  const isFootnote = FOOTNOTE_DEFINITION.test(state.src.slice(offset, state.eMarks[line]));
+  const isIndentedCode = (state.sCount[line] ?? 0) - state.blkIndent >= 4;
+  if (state.level < MAX_CONTAINER_LEVEL && (!isFootnote || isIndentedCode)) return false;
   state.push("paragraph_open", "p", 1);
   const inline = state.push("inline", "", 0);
   inline.content = state.getLines(line, line + 1, state.blkIndent, false).trim();
@@ -50,6 +57,6 @@ function readMarkers({ tokens }: StateCore): void {
 
 /** Adds task items, callouts and unbounded nesting. */
 export function syntaxPlugin(parser: MarkdownIt): void {
-  parser.block.ruler.before("table", "overflow_line", readOverflowLine);
+  parser.block.ruler.before("table", "literal_line", readLiteralLine);
   parser.core.ruler.after("block", "markers", readMarkers);
 }
