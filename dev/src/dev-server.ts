@@ -1,0 +1,51 @@
+import { getRequestListener } from "@hono/node-server";
+import { createServer, openDatabase, scaleRateLimits, type ListeningAddress } from "@sheaf/server";
+import type { Hono } from "hono";
+import { createDevRoutes } from "./dev-routes";
+import type { Mailbox } from "./mailbox";
+
+/** Browser tests sign in hundreds of times from one IP address. */
+const RATE_LIMIT_FACTOR = 1000;
+
+export interface DevServerOptions {
+  host: string;
+  port: number;
+  publicUrl: string;
+  dataDirectory: string;
+  databaseUrl?: string;
+  mailbox: Mailbox;
+  /** Serves the web app: a build, or Metro. */
+  webRoutes: Hono;
+}
+
+export interface DevServer extends ListeningAddress {
+  close(): Promise<void>;
+}
+
+/** Starts the real server with the stand-ins, and the /dev routes in front of it. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { host, port, publicUrl, dataDirectory, databaseUrl, mailbox, webRoutes } = options;
+  const database = openDatabase({ databaseUrl, dataDirectory });
+  const server = await createServer({
+    database,
+    mail: mailbox,
+    settings: { publicUrl },
+    rateLimits: scaleRateLimits(RATE_LIMIT_FACTOR),
+  });
+  server.app.route("/", webRoutes);
+  const address = await server.listen({ host, port });
+
+  const frontApp = createDevRoutes(mailbox).all("*", (context) =>
+    server.app.fetch(context.req.raw, context.env),
+  );
+  address.httpServer.removeAllListeners("request");
+  address.httpServer.on("request", getRequestListener(frontApp.fetch));
+
+  return {
+    ...address,
+    async close() {
+      await server.close();
+      await database.close();
+    },
+  };
+}
