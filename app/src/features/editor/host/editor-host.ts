@@ -1,0 +1,145 @@
+import type { Client } from "@sheaf/client";
+import type {
+  EditorCommand,
+  EditorConfig,
+  EditorMessage,
+  HostMessage,
+} from "@sheaf/core/editor-messages";
+import { proxy } from "valtio";
+import { EditorSession } from "./editor-session";
+
+export interface EditorState {
+  documentId: string | null;
+  status: "closed" | "loading" | "downloading" | "missing" | "failed" | "open";
+  isEditable: boolean;
+  /** Why `status` is "failed". */
+  openError: unknown;
+  /** Why an edit is not stored yet, or null. */
+  saveError: unknown;
+}
+
+type WithoutSessionId<Message> = Message extends { sessionId: string }
+  ? Omit<Message, "sessionId">
+  : never;
+
+/** A message about the open document. The host adds its `sessionId`. */
+export type DocumentMessage = WithoutSessionId<HostMessage>;
+
+/** The app's side of one editor, on every platform. It outlives documents and WebViews. */
+export class EditorHost {
+  readonly state = proxy<EditorState>({
+    documentId: null,
+    status: "closed",
+    isEditable: false,
+    openError: null,
+    saveError: null,
+  });
+  private readonly listeners = new Set<(message: EditorMessage) => void>();
+  /** The current session, and closed ones whose last edits may still arrive. */
+  private readonly sessions = new Map<string, EditorSession>();
+  private session: EditorSession | null = null;
+  private queuedMessages: DocumentMessage[] = [];
+  private config: EditorConfig | null = null;
+  private postToEditor: ((message: HostMessage) => void) | null = null;
+  private isEditorReady = false;
+
+  constructor(private readonly client: Client) {}
+
+  /** Replaces the open document. Null closes it. */
+  openDocument(documentId: string | null): void {
+    this.state.documentId = documentId;
+    this.queuedMessages = [];
+    this.restartSession();
+  }
+
+  /** Opens the current document again, from its stored bytes. */
+  restartSession(): void {
+    this.session?.close();
+    this.session = null;
+    const { documentId } = this.state;
+    this.updateState({ status: documentId ? "loading" : "closed", openError: null });
+    if (!documentId || !this.isEditorReady || !this.postToEditor) return;
+
+    this.session = new EditorSession({
+      client: this.client,
+      documentId,
+      postMessage: (message) => this.postMessage(message),
+      onResult: (result) =>
+        this.updateState(
+          result.status === "ready" ? { isEditable: result.isEditable } : { status: result.status },
+        ),
+      onReset: () => this.restartSession(),
+      onOpenError: (openError) => this.updateState({ status: "failed", openError }),
+      onSaveError: (saveError) => this.updateState({ saveError }),
+    });
+    this.sessions.set(this.session.id, this.session);
+  }
+
+  configureEditor(config: EditorConfig): void {
+    this.config = config;
+    this.postMessage({ type: "configure", config });
+  }
+
+  /** Sends a message to the editor. While the document is loading, the message waits for it. */
+  sendMessage(message: DocumentMessage): void {
+    if (this.session && this.state.status === "open") {
+      this.postMessage({ ...message, sessionId: this.session.id });
+    } else if (this.state.documentId) {
+      this.queuedMessages.push(message);
+    }
+  }
+
+  runCommand(command: EditorCommand): void {
+    this.sendMessage({ type: "command", command });
+  }
+
+  /** Reports the editor's messages about the open document. */
+  subscribe(listener: (message: EditorMessage) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** For the surface that mounts the editor. Returns a function that detaches it. */
+  attachEditor(postToEditor: (message: HostMessage) => void): () => void {
+    this.postToEditor = postToEditor;
+    this.startEditor();
+    return () => {
+      this.postToEditor = null;
+      this.isEditorReady = false;
+      this.restartSession();
+    };
+  }
+
+  /** For the surface that mounts the editor. */
+  receiveMessage(message: EditorMessage): void {
+    if (message.type === "ready") {
+      this.isEditorReady = true;
+      return this.startEditor();
+    }
+    if (message.type === "edit") this.sessions.get(message.sessionId)?.storeEdit(message);
+    if (message.sessionId !== this.session?.id) return;
+    if (message.type === "opened") this.handleOpened(this.session);
+    for (const listener of this.listeners) listener(message);
+  }
+
+  private startEditor(): void {
+    if (this.config) this.configureEditor(this.config);
+    this.restartSession();
+  }
+
+  private handleOpened(session: EditorSession): void {
+    // Messages arrive in order, so the earlier sessions have no edits left.
+    this.sessions.clear();
+    this.sessions.set(session.id, session);
+    this.state.status = "open";
+    for (const message of this.queuedMessages.splice(0)) this.sendMessage(message);
+  }
+
+  private postMessage(message: HostMessage): void {
+    if (this.isEditorReady) this.postToEditor?.(message);
+  }
+
+  private updateState(changes: Partial<EditorState>): void {
+    Object.assign(this.state, changes);
+  }
+}

@@ -1,0 +1,50 @@
+"use dom";
+
+import "../../../../generated/editor-fonts.css";
+import type { HostMessage } from "@sheaf/core/editor-messages";
+import { createEditor } from "@sheaf/editor";
+import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from "expo/dom";
+import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from "react";
+import { decodeMessage, encodeMessage } from "./bridge-codec";
+
+export interface EditorPageHandle extends DOMImperativeFactory {
+  /** Takes a HostMessage from `encodeMessage`. */
+  receiveMessage: DOMImperativeFactory[string];
+}
+
+interface EditorPageProps {
+  ref: Ref<EditorPageHandle>;
+  /** Receives an EditorMessage from `encodeMessage`. */
+  onMessage(json: string): Promise<void>;
+  dom: DOMProps;
+}
+
+/** The page inside the phone's WebView. */
+export default function EditorPage({ ref, onMessage }: EditorPageProps): ReactNode {
+  const elementRef = useRef<HTMLDivElement>(null);
+  const editorRef = useRef<ReturnType<typeof createEditor>>(null);
+  // The bridge gives function props a new identity on each render.
+  const sendMessage = useEffectEvent(onMessage);
+
+  // This effect comes first, so the host can call the handle as soon as it receives "ready".
+  useDOMImperativeHandle(
+    ref,
+    () => ({
+      receiveMessage: (json) =>
+        editorRef.current?.receive(decodeMessage<HostMessage>(String(json))),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!elementRef.current) return;
+    const editor = createEditor(
+      elementRef.current,
+      (message) => void sendMessage(encodeMessage(message)),
+    );
+    editorRef.current = editor;
+    return () => editor.destroy();
+  }, []);
+
+  return <div ref={elementRef} style={{ position: "fixed", inset: 0 }} />;
+}

@@ -1,0 +1,84 @@
+import type { EditorMessage } from "@sheaf/core/editor-messages";
+import { memo, useEffect, useRef, useState, type ReactNode } from "react";
+import { AppState, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import type WebView from "react-native-webview";
+import { decodeMessage, encodeMessage } from "./bridge-codec";
+import type { EditorHost } from "./editor-host";
+import EditorPage, { type EditorPageHandle } from "./editor-page";
+
+interface EditorWebViewProps {
+  host: EditorHost;
+  onProcessGone(): void;
+}
+
+function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
+  const pageRef = useRef<EditorPageHandle & Pick<WebView, "requestFocus">>(null);
+  const isLoadedRef = useRef(false);
+
+  useEffect(
+    () =>
+      host.attachEditor((message) => {
+        // Android opens the keyboard only for a WebView that has the native focus.
+        if (message.type === "command" && message.command.name === "focus") {
+          pageRef.current?.requestFocus();
+        }
+        pageRef.current?.receiveMessage(encodeMessage(message));
+      }),
+    [host],
+  );
+
+  async function handleMessage(json: string): Promise<void> {
+    isLoadedRef.current = true;
+    host.receiveMessage(decodeMessage<EditorMessage>(json));
+  }
+
+  return (
+    <EditorPage
+      ref={pageRef}
+      onMessage={handleMessage}
+      dom={{
+        // Only react-native-webview has the keyboard and navigation props below.
+        useExpoDOMWebView: false,
+        style: styles.fill,
+        // The page holds the bridge, so it never navigates. Links arrive as "openUrl" messages.
+        onShouldStartLoadWithRequest: ({ navigationType }) =>
+          !isLoadedRef.current || navigationType === "reload",
+        setSupportMultipleWindows: false,
+        allowsLinkPreview: false,
+        keyboardDisplayRequiresUserAction: false,
+        hideKeyboardAccessoryView: true,
+        // The editor scrolls an element of its own.
+        scrollEnabled: false,
+        contentInsetAdjustmentBehavior: "never",
+        onContentProcessDidTerminate: onProcessGone,
+        onRenderProcessGone: onProcessGone,
+      }}
+    />
+  );
+}
+
+/** One WebView for all documents. It is replaced if the system kills its process. */
+export default memo(function EditorSurface({ host }: { host: EditorHost }): ReactNode {
+  const [isProcessGone, setIsProcessGone] = useState(false);
+
+  useEffect(() => {
+    if (!isProcessGone) return;
+    // A WebView that started in the background would be killed again.
+    function remountIfActive(): void {
+      if (AppState.currentState === "active") setIsProcessGone(false);
+    }
+    remountIfActive();
+    const subscription = AppState.addEventListener("change", remountIfActive);
+    return () => subscription.remove();
+  }, [isProcessGone]);
+
+  if (isProcessGone) return null;
+  return (
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
+      <EditorWebView host={host} onProcessGone={() => setIsProcessGone(true)} />
+    </KeyboardAvoidingView>
+  );
+});
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
