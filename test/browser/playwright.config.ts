@@ -1,0 +1,57 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { defineConfig } from "@playwright/test";
+import getPort from "get-port";
+import which from "which";
+
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error("Chromium is not on PATH. Install it or set CHROMIUM_PATH.");
+  return executablePath;
+}
+
+function createDataDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), "sheaf-browser-"));
+  process.on("exit", () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+// Each Playwright worker loads this file again, and inherits these values.
+const port = (process.env.BROWSER_TEST_PORT ??= String(await getPort()));
+const dataDirectory = (process.env.BROWSER_TEST_DATA_DIR ??= createDataDirectory());
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testMatch: "*.spec.ts",
+  outputDir: "../../test-results",
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: "list",
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL,
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "desktop", grepInvert: /@phone-only/, use: { viewport: { width: 1440, height: 900 } } },
+    {
+      name: "phone",
+      grep: /@phone/,
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
+    },
+  ],
+  webServer: {
+    command: "npm run preview",
+    cwd: "../..",
+    url: `${baseURL}/healthz`,
+    env: { PORT: port, DATA_DIR: dataDirectory, DATABASE_URL: "" },
+  },
+});

@@ -1,0 +1,102 @@
+import { expect } from "@playwright/test";
+import { DEFAULT_PAGE_PROPS, type Block, type PageProps } from "@sheaf/core/blocks";
+import { encodeBase64 } from "@sheaf/core/encoding";
+import { createId, getPersonalSpaceId } from "@sheaf/core/ids";
+import { encodeContent } from "@sheaf/core/model";
+import type { User } from "@sheaf/core/records";
+import { generateKeyBetween } from "fractional-indexing";
+import { createParagraph } from "../../support/pages";
+
+interface DocumentOptions {
+  /** A string becomes a paragraph. */
+  blocks?: (Block | string)[];
+  parentId?: string | null;
+  page?: Partial<PageProps>;
+}
+
+async function fetchJson(url: string, method = "GET", body?: object, token?: string) {
+  const response = await fetch(url, {
+    method,
+    body: body && JSON.stringify(body),
+    headers: {
+      "content-type": "application/json",
+      ...(token && { authorization: `Bearer ${token}` }),
+    },
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${url} answered ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : null;
+}
+
+export function createEmail() {
+  return `${createId()}@example.com`;
+}
+
+/** The mail sent to `email`, newest first. */
+export function listMails(serverUrl: string, email: string) {
+  return fetchJson(`${serverUrl}/dev/mail.json?to=${encodeURIComponent(email)}`);
+}
+
+export async function readSignInCode(serverUrl: string, email: string): Promise<string> {
+  await expect.poll(() => listMails(serverUrl, email)).not.toEqual([]);
+  const [mail] = await listMails(serverUrl, email);
+  return mail.text.match(/\b\d{6}\b/)[0];
+}
+
+/** Starts a new server session, in the form that the app stores. */
+export async function createSession(serverUrl: string, email: string) {
+  await fetchJson(`${serverUrl}/auth/otp`, "POST", { email });
+  const code = await readSignInCode(serverUrl, email);
+  const { token, user } = await fetchJson(`${serverUrl}/auth/verify`, "POST", { email, code });
+  return { serverUrl, token, user };
+}
+
+/** A user who prepares data through the HTTP API. */
+export class Account {
+  private lastSortKey: string | null = null;
+
+  constructor(
+    readonly serverUrl: string,
+    readonly token: string,
+    readonly user: User,
+  ) {}
+
+  static async create(serverUrl: string, displayName: string) {
+    const { token, user } = await createSession(serverUrl, createEmail());
+    const account = new Account(serverUrl, token, { ...user, displayName });
+    await account.sendRequest("PATCH", "/account", { displayName });
+    return account;
+  }
+
+  /** Resolves with the JSON answer, and rejects unless its status is 2xx. */
+  sendRequest(method: string, path: string, body?: object) {
+    return fetchJson(this.serverUrl + path, method, body, this.token);
+  }
+
+  /** Adds a document after the ones created before. Resolves with its id. */
+  async createDocument(
+    title: string,
+    { blocks = [""], parentId = null, page }: DocumentOptions = {},
+  ) {
+    const id = createId();
+    this.lastSortKey = generateKeyBetween(this.lastSortKey, null);
+    const fields = {
+      spaceId: getPersonalSpaceId(this.user.id),
+      parentId,
+      sortKey: this.lastSortKey,
+    };
+    const update = encodeContent({
+      title,
+      page: { ...DEFAULT_PAGE_PROPS, ...page },
+      blocks: blocks.map((block) => (typeof block === "string" ? createParagraph(block) : block)),
+    });
+    const { results } = await this.sendRequest("POST", "/sync", {
+      changes: [
+        { entity: "document", op: "upsert", id, changeId: createId(), version: 0, fields },
+        { entity: "content", op: "upsert", id, changeId: createId(), update: encodeBase64(update) },
+      ],
+    });
+    expect(results).toMatchObject([{ status: "done" }, { status: "done" }]);
+    return id;
+  }
+}

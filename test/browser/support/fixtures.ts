@@ -1,0 +1,53 @@
+import { test as base, expect, type BrowserContextOptions } from "@playwright/test";
+import { Account, createSession } from "./account";
+import { Device } from "./device";
+import { startFaultProxy } from "./fault-proxy";
+
+interface Fixtures {
+  createAccount(displayName: string): Promise<Account>;
+  /** A new account named Maya. */
+  account: Account;
+  /** Opens a device that is signed in to `account`, or signed out if that is null. */
+  openDevice(account: Account | null, options?: BrowserContextOptions): Promise<Device>;
+  /** A device of `account`. The `page` fixture is its first tab. */
+  device: Device;
+}
+
+async function createStorageState({ serverUrl, user }: Account) {
+  const value = JSON.stringify(await createSession(serverUrl, user.email));
+  return {
+    cookies: [],
+    origins: [{ origin: serverUrl, localStorage: [{ name: "sheaf.session", value }] }],
+  };
+}
+
+export const test = base.extend<Fixtures>({
+  createAccount: ({ baseURL }, use) => use((displayName) => Account.create(baseURL, displayName)),
+
+  account: async ({ createAccount }, use) => use(await createAccount("Maya")),
+
+  openDevice: async ({ browser, baseURL }, use) => {
+    const devices: Device[] = [];
+    const pageErrors: Error[] = [];
+    await use(async (account, options) => {
+      const proxy = await startFaultProxy(baseURL);
+      const context = await browser.newContext({
+        proxy: { server: proxy.url, bypass: "<-loopback>" },
+        storageState: account ? await createStorageState(account) : undefined,
+        ...options,
+      });
+      context.on("weberror", (webError) => pageErrors.push(webError.error()));
+      const device = new Device(context, await context.newPage(), proxy);
+      devices.push(device);
+      return device;
+    });
+    await Promise.all(devices.map((device) => device.close()));
+    expect(pageErrors, "uncaught errors in the app").toEqual([]);
+  },
+
+  device: async ({ openDevice, account }, use) => use(await openDevice(account)),
+  context: ({ device }, use) => use(device.context),
+  page: ({ device }, use) => use(device.page),
+});
+
+export { expect };
