@@ -1,7 +1,7 @@
 // Paper can't scroll, so code wraps (which rules out line numbers) and tables shrink to fit.
 export const PRINT_STYLES = `
 @media print {
-  @page { margin: 18mm; }
+  @page { margin: 18mm 12mm; }
   .page {
     display: block;
     padding: 0;
@@ -10,7 +10,7 @@ export const PRINT_STYLES = `
     print-color-adjust: exact;
   }
   body.page { min-height: 0; }
-  .page-paper { max-width: none; padding: 0; background: none; box-shadow: none; }
+  .page-paper { max-width: none; padding: 0 6mm; background: none; box-shadow: none; }
   .page-paper[data-leaves]::before, .page-paper[data-leaves]::after { content: none; }
   .page-cover { margin: 0 0 24px; border-radius: var(--radius-card); }
   .block[data-type="heading"], .code-header { break-after: avoid; }
@@ -19,7 +19,7 @@ export const PRINT_STYLES = `
   .code pre { display: block; padding-inline: 16px; }
   .code pre::before { content: none; }
   .block .code pre > code { padding: 0; white-space: pre-wrap; overflow-wrap: anywhere; }
-  .table-scroll { overflow: clip; }
+  .table-scroll { min-width: min-content; border-radius: 0; overflow: visible; }
   .block col { width: auto; }
   .block td, .block th { min-width: 0; padding-inline: 6px; overflow-wrap: anywhere; }
 }`;
