@@ -15,22 +15,30 @@ function truncateText(text: string): string {
   return text.slice(0, PREVIEW_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, "");
 }
 
-export function projectSummary(model: DocumentModel): DocumentSummary {
+type PreviewLine = DocumentSummary["preview"][number];
+
+function projectPreviewLine(block: Block): PreviewLine {
+  const { type, props } = block;
+  const text = truncateText(getBlockText(block).trim());
+  return type === "checklist"
+    ? { type, text, checked: readProps(type, props).checked }
+    : { type, text };
+}
+
+function buildSummary(model: DocumentModel, lineCache: Map<string, PreviewLine>): DocumentSummary {
   const blocks = model.store.layout.getVisibleBlocks();
-  const preview: DocumentSummary["preview"] = [];
+  const preview: PreviewLine[] = [];
   for (const { id } of blocks.slice(0, PREVIEW_SCAN_LIMIT)) {
-    const block = model.readBlock(id);
-    const { type, props } = block;
-    const text = truncateText(getBlockText(block).trim());
-    if (!text) continue;
-    preview.push({
-      type,
-      text,
-      ...(type === "checklist" && { checked: readProps(type, props).checked }),
-    });
+    const line = lineCache.get(id) ?? projectPreviewLine(model.readBlock(id));
+    lineCache.set(id, line);
+    if (line.text) preview.push(line);
     if (preview.length === PREVIEW_BLOCK_COUNT) break;
   }
   return { ...readPageProps(model), title: readTitle(model), blockCount: blocks.length, preview };
+}
+
+export function projectSummary(model: DocumentModel): DocumentSummary {
+  return buildSummary(model, new Map());
 }
 
 function findLinkedDocumentIds({ type, props, runs, table }: Block): string[] {
@@ -71,10 +79,12 @@ export function projectDocument(model: DocumentModel): {
  */
 export function trackProjection(model: DocumentModel): () => ProjectionDelta {
   const takeChanges = model.store.layout.trackChanges();
-  let previousSummary = projectSummary(model);
+  const lineCache = new Map<string, PreviewLine>();
+  let previousSummary = buildSummary(model, lineCache);
   return () => {
     const { contentIds, positionIds } = takeChanges();
-    const summary = projectSummary(model);
+    for (const id of contentIds) lineCache.delete(id);
+    const summary = buildSummary(model, lineCache);
     const delta: ProjectionDelta = {
       summary: isSameJson(summary, previousSummary) ? null : summary,
       changedRows: [],

@@ -4,7 +4,7 @@ import { findLongestIncreasing, findRanges } from "@sheaf/core/sequences";
 import type { Node, Schema } from "prosemirror-model";
 import type { Transform } from "prosemirror-transform";
 import { findBlockById, getBlockEnd, getBlockId, listBlocks } from "../document/block-queries";
-import { groupIntoChunks } from "../document/chunks";
+import { groupIntoChunks, memoizeByNode } from "../document/chunks";
 import { createBlockNode } from "../document/conversion";
 import { patchNode } from "../document/patch";
 
@@ -43,10 +43,12 @@ export function applyModelChanges(
   }
 }
 
+const getChunkIds = memoizeByNode((chunk) => chunk.children.map(getBlockId));
+
 /** Skips the chunks at both ends whose blocks are already in order. One chunk always remains. */
 function findReorderedRange(doc: Node, order: BlockOrder) {
   const isInOrder = (chunk: Node, start: number) =>
-    chunk.children.every((node, index) => getBlockId(node) === order[start + index]?.id);
+    getChunkIds(chunk).every((id, index) => id === order[start + index]?.id);
   let fromChunk = 0;
   let toChunk = doc.childCount;
   let from = 0;

@@ -5,11 +5,13 @@ import { tableEditing } from "prosemirror-tables";
 import type { NodeViewConstructor } from "prosemirror-view";
 import { BLOCK_DEFINITIONS } from "../blocks";
 import { createBlockView } from "../blocks/block-view";
+import { createClipboardPlugin } from "../clipboard/plugin";
 import type { EditorContext } from "../context";
 import { createEditGuardPlugin } from "./edit-guard";
 import { createKeyPlugins } from "./keys";
 import { createLinkClicksPlugin } from "./link-clicks";
 import { createPlaceholderPlugin } from "./placeholder";
+import { createRangeInputPlugin } from "./range-input";
 import { createShorthandPlugins } from "./shorthand";
 import { createWindowingPlugin } from "./windowing";
 
@@ -30,6 +32,8 @@ export function createBodyPlugins(context: EditorContext): Plugin[] {
     createBlockViewsPlugin(context),
     ...Object.values(BLOCK_DEFINITIONS).flatMap((each) => each.createPlugins?.(context) ?? []),
     createLinkClicksPlugin(context),
+    createClipboardPlugin(context),
+    createRangeInputPlugin(),
     ...createShorthandPlugins(),
     ...createKeyPlugins(context),
     ...(context.isEditable ? [createPlaceholderPlugin()] : []),

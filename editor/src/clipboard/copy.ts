@@ -1,0 +1,53 @@
+import { getBlockText, readIndent, type Block } from "@sheaf/core/blocks";
+import { serializeClipboardHtml } from "@sheaf/formats/html";
+import { serializeMarkdown } from "@sheaf/formats/markdown";
+import type { Node } from "prosemirror-model";
+import type { Selection } from "prosemirror-state";
+import { CellSelection } from "prosemirror-tables";
+import { BLOCK_DEPTH, getIndent, listSelectedBlocks } from "../document/block-queries";
+import { readBlockNode } from "../document/conversion";
+import type { ClipboardContent } from "./paste";
+
+function isInsideTextblock({ $from, $to }: Selection): boolean {
+  return $from.parent.isTextblock && $from.sameParent($to);
+}
+
+function sliceSelectedNodes(selection: Selection): Node[] {
+  const { $from, $to, from, to } = selection;
+  if (selection instanceof CellSelection) {
+    const table = $from.node(BLOCK_DEPTH);
+    const { content } = selection.content();
+    return [content.firstChild?.type === table.type ? table : table.copy(content)];
+  }
+  if (isInsideTextblock(selection)) {
+    const node = $from.parent.cut($from.parentOffset, $to.parentOffset);
+    const isMultilineCode = node.type.spec.code && node.textContent.includes("\n");
+    return [isMultilineCode ? node : node.type.schema.node("paragraph", null, node.content)];
+  }
+  return listSelectedBlocks(selection).map(({ node, pos }) =>
+    node.isTextblock
+      ? node.cut(Math.max(from - pos - 1, 0), Math.min(to - pos - 1, node.content.size))
+      : node,
+  );
+}
+
+/** The selected part of each selected block, with the smallest indent reduced to 0. */
+export function readSelectedBlocks(selection: Selection): Block[] {
+  const nodes = sliceSelectedNodes(selection);
+  const baseIndent = nodes.reduce((least, node) => Math.min(least, getIndent(node)), Infinity);
+  return nodes
+    .map(readBlockNode)
+    .map((block) => ({
+      ...block,
+      props: { ...block.props, indent: readIndent(block) - baseIndent },
+    }));
+}
+
+/** The text is Markdown, except for part of one block, which is usually pasted into a field. */
+export function serializeSelection(selection: Selection): ClipboardContent {
+  const blocks = readSelectedBlocks(selection);
+  return {
+    html: serializeClipboardHtml(blocks),
+    text: isInsideTextblock(selection) ? getBlockText(blocks[0]!) : serializeMarkdown(blocks),
+  };
+}
