@@ -16,10 +16,13 @@ export const PRINT_STYLES = `
   .block[data-type="heading"], .code-header { break-after: avoid; }
   .block[data-type="checklist"], .block tr, .callout, .page-link { break-inside: avoid; }
   .page details::details-content { content-visibility: visible; }
+  .block .block-toggle { --chevron-angle: 135deg; }
   .code pre { display: block; padding-inline: 16px; }
   .code pre::before { content: none; }
   .block .code pre > code { padding: 0; white-space: pre-wrap; overflow-wrap: anywhere; }
   .table-scroll { min-width: min-content; border-radius: 0; overflow: visible; }
   .block col { width: auto; }
   .block td, .block th { min-width: 0; padding-inline: 6px; overflow-wrap: anywhere; }
+  .block tr:has(> :nth-child(13)) { font-size: 9px; line-height: 12px; }
+  .block tr:has(> :nth-child(13)) > * { padding-inline: 2px; }
 }`;
