@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["{core,formats,client,editor,server,dev}/test/**/*.test.ts", "test/**/*.test.ts"],
+    globalSetup: ["server/test/support/report-databases.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

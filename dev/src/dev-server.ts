@@ -1,4 +1,3 @@
-import { getRequestListener } from "@hono/node-server";
 import { createServer, openDatabase, scaleRateLimits, type ListeningAddress } from "@sheaf/server";
 import type { Hono } from "hono";
 import { createDevRoutes } from "./dev-routes";
@@ -33,13 +32,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     rateLimits: scaleRateLimits(RATE_LIMIT_FACTOR),
   });
   server.app.route("/", webRoutes);
-  const address = await server.listen({ host, port });
-
   const frontApp = createDevRoutes(mailbox).all("*", (context) =>
     server.app.fetch(context.req.raw, context.env),
   );
-  address.httpServer.removeAllListeners("request");
-  address.httpServer.on("request", getRequestListener(frontApp.fetch));
+  const address = await server.listen({ host, port, fetch: frontApp.fetch });
 
   return {
     ...address,
