@@ -30,7 +30,6 @@ export function Button(props: ButtonProps): ReactNode {
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
       aria-busy={isBusy}
       feedback={color === "onAccent" ? "opacity" : "fill"}
       onPress={isBusy ? undefined : onPress}

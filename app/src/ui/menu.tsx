@@ -2,7 +2,7 @@ import { RADIUS, SPACE, WIDTHS } from "@sheaf/core/tokens";
 import Check from "lucide-react-native/icons/check";
 import { Fragment, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { getAnchor, type AnchorEvent } from "./anchor";
+import type { Anchor } from "./anchor";
 import { moveFocusByArrowKey } from "./arrow-keys";
 import { Dialog } from "./dialog";
 import { Icon, type IconSource } from "./icon";
@@ -32,19 +32,18 @@ export interface MenuItem {
 export interface MenuOptions {
   title: string;
   items: MenuItem[];
-  /** The press, key or right click that opens the menu. Without it, the menu is centred. */
-  event?: AnchorEvent;
+  /** From `getAnchor(event)`. Without it, the menu is centred. */
+  anchor?: Anchor;
 }
 
 /** Returns a function that opens a popover menu on the desktop and a sheet on the phone. */
 export function useMenu(): (options: MenuOptions) => void {
   const showOverlay = useOverlay();
   const { isPhone } = useTheme();
-  return useStableCallback(({ title, items, event }) => {
-    const anchor = event && !isPhone ? getAnchor(event) : null;
+  return useStableCallback(({ title, items, anchor }) => {
     const selection = showOverlay<MenuItem>((close) => {
       const menu = <Menu title={title} items={items} onSelect={close} />;
-      return anchor ? (
+      return anchor && !isPhone ? (
         <Popover label={title} anchor={anchor} width={WIDTHS.menu} onClose={() => close()}>
           {menu}
         </Popover>
@@ -58,7 +57,7 @@ export function useMenu(): (options: MenuOptions) => void {
   });
 }
 
-interface MenuProps extends Omit<MenuOptions, "event"> {
+interface MenuProps extends Omit<MenuOptions, "anchor"> {
   onSelect: (item: MenuItem) => void;
 }
 

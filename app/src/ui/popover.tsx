@@ -1,6 +1,7 @@
 import { MOTION, RADIUS, SPACE } from "@sheaf/core/tokens";
 import { useState, type ReactNode } from "react";
-import { Animated, useWindowDimensions, type LayoutRectangle } from "react-native";
+import { Animated, useWindowDimensions } from "react-native";
+import type { Anchor } from "./anchor";
 import { ModalLayer } from "./modal-layer";
 import { useTransition } from "./motion";
 import { Scrim } from "./scrim";
@@ -12,8 +13,7 @@ const ANCHOR_GAP = SPACE[4];
 interface PopoverProps {
   /** The accessible name. */
   label: string;
-  /** In window coordinates. */
-  anchor: LayoutRectangle;
+  anchor: Anchor;
   width: number;
   onClose: () => void;
   children: ReactNode;

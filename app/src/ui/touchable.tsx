@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode, Ref } from "react";
+import type { KeyboardEvent, MouseEvent, ReactNode, Ref } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +6,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
+import type { Anchor } from "./anchor";
 import { createStyles } from "./theme";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
@@ -13,11 +14,13 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
   /** How hover and press show. Use "opacity" for a control with a background of its own. */
   feedback?: "fill" | "opacity";
+  /** A right click, the keyboard's menu key or, unless `onLongPress` is null, a long press. */
+  onOpenMenu?: (anchor: Anchor) => void;
 }
 
 /** The base of every control: hover, pressed, disabled and keyboard states. */
 export function Touchable(props: TouchableProps): ReactNode {
-  const { feedback = "fill", role = "button", style, onKeyDown, ...pressableProps } = props;
+  const { feedback = "fill", role = "button", style, onKeyDown, onOpenMenu, ...rest } = props;
   const styles = useStyles();
 
   // react-native-web leaves Enter on a link, and Space on anything but a button, to the browser,
@@ -30,9 +33,21 @@ export function Touchable(props: TouchableProps): ReactNode {
     event.currentTarget.click();
   }
 
+  function openMenuAt({ pageX, pageY }: { pageX: number; pageY: number }): void {
+    onOpenMenu?.({ x: pageX, y: pageY, width: 0, height: 0 });
+  }
+
+  function handleContextMenu(event: MouseEvent): void {
+    // Pressable has prevented it if it comes from a long press, which is already handled.
+    if (!event.defaultPrevented) openMenuAt(event);
+    event.preventDefault();
+  }
+
   return (
     <Pressable
-      {...pressableProps}
+      onContextMenu={onOpenMenu && handleContextMenu}
+      onLongPress={onOpenMenu && (({ nativeEvent }) => openMenuAt(nativeEvent))}
+      {...rest}
       role={role}
       dataSet={{ touchable: feedback, ...props.dataSet }}
       onKeyDown={handleKeyDown}

@@ -1,0 +1,60 @@
+import { useEffect } from "react";
+import type { MenuItem } from "../../ui/menu";
+import { createRequiredContext } from "../../ui/required-context";
+import { useIsScreenVisible } from "../../ui/screen-visibility";
+import { useStableCallback } from "../../ui/use-stable-callback";
+
+/** The actions of this group also make up the menu of the document on screen. */
+export const DOCUMENT_GROUP = "Document";
+
+/** One definition serves the command palette, menus, key bindings and the shortcut sheet. */
+export interface Action extends MenuItem {
+  id: string;
+  /** Its heading in the shortcut sheet. */
+  group: string;
+}
+
+/** A key that its feature handles by itself, such as the editor's Mod+B. It is only listed. */
+export type ListedShortcut = Pick<Action, "id" | "label" | "group"> & { shortcut: string };
+
+/** Puts `candidates` in `group`. Write one that may not apply as `condition && { … }`. */
+export function defineActions(
+  group: string,
+  candidates: (Omit<Action, "group"> | false)[],
+): Action[] {
+  return candidates.flatMap((candidate) => (candidate ? [{ ...candidate, group }] : []));
+}
+
+type EntrySource = () => (Action | ListedShortcut)[];
+
+export class ActionRegistry {
+  private readonly sources = new Set<EntrySource>();
+
+  /** Returns a function that removes `source` again. */
+  addSource(source: EntrySource): () => void {
+    this.sources.add(source);
+    return () => this.sources.delete(source);
+  }
+
+  listEntries(): (Action | ListedShortcut)[] {
+    return [...this.sources].flatMap((getEntries) => getEntries());
+  }
+
+  listActions(): Action[] {
+    return this.listEntries().filter((entry) => "run" in entry);
+  }
+}
+
+export const [ActionRegistryContext, useActionRegistry] =
+  createRequiredContext<ActionRegistry>("ActionRegistryContext");
+
+/** Offers `entries` while the caller is mounted and its screen visible. They need no memoising. */
+export function useRegisterActions(entries: (Action | ListedShortcut)[]): void {
+  const registry = useActionRegistry();
+  const isVisible = useIsScreenVisible();
+  const getEntries = useStableCallback(() => entries);
+  useEffect(
+    () => (isVisible ? registry.addSource(getEntries) : undefined),
+    [registry, isVisible, getEntries],
+  );
+}

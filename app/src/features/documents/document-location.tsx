@@ -1,0 +1,140 @@
+import type { DocumentWithPath } from "@sheaf/client";
+import { getDisplayTitle } from "@sheaf/core/blocks";
+import { RADIUS, SPACE } from "@sheaf/core/tokens";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import PanelLeft from "lucide-react-native/icons/panel-left";
+import { Fragment, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSnapshot } from "valtio";
+import { useAppNavigation } from "../../shell/navigation";
+import { getAnchor } from "../../ui/anchor";
+import { Icon } from "../../ui/icon";
+import { IconButton } from "../../ui/icon-button";
+import { useMenu, type MenuItem } from "../../ui/menu";
+import { Text } from "../../ui/text";
+import { createStyles, useTheme } from "../../ui/theme";
+import { Touchable, type TouchableProps } from "../../ui/touchable";
+import { useRegisterActions } from "../actions/action-registry";
+import { useSpaces } from "../spaces/use-spaces";
+import { NotSyncedChip } from "../sync/not-synced-chip";
+import { SyncIndicator } from "../sync/sync-indicator";
+import { useWorkspace } from "../workspace/workspace-store";
+import { useDocument } from "./use-document";
+
+const MAX_CRUMB_COUNT = 3;
+
+/** The leading half of a document's toolbar: where the page is, and the ways out of it. */
+export function DocumentLocation({ documentId }: { documentId: string }): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const document = useDocument(documentId);
+  return (
+    <View style={styles.location}>
+      {!isPhone && <SidebarToggle />}
+      <IconButton
+        icon={isPhone ? ChevronLeft : ArrowLeft}
+        label="Back"
+        onPress={navigation.goBack}
+      />
+      {document && <Breadcrumbs document={document} />}
+      <NotSyncedChip documentId={documentId} />
+      <View style={styles.spacer} />
+      {isPhone && <SyncIndicator />}
+    </View>
+  );
+}
+
+function SidebarToggle(): ReactNode {
+  const { state } = useWorkspace();
+  const { isSidebarHidden } = useSnapshot(state);
+  const label = isSidebarHidden ? "Show sidebar" : "Hide sidebar";
+  const run = (): void => void (state.isSidebarHidden = !isSidebarHidden);
+  useRegisterActions([
+    { id: "sidebar", label, icon: PanelLeft, group: "General", shortcut: "Mod+\\", run },
+  ]);
+  return (
+    <>
+      <IconButton icon={PanelLeft} label={label} onPress={run} />
+      {isSidebarHidden && <SyncIndicator />}
+    </>
+  );
+}
+
+function Breadcrumbs({ document }: { document: DocumentWithPath }): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const workspace = useWorkspace();
+  const openMenu = useMenu();
+  const space = useSpaces().spaces.find(({ id }) => id === document.spaceId);
+
+  function showSpace(): void {
+    if (space) workspace.state.spaceId = space.id;
+    navigation.goTo("Home");
+  }
+
+  const items: MenuItem[] = [
+    { label: space && !isPhone ? space.label : "Home", run: showSpace },
+    ...document.path.map(({ id, title }) => ({
+      label: getDisplayTitle(title),
+      run: () => navigation.openDocument(id),
+    })),
+  ];
+  const menuProps: TouchableProps = {
+    role: "button",
+    "aria-label": "Parent pages",
+    onPress: (event) => openMenu({ title: "Parent pages", items, anchor: getAnchor(event) }),
+  };
+
+  if (isPhone) {
+    const parent = document.path.at(-1);
+    return parent ? (
+      <Crumb label={getDisplayTitle(parent.title)} {...menuProps} />
+    ) : (
+      <Crumb label="Home" onPress={showSpace} />
+    );
+  }
+  return (
+    <View role="navigation" aria-label="Breadcrumbs" style={styles.crumbs}>
+      {items.length > MAX_CRUMB_COUNT && <Crumb label="…" {...menuProps} />}
+      {items.slice(-MAX_CRUMB_COUNT).map(({ label, run }, index) => (
+        <Fragment key={index}>
+          <Crumb label={label} onPress={run} />
+          <Icon icon={ChevronRight} color="ink3" size={SPACE[12]} />
+        </Fragment>
+      ))}
+      <Text variant="small" weight={600} numberOfLines={1} style={styles.title}>
+        {getDisplayTitle(document.title)}
+      </Text>
+    </View>
+  );
+}
+
+function Crumb({ label, ...props }: TouchableProps & { label: string }): ReactNode {
+  const { isPhone } = useTheme();
+  return (
+    <Touchable role="link" style={useStyles().crumb} {...props}>
+      <Text variant={isPhone ? "body" : "small"} color="ink2" numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ sizes, isPhone }) => ({
+  location: { flex: 1, flexDirection: "row", alignItems: "center" },
+  spacer: { flexGrow: 1 },
+  crumbs: { flexShrink: 1, flexDirection: "row", alignItems: "center" },
+  crumb: {
+    flexShrink: 1,
+    justifyContent: "center",
+    minHeight: sizes.iconTarget,
+    paddingLeft: isPhone ? 0 : SPACE[6],
+    paddingRight: SPACE[6],
+    borderRadius: RADIUS.row,
+  },
+  title: { flexShrink: 1, marginLeft: SPACE[6], marginRight: SPACE[10] },
+}));

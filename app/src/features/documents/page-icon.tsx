@@ -1,0 +1,68 @@
+import type { PageProps } from "@sheaf/core/blocks";
+import { PAGE_STYLE_TOKENS, RADIUS, SIZES, SPACE, type PageColors } from "@sheaf/core/tokens";
+import { getIconSvg, isEmojiIcon } from "@sheaf/formats/icons";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SvgXml } from "react-native-svg";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+
+type PageAppearance = Pick<PageProps, "icon" | "style">;
+
+/** An emoji is drawn larger than its font size. */
+const EMOJI_SIZE_RATIO = 0.85;
+
+export function usePageColors({ style }: Pick<PageProps, "style">): PageColors {
+  return PAGE_STYLE_TOKENS[style][useTheme().name];
+}
+
+export function PageIcon({
+  page,
+  isSmall,
+}: {
+  page: PageAppearance;
+  isSmall?: boolean;
+}): ReactNode {
+  const { accent } = usePageColors(page);
+  const size = isSmall ? SIZES.desktop.smallIcon : SIZES.desktop.icon;
+  return (
+    <View aria-hidden style={[styles.icon, { width: size, height: size }]}>
+      {isEmojiIcon(page.icon) ? (
+        <Text
+          allowFontScaling={false}
+          align="center"
+          style={{ width: size * 2, fontSize: size * EMOJI_SIZE_RATIO, lineHeight: size }}
+        >
+          {page.icon}
+        </Text>
+      ) : (
+        <SvgXml xml={getIconSvg(page.icon)} color={accent} width={size} height={size} />
+      )}
+    </View>
+  );
+}
+
+/** The icon on a square of the page's backdrop colour. */
+export function PageTile({
+  page,
+  isLarge,
+}: {
+  page: PageAppearance;
+  isLarge?: boolean;
+}): ReactNode {
+  const { isPhone } = useTheme();
+  const { backdrop } = usePageColors(page);
+  const size = (isLarge ? SPACE[32] : SPACE[24]) + (isPhone ? SPACE[4] : SPACE[2]);
+  return (
+    <View
+      style={[styles.icon, styles.tile, { width: size, height: size, backgroundColor: backdrop }]}
+    >
+      <PageIcon page={page} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignItems: "center", justifyContent: "center" },
+  tile: { borderRadius: RADIUS.row },
+});

@@ -1,0 +1,117 @@
+import type { DocumentWithPath } from "@sheaf/client";
+import { getDisplayTitle } from "@sheaf/core/blocks";
+import { isAllowed, type DocumentAction } from "@sheaf/core/permissions";
+import Copy from "lucide-react-native/icons/copy";
+import FilePlus from "lucide-react-native/icons/file-plus";
+import FolderInput from "lucide-react-native/icons/folder-input";
+import Link from "lucide-react-native/icons/link";
+import Pencil from "lucide-react-native/icons/pencil";
+import Star from "lucide-react-native/icons/star";
+import StarOff from "lucide-react-native/icons/star-off";
+import Trash from "lucide-react-native/icons/trash";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { Anchor } from "../../ui/anchor";
+import { useMenu, type MenuItem } from "../../ui/menu";
+import { useOverlay } from "../../ui/overlay";
+import { runCommand } from "../../ui/toast";
+import { useStableCallback } from "../../ui/use-stable-callback";
+import { defineActions, DOCUMENT_GROUP, type Action } from "../actions/action-registry";
+import { useClient } from "../session/client-context";
+import { MoveDialog } from "./move-dialog";
+import { useFavourites } from "./use-document";
+import { useDocumentCommands } from "./use-document-commands";
+
+/** Returns a function that lists what the user may do to a document. */
+export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
+  const client = useClient();
+  const commands = useDocumentCommands();
+  const favourites = useFavourites();
+  const showOverlay = useOverlay();
+  return (document) => {
+    const { id, role, path } = document;
+    const isSharedRoot = !isAllowed(path.at(-1)?.role ?? null, "edit");
+    const may = (action: DocumentAction): boolean => isAllowed(role, action, { isSharedRoot });
+    const isFavourite = favourites.some((favourite) => favourite.id === id);
+    if (document.isInTrash) {
+      return defineActions(DOCUMENT_GROUP, [
+        may("trash") && {
+          id: "document.restore",
+          label: "Restore",
+          icon: Undo2,
+          run: () => client.documents.restore(id),
+        },
+      ]);
+    }
+    return defineActions(DOCUMENT_GROUP, [
+      may("addSubPage") && {
+        id: "document.add-sub-page",
+        label: "Add sub-page",
+        icon: FilePlus,
+        section: "use",
+        run: () => commands.createDocument({ parentId: id }),
+      },
+      {
+        id: "document.favourite",
+        label: isFavourite ? "Remove from favourites" : "Add to favourites",
+        icon: isFavourite ? StarOff : Star,
+        section: "use",
+        run: () => client.preferences.setFavourite(id, !isFavourite),
+      },
+      {
+        id: "document.copy-link",
+        label: "Copy link",
+        icon: Link,
+        section: "use",
+        run: () => commands.copyLink(document),
+      },
+      may("edit") && {
+        id: "document.rename",
+        label: "Rename…",
+        icon: Pencil,
+        run: () => commands.renameDocument(document),
+      },
+      {
+        id: "document.duplicate",
+        label: "Duplicate",
+        icon: Copy,
+        run: () => commands.duplicateDocument(document),
+      },
+      may("move") && {
+        id: "document.move",
+        label: "Move to…",
+        icon: FolderInput,
+        run: () => showOverlay((close) => <MoveDialog page={document} onClose={() => close()} />),
+      },
+      may("trash") && {
+        id: "document.trash",
+        label: "Delete",
+        icon: Trash,
+        section: "delete",
+        isDestructive: true,
+        run: () => commands.trashDocument(document),
+      },
+    ]);
+  };
+}
+
+export function sortDestructiveLast(items: MenuItem[]): MenuItem[] {
+  return [
+    ...items.filter((item) => !item.isDestructive),
+    ...items.filter((item) => item.isDestructive),
+  ];
+}
+
+/** Returns a function that opens the menu of a document in a list. */
+export function useDocumentMenu(): (id: string, anchor?: Anchor, extraItems?: MenuItem[]) => void {
+  const client = useClient();
+  const openMenu = useMenu();
+  const getDocumentActions = useDocumentActions();
+  return useStableCallback((id, anchor, extraItems = []) => {
+    void runCommand(async () => {
+      const document = await client.documents.get(id);
+      if (!document) return;
+      const items = sortDestructiveLast([...getDocumentActions(document), ...extraItems]);
+      openMenu({ title: getDisplayTitle(document.title), anchor, items });
+    });
+  });
+}

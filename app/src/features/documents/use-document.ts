@@ -1,0 +1,16 @@
+import type { DocumentItem, DocumentWithPath } from "@sheaf/client";
+import { useLiveQuery } from "../session/use-live-query";
+
+/** Undefined while it loads, and null if the device does not have the document. */
+export function useDocument(id: string): DocumentWithPath | null | undefined {
+  const { data, isCurrent } = useLiveQuery(["documents"], (client) => client.documents.get(id), [
+    id,
+  ]);
+  return isCurrent ? data : undefined;
+}
+
+export function useFavourites(): DocumentItem[] {
+  return (
+    useLiveQuery(["documents", "preferences"], (client) => client.lists.getFavourites()).data ?? []
+  );
+}

@@ -1,0 +1,21 @@
+import { useOverlay } from "../../ui/overlay";
+import { runCommand } from "../../ui/toast";
+import type { Action } from "../actions/action-registry";
+import { CommandPalette } from "./command-palette";
+import { PALETTE_ACTION_ID, type PaletteEntry } from "./use-palette-entries";
+
+export const PALETTE_SHORTCUT = "Mod+K";
+
+export function usePaletteAction(): Omit<Action, "group"> {
+  const showOverlay = useOverlay();
+  async function openPalette(): Promise<void> {
+    const entry = await showOverlay<PaletteEntry>((close) => <CommandPalette onClose={close} />);
+    await entry?.run();
+  }
+  return {
+    id: PALETTE_ACTION_ID,
+    label: "Find a page or action",
+    shortcut: PALETTE_SHORTCUT,
+    run: () => runCommand(openPalette),
+  };
+}

@@ -1,0 +1,24 @@
+import type { ComponentType, ReactNode } from "react";
+import { Screen } from "../../ui/screen";
+import { AccountSection } from "./account-section";
+import { AppearanceSection } from "./appearance-section";
+import { DevicesSection } from "./devices-section";
+import { SignOutSection } from "./sign-out-section";
+
+/** In the order shown. Each is a `ListGroup`. */
+const SECTIONS: ComponentType[] = [
+  AccountSection,
+  AppearanceSection,
+  DevicesSection,
+  SignOutSection,
+];
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <Screen title="Settings">
+      {SECTIONS.map((Section, index) => (
+        <Section key={index} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useConfirm } from "../../ui/confirm";
+import { useClient } from "../session/client-context";
+import { useSession } from "../session/session-context";
+
+/** Returns a function that signs out, after asking if that would lose unsynced changes. */
+export function useSignOut(): () => Promise<void> {
+  const client = useClient();
+  const confirm = useConfirm();
+  const { eraseSession } = useSession();
+  return async () => {
+    const { pendingChangeCount } = await client.sync.getStatus();
+    const question = {
+      title: "Sign out with unsynced changes?",
+      message:
+        "Some of your changes haven’t reached the server. Signing out erases them from this device for good.",
+      confirmLabel: "Sign out and lose changes",
+      isDestructive: true,
+    };
+    if (pendingChangeCount > 0 && !(await confirm(question))) return;
+    await client.account.signOut();
+    await eraseSession();
+  };
+}

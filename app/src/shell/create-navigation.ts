@@ -1,0 +1,25 @@
+import type { NavigationContainerRef } from "@react-navigation/native";
+import type { TabStore } from "../features/tabs/tab-store";
+import type { AppNavigation, RouteParams } from "./navigation";
+import { getDocumentParams } from "./routing";
+
+export function createAppNavigation(
+  container: NavigationContainerRef<RouteParams>,
+  tabs: TabStore,
+): AppNavigation {
+  const navigation: AppNavigation = {
+    goTo: (name) => container.navigate(name),
+    openDocument(documentId, { blockId, isNew } = {}) {
+      container.navigate("Document", { documentId, block: blockId ?? undefined, isNew });
+    },
+    closeDocuments(documentIds) {
+      tabs.closeTabs(documentIds);
+      const shown = getDocumentParams(container.getCurrentRoute());
+      if (!shown || !documentIds.includes(shown.documentId)) return;
+      if (tabs.state.activeId) navigation.openDocument(tabs.state.activeId);
+      else navigation.goTo("Home");
+    },
+    goBack: () => (container.canGoBack() ? container.goBack() : navigation.goTo("Home")),
+  };
+  return navigation;
+}

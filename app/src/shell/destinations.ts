@@ -1,0 +1,52 @@
+import House from "lucide-react-native/icons/house";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import Trash from "lucide-react-native/icons/trash";
+import type { IconSource } from "../ui/icon";
+
+export type DestinationName = "Home" | "Search" | "Trash" | "Settings";
+
+export interface Destination {
+  name: DestinationName;
+  label: string;
+  /** The address, without the leading slash. */
+  path: string;
+  icon: IconSource;
+  /** Its part of the sidebar, from top to bottom. */
+  sidebar: "search" | "main" | "footer";
+  /** On the phone it is a bottom tab, or an item in Home's space menu. */
+  phone: "tab" | "menu";
+  shortcut?: string;
+}
+
+/** Feeds the routes, sidebar, bottom tabs and command palette. `screens.tsx` has the screens. */
+export const DESTINATIONS: readonly Destination[] = [
+  {
+    name: "Home",
+    label: "Home",
+    path: "",
+    icon: House,
+    sidebar: "main",
+    phone: "tab",
+    shortcut: "Mod+Alt+G",
+  },
+  {
+    name: "Search",
+    label: "Search",
+    path: "search",
+    icon: Search,
+    sidebar: "search",
+    phone: "tab",
+    shortcut: "Mod+Shift+F",
+  },
+  { name: "Trash", label: "Trash", path: "trash", icon: Trash, sidebar: "footer", phone: "menu" },
+  {
+    name: "Settings",
+    label: "Settings",
+    path: "settings",
+    icon: Settings,
+    sidebar: "footer",
+    phone: "tab",
+    shortcut: "Mod+,",
+  },
+];

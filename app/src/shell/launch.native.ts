@@ -1,0 +1,6 @@
+import { Linking } from "react-native";
+
+/** Whether the app was started from its icon rather than by a link to a screen. */
+export async function isPlainLaunch(): Promise<boolean> {
+  return !(await Linking.getInitialURL());
+}

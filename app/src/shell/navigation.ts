@@ -1,0 +1,36 @@
+import { createRequiredContext } from "../ui/required-context";
+import type { DestinationName } from "./destinations";
+
+export type RouteParams = Record<DestinationName, undefined> & {
+  /** Undefined until the first document is opened. */
+  Document: { documentId: string; block?: string; isNew?: boolean } | undefined;
+};
+
+export interface OpenDocumentOptions {
+  /** The block to scroll to. */
+  blockId?: string | null;
+  /** Focuses the title. */
+  isNew?: boolean;
+}
+
+export interface AppNavigation {
+  goTo(name: DestinationName): void;
+  /** Shows the document in its tab, which is added if there is none. */
+  openDocument(documentId: string, options?: OpenDocumentOptions): void;
+  /** Closes the tabs. If one of them is on screen, a neighbouring tab or Home replaces it. */
+  closeDocuments(documentIds: string[]): void;
+  /** Goes to the previous screen, or to Home if there is none. */
+  goBack(): void;
+}
+
+export interface CurrentRoute {
+  name: keyof RouteParams;
+  /** Null unless a document is on screen. */
+  documentId: string | null;
+}
+
+export const [AppNavigationContext, useAppNavigation] =
+  createRequiredContext<AppNavigation>("AppNavigationContext");
+
+export const [CurrentRouteContext, useCurrentRoute] =
+  createRequiredContext<CurrentRoute>("CurrentRouteContext");

@@ -1,0 +1,53 @@
+import {
+  getPathFromState,
+  type LinkingOptions,
+  type NavigationAction,
+  type Router,
+  type TabNavigationState,
+} from "@react-navigation/native";
+import { formatDocumentPath } from "@sheaf/core/blocks";
+import { DESTINATIONS } from "./destinations";
+import type { RouteParams } from "./navigation";
+
+type NavigationState = TabNavigationState<RouteParams>;
+
+export function getDocumentParams(route?: {
+  name: string;
+  params?: object;
+}): RouteParams["Document"] {
+  return route?.name === "Document" ? (route.params as RouteParams["Document"]) : undefined;
+}
+
+/** Maps addresses to routes: the browser's location, and `sheaf://` links on the phone. */
+export function createLinking(serverUrl: string): LinkingOptions<RouteParams> {
+  const paths = Object.fromEntries(DESTINATIONS.map(({ name, path }) => [name, path]));
+  return {
+    prefixes: ["sheaf://", serverUrl],
+    config: { screens: { ...paths, Document: "doc/:documentId" } },
+    // Keeps `isNew` out of the address.
+    getPathFromState(state, config) {
+      const params = getDocumentParams(state.routes[state.index ?? 0]);
+      if (!params) return getPathFromState(state, config);
+      return formatDocumentPath({ documentId: params.documentId, blockId: params.block ?? null });
+    },
+  };
+}
+
+/**
+ * All documents share one route, and the tab router keeps one history entry for consecutive visits
+ * to a route. This adds an entry per document, so that Back returns to the previous one.
+ */
+export function addDocumentHistory<Action extends NavigationAction>(
+  router: Router<NavigationState, Action>,
+): Partial<Router<NavigationState, Action>> {
+  return {
+    getStateForAction(state, action, options) {
+      const nextState = router.getStateForAction(state, action, options);
+      if (action.type !== "NAVIGATE" || nextState?.stale !== false) return nextState;
+      const from = getDocumentParams(state.routes[state.index]);
+      const to = getDocumentParams(nextState.routes[nextState.index]);
+      if (!from || !to || from.documentId === to.documentId) return nextState;
+      return { ...nextState, history: [...state.history, ...nextState.history.slice(-1)] };
+    },
+  };
+}

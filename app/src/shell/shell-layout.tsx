@@ -1,0 +1,90 @@
+import { RADIUS, SPACE } from "@sheaf/core/tokens";
+import { useLayoutEffect, useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSnapshot } from "valtio";
+import { useKeyBindings } from "../features/actions/use-key-bindings";
+import { SyncNotices } from "../features/sync/sync-notices";
+import { TabsBar } from "../features/tabs/tabs-bar";
+import { useTabs } from "../features/tabs/tabs-context";
+import { useTabActions } from "../features/tabs/use-tab-actions";
+import { useTabCleanup } from "../features/tabs/use-tab-cleanup";
+import { useWorkspace } from "../features/workspace/workspace-store";
+import { OverlayProvider } from "../ui/overlay";
+import { createStyles, useTheme } from "../ui/theme";
+import { DestinationTab } from "./destination-tab";
+import { CurrentRouteContext, useCurrentRoute, type CurrentRoute } from "./navigation";
+import { Sidebar } from "./sidebar";
+import { useGlobalActions } from "./use-global-actions";
+
+/** The frame around the screens. On the desktop it adds the sidebar and the tabs bar. */
+export function ShellLayout(props: CurrentRoute & { children: ReactNode }): ReactNode {
+  const { name, documentId, children } = props;
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { isSidebarHidden } = useSnapshot(useWorkspace().state);
+  const route = useMemo(() => ({ name, documentId }), [name, documentId]);
+  // Phone screens draw under the status and home bars. The shell keeps clear of everything else.
+  const screenInsets = useMemo(
+    () => ({ top: isPhone ? top : 0, bottom: isPhone ? bottom : 0, left: 0, right: 0 }),
+    [isPhone, top, bottom],
+  );
+  // Only a document's toolbar can bring the sidebar back.
+  const hasSidebar = !isPhone && !(isSidebarHidden && documentId !== null);
+  return (
+    <CurrentRouteContext value={route}>
+      <OverlayProvider>
+        <View
+          style={[
+            styles.shell,
+            { marginLeft: left, marginRight: right },
+            !isPhone && { marginTop: top, marginBottom: bottom },
+          ]}
+        >
+          {hasSidebar && <Sidebar />}
+          <View style={[styles.column, !isPhone && !hasSidebar && styles.columnAlone]}>
+            {!isPhone && <TabsBar leading={<DestinationTab />} />}
+            <View role="main" style={styles.main}>
+              <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+            </View>
+          </View>
+        </View>
+        <ShellEffects />
+        <SyncNotices />
+      </OverlayProvider>
+    </CurrentRouteContext>
+  );
+}
+
+function ShellEffects(): ReactNode {
+  const { documentId } = useCurrentRoute();
+  const tabs = useTabs();
+  const workspace = useWorkspace();
+  useLayoutEffect(() => {
+    workspace.state.isOnDocument = documentId !== null;
+    if (documentId) tabs.openTab(documentId);
+  }, [documentId, tabs, workspace]);
+  useGlobalActions();
+  useTabActions();
+  useTabCleanup();
+  useKeyBindings();
+  return null;
+}
+
+const useStyles = createStyles(({ colors, isPhone }) => ({
+  shell: { flex: 1, flexDirection: "row" },
+  column: { flex: 1, minWidth: 0 },
+  columnAlone: { marginLeft: SPACE[8] },
+  main: isPhone
+    ? { flex: 1 }
+    : {
+        flex: 1,
+        overflow: "hidden",
+        marginRight: SPACE[8],
+        marginBottom: SPACE[8],
+        borderWidth: 1,
+        borderColor: colors.line,
+        borderRadius: RADIUS.card,
+      },
+}));
