@@ -1,10 +1,10 @@
-// Bundles the server and the workspaces that it imports into dist/.
+// Bundles the server and the workspaces that it imports into dist/, or the given directory.
 import { readFile, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { build } from "esbuild";
 
 const directory = import.meta.dirname;
-const outputDirectory = join(directory, "dist");
+const outputDirectory = process.argv[2] ?? join(directory, "dist");
 const { dependencies } = JSON.parse(await readFile(join(directory, "package.json"), "utf8"));
 
 await rm(outputDirectory, { recursive: true, force: true });

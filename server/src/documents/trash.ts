@@ -4,6 +4,7 @@ import type { WriteTransaction } from "../database/store";
 import { RequestError } from "../http/errors";
 import { insertTombstones } from "../records/tombstones";
 import { DAY_MS } from "../settings/tuning";
+import { withdrawInvitations } from "../sharing/invitations";
 import { announceDocuments, revokeAllAccess } from "./access";
 import { loadAncestry, loadSubtree, type DocumentRow } from "./tree";
 
@@ -60,6 +61,7 @@ async function purgeDocuments(
   const { queries } = transaction;
   const documentIds = documents.map((document) => document.id);
   await revokeAllAccess(transaction, documentIds);
+  await withdrawInvitations(transaction, documentIds);
   await insertTombstones(queries, "document", ownerId, documentIds);
   await executeInChunks(documentIds, (ids) =>
     queries.deleteFrom("documents").where("id", "in", ids),

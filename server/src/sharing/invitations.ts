@@ -3,6 +3,7 @@ import { createId } from "@sheaf/core/ids";
 import { LIMITS } from "@sheaf/core/limits";
 import type { MemberRole } from "@sheaf/core/protocol";
 import type { User } from "@sheaf/core/records";
+import { executeInChunks } from "../database/chunks";
 import type { WriteTransaction } from "../database/store";
 import { rewriteAccess } from "../documents/access";
 import { parseSummary, type DocumentRow } from "../documents/tree";
@@ -98,6 +99,24 @@ export async function announceWaitingInvitations(
     .execute();
   for (const { id } of invitations)
     await announceUserRecord(transaction, user.id, "invitation", id);
+}
+
+/** Tells the invitees of documents that this transaction purges. */
+export async function withdrawInvitations(
+  transaction: WriteTransaction,
+  documentIds: string[],
+): Promise<void> {
+  const invitations = await executeInChunks(documentIds, (ids) =>
+    transaction.queries
+      .selectFrom("members")
+      .innerJoin("users", "users.email", "members.email")
+      .select(["members.id", "users.id as inviteeId"])
+      .where("documentId", "in", ids)
+      .where("userId", "is", null),
+  );
+  for (const { id, inviteeId } of invitations) {
+    await announceUserRecord(transaction, inviteeId, "invitation", id);
+  }
 }
 
 export function composeInvitationMail(
