@@ -1,6 +1,54 @@
-import type { ReactNode } from "react";
-import { Text } from "react-native";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect, type ReactNode } from "react";
+import { useStoredSession } from "../features/session/use-stored-session";
+import {
+  ThemePreferenceContext,
+  useStoredThemePreference,
+} from "../features/settings/theme-preference";
+import { SignInScreen } from "../features/sign-in/sign-in-screen";
+import { subscribeToUpdate } from "../platform/app-update";
+import { useActionToast } from "../ui/action-toast";
+import { useFontsReady } from "../ui/fonts";
+import { UiProvider } from "../ui/ui-provider";
+import { useLazyModule } from "../ui/use-lazy-module";
+import type { SessionProps } from "../features/session/session-provider";
 
 export function App(): ReactNode {
-  return <Text>Sheaf</Text>;
+  const themeState = useStoredThemePreference();
+  const [session, storeSession] = useStoredSession();
+  const isReady = useFontsReady() && session !== undefined;
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+  return (
+    <ThemePreferenceContext value={themeState}>
+      <UiProvider themePreference={themeState[0]}>
+        <UpdateOffer />
+        {isReady && !session && <SignInScreen onSignIn={storeSession} />}
+        {isReady && session && (
+          <LazySignedInApp key={session.token} session={session} storeSession={storeSession} />
+        )}
+      </UiProvider>
+    </ThemePreferenceContext>
+  );
+}
+
+const importSignedInApp = () => import("./signed-in-app");
+
+function LazySignedInApp(props: SessionProps): ReactNode {
+  const { module, fallback } = useLazyModule(importSignedInApp);
+  return module ? <module.SignedInApp {...props} /> : fallback;
+}
+
+function UpdateOffer(): ReactNode {
+  const showActionToast = useActionToast();
+  useEffect(
+    () =>
+      subscribeToUpdate((run) => {
+        const action = { label: "Reload", run };
+        showActionToast({ message: "An update is ready", action, isPersistent: true });
+      }),
+    [showActionToast],
+  );
+  return null;
 }

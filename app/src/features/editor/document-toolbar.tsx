@@ -1,0 +1,31 @@
+import { SPACE } from "@sheaf/core/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { createStyles } from "../../ui/theme";
+import { DocumentLocation } from "../documents/document-location";
+import { DocumentMenuButton } from "../documents/document-menu-button";
+
+export function DocumentToolbar({ documentId }: { documentId: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="toolbar" aria-label="Document" style={styles.toolbar}>
+      <DocumentLocation documentId={documentId} />
+      <DocumentMenuButton documentId={documentId} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, isPhone }) => ({
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: sizes.toolbar,
+    paddingHorizontal: isPhone ? SPACE[4] : SPACE[8],
+    ...(!isPhone && {
+      gap: SPACE[4],
+      backgroundColor: colors.surface,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: colors.line,
+    }),
+  },
+}));

@@ -1,0 +1,57 @@
+import { SPACE } from "@sheaf/core/tokens";
+import { lazy, Suspense, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { openLink } from "../../platform/open-link";
+import { useAppNavigation } from "../../shell/navigation";
+import { ErrorBoundary } from "../../ui/error-boundary";
+import { Text } from "../../ui/text";
+import { createStyles } from "../../ui/theme";
+import { runCommand, showErrorToast } from "../../ui/toast";
+import { useEditor, useEditorMessage, useEditorState } from "./editor-context";
+import { EditorPlaceholder } from "./editor-placeholder";
+
+// The sign-in screen loads without the editor's code.
+const EditorSurface = lazy(() => import("./host/editor-surface"));
+
+/** The editor of the surrounding EditorContext, or the reason why it shows no document. */
+export function EditorPane(): ReactNode {
+  const host = useEditor();
+  const { status, saveError } = useEditorState();
+  const { openDocument } = useAppNavigation();
+  const styles = useStyles();
+
+  useEditorMessage("openDocument", ({ target }) =>
+    openDocument(target.documentId, { blockId: target.blockId }),
+  );
+  useEditorMessage("openUrl", ({ url }) => runCommand(() => openLink(url)));
+  useEditorMessage("notice", ({ message }) => showErrorToast(message));
+
+  return (
+    <ErrorBoundary>
+      {saveError !== null && (
+        <View role="alert" style={styles.saveError}>
+          <Text color="danger" align="center">
+            Your latest changes aren’t saved yet. Keep Sheaf open and check that this device has
+            free space.
+          </Text>
+        </View>
+      )}
+      <View style={styles.pane}>
+        <Suspense>
+          <EditorSurface host={host} />
+        </Suspense>
+        {status !== "open" && (
+          <View style={[StyleSheet.absoluteFill, status !== "loading" && styles.cover]}>
+            <EditorPlaceholder />
+          </View>
+        )}
+      </View>
+    </ErrorBoundary>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  pane: { flex: 1 },
+  cover: { backgroundColor: colors.surface },
+  saveError: { padding: SPACE[8], backgroundColor: colors.dangerSoft },
+}));

@@ -1,0 +1,44 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useLayoutEffect, useMemo } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTheme } from "../../ui/theme";
+import { useClient } from "../session/client-context";
+import { useSession } from "../session/session-context";
+import { useDefaultZoom } from "../settings/use-default-zoom";
+import { EditorHost } from "./host/editor-host";
+
+export interface EditorTarget {
+  documentId: string | null;
+  /** The block to scroll to. */
+  blockId: string | null;
+  /** Puts the caret in the title. */
+  isNew: boolean;
+}
+
+/** Creates a screen's editor host, which holds the document open while the screen is focused. */
+export function useEditorHost({ documentId, blockId, isNew }: EditorTarget): EditorHost {
+  const client = useClient();
+  const host = useMemo(() => new EditorHost(client), [client]);
+  const openDocumentId = useIsFocused() ? documentId : null;
+
+  const { name: theme, layout } = useTheme();
+  const origin = useSession().session.serverUrl;
+  const zoom = useDefaultZoom() / 100;
+  const bottomInset = useSafeAreaInsets().bottom;
+
+  useLayoutEffect(() => {
+    host.configureEditor({ theme, layout, zoom, origin, bottomInset, rendersAllBlocks: false });
+  }, [host, theme, layout, zoom, origin, bottomInset]);
+
+  useLayoutEffect(() => {
+    host.openDocument(openDocumentId);
+    return () => host.openDocument(null);
+  }, [host, openDocumentId]);
+
+  useLayoutEffect(() => {
+    if (blockId) host.runCommand({ name: "revealBlock", blockId });
+    else if (isNew) host.runCommand({ name: "focus", target: "title" });
+  }, [host, openDocumentId, blockId, isNew]);
+
+  return host;
+}

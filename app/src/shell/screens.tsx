@@ -1,0 +1,69 @@
+import { useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
+import { getDisplayTitle } from "@sheaf/core/blocks";
+import { useEffect, useState, type ComponentType, type ReactNode } from "react";
+import { useRegisterActions } from "../features/actions/action-registry";
+import { useDocument } from "../features/documents/use-document";
+import { useDocumentActions } from "../features/documents/use-document-actions";
+import { HomeScreen } from "../features/home/home-screen";
+import { SearchScreen } from "../features/search/search-screen";
+import { SettingsScreen } from "../features/settings/settings-screen";
+import { TrashScreen } from "../features/trash/trash-screen";
+import { useWorkspace } from "../features/workspace/workspace-store";
+import { useIsScreenVisible } from "../ui/screen-visibility";
+import { useLazyModule } from "../ui/use-lazy-module";
+import type { RouteParams } from "./navigation";
+
+export const SCREENS: Record<keyof RouteParams, ComponentType> = {
+  Home: HomeScreen,
+  Search: SearchScreen,
+  Trash: TrashScreen,
+  Settings: SettingsScreen,
+  Document: DocumentRoute,
+};
+
+const importDocumentScreen = () => import("../features/editor/document-screen");
+
+/** Stays mounted while the document changes, so the phone keeps one warm editor. */
+function DocumentRoute(): ReactNode {
+  const { params } = useRoute<RouteProp<RouteParams, "Document">>();
+  const documentId = params?.documentId ?? null;
+  const isFirstVisit = useIsFirstVisit(documentId);
+  const { module, fallback } = useLazyModule(importDocumentScreen);
+  if (!module) return fallback;
+  return (
+    <>
+      <module.DocumentScreen
+        documentId={documentId}
+        blockId={params?.block ?? null}
+        isNew={params?.isNew === true && isFirstVisit}
+      />
+      {documentId !== null && <DocumentEffects documentId={documentId} />}
+    </>
+  );
+}
+
+/** Going back restores a route's params, and `isNew` must not apply a second time. */
+function useIsFirstVisit(documentId: string | null): boolean {
+  const isVisible = useIsScreenVisible();
+  const [leftIds] = useState(() => new Set<string | null>());
+  useEffect(() => {
+    if (isVisible) return () => void leftIds.add(documentId);
+  }, [documentId, isVisible, leftIds]);
+  return !leftIds.has(documentId);
+}
+
+/** Offers the document's actions, names the window after it, and reveals it in the tree. */
+function DocumentEffects({ documentId }: { documentId: string }): ReactNode {
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const document = useDocument(documentId);
+  const getDocumentActions = useDocumentActions();
+  useRegisterActions(document ? getDocumentActions(document) : []);
+
+  const title = document ? getDisplayTitle(document.title) : undefined;
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const path = document?.path;
+  useEffect(() => workspace.expandPages(path?.map(({ id }) => id) ?? []), [workspace, path]);
+  return null;
+}
