@@ -1,10 +1,28 @@
 import { mkdirSync } from "node:fs";
 import { dirname } from "node:path";
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteDialect } from "kysely";
+import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from "kysely";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Database } from "./database";
 import type { Tables } from "./tables";
+
+const MAX_CACHED_STATEMENTS = 500;
+/** Longer statements are bulk writes, whose row count rarely repeats. */
+const MAX_CACHED_SQL_LENGTH = 2000;
+
+/** Kysely prepares a statement for every execution, which costs as much as a small query. */
+function cacheStatements(connection: SqliteDatabase): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    prepare(sql) {
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
+      if (sql.length <= MAX_CACHED_SQL_LENGTH) statements.set(sql, statement);
+      return statement;
+    },
+    close: () => connection.close(),
+  };
+}
 
 /** Opens or creates the database file at `path`, or a temporary database for ":memory:". */
 export function openSqliteDatabase(path: string): Database {
@@ -15,7 +33,9 @@ export function openSqliteDatabase(path: string): Database {
   connection.pragma("synchronous = FULL");
   connection.pragma("fullfsync = ON");
   connection.pragma("foreign_keys = ON");
-  const queries = new Kysely<Tables>({ dialect: new SqliteDialect({ database: connection }) });
+  const queries = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: cacheStatements(connection) }),
+  });
   return {
     queries,
     channel: null,
