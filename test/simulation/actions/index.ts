@@ -1,0 +1,7 @@
+import { OUTAGE_ACTIONS } from "./outages";
+import { PAGE_ACTIONS } from "./pages";
+import { SHARING_ACTIONS } from "./sharing";
+import { TEXT_ACTIONS } from "./text";
+
+/** Each is `{name, weight, run(environment, device)}`. */
+export const ACTIONS = [...TEXT_ACTIONS, ...PAGE_ACTIONS, ...SHARING_ACTIONS, ...OUTAGE_ACTIONS];

@@ -1,0 +1,84 @@
+import { deriveId } from "@sheaf/core/ids";
+import { TestDevice } from "../support/test-device";
+import { TestServer } from "../support/test-server";
+import { addNetworkFaults } from "./faulty-transport";
+import { Random } from "./random";
+import { WordLedger } from "./word-ledger";
+
+const DEVICE_USERS = ["maya", "maya", "rita", "rita", "theo"];
+const ID_NAMESPACE = "6f1c2b1e-5d0a-4c57-9f55-0c1d2e3f4a5b";
+const DAY_MS = 86_400_000;
+
+/** One server, five devices of three users, and the faulty network between them. */
+export class Environment {
+  devices = [];
+  ledger = new WordLedger();
+  hasNetworkFaults = false;
+  #idCount = 0;
+
+  constructor(seed) {
+    this.random = new Random(seed);
+    // Separate, so that the timing of messages doesn't consume the actions' random numbers.
+    this.networkRandom = new Random(seed + 2 ** 24);
+  }
+
+  async start(wrapTransport) {
+    // Small pages and early compaction exercise paging and snapshots.
+    const options = {
+      timings: { compactionDelayMs: 40, feedDelayMs: 15 },
+      limits: { feedPageSize: 4, pullBytes: 2000 },
+    };
+    this.server = await new TestServer(options).start();
+    for (const userName of DEVICE_USERS) {
+      const device = new TestDevice(this.server, await this.server.signIn(userName), {
+        clockOffsetMs: this.random.getInteger(80 * DAY_MS) - 40 * DAY_MS,
+        refusesSockets: this.random.getBoolean(0.2),
+        wrapTransport: (transport) =>
+          addNetworkFaults(
+            this.#recordSentWords(wrapTransport(transport)),
+            this.networkRandom,
+            () => this.hasNetworkFaults,
+          ),
+      });
+      this.devices.push(await device.start());
+    }
+  }
+
+  async stop() {
+    this.hasNetworkFaults = false;
+    for (const device of this.devices) await device.client.close();
+    await this.server.close();
+  }
+
+  createId() {
+    return deriveId(ID_NAMESPACE, String(this.#idCount++));
+  }
+
+  async listPurgedIds() {
+    return new Set((await this.server.readTable("tombstones")).map(({ id }) => id));
+  }
+
+  #recordSentWords(transport) {
+    const recordUpdate = async (documentId, update) => {
+      if ((await this.listPurgedIds()).has(documentId)) return;
+      this.ledger.markSentBeforePurge(atob(update), documentId);
+    };
+    return {
+      request: async (request) => {
+        const { changes = [] } = JSON.parse(request.body ?? "{}");
+        for (const { id, update } of changes) if (update) await recordUpdate(id, update);
+        return transport.request(request);
+      },
+      connect: (path, handlers) => {
+        const socket = transport.connect(path, handlers);
+        const send = (text) => {
+          const { update } = JSON.parse(text);
+          // A delayed message can outlive the server's database.
+          if (update) recordUpdate(path.split("/").at(-1), update).catch(() => undefined);
+          socket.send(text);
+        };
+        return { send, close: () => socket.close() };
+      },
+    };
+  }
+}

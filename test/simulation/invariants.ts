@@ -1,0 +1,149 @@
+// What must hold once every device has synced.
+import assert from "node:assert/strict";
+import { openDocumentModel, projectDocument, readContent } from "@sheaf/core/model";
+import { getStrongestRole } from "@sheaf/core/permissions";
+import { findWords } from "./word-ledger";
+
+/** Rows that are equal on all devices of one user. */
+const USER_QUERIES = ["spaces", "preferences", "invitations"].map(
+  (table) => `select * from ${table} order by id`,
+);
+
+/** Rows that are equal on all devices that have the document. */
+const DOCUMENT_QUERIES = [
+  "select version, space_id, owner_id, parent_id, sort_key, deleted_at from documents where id = ?",
+  "select * from members where document_id = ? order by id",
+];
+
+function openStoredModel(device, documentId) {
+  const rows = device.query("select bytes from content_updates where document_id = ?", documentId);
+  return openDocumentModel(rows.map(({ bytes }) => bytes));
+}
+
+const listDocuments = (device) => device.query("select * from documents order by id");
+
+function assertDevicesAgree({ devices }) {
+  const firstStates = new Map();
+  function assertSameState(id, state) {
+    if (!firstStates.has(id)) firstStates.set(id, state);
+    assert.deepEqual(state, firstStates.get(id));
+  }
+  for (const device of devices) {
+    assertSameState(
+      device.session.user.id,
+      USER_QUERIES.map((query) => device.query(query)),
+    );
+    for (const { id } of listDocuments(device)) {
+      const rows = DOCUMENT_QUERIES.map((query) => device.query(query, id));
+      assertSameState(id, [readContent(openStoredModel(device, id)), ...rows]);
+    }
+  }
+}
+
+async function assertNoWordIsLost(environment) {
+  const locations = new Set();
+  for (const device of environment.devices) {
+    for (const { id, owner_id: ownerId } of listDocuments(device)) {
+      const content = readContent(openStoredModel(device, id));
+      const location = content.title.startsWith("Recovered") ? ownerId : id;
+      for (const word of findWords(JSON.stringify(content))) locations.add(`${location}/${word}`);
+    }
+  }
+  const lostWords = environment.ledger
+    .listSurvivingWords(await environment.listPurgedIds())
+    .filter(
+      ({ word, documentId, userId }) =>
+        ![documentId, userId].some((id) => locations.has(`${id}/${word}`)),
+    );
+  assert.deepEqual(lostWords, []);
+}
+
+function assertTreeHasNoCycle({ devices }) {
+  for (const device of devices) {
+    const unreachable = device.query(`with recursive reachable(id) as (
+      select id from documents where parent_id is null and space_id in (select id from spaces)
+      union select documents.id from documents join reachable on parent_id = reachable.id
+    ) select id from documents where role = 'owner' and id not in reachable`);
+    assert.deepEqual(unreachable, []);
+  }
+}
+
+/** Computes roles from the tree and its members, independently of the server's access table. */
+async function assertDevicesHoldWhatTheyMayRead({ server, devices }) {
+  const documents = new Map((await server.readTable("documents")).map((row) => [row.id, row]));
+  const members = await server.readTable("members");
+  function listRoles(userId, document) {
+    if (!document) return [];
+    if (document.ownerId === userId) return ["owner"];
+    const grants = members.filter(
+      (member) => member.documentId === document.id && member.userId === userId,
+    );
+    return [
+      ...grants.map(({ role }) => role),
+      ...listRoles(userId, documents.get(document.parentId)),
+    ];
+  }
+  for (const device of devices) {
+    const expected = {};
+    for (const document of documents.values()) {
+      const roles = listRoles(device.session.user.id, document);
+      if (roles.length > 0) expected[document.id] = roles.reduce(getStrongestRole);
+    }
+    assert.deepEqual(
+      Object.fromEntries(listDocuments(device).map(({ id, role }) => [id, role])),
+      expected,
+    );
+
+    const tables =
+      device.query(`select tables.name from sqlite_schema tables, pragma_table_info(tables.name) columns
+      where tables.type = 'table' and columns.name = 'document_id' and tables.name <> 'invitations'`);
+    for (const { name } of tables) {
+      assert.deepEqual(
+        device.query(`select * from ${name} where document_id not in (select id from documents)`),
+        [],
+      );
+    }
+  }
+}
+
+function assertProjectionsEqualRebuild({ devices }) {
+  for (const device of devices) {
+    for (const document of listDocuments(device)) {
+      const { summary, rows } = projectDocument(openStoredModel(device, document.id));
+      assert.deepEqual(
+        [document.title, document.block_count, JSON.parse(document.preview)],
+        [summary.title, summary.blockCount, summary.preview],
+      );
+      const storedRows = device.query(
+        "select * from blocks where document_id = ? order by sort_key",
+        document.id,
+      );
+      assert.deepEqual(
+        storedRows.map((row) => [row.id, row.type, row.sort_key, row.text, JSON.parse(row.props)]),
+        rows.map((row) => [row.id, row.type, row.sortKey, row.text, row.props]),
+      );
+      for (const row of storedRows) {
+        for (const word of findWords(row.text)) {
+          assert.equal(
+            device.query("select 1 from block_search(?) where rowid = ?", word, BigInt(row.row_id))
+              .length,
+            1,
+          );
+        }
+      }
+    }
+  }
+}
+
+function assertNoErrorWasLogged({ server, devices }) {
+  assert.deepEqual([...server.loggedErrors, ...devices.flatMap((device) => device.errors)], []);
+}
+
+export const INVARIANTS = {
+  "no error is logged": assertNoErrorWasLogged,
+  "devices hold what they may read": assertDevicesHoldWhatTheyMayRead,
+  "all devices agree": assertDevicesAgree,
+  "no word is lost": assertNoWordIsLost,
+  "the tree has no cycle": assertTreeHasNoCycle,
+  "projections equal a rebuild": assertProjectionsEqualRebuild,
+};

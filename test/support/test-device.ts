@@ -1,0 +1,119 @@
+import assert from "node:assert/strict";
+import { createClient, createFetchTransport, systemClock } from "@sheaf/client";
+import WebSocket from "ws";
+import { createSqliteAdapter } from "./sqlite-adapter";
+import { TestEditor } from "./test-editor";
+import { waitUntilPasses } from "./wait";
+
+const TIMER_SPEEDUP = 50;
+/** Longer timers are request timeouts, which must stay long on a busy machine. */
+const LONGEST_ACCELERATED_TIMER_MS = 15_000;
+
+/** A real client with its own database and network, whose polls and backoffs run faster. */
+export class TestDevice {
+  database = createSqliteAdapter();
+  notices = [];
+  errors = [];
+  openedDocumentIds = new Set();
+  isOnline = true;
+  refusesSockets = false;
+  clockOffsetMs = 0;
+  /** Lets a test put faults between the device and the server. */
+  wrapTransport = (transport) => transport;
+
+  constructor(server, session, overrides = {}) {
+    Object.assign(this, { server, session }, overrides);
+  }
+
+  async start() {
+    this.client = await createClient({
+      database: this.database,
+      transport: this.wrapTransport(this.#createTransport()),
+      session: this.session,
+      isOnline: this.isOnline,
+      clock: {
+        now: () => Date.now() + this.clockOffsetMs,
+        setTimeout: (callback, delayMs) =>
+          systemClock.setTimeout(
+            callback,
+            delayMs > LONGEST_ACCELERATED_TIMER_MS ? delayMs : delayMs / TIMER_SPEEDUP,
+          ),
+      },
+      onError: (error) => this.errors.push(error),
+    });
+    this.client.subscribe((event) => event.type === "notice" && this.notices.push(event.notice));
+    return this;
+  }
+
+  async restart() {
+    await this.client.close();
+    await this.start();
+  }
+
+  async setOnline(isOnline) {
+    this.isOnline = isOnline;
+    await this.client.sync.setOnline(isOnline);
+  }
+
+  openEditor(documentId, modelOptions?) {
+    this.openedDocumentIds.add(documentId);
+    return TestEditor.open(this.client, documentId, modelOptions);
+  }
+
+  query(sql, ...parameters) {
+    return this.database.sqlite.prepare(sql).all(...parameters);
+  }
+
+  #createTransport() {
+    const isConnected = () => this.isOnline && this.server.url;
+    const createDirectTransport = () => createFetchTransport(this.server.url, WebSocket);
+    return {
+      request: async (request) => {
+        if (!isConnected()) throw new TypeError("fetch failed");
+        return createDirectTransport().request(request);
+      },
+      connect: (path, handlers) => {
+        if (isConnected() && !this.refusesSockets)
+          return createDirectTransport().connect(path, handlers);
+        setImmediate(() => handlers.onClose(1006));
+        return { send() {}, close() {} };
+      },
+    };
+  }
+}
+
+function assertOutboxesEmpty(devices) {
+  for (const device of devices) {
+    assert.deepEqual(
+      device.query("select entity, entity_id, fields, attempts from pending_changes"),
+      [],
+    );
+  }
+}
+
+/** An open document's projection stays marked until it closes. */
+function assertProjectionsCurrent(devices) {
+  for (const device of devices) {
+    const staleRows = device.query("select id from documents where is_projection_stale");
+    assert.deepEqual(
+      staleRows.filter(({ id }) => !device.openedDocumentIds.has(id)),
+      [],
+    );
+  }
+}
+
+/** Resolves once every device has sent, received and projected everything. */
+export function syncDevices(...devices) {
+  // Receiving can queue more, such as a Recovered page, which the others then have to receive.
+  const readOutboxCounters = () =>
+    devices.map((device) => device.query("select * from sqlite_sequence"));
+  return waitUntilPasses(async () => {
+    assertOutboxesEmpty(devices);
+    const counters = readOutboxCounters();
+    for (const server of new Set(devices.map((device) => device.server)))
+      await server.instance.flushFeeds();
+    await Promise.all(devices.map((device) => device.client.sync.refresh()));
+    await waitUntilPasses(() => assertProjectionsCurrent(devices));
+    assert.deepEqual(readOutboxCounters(), counters);
+  });
+}
