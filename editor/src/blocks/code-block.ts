@@ -1,3 +1,4 @@
+import { findLanguage } from "@sheaf/formats/highlight";
 import { formatLineNumbers } from "@sheaf/formats/page";
 import { chainCommands, newlineInCode } from "prosemirror-commands";
 import type { Node } from "prosemirror-model";
@@ -22,6 +23,16 @@ const exitAfterEmptyLines: Command = (state, dispatch) => {
   const textEnd = state.selection.from - EXIT_SUFFIX.length;
   const tr = state.tr.delete(textEnd, state.selection.from);
   dispatch?.(insertParagraph(tr, textEnd + 1, getIndent(block.node)));
+  return true;
+};
+
+/** Completes the shorthand "```js", whose backticks have already created the block. */
+const applyTypedLanguage: Command = (state, dispatch) => {
+  const block = findBlockWithCaretAt(state, "end");
+  const language = block && !block.node.attrs.language && findLanguage(block.node.textContent);
+  if (!language) return false;
+  const tr = state.tr.delete(block.pos + 1, state.selection.from);
+  dispatch?.(tr.setNodeAttribute(block.pos, "language", language.id));
   return true;
 };
 
@@ -54,7 +65,7 @@ export const codeBlock: BlockDefinition = {
       ),
   }),
   keys: {
-    Enter: chainCommands(exitAfterEmptyLines, newlineInCode),
+    Enter: chainCommands(applyTypedLanguage, exitAfterEmptyLines, newlineInCode),
     "Shift-Enter": newlineInCode,
     ArrowDown: exitLastBlock,
     Tab: insertIndentation,

@@ -1,6 +1,8 @@
 import { formatDocumentPath } from "@sheaf/core/blocks";
 import { createBlockSpec, describeBlockElement, type BlockDefinition } from "./definition";
 
+export const PAGE_LINK_LABEL = "Linked page";
+
 export const pageLink: BlockDefinition = {
   spec: createBlockSpec("page_link", {
     toDOM(node) {
@@ -12,7 +14,7 @@ export const pageLink: BlockDefinition = {
         [
           "span",
           { class: "page-link-text" },
-          ["span", { class: "page-link-title" }, "Linked page"],
+          ["span", { class: "page-link-title" }, PAGE_LINK_LABEL],
         ],
       ]);
     },

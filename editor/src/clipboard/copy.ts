@@ -1,9 +1,10 @@
-import { getBlockText, readIndent, type Block } from "@sheaf/core/blocks";
+import { formatDocumentPath, getBlockText, readIndent, type Block } from "@sheaf/core/blocks";
 import { serializeClipboardHtml } from "@sheaf/formats/html";
-import { serializeMarkdown } from "@sheaf/formats/markdown";
+import { serializeMarkdown, type WriteOptions } from "@sheaf/formats/markdown";
 import type { Node } from "prosemirror-model";
 import type { Selection } from "prosemirror-state";
 import { CellSelection } from "prosemirror-tables";
+import { PAGE_LINK_LABEL } from "../blocks/page-link";
 import { BLOCK_DEPTH, getIndent, listSelectedBlocks } from "../document/block-queries";
 import { readBlockNode } from "../document/conversion";
 import type { ClipboardContent } from "./paste";
@@ -35,19 +36,25 @@ function sliceSelectedNodes(selection: Selection): Node[] {
 export function readSelectedBlocks(selection: Selection): Block[] {
   const nodes = sliceSelectedNodes(selection);
   const baseIndent = nodes.reduce((least, node) => Math.min(least, getIndent(node)), Infinity);
-  return nodes
-    .map(readBlockNode)
-    .map((block) => ({
-      ...block,
-      props: { ...block.props, indent: readIndent(block) - baseIndent },
-    }));
+  return nodes.map(readBlockNode).map((block) => ({
+    ...block,
+    props: { ...block.props, indent: readIndent(block) - baseIndent },
+  }));
 }
 
 /** The text is Markdown, except for part of one block, which is usually pasted into a field. */
-export function serializeSelection(selection: Selection): ClipboardContent {
+export function serializeSelection(selection: Selection, origin: string): ClipboardContent {
+  const options: WriteOptions = {
+    resolvePage: (target) => ({
+      title: PAGE_LINK_LABEL,
+      href: origin + formatDocumentPath(target),
+    }),
+  };
   const blocks = readSelectedBlocks(selection);
   return {
-    html: serializeClipboardHtml(blocks),
-    text: isInsideTextblock(selection) ? getBlockText(blocks[0]!) : serializeMarkdown(blocks),
+    html: serializeClipboardHtml(blocks, options),
+    text: isInsideTextblock(selection)
+      ? getBlockText(blocks[0]!)
+      : serializeMarkdown(blocks, options),
   };
 }

@@ -1,5 +1,6 @@
 import { Plugin, Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
+import { deleteSelectedContent } from "../commands/delete-selection";
 import type { EditorContext } from "../context";
 import { serializeSelection } from "./copy";
 import { pasteContent, type ClipboardContent } from "./paste";
@@ -10,9 +11,9 @@ function readDataTransfer(data: DataTransfer): ClipboardContent {
   return { html, text: data.getData("text/plain") || data.getData("text/uri-list") };
 }
 
-function copySelection({ state }: EditorView, event: ClipboardEvent): boolean {
+function copySelection({ state }: EditorView, event: ClipboardEvent, origin: string): boolean {
   if (state.selection.empty || !event.clipboardData) return false;
-  const { html, text } = serializeSelection(state.selection);
+  const { html, text } = serializeSelection(state.selection, origin);
   event.clipboardData.setData("text/html", html);
   event.clipboardData.setData("text/plain", text);
   event.preventDefault();
@@ -28,10 +29,12 @@ export function createClipboardPlugin(context: EditorContext): Plugin {
         keydown(_view, event) {
           isPlainText = event.shiftKey && (event.ctrlKey || event.metaKey) && event.code === "KeyV";
         },
-        copy: copySelection,
+        copy: (view, event) => copySelection(view, event, context.config.origin),
         cut(view, event) {
-          if (!copySelection(view, event)) return false;
-          view.dispatch(view.state.tr.deleteSelection().scrollIntoView().setMeta("uiEvent", "cut"));
+          if (!copySelection(view, event, context.config.origin)) return false;
+          view.dispatch(
+            deleteSelectedContent(view.state.tr).scrollIntoView().setMeta("uiEvent", "cut"),
+          );
           return true;
         },
         paste(view, event) {

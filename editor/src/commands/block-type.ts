@@ -1,23 +1,31 @@
 import { isTextBlockType, readProps, type BlockType, type JsonObject } from "@sheaf/core/blocks";
-import type { Node, NodeType } from "prosemirror-model";
+import type { NodeType } from "prosemirror-model";
 import type { Command } from "prosemirror-state";
+import type { Transform } from "prosemirror-transform";
 import { getBlockId, getIndent, listSelectedBlocks } from "../document/block-queries";
 import { replaceBlocks } from "../document/patch";
 
-/** The inline content of `node` as `type` holds it: code has no marks, and "\n" for line breaks. */
-export function convertInlineContent(node: Node, type: NodeType): readonly Node[] {
-  const { schema } = type;
-  if (type.spec.code) {
-    return node.children.map((child) =>
-      child.type.name === "hard_break" ? schema.text("\n") : child.mark([]),
-    );
-  }
-  return node.children.flatMap((child) => {
-    if (!child.text?.includes("\n")) return child;
-    const parts = child.text.split(/(\n)/).filter(Boolean);
-    return parts.map((part) =>
-      part === "\n" ? schema.node("hard_break") : schema.text(part, child.marks),
-    );
+/**
+ * Prepares the inline content in [from, to) for a block of `type`: code has no marks, and "\n" for
+ * its line breaks. No position changes, and the other characters keep their identity.
+ */
+export function convertInlineContent(
+  tr: Transform,
+  from: number,
+  to: number,
+  type: NodeType,
+): void {
+  const { schema, spec } = type;
+  if (spec.code) tr.removeMark(from, to);
+  tr.doc.slice(from, to).content.forEach((child, offset) => {
+    const pos = from + offset;
+    if (spec.code) {
+      if (child.type.name === "hard_break") tr.replaceWith(pos, pos + 1, schema.text("\n"));
+      return;
+    }
+    for (const { index } of child.text?.matchAll(/\n/g) ?? []) {
+      tr.replaceWith(pos + index, pos + index + 1, schema.node("hard_break"));
+    }
   });
 }
 
@@ -27,12 +35,14 @@ export function setBlockType(typeName: BlockType, props: JsonObject = {}): Comma
     const type = state.schema.nodes[typeName]!;
     const blocks = listSelectedBlocks(state.selection).filter(({ node }) => node.isTextblock);
     if (!isTextBlockType(typeName) || !blocks.length) return false;
+    const { tr } = state;
     const replacements = blocks.map(({ node, pos }) => {
+      convertInlineContent(tr, pos + 1, pos + node.nodeSize - 1, type);
       const keptProps = node.type === type ? node.attrs : { indent: getIndent(node) };
       const attrs = { ...readProps(typeName, { ...keptProps, ...props }), id: getBlockId(node) };
-      return { node: type.create(attrs, convertInlineContent(node, type)), pos };
+      return { node: type.create(attrs, tr.doc.nodeAt(pos)!.content), pos };
     });
-    const { tr } = state;
+
     replaceBlocks(tr, replacements);
     dispatch?.(tr.scrollIntoView());
     return true;

@@ -5,6 +5,7 @@ import { BLOCK_DEPTH, getIndent } from "../document/block-queries";
 import { groupIntoChunks } from "../document/chunks";
 import { createBlockNode, createTextblock } from "../document/conversion";
 import { convertInlineContent } from "./block-type";
+import { deleteSelectedContent } from "./delete-selection";
 
 const LINE_BREAK: Run = { insert: { inline: "hard_break", attrs: {} } };
 
@@ -14,10 +15,8 @@ function insertAsInline(tr: Transaction, blocks: readonly Block[]): void {
     LINE_BREAK,
     ...(block.runs ?? [{ insert: getBlockText(block) }]),
   ]);
-  tr.insert(
-    pos,
-    convertInlineContent(createTextblock(parent.type, null, runs.slice(1)), parent.type),
-  );
+  const { content } = createTextblock(parent.type, null, runs.slice(1));
+  convertInlineContent(tr.insert(pos, content), pos, pos + content.size, parent.type);
 }
 
 function insertAsBlocks(tr: Transaction, nodes: Node[]): void {
@@ -26,15 +25,18 @@ function insertAsBlocks(tr: Transaction, nodes: Node[]): void {
   let to = from;
   let mergesFirst = false;
   let mergesLast = false;
+  let dividesBlock = false;
   if ($from.depth === BLOCK_DEPTH) {
     const hasTextBefore = $from.nodeBefore !== null;
     const hasTextAfter = $from.nodeAfter !== null;
     mergesFirst = nodes[0]!.type.name === "paragraph" && (hasTextBefore || !hasTextAfter);
-    mergesLast = nodes.at(-1)!.type.name === "paragraph" && hasTextBefore && hasTextAfter;
+    dividesBlock = hasTextBefore && hasTextAfter;
+    mergesLast = nodes.at(-1)!.type.name === "paragraph" && dividesBlock;
     if (!hasTextBefore && !mergesFirst) from = to = $from.before();
     if (!hasTextAfter) to = $from.after();
   }
-  const distanceToEnd = tr.doc.content.size - to;
+  // The remainder of a divided block gets an opening token, which the caret stays before.
+  const distanceToEnd = tr.doc.content.size - to + (dividesBlock && !mergesLast ? 1 : 0);
   // Already in chunks, because dividing one very large chunk takes quadratic time.
   const chunks = Fragment.from(groupIntoChunks(tr.doc.type.schema, nodes));
   tr.replace(
@@ -52,7 +54,7 @@ function insertAsBlocks(tr: Transaction, nodes: Node[]): void {
 export function replaceSelectionWithBlocks(tr: Transaction, blocks: readonly Block[]): Transaction {
   const last = blocks.at(-1);
   if (!last) return tr;
-  const { $from } = tr.deleteSelection().selection;
+  const { $from } = deleteSelectedContent(tr).selection;
   const isInline = $from.depth > BLOCK_DEPTH || (blocks.length === 1 && last.type === "paragraph");
   if (isInline && $from.parent.isTextblock) {
     insertAsInline(tr, blocks);

@@ -9,7 +9,6 @@ import {
   getBlockEnd,
   type BlockEntry,
 } from "../document/block-queries";
-import { patchText } from "../document/patch";
 import { convertInlineContent, setBlockType } from "./block-type";
 import { outdentBlocks } from "./indent";
 
@@ -35,11 +34,7 @@ function joinTextblocks(tr: Transaction, first: BlockEntry, second: BlockEntry):
     tr.setSelection(TextSelection.create(tr.doc, tr.mapping.map(second.pos + 1)));
     return;
   }
-  const converted = second.node.type.create(
-    null,
-    convertInlineContent(second.node, first.node.type),
-  );
-  patchText(tr, second.pos + 1, second.node, converted);
+  convertInlineContent(tr, second.pos + 1, getBlockEnd(second) - 1, first.node.type);
   const joinPos = getBlockEnd(first) - 1;
   tr.delete(joinPos, second.pos + 1);
   tr.setSelection(TextSelection.create(tr.doc, joinPos));

@@ -15,6 +15,7 @@ import {
   getIndent,
 } from "../document/block-queries";
 import { setBlockType } from "./block-type";
+import { deleteSelectedContent } from "./delete-selection";
 import { outdentBlocks } from "./indent";
 
 /** Inserts an empty paragraph at the block boundary `pos` and puts the caret in it. */
@@ -52,7 +53,7 @@ export const splitBlock: Command = (state, dispatch) => {
   if (selection instanceof NodeSelection && selection.node.isBlock) {
     return insertParagraphBelow(state, dispatch);
   }
-  const tr = state.tr.deleteSelection();
+  const tr = deleteSelectedContent(state.tr);
   const { $from } = tr.selection;
   const block = $from.parent;
   if ($from.depth < BLOCK_DEPTH) {

@@ -26,7 +26,10 @@ export function patchNode(tr: Transform, pos: number, current: Node, target: Nod
     current.type === target.type &&
     (current.isTextblock || current.childCount === target.childCount);
   if (!hasSameShape) {
-    tr.replaceWith(pos, pos + current.nodeSize, target);
+    const changesOnlyType =
+      current.isTextblock && target.isTextblock && current.content.eq(target.content);
+    if (changesOnlyType) tr.setNodeMarkup(pos, target.type, target.attrs);
+    else tr.replaceWith(pos, pos + current.nodeSize, target);
     return;
   }
   for (const [name, value] of Object.entries(target.attrs)) {

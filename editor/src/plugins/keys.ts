@@ -1,11 +1,11 @@
 import { BLOCK_TYPES, type Marks } from "@sheaf/core/blocks";
-import { chainCommands, deleteSelection, selectAll } from "prosemirror-commands";
-import { undoInputRule } from "prosemirror-inputrules";
+import { chainCommands, selectAll } from "prosemirror-commands";
 import { keydownHandler, keymap } from "prosemirror-keymap";
 import { Plugin, Selection, type Command } from "prosemirror-state";
 import type { HistoryDirection } from "../binding/history";
 import { BLOCK_DEFINITIONS } from "../blocks";
 import { setBlockType } from "../commands/block-type";
+import { deleteSelection } from "../commands/delete-selection";
 import { indentBlocks, outdentBlocks } from "../commands/indent";
 import {
   clearBlockFormat,
@@ -145,10 +145,5 @@ export function createKeyPlugins(context: KeysContext): Plugin[] {
     ...BLOCK_TYPE_KEYS,
     ...MARK_KEYS,
   });
-  return [
-    createHistoryPlugin(context),
-    keymap({ Backspace: undoInputRule }),
-    createBlockKeysPlugin(),
-    generalKeys,
-  ];
+  return [createHistoryPlugin(context), createBlockKeysPlugin(), generalKeys];
 }

@@ -1,21 +1,31 @@
 import { Plugin } from "prosemirror-state";
+import type { EditorView } from "prosemirror-view";
+import { deleteSelectedContent } from "../commands/delete-selection";
+
+function replaceBlockRange({ state, dispatch }: EditorView, text: string): boolean {
+  const { $from, $to, empty } = state.selection;
+  if (empty || ($from.sameParent($to) && $from.parent.isTextblock)) return false;
+  const tr = $from.parent.isTextblock || !text ? deleteSelectedContent(state.tr) : state.tr;
+  if (text) tr.insertText(text);
+  dispatch(tr.scrollIntoView());
+  return true;
+}
 
 /**
- * Handles input from a virtual keyboard or dictation that replaces several blocks. ProseMirror
+ * Handles input that replaces several blocks. For a virtual keyboard or dictation, ProseMirror
  * would read the result from the DOM, which lacks the chunks that are not rendered.
  */
 export function createRangeInputPlugin(): Plugin {
   return new Plugin({
     props: {
+      handleTextInput: (view, _from, _to, text) => replaceBlockRange(view, text),
       handleDOMEvents: {
-        beforeinput({ state, dispatch }, event) {
-          const { $from, $to, empty } = state.selection;
-          if (empty || ($from.sameParent($to) && $from.parent.isTextblock)) return false;
-          if (!event.cancelable || !/^(insertText$|deleteContent)/.test(event.inputType))
-            return false;
-          event.preventDefault();
-          dispatch(state.tr.insertText(event.data ?? "").scrollIntoView());
-          return true;
+        compositionstart: (view) => void replaceBlockRange(view, ""),
+        beforeinput(view, event) {
+          const isTextInput =
+            event.cancelable && /^(insertText$|deleteContent)/.test(event.inputType);
+          if (isTextInput && replaceBlockRange(view, event.data ?? "")) event.preventDefault();
+          return event.defaultPrevented;
         },
       },
     },

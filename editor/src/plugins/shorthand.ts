@@ -1,5 +1,6 @@
-import { inputRules } from "prosemirror-inputrules";
-import { Plugin } from "prosemirror-state";
+import { inputRules, undoInputRule } from "prosemirror-inputrules";
+import { keymap } from "prosemirror-keymap";
+import { Plugin, TextSelection, type Command } from "prosemirror-state";
 import { AttrStep } from "prosemirror-transform";
 import { isFromModel } from "../binding/binding";
 import { BLOCK_DEFINITIONS } from "../blocks";
@@ -21,5 +22,15 @@ export function createShorthandPlugins(): Plugin[] {
       return onlySetsIds ? state.tr.setMeta(rulesPlugin, lastRule) : null;
     },
   });
-  return [rulesPlugin, retainLastRule];
+
+  // `undoInputRule` does not move the caret back from a block that the rule inserted.
+  const undoLastRule: Command = (state, dispatch) => {
+    const lastRule = rulesPlugin.getState(state);
+    if (!lastRule) return false;
+    const caretPos = lastRule.from + lastRule.text.length;
+    return undoInputRule(state, (tr) =>
+      dispatch?.(tr.setSelection(TextSelection.create(tr.doc, caretPos))),
+    );
+  };
+  return [rulesPlugin, retainLastRule, keymap({ Backspace: undoLastRule })];
 }

@@ -5,6 +5,7 @@ import type { Node } from "prosemirror-model";
 import { Plugin, PluginKey, type EditorState } from "prosemirror-state";
 import { Decoration, DecorationSet } from "prosemirror-view";
 import type { EditorContext } from "../context";
+import { flushDomSelection } from "../session/dom-selection";
 import { preserveScrollPosition } from "../session/scroll-anchor";
 import { ChunkViews, RENDERED_SPEC } from "./chunk-views";
 
@@ -49,6 +50,7 @@ export function createWindowingPlugin(context: EditorContext): Plugin {
   const { binding, frame } = context;
 
   const chunkViews = new ChunkViews(frame.scroller, () => {
+    flushDomSelection();
     const positions = chunkViews.getViewportPositions();
     if (areSequencesEqual(windowingKey.getState(binding.state)?.viewportPositions, positions))
       return;

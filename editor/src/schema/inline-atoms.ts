@@ -1,6 +1,7 @@
 import { formatDocumentPath } from "@sheaf/core/blocks";
 import type { InlineAtomAttrs, InlineAtomType, JsonObject } from "@sheaf/core/blocks";
 import type { NodeSpec } from "prosemirror-model";
+import { PAGE_LINK_LABEL } from "../blocks/page-link";
 
 type InlineAtomSpecs = {
   /** `readAttrs` validates the stored attributes, which are untrusted. */
@@ -32,7 +33,7 @@ export const INLINE_ATOM_SPECS: InlineAtomSpecs = {
     toDOM: ({ attrs: { documentId, blockId } }) => [
       "a",
       { class: "page-mention", href: formatDocumentPath({ documentId, blockId }) },
-      "Linked page",
+      PAGE_LINK_LABEL,
     ],
   },
 };

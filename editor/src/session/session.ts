@@ -13,6 +13,7 @@ import { selectDocumentEnd } from "../commands/split";
 import type { EditorContext, SessionMessage } from "../context";
 import { schema } from "../schema";
 import { createBodyView, getScrollProps } from "./body-view";
+import { flushDomSelection } from "./dom-selection";
 import { EditReporter } from "./edit-reporter";
 import { runHostCommand } from "./host-commands";
 import type { PageFrame } from "./page-frame";
@@ -64,6 +65,7 @@ export class Session implements EditorContext {
   }
 
   receiveUpdates(updates: readonly Uint8Array[]): void {
+    flushDomSelection();
     this.binding.receiveUpdates(updates);
     clearTimeout(this.#compositionTimer);
     if (!this.#isComposing()) return;
@@ -71,6 +73,7 @@ export class Session implements EditorContext {
   }
 
   applyConfig(config: EditorConfig): void {
+    flushDomSelection();
     const hasInsetGrown = config.bottomInset > this.config.bottomInset;
     this.config = config;
     this.#body.setProps(getScrollProps(config));
@@ -79,6 +82,7 @@ export class Session implements EditorContext {
   }
 
   runCommand(command: EditorCommand): void {
+    flushDomSelection();
     runHostCommand(this, this.#body, command);
   }
 
@@ -144,6 +148,7 @@ export class Session implements EditorContext {
 
   /** The virtual keyboard either shrinks the editor or covers part of it. */
   #revealCaret(): void {
+    flushDomSelection();
     if (this.#body.hasFocus()) this.binding.dispatch(this.binding.state.tr.scrollIntoView());
   }
 
