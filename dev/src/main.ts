@@ -62,10 +62,11 @@ async function startServer(webRoutes: Hono): Promise<DevServer> {
 }
 
 async function startPreview(): Promise<void> {
-  if (!existsSync(path.join(WEB_BUILD_DIRECTORY, "index.html"))) {
+  const webDirectory = process.env.WEB_DIR || WEB_BUILD_DIRECTORY;
+  if (!existsSync(path.join(webDirectory, "index.html"))) {
     exitWithError('There is no build to preview. Run "npm run build" first.');
   }
-  await startServer(createWebAppRoutes(WEB_BUILD_DIRECTORY));
+  await startServer(createWebAppRoutes(webDirectory));
 }
 
 async function startDevelopment(): Promise<void> {

@@ -30,8 +30,10 @@ export const test = base.extend<Fixtures>({
     const devices: Device[] = [];
     const pageErrors: Error[] = [];
     await use(async (account, options) => {
-      const proxy = await startFaultProxy(baseURL);
+      const serverUrl = account?.serverUrl ?? baseURL;
+      const proxy = await startFaultProxy(serverUrl);
       const context = await browser.newContext({
+        baseURL: serverUrl,
         proxy: { server: proxy.url, bypass: "<-loopback>" },
         storageState: account ? await createStorageState(account) : undefined,
         ...options,
