@@ -59,7 +59,7 @@ describe.each(DIALECTS)("the feed on %s", (dialect) => {
     const ids = [pageId, await ada.createPage(), await ada.createPage()];
     for (const id of ids) await ada.writeContent(id, createUpdate("x".repeat(100)));
     const unknownId = createId();
-    const documents = [unknownId, ...ids].map((id) => ({ id, afterRevision: 0 }));
+    const documents = [unknownId, ...ids, createId()].map((id) => ({ id, afterRevision: 0 }));
     expect(await ada.requestOk("POST", "/sync/pull", { documents })).toMatchObject({
       documents: [{ id: ids[0] }, { id: ids[1] }],
       unavailableIds: [unknownId],

@@ -41,8 +41,7 @@ export class ChangeQueue {
 
   /** Resolves after the commit with one result for each change. It never rejects. */
   submit(submission: Submission): Promise<ChangeResult[]> {
-    const { queuedChanges, queuedBytes } = this.dependencies.limits;
-    if (this.isClosed || this.changeCount >= queuedChanges || this.byteCount >= queuedBytes) {
+    if (this.isClosed || !this.hasCapacityFor(submission.userId)) {
       return Promise.resolve(presentUnavailable(submission));
     }
     return new Promise((resolve) => {
@@ -62,6 +61,14 @@ export class ChangeQueue {
   async close(): Promise<void> {
     this.isClosed = true;
     await this.commitLoop;
+  }
+
+  /** The second half is reserved for users with nothing queued, so no one user fills the queue. */
+  private hasCapacityFor(userId: string): boolean {
+    const { queuedChanges, queuedBytes } = this.dependencies.limits;
+    const utilization = Math.max(this.changeCount / queuedChanges, this.byteCount / queuedBytes);
+    if (utilization < 0.5) return true;
+    return utilization < 1 && !this.entries.some((entry) => entry.submission.userId === userId);
   }
 
   private async commitUntilEmpty(): Promise<void> {

@@ -15,6 +15,8 @@ interface DocumentPlan {
 }
 
 interface PullPlan {
+  /** The length of the request's prefix that this plan covers. */
+  answeredCount: number;
   documents: DocumentPlan[];
   unavailableIds: string[];
   /** Their log holds updates from before the user's grant, and so text deleted before it. */
@@ -26,16 +28,16 @@ export async function pullDocuments(
   userId: string,
   request: PullRequest,
 ): Promise<PullResponse> {
-  const readDocuments = () =>
+  const readDocuments = (documents: PullRequest["documents"]) =>
     database.readSnapshot(async (queries) => {
-      const plan = await planPull(queries, userId, request, limits.pullBytes);
+      const plan = await planPull(queries, userId, { documents }, limits.pullBytes);
       return { ...plan, documents: await loadDocuments(queries, plan.documents) };
     });
 
-  let result = await readDocuments();
+  let result = await readDocuments(request.documents);
   if (result.uncompactedIds.length > 0) {
     await compactor.compactDocuments(result.uncompactedIds);
-    result = await readDocuments();
+    result = await readDocuments(request.documents.slice(0, result.answeredCount));
   }
   // A document whose compaction failed is withheld, and does not hold up the others.
   return {
@@ -66,9 +68,16 @@ async function planPull(
   );
   const headsById = new Map(heads.map((head) => [head.documentId, head]));
 
-  const plan: PullPlan = { documents: [], unavailableIds: [], uncompactedIds: [] };
+  const plan: PullPlan = {
+    answeredCount: 0,
+    documents: [],
+    unavailableIds: [],
+    uncompactedIds: [],
+  };
   let byteCount = 0;
   for (const { id, afterRevision: deviceRevision } of request.documents) {
+    if (byteCount >= maxBytes) break;
+    plan.answeredCount += 1;
     const head = headsById.get(id);
     if (!head || !isAllowed(head.role, "read")) {
       plan.unavailableIds.push(id);
@@ -78,7 +87,7 @@ async function planPull(
     const afterRevision = deviceRevision > head.revision ? 0 : deviceRevision;
     if (Math.max(afterRevision, head.snapshotRevision) < (head.grantRevision ?? 0)) {
       plan.uncompactedIds.push(id);
-    } else if (byteCount < maxBytes) {
+    } else {
       const needsSnapshot = afterRevision < head.snapshotRevision;
       plan.documents.push({ id, revision: head.revision, afterRevision, needsSnapshot });
       byteCount += head.logBytes + (needsSnapshot ? head.snapshotBytes : 0);
