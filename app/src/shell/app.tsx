@@ -20,13 +20,16 @@ export function App(): ReactNode {
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
+  if (!isReady) return null;
   return (
     <ThemePreferenceContext value={themeState}>
-      <UiProvider themePreference={themeState[0]}>
+      {/* The key discards toasts and dialogs with the session, since they can name its pages. */}
+      <UiProvider key={session?.token} themePreference={themeState[0]}>
         <UpdateOffer />
-        {isReady && !session && <SignInScreen onSignIn={storeSession} />}
-        {isReady && session && (
-          <LazySignedInApp key={session.token} session={session} storeSession={storeSession} />
+        {session ? (
+          <LazySignedInApp session={session} storeSession={storeSession} />
+        ) : (
+          <SignInScreen onSignIn={storeSession} />
         )}
       </UiProvider>
     </ThemePreferenceContext>

@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
 import type { TabStore } from "../features/tabs/tab-store";
 import type { AppNavigation, RouteParams } from "./navigation";
-import { getDocumentParams } from "./routing";
+import { getDocumentParams, removePreviousVisit, type NavigationState } from "./routing";
 
 export function createAppNavigation(
   container: NavigationContainerRef<RouteParams>,
@@ -18,6 +18,8 @@ export function createAppNavigation(
       if (!shown || !documentIds.includes(shown.documentId)) return;
       if (tabs.state.activeId) navigation.openDocument(tabs.state.activeId);
       else navigation.goTo("Home");
+      // Otherwise Back would reopen the closed document.
+      container.reset(removePreviousVisit(container.getRootState() as NavigationState));
     },
     goBack: () => (container.canGoBack() ? container.goBack() : navigation.goTo("Home")),
   };

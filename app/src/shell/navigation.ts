@@ -23,10 +23,15 @@ export interface AppNavigation {
   goBack(): void;
 }
 
-export interface CurrentRoute {
+export interface RouteSummary {
   name: keyof RouteParams;
-  /** Null unless a document is on screen. */
+  /** Null unless the route shows a document. */
   documentId: string | null;
+}
+
+export interface CurrentRoute extends RouteSummary {
+  /** Where `goBack` leads. */
+  previous: RouteSummary;
 }
 
 export const [AppNavigationContext, useAppNavigation] =

@@ -15,7 +15,7 @@ import { BottomTabs } from "./bottom-tabs";
 import { createAppNavigation } from "./create-navigation";
 import { DESTINATIONS } from "./destinations";
 import { AppNavigationContext, type RouteParams } from "./navigation";
-import { addDocumentHistory, createLinking, getDocumentParams } from "./routing";
+import { addDocumentHistory, createLinking } from "./routing";
 import { SCREENS } from "./screens";
 import { ShellLayout } from "./shell-layout";
 
@@ -53,15 +53,7 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
           detachInactiveScreens={false}
           screenOptions={{ headerShown: false, sceneStyle }}
           tabBar={() => <BottomTabs />}
-          layout={({ state, children }) => {
-            const route = state.routes[state.index];
-            const documentId = getDocumentParams(route)?.documentId ?? null;
-            return (
-              <ShellLayout name={route?.name ?? "Home"} documentId={documentId}>
-                {children}
-              </ShellLayout>
-            );
-          }}
+          layout={({ state, children }) => <ShellLayout state={state}>{children}</ShellLayout>}
           screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         >
           {DESTINATIONS.map(({ name, label }) => (

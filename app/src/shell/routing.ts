@@ -7,15 +7,35 @@ import {
 } from "@react-navigation/native";
 import { formatDocumentPath } from "@sheaf/core/blocks";
 import { DESTINATIONS } from "./destinations";
-import type { RouteParams } from "./navigation";
+import type { RouteParams, RouteSummary } from "./navigation";
 
-type NavigationState = TabNavigationState<RouteParams>;
+export type NavigationState = TabNavigationState<RouteParams>;
 
 export function getDocumentParams(route?: {
   name: string;
   params?: object;
 }): RouteParams["Document"] {
   return route?.name === "Document" ? (route.params as RouteParams["Document"]) : undefined;
+}
+
+/** The entry `distance` steps back in the history, or Home if the history is shorter. */
+export function getVisitedRoute(state: NavigationState, distance: number): RouteSummary {
+  const entry = state.history.at(-1 - distance);
+  const route = state.routes.find(({ key }) => key === entry?.key);
+  if (!route) return { name: "Home", documentId: null };
+  const params = distance === 0 ? route.params : entry?.params;
+  return {
+    name: route.name,
+    documentId: getDocumentParams({ ...route, params })?.documentId ?? null,
+  };
+}
+
+/** Forgets the screen that was just left, as if the current one had replaced it. */
+export function removePreviousVisit(state: NavigationState): NavigationState {
+  const [current, earlier] = [getVisitedRoute(state, 0), getVisitedRoute(state, 2)];
+  const isReturn = current.name === earlier.name && current.documentId === earlier.documentId;
+  const kept = state.history.slice(0, isReturn ? -3 : -2);
+  return { ...state, history: [...kept, ...state.history.slice(-1)] };
 }
 
 /** Maps addresses to routes: the browser's location, and `sheaf://` links on the phone. */

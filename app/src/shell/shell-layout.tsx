@@ -12,26 +12,31 @@ import { useTabCleanup } from "../features/tabs/use-tab-cleanup";
 import { useWorkspace } from "../features/workspace/workspace-store";
 import { OverlayProvider } from "../ui/overlay";
 import { createStyles, useTheme } from "../ui/theme";
+import { BackGesture } from "./back-gesture";
 import { DestinationTab } from "./destination-tab";
-import { CurrentRouteContext, useCurrentRoute, type CurrentRoute } from "./navigation";
+import { CurrentRouteContext, useCurrentRoute } from "./navigation";
+import { getVisitedRoute, type NavigationState } from "./routing";
 import { Sidebar } from "./sidebar";
 import { useGlobalActions } from "./use-global-actions";
 
 /** The frame around the screens. On the desktop it adds the sidebar and the tabs bar. */
-export function ShellLayout(props: CurrentRoute & { children: ReactNode }): ReactNode {
-  const { name, documentId, children } = props;
+export function ShellLayout(props: { state: NavigationState; children: ReactNode }): ReactNode {
+  const { state, children } = props;
   const { isPhone } = useTheme();
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { isSidebarHidden } = useSnapshot(useWorkspace().state);
-  const route = useMemo(() => ({ name, documentId }), [name, documentId]);
+  const route = useMemo(
+    () => ({ ...getVisitedRoute(state, 0), previous: getVisitedRoute(state, 1) }),
+    [state],
+  );
   // Phone screens draw under the status and home bars. The shell keeps clear of everything else.
   const screenInsets = useMemo(
     () => ({ top: isPhone ? top : 0, bottom: isPhone ? bottom : 0, left: 0, right: 0 }),
     [isPhone, top, bottom],
   );
   // Only a document's toolbar can bring the sidebar back.
-  const hasSidebar = !isPhone && !(isSidebarHidden && documentId !== null);
+  const hasSidebar = !isPhone && !(isSidebarHidden && route.documentId !== null);
   return (
     <CurrentRouteContext value={route}>
       <OverlayProvider>
@@ -46,7 +51,9 @@ export function ShellLayout(props: CurrentRoute & { children: ReactNode }): Reac
           <View style={[styles.column, !isPhone && !hasSidebar && styles.columnAlone]}>
             {!isPhone && <TabsBar leading={<DestinationTab />} />}
             <View role="main" style={styles.main}>
-              <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+              <SafeAreaInsetsContext value={screenInsets}>
+                <BackGesture>{children}</BackGesture>
+              </SafeAreaInsetsContext>
             </View>
           </View>
         </View>

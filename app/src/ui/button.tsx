@@ -25,9 +25,9 @@ export interface ButtonProps extends Omit<TouchableProps, "children"> {
 
 export function Button(props: ButtonProps): ReactNode {
   const { label, icon, variant = "secondary", isLarge, isBusy, style, onPress, ...rest } = props;
-  const { colors } = useTheme();
+  const { colors, isPhone } = useTheme();
   const styles = useStyles();
-  const color = LABEL_COLORS[variant];
+  const color = variant === "secondary" && isPhone ? "ink" : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-busy={isBusy}

@@ -4,11 +4,13 @@ import { RADIUS, SPACE } from "@sheaf/core/tokens";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import PanelLeft from "lucide-react-native/icons/panel-left";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSnapshot } from "valtio";
-import { useAppNavigation } from "../../shell/navigation";
+import { DESTINATIONS } from "../../shell/destinations";
+import { useAppNavigation, useCurrentRoute } from "../../shell/navigation";
 import { getAnchor } from "../../ui/anchor";
 import { Icon } from "../../ui/icon";
 import { IconButton } from "../../ui/icon-button";
@@ -16,7 +18,7 @@ import { useMenu, type MenuItem } from "../../ui/menu";
 import { Text } from "../../ui/text";
 import { createStyles, useTheme } from "../../ui/theme";
 import { Touchable, type TouchableProps } from "../../ui/touchable";
-import { useRegisterActions } from "../actions/action-registry";
+import { defineActions, DOCUMENT_GROUP, useRegisterActions } from "../actions/action-registry";
 import { useSpaces } from "../spaces/use-spaces";
 import { NotSyncedChip } from "../sync/not-synced-chip";
 import { SyncIndicator } from "../sync/sync-indicator";
@@ -31,19 +33,50 @@ export function DocumentLocation({ documentId }: { documentId: string }): ReactN
   const styles = useStyles();
   const navigation = useAppNavigation();
   const document = useDocument(documentId);
+  const parent = document?.path.at(-1);
+  useRegisterActions(
+    defineActions(DOCUMENT_GROUP, [
+      parent !== undefined && {
+        id: "document.parent",
+        label: "Go to parent page",
+        icon: CornerLeftUp,
+        section: "use",
+        run: () => navigation.openDocument(parent.id),
+      },
+    ]),
+  );
   return (
     <View style={styles.location}>
-      {!isPhone && <SidebarToggle />}
-      <IconButton
-        icon={isPhone ? ChevronLeft : ArrowLeft}
-        label="Back"
-        onPress={navigation.goBack}
-      />
-      {document && <Breadcrumbs document={document} />}
+      {isPhone ? (
+        <BackButton />
+      ) : (
+        <>
+          <SidebarToggle />
+          <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />
+          {document && <Breadcrumbs document={document} />}
+        </>
+      )}
       <NotSyncedChip documentId={documentId} />
       <View style={styles.spacer} />
       {isPhone && <SyncIndicator />}
     </View>
+  );
+}
+
+/** Names the screen that it leads to. */
+function BackButton(): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { previous } = useCurrentRoute();
+  const document = useDocument(previous.documentId);
+  const destination = DESTINATIONS.find(({ name }) => name === previous.name);
+  return (
+    <Touchable aria-label="Back" feedback="opacity" onPress={navigation.goBack} style={styles.back}>
+      <Icon icon={ChevronLeft} size={SPACE[24]} />
+      <Text color="ink2" numberOfLines={1} style={styles.backLabel}>
+        {document ? getDisplayTitle(document.title) : destination?.label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -64,7 +97,6 @@ function SidebarToggle(): ReactNode {
 }
 
 function Breadcrumbs({ document }: { document: DocumentWithPath }): ReactNode {
-  const { isPhone } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
@@ -77,7 +109,7 @@ function Breadcrumbs({ document }: { document: DocumentWithPath }): ReactNode {
   }
 
   const items: MenuItem[] = [
-    { label: space && !isPhone ? space.label : "Home", run: showSpace },
+    { label: space?.label ?? "Home", run: showSpace },
     ...document.path.map(({ id, title }) => ({
       label: getDisplayTitle(title),
       run: () => navigation.openDocument(id),
@@ -89,14 +121,6 @@ function Breadcrumbs({ document }: { document: DocumentWithPath }): ReactNode {
     onPress: (event) => openMenu({ title: "Parent pages", items, anchor: getAnchor(event) }),
   };
 
-  if (isPhone) {
-    const parent = document.path.at(-1);
-    return parent ? (
-      <Crumb label={getDisplayTitle(parent.title)} {...menuProps} />
-    ) : (
-      <Crumb label="Home" onPress={showSpace} />
-    );
-  }
   return (
     <View role="navigation" aria-label="Breadcrumbs" style={styles.crumbs}>
       {items.length > MAX_CRUMB_COUNT && <Crumb label="…" {...menuProps} />}
@@ -114,26 +138,35 @@ function Breadcrumbs({ document }: { document: DocumentWithPath }): ReactNode {
 }
 
 function Crumb({ label, ...props }: TouchableProps & { label: string }): ReactNode {
-  const { isPhone } = useTheme();
   return (
     <Touchable role="link" style={useStyles().crumb} {...props}>
-      <Text variant={isPhone ? "body" : "small"} color="ink2" numberOfLines={1}>
+      <Text variant="small" color="ink2" numberOfLines={1}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ sizes, isPhone }) => ({
+const useStyles = createStyles(({ sizes }) => ({
   location: { flex: 1, flexDirection: "row", alignItems: "center" },
+  back: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE[4],
+    minWidth: sizes.iconTarget,
+    minHeight: sizes.iconTarget,
+    paddingHorizontal: SPACE[10],
+    borderRadius: RADIUS.row,
+  },
+  backLabel: { flexShrink: 1 },
   spacer: { flexGrow: 1 },
   crumbs: { flexShrink: 1, flexDirection: "row", alignItems: "center" },
   crumb: {
     flexShrink: 1,
     justifyContent: "center",
     minHeight: sizes.iconTarget,
-    paddingLeft: isPhone ? 0 : SPACE[6],
-    paddingRight: SPACE[6],
+    paddingHorizontal: SPACE[6],
     borderRadius: RADIUS.row,
   },
   title: { flexShrink: 1, marginLeft: SPACE[6], marginRight: SPACE[10] },

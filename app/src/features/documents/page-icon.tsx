@@ -42,7 +42,7 @@ export function PageIcon({
   );
 }
 
-/** The icon on a square of the page's backdrop colour. */
+/** The icon on a square of the page's colour. */
 export function PageTile({
   page,
   isLarge,
@@ -50,13 +50,12 @@ export function PageTile({
   page: PageAppearance;
   isLarge?: boolean;
 }): ReactNode {
-  const { isPhone } = useTheme();
-  const { backdrop } = usePageColors(page);
+  const { name, isPhone } = useTheme();
+  const { backdrop, tint } = usePageColors(page);
+  const backgroundColor = name === "dark" ? tint : backdrop;
   const size = (isLarge ? SPACE[32] : SPACE[24]) + (isPhone ? SPACE[4] : SPACE[2]);
   return (
-    <View
-      style={[styles.icon, styles.tile, { width: size, height: size, backgroundColor: backdrop }]}
-    >
+    <View style={[styles.icon, styles.tile, { width: size, height: size, backgroundColor }]}>
       <PageIcon page={page} />
     </View>
   );

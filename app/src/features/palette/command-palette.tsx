@@ -64,7 +64,7 @@ export function CommandPalette({
   const entrance = { opacity: progress, transform: [{ translateY: getOffset(SPACE[6]) }] };
   return (
     <ModalLayer label="Command palette" onRequestClose={() => onClose()}>
-      <Scrim color="scrimSoft" opacity={progress} onPress={() => onClose()} />
+      <Scrim color={isPhone ? "scrim" : "scrimSoft"} opacity={progress} onPress={() => onClose()} />
       <View style={[styles.gap, { marginTop: insets.top }]} />
       <Animated.View style={[styles.palette, entrance]}>
         <View style={styles.queryRow}>

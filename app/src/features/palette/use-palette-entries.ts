@@ -8,7 +8,7 @@ import { useSearch } from "../search/use-search";
 import { useLiveQuery } from "../session/use-live-query";
 
 export const PALETTE_ACTION_ID = "palette";
-const MAX_RESULT_COUNT = 6;
+const MAX_RESULT_COUNT = 5;
 const MAX_RECENT_COUNT = 4;
 
 export type PaletteEntry =

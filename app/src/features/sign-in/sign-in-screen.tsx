@@ -28,9 +28,7 @@ export function SignInScreen({ onSignIn }: SignInScreenProps): ReactNode {
               <Heading level={1} variant="title">
                 Welcome to Sheaf
               </Heading>
-              <Text color="ink3">
-                Your notes on every device, online or not. New here? Your address is all you need.
-              </Text>
+              <Text color="ink3">Enter your email to sign in, or to start a new account.</Text>
             </View>
             <SignInForm onSignIn={onSignIn} />
           </View>

@@ -26,7 +26,7 @@ import { useClient } from "../session/client-context";
 import { useLiveQuery } from "../session/use-live-query";
 
 export function TrashScreen(): ReactNode {
-  const { sizes } = useTheme();
+  const { sizes, isPhone } = useTheme();
   const columnStyle = useColumnStyle();
   const client = useClient();
   const navigation = useAppNavigation();
@@ -68,6 +68,7 @@ export function TrashScreen(): ReactNode {
       accessory={
         ownItems.length > 0 && (
           <Button
+            variant={isPhone ? "link" : "secondary"}
             label="Empty Trash"
             isBusy={purge.isPending}
             onPress={() => confirmPurge(ownItems, formatCount(ownItems.length, "page"))}

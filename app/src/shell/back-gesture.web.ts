@@ -1,0 +1,2 @@
+/** The browser has its own gesture for going back. */
+export { Fragment as BackGesture } from "react";
