@@ -10,6 +10,8 @@ describe("pasted text", () => {
     ["is read as Markdown", "|", "# a\n\n- b\n  - [x] c", "h1:a / bullet:b / .done:c|"],
     ["may have Windows line ends", "|", "# a\r\n\r\nb\r\n", "h1:a / b|"],
     ["keeps the spaces around one line", "a|d", " **b** c ", "a <bold>b</bold> c |d"],
+    ["reflows hard-wrapped Markdown", "|", "# a\n\nb\nc", "h1:a / b c|"],
+    ["keeps the lines of other text", "|", "a\nb", "a{hard_break}b|"],
     ["may be only a space", "a|b", " ", "a |b"],
     ["starts no block from one line inside text", "a|", "1. b", "a1. b|"],
     ["merges with the text on both sides", "a|d", "b\n\nc", "ab / c|d"],

@@ -16,6 +16,8 @@ export interface PasteOptions {
   isPlainText?: boolean;
 }
 
+const HEADING_OR_FENCE = /^(?:#{1,6} |```)/m;
+
 function parsePlainText(text: string): Block[] {
   return text.split("\n").map((insert) => ({ type: "paragraph", props: {}, runs: [{ insert }] }));
 }
@@ -38,8 +40,10 @@ function parseRichContent(
   const resolveLink = (href: string) => parseDocumentUrl(href, origin);
   const htmlBlocks = html ? parseHtml(html, { resolveLink }) : [];
   if (htmlBlocks.length) return htmlBlocks;
+  // A Markdown file is often hard-wrapped. In other text, such as an address, each line counts.
+  const preserveLineBreaks = !HEADING_OR_FENCE.test(text);
   const blocks =
-    parseDelimitedText(text) ?? parseMarkdown(text, { resolveLink, preserveLineBreaks: true });
+    parseDelimitedText(text) ?? parseMarkdown(text, { resolveLink, preserveLineBreaks });
   return text.includes("\n") ? blocks : adaptSingleLine(text, blocks, isInsideText);
 }
 
