@@ -1,4 +1,10 @@
-import { appendToLine, getBody, openDocument, waitUntilCached } from "./support/app";
+import {
+  appendToLine,
+  getBody,
+  openDocument,
+  waitUntilCached,
+  waitUntilSynced,
+} from "./support/app";
 import { expect, test as base } from "./support/fixtures";
 
 const test = base.extend({
@@ -133,6 +139,19 @@ test("signing out in one tab signs out the owner too, and erases the database", 
     Array.fromAsync((await navigator.storage.getDirectory()).keys()),
   );
   expect(storedNames).toEqual([]);
+});
+
+test("a frozen tab that missed a sign-out is signed out when it resumes", async ({ page }) => {
+  await page.goto("/");
+  await waitUntilSynced(page);
+
+  await page.evaluate(() => {
+    document.dispatchEvent(new Event("freeze"));
+    localStorage.removeItem("sheaf.session");
+    document.dispatchEvent(new Event("resume"));
+  });
+
+  await expect(page.getByRole("button", { name: "Send code" })).toBeVisible();
 });
 
 test("a page without a secure context names plain HTTP as the cause", async ({ page }) => {

@@ -2,6 +2,7 @@ import type { Client } from "@sheaf/client";
 import { ClientError } from "@sheaf/client/api";
 import type { ClientConnection } from "../client-connection";
 import { getDatabaseName, type Session } from "../session";
+import { loadSession } from "../session-store";
 import { reloadIntoLatestBuild } from "./build";
 import { createClientProxy } from "./client-proxy";
 import { clearJournal, replayJournal, writeJournal } from "./edit-journal";
@@ -65,8 +66,8 @@ export class TabConnection implements ClientConnection {
     };
     window.addEventListener("pagehide", suspend, options);
     document.addEventListener("freeze", suspend, options);
-    window.addEventListener("pageshow", () => this.joinGroup(), options);
-    document.addEventListener("resume", () => this.joinGroup(), options);
+    window.addEventListener("pageshow", () => this.rejoinGroup(), options);
+    document.addEventListener("resume", () => this.rejoinGroup(), options);
     window.addEventListener("beforeunload", (event) => this.confirmUnload(event), options);
 
     window.addEventListener("online", () => this.reportNetworkState(), options);
@@ -83,6 +84,13 @@ export class TabConnection implements ClientConnection {
       onErasing: () => this.dispose(),
       onError: (error) => this.handleFailure(error),
     });
+  }
+
+  private async rejoinGroup(): Promise<void> {
+    // A suspended page can miss a sign-out, and must not create the erased database again.
+    const isSignedIn = (await loadSession())?.token === this.session.token;
+    if (isSignedIn) this.joinGroup();
+    else window.location.reload();
   }
 
   private leaveGroup(): void {
