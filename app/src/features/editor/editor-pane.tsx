@@ -1,5 +1,5 @@
 import { SPACE } from "@sheaf/core/tokens";
-import { lazy, Suspense, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { openLink } from "../../platform/open-link";
 import { useAppNavigation } from "../../shell/navigation";
@@ -9,9 +9,7 @@ import { createStyles } from "../../ui/theme";
 import { runCommand, showErrorToast } from "../../ui/toast";
 import { useEditor, useEditorMessage, useEditorState } from "./editor-context";
 import { EditorPlaceholder } from "./editor-placeholder";
-
-// The sign-in screen loads without the editor's code.
-const EditorSurface = lazy(() => import("./host/editor-surface"));
+import { EditorSurface } from "./host/editor-surface";
 
 /** The editor of the surrounding EditorContext, or the reason why it shows no document. */
 export function EditorPane(): ReactNode {
@@ -37,9 +35,8 @@ export function EditorPane(): ReactNode {
         </View>
       )}
       <View style={styles.pane}>
-        <Suspense>
-          <EditorSurface host={host} />
-        </Suspense>
+        <EditorSurface host={host} />
+
         {status !== "open" && (
           <View style={[StyleSheet.absoluteFill, status !== "loading" && styles.cover]}>
             <EditorPlaceholder />

@@ -59,7 +59,11 @@ function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
 }
 
 /** One WebView for all documents. It is replaced if the system kills its process. */
-export default memo(function EditorSurface({ host }: { host: EditorHost }): ReactNode {
+export const EditorSurface = memo(function EditorSurface({
+  host,
+}: {
+  host: EditorHost;
+}): ReactNode {
   const [isProcessGone, setIsProcessGone] = useState(false);
 
   useEffect(() => {

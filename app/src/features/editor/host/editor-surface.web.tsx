@@ -3,7 +3,7 @@ import { useLayoutEffect, useRef, type ReactNode } from "react";
 import type { EditorHost } from "./editor-host";
 
 /** Mounts the editor directly in the page. */
-export default function EditorSurface({ host }: { host: EditorHost }): ReactNode {
+export function EditorSurface({ host }: { host: EditorHost }): ReactNode {
   const elementRef = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
