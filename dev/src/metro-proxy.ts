@@ -10,10 +10,22 @@ import { DEV_ASSET_DIRECTORY } from "./paths";
 
 const METRO_SOCKET_PATH = /^\/(hot|message)(\?|$)/;
 
+/** Replaces the service worker of a build that ran on this port, which would hide Metro's app. */
+const UNREGISTERING_SERVICE_WORKER = `
+  skipWaiting();
+  onactivate = async () => {
+    await registration.unregister();
+    for (const client of await clients.matchAll()) client.navigate(client.url);
+  };
+`;
+
 /** Requests wait for `metroStarted`, so the address works as soon as it is printed. */
 export function createMetroRoutes(metroUrl: URL, metroStarted: Promise<unknown>): Hono {
   mkdirSync(DEV_ASSET_DIRECTORY, { recursive: true });
   return new Hono()
+    .get("/sw.js", (context) =>
+      context.body(UNREGISTERING_SERVICE_WORKER, 200, { "Content-Type": "text/javascript" }),
+    )
     .use("/workers/*", (context, next) => {
       context.header("Cache-Control", "no-cache");
       return next();
