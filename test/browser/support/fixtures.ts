@@ -13,12 +13,11 @@ interface Fixtures {
   device: Device;
 }
 
-async function createStorageState({ serverUrl, user }: Account) {
-  const value = JSON.stringify(await createSession(serverUrl, user.email));
-  return {
-    cookies: [],
-    origins: [{ origin: serverUrl, localStorage: [{ name: "sheaf.session", value }] }],
-  };
+/** Runs in every page, and signs in only the first, so that a sign-out lasts. */
+function storeSessionOnce(session) {
+  if (window.origin !== session.serverUrl || localStorage.getItem("test.isSeeded")) return;
+  localStorage.setItem("test.isSeeded", "true");
+  localStorage.setItem("sheaf.session", JSON.stringify(session));
 }
 
 export const test = base.extend<Fixtures>({
@@ -35,9 +34,14 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({
         baseURL: serverUrl,
         proxy: { server: proxy.url, bypass: "<-loopback>" },
-        storageState: account ? await createStorageState(account) : undefined,
         ...options,
       });
+      if (account) {
+        await context.addInitScript(
+          storeSessionOnce,
+          await createSession(serverUrl, account.user.email),
+        );
+      }
       context.on("weberror", (webError) => pageErrors.push(webError.error()));
       const device = new Device(context, await context.newPage(), proxy);
       devices.push(device);
