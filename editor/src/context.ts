@@ -1,6 +1,7 @@
 import type { EditorConfig, EditorMessage } from "@sheaf/core/editor-messages";
 import type { Binding } from "./binding/binding";
 import type { HistoryDirection } from "./binding/history";
+import type { HostRequests } from "./session/host-requests";
 import type { PageFrame } from "./session/page-frame";
 
 type OmitSessionId<Message> = Message extends { sessionId: string }
@@ -18,6 +19,7 @@ export interface EditorContext {
   readonly config: EditorConfig;
   readonly binding: Binding;
   readonly frame: PageFrame;
+  readonly host: HostRequests;
   send(message: SessionMessage): void;
   focusTitle(): void;
   /** Without `edge`, the selection stays where it was. */

@@ -61,6 +61,8 @@ export function createEditor(element: HTMLElement, send: (message: EditorMessage
         return outbox.acknowledgeEdits(message.sessionId, message.sequence);
       case "remoteUpdates":
         return addressedSession?.receiveUpdates(message.updates);
+      case "response":
+        return addressedSession?.host.receiveResponse(message);
       case "command":
         return addressedSession?.runCommand(message.command);
       default:

@@ -9,6 +9,9 @@ import type {
   PageProps,
   ProjectionDelta,
 } from "../blocks";
+import type { RequestMessage, ResponseMessage } from "./requests";
+
+export * from "./requests";
 
 export interface EditorConfig {
   theme: "light" | "dark";
@@ -52,6 +55,7 @@ export type HostMessage =
   | { type: "remoteUpdates"; sessionId: string; updates: Uint8Array[] }
   /** The edit with this `sequence`, and all before it, are stored on the device. */
   | { type: "editStored"; sessionId: string; sequence: number }
+  | ResponseMessage
   | { type: "configure"; config: EditorConfig }
   | { type: "command"; sessionId: string; command: EditorCommand };
 
@@ -70,6 +74,7 @@ export type EditorMessage =
       updates: Uint8Array[];
       projection: ProjectionDelta;
     }
+  | RequestMessage
   | { type: "openDocument"; sessionId: string; target: DocumentTarget }
   | { type: "openUrl"; sessionId: string; url: string }
   /** A message for the user, such as a limit that refused an edit. */

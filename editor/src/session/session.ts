@@ -16,6 +16,7 @@ import { createBodyView, getScrollProps } from "./body-view";
 import { flushDomSelection } from "./dom-selection";
 import { EditReporter } from "./edit-reporter";
 import { runHostCommand } from "./host-commands";
+import { HostRequests } from "./host-requests";
 import type { PageFrame } from "./page-frame";
 import { preserveScrollPosition } from "./scroll-anchor";
 import { createTitleView } from "./title-view";
@@ -30,6 +31,7 @@ export class Session implements EditorContext {
   readonly isEditable: boolean;
   readonly binding: Binding;
   readonly frame: PageFrame;
+  readonly host = new HostRequests((message) => this.send(message));
   config: EditorConfig;
 
   readonly #sendToHost: (message: EditorMessage) => void;

@@ -1,0 +1,36 @@
+// What the editor can ask its host. Parameters and results hold only JSON values.
+import type { DocumentSummary } from "../blocks";
+
+export interface PageSuggestion {
+  id: string;
+  summary: DocumentSummary;
+  /** The titles of its ancestors, as one line. */
+  location: string;
+}
+
+export interface EditorRequests {
+  /** An empty query gives recent pages. */
+  searchPages: { params: { query: string }; result: PageSuggestion[] };
+  /** Creates a sub-page of the open document. */
+  createPage: { params: { id: string; title: string }; result: null };
+}
+
+export type RequestName = keyof EditorRequests;
+export type RequestParams<Name extends RequestName> = EditorRequests[Name]["params"];
+export type RequestResult<Name extends RequestName> = EditorRequests[Name]["result"];
+
+export interface RequestMessage {
+  type: "request";
+  sessionId: string;
+  requestId: string;
+  name: RequestName;
+  params: RequestParams<RequestName>;
+}
+
+export interface ResponseMessage {
+  type: "response";
+  sessionId: string;
+  requestId: string;
+  /** `error` is a message for the user. */
+  outcome: { result: RequestResult<RequestName> } | { error: string };
+}
