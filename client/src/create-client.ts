@@ -2,6 +2,7 @@ import type { SignInResponse } from "@sheaf/core/accounts";
 import { AccountService } from "./account/account-service";
 import type { ClientEvent, SqliteAdapter } from "./api";
 import { systemClock, type Clock } from "./clock";
+import { CommentService } from "./comments/comment-service";
 import { ContentService } from "./content/content-service";
 import { Projector } from "./content/projector";
 import type { ClientContext } from "./context";
@@ -9,7 +10,9 @@ import { migrateDatabase } from "./database/migrate";
 import { Store } from "./database/store";
 import { DocumentService } from "./documents/document-service";
 import { ListService } from "./documents/list-service";
+import { InboxService } from "./inbox/inbox-service";
 import { PreferenceService } from "./preferences/preference-service";
+import { PresenceService } from "./presence/presence-service";
 import { Scheduler } from "./scheduler";
 import { SearchService } from "./search/search-service";
 import { SharingService } from "./sharing/sharing-service";
@@ -34,10 +37,13 @@ export interface ClientOptions {
 /** Every method is async, with arguments and results that survive structured cloning. */
 export interface ClientServices {
   account: AccountService;
+  comments: CommentService;
   content: ContentService;
   documents: DocumentService;
+  inbox: InboxService;
   lists: ListService;
   preferences: PreferenceService;
+  presence: PresenceService;
   search: SearchService;
   sharing: SharingService;
   spaces: SpaceService;
@@ -74,12 +80,16 @@ export async function createClient(options: ClientOptions): Promise<Client> {
   const sync = new SyncEngine(context, projector);
   sync.start();
 
+  const account = new AccountService(context, sync, session.user);
   return {
-    account: new AccountService(context, sync, session.user),
+    account,
+    comments: new CommentService(context, account),
     content: new ContentService(context, sync, projector),
     documents: new DocumentService(context, sync),
+    inbox: new InboxService(context),
     lists: new ListService(context),
     preferences: new PreferenceService(context),
+    presence: new PresenceService(sync),
     search: new SearchService(context),
     sharing: new SharingService(context, sync),
     spaces: new SpaceService(context),

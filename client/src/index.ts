@@ -1,5 +1,7 @@
 export * from "./api";
 export { systemClock, type Clock } from "./clock";
+export type { CommentText } from "./comments/comment-service";
+export type { Comment, ReactionGroup, Thread } from "./comments/threads";
 export type { Edit, OpenResult } from "./content/content-service";
 export {
   createClient,
@@ -12,9 +14,10 @@ export type { Backlink, TrashItem } from "./documents/list-service";
 export type { Destination } from "./documents/position";
 export type { DocumentItem, DocumentWithPath } from "./documents/queries";
 export type { Tree, TreeQuery, TreeRow } from "./documents/tree";
+export type { InboxItem } from "./inbox/inbox-service";
 export type { TextPart } from "./search/highlight";
 export type { SearchResult } from "./search/search-service";
-export type { Invitation, Member } from "./sharing/sharing-service";
+export type { Invitation, Member, PublicLink } from "./sharing/sharing-service";
 export type { SpaceItem } from "./spaces/space-service";
 export type { SyncState, SyncStatus } from "./sync/sync-service";
 export { createFetchTransport, type Transport } from "./sync/transport";

@@ -13,6 +13,7 @@ import { RateLimiter } from "./http/rate-limiter";
 import { flushFeeds, runMaintenance, startBackgroundJobs } from "./jobs/background-jobs";
 import { createLogger } from "./logger";
 import { MailQueue, type MailSender } from "./mail/mail-queue";
+import { PresenceRegistry } from "./presence/presence-registry";
 import type { Services } from "./services";
 import type { ServerSettings } from "./settings/environment";
 import {
@@ -71,6 +72,7 @@ async function createServices(options: ServerOptions): Promise<Services> {
     signingKey: await loadSigningKey(database.queries),
     rateLimiter: new RateLimiter(database, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits }),
     mailQueue: new MailQueue(options.mail, timings.mailRetryDelayMs, logger),
+    presence: new PresenceRegistry(base),
     changeQueue: new ChangeQueue(base),
     compactor: new Compactor(options.snapshotBuilder ?? new WorkerSnapshotBuilder(), base),
   };
@@ -94,7 +96,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       services.changeQueue.close().then(() => sockets.close()),
       stopBackgroundJobs(),
     ]);
-    await Promise.all([services.compactor.close(), services.mailQueue.close()]);
+    await Promise.all([
+      services.compactor.close(),
+      services.mailQueue.close(),
+      services.presence.close(),
+    ]);
     await store.close();
   }
 
@@ -103,7 +109,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     app,
     listen: (listenOptions) => listener.listen(listenOptions),
     flushFeeds: () => flushFeeds(store),
-    runMaintenance: () => runMaintenance(store),
+    runMaintenance: () => runMaintenance(services),
     close: () => (closing ??= drainServer()),
   };
 }

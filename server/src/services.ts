@@ -5,6 +5,7 @@ import type { Database } from "./database/database";
 import type { Store } from "./database/store";
 import type { RateLimiter } from "./http/rate-limiter";
 import type { MailQueue } from "./mail/mail-queue";
+import type { PresenceRegistry } from "./presence/presence-registry";
 import type { ServerSettings } from "./settings/environment";
 import type { Clock, Limits, Timings } from "./settings/tuning";
 import type { ChangeQueue } from "./sync/change-queue";
@@ -23,4 +24,5 @@ export interface Services {
   mailQueue: MailQueue;
   changeQueue: ChangeQueue;
   compactor: Compactor;
+  presence: PresenceRegistry;
 }

@@ -22,6 +22,12 @@ async function createFixture(dialect) {
   await owner.share(pageId, signedOut);
   await signedOut.requestOk("POST", "/auth/logout");
   anonymous.token = "";
+  const linkToken = await owner.publish(pageId);
+  accounts.linkViewer.token = linkToken;
+  const commentId = await commenter.addComment(pageId, {
+    mentions: [{ userId: owner.user.id, name: "owner" }],
+  });
+  const [notification] = await server.readTable("notifications");
 
   const members = await server.readTable("members");
   const [session] = await owner.requestOk("GET", "/account/sessions");
@@ -30,6 +36,9 @@ async function createFixture(dialect) {
     pageId,
     childId,
     trashedId,
+    linkToken,
+    commentId,
+    notificationId: notification.id,
     editorPageId: await editor.createPage(),
     spaceId: await owner.createSpace(),
     sessionId: session.id,

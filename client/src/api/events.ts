@@ -1,3 +1,5 @@
+import type { Presence } from "@sheaf/core/protocol";
+
 /** Names what a query depends on. A screen runs its query again when one of its topics changes. */
 export const TOPICS = [
   "user",
@@ -5,6 +7,9 @@ export const TOPICS = [
   "preferences",
   "invitations",
   "members",
+  "comments",
+  "notifications",
+  "publicLinks",
   /** Any document's record, role or appearance. */
   "documents",
   /** Any document's block rows or preview. It changes with every keystroke. */
@@ -30,5 +35,7 @@ export type ClientEvent =
   | { type: "updates"; documentId: string; updates: Uint8Array[]; sourceSessionId: string | null }
   /** The bytes were discarded or first arrived, or the role changed. Open the document again, in a new session. */
   | { type: "reset"; documentId: string }
+  /** The other people who are in an open document now. */
+  | { type: "presence"; documentId: string; people: Presence[] }
   /** Browser only: another tab's worker took over. Call `content.open` again for each session. */
   | { type: "reconnected" };

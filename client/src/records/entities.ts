@@ -2,7 +2,10 @@ import type { JsonObject } from "@sheaf/core/blocks";
 import type { RecordEntity, Records } from "@sheaf/core/records";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Topic } from "../api";
+import { comments, reactions } from "../comments/schema";
 import { documents, invitations, members, preferences, spaces } from "../database/schema";
+import { notifications } from "../inbox/schema";
+import { publicLinks } from "../sharing/schema";
 
 export interface EntityDefinition<Record> {
   /** The table that screens read. It takes the record's fields that it has columns for. */
@@ -26,4 +29,8 @@ export const ENTITIES: { [Entity in RecordEntity]: EntityDefinition<Records[Enti
   preference: { table: preferences, topic: "preferences" },
   member: { table: members, topic: "members", belongsToDocument: true },
   invitation: { table: invitations, topic: "invitations" },
+  comment: { table: comments, topic: "comments", belongsToDocument: true },
+  reaction: { table: reactions, topic: "comments", belongsToDocument: true },
+  notification: { table: notifications, topic: "notifications", belongsToDocument: true },
+  publicLink: { table: publicLinks, topic: "publicLinks", belongsToDocument: true },
 };

@@ -7,9 +7,15 @@ import type { Database } from "../database/store";
 import { listDocuments, readDocumentsWithPaths, type DocumentItem } from "../documents/queries";
 import type { SyncEngine } from "../sync/sync-engine";
 import { parseInput } from "../validation";
+import { publicLinks } from "./schema";
 
 export type Member = typeof members.$inferSelect;
 export type Invitation = typeof invitations.$inferSelect;
+
+export interface PublicLink {
+  token: string;
+  includesSubPages: boolean;
+}
 
 /** Reads work offline. Commands need the server, and resolve once their result has arrived. */
 export class SharingService {
@@ -78,6 +84,27 @@ export class SharingService {
     const body = parseInput(inviteRequestSchema, request);
     await this.#sync.runCommand(
       { method: "POST", path: `/documents/${documentId}/members`, body },
+      documentId,
+    );
+  }
+
+  /** Null while the link is off, and for everyone but the owner. Topic: publicLinks. */
+  async getPublicLink(documentId: string): Promise<PublicLink | null> {
+    const [link] = await this.#db
+      .select()
+      .from(publicLinks)
+      .where(eq(publicLinks.documentId, documentId));
+    return link?.token ? { token: link.token, includesSubPages: link.includesSubPages } : null;
+  }
+
+  /** Null `options` turn the link off. */
+  async setPublicLink(
+    documentId: string,
+    options: { includesSubPages: boolean } | null,
+  ): Promise<void> {
+    const path = `/documents/${documentId}/public-link`;
+    await this.#sync.runCommand(
+      options ? { method: "PUT", path, body: options } : { method: "DELETE", path },
       documentId,
     );
   }

@@ -119,7 +119,7 @@ export async function evictDocuments(
   mode: "remove" | "refresh",
 ): Promise<void> {
   const ids = mode === "remove" ? await includeUnsentSubPages(tx.db, documentIds) : documentIds;
-  await recoverUnsentWork(tx, context, await listDocumentsWithPendingChanges(tx.db, ids));
+  await recoverUnsentWork(tx, context, await listDocumentsWithPendingChanges(tx.db, ids), mode);
   tx.add(
     tx.db.delete(contentUpdates).where(isInList(contentUpdates.documentId, ids)),
     tx.db.delete(blocks).where(isInList(blocks.documentId, ids)),

@@ -8,6 +8,11 @@ import {
 import { deriveId } from "@sheaf/core/ids";
 import { LIMITS } from "@sheaf/core/limits";
 import { insertBlocks, readContent } from "@sheaf/core/model";
+import {
+  readUnsentComments,
+  takeRefusedComments,
+  type UnsentComment,
+} from "../comments/unsent-comments";
 import type { Edit } from "../content/content-service";
 import { editDocument } from "../content/headless-edit";
 import { readModel, readStoredContent } from "../content/storage";
@@ -17,6 +22,7 @@ import type { Database, Transaction } from "../database/store";
 import { insertDocument } from "../documents/create";
 import { resolvePosition } from "../documents/position";
 import { findDocumentRow } from "../documents/queries";
+import type { OutgoingChange } from "./outbox";
 
 function getRecoveredId(documentId: string, generation: string): string {
   return deriveId(documentId, `recovered/${generation}`);
@@ -29,6 +35,11 @@ function formatRecoveredTitle(title: string): string {
 function createParagraphs(text: string): Block[] {
   const lines = text.split("\n").filter((line) => line !== "");
   return lines.map((line) => ({ type: "paragraph", props: {}, runs: [{ insert: line }] }));
+}
+
+function createCommentBlocks({ quote, body }: UnsentComment): Block[] {
+  const quoteBlocks = createParagraphs(quote).map((block) => ({ ...block, type: "quote" }));
+  return [...quoteBlocks, ...createParagraphs(body)];
 }
 
 /** The blocks that differ from what the server has. Null if nothing was written. */
@@ -46,13 +57,20 @@ async function readUnsentContent(
   return { ...current, blocks };
 }
 
-async function insertRecoveredPage(
+/** Creates the page `id`, or appends to it. */
+async function writeRecoveredPage(
   tx: Transaction,
   { userId, clock }: ClientContext,
   id: string,
   content: DocumentContent,
   recoveredParentId: string | null,
 ): Promise<void> {
+  if (await findDocumentRow(tx.db, id)) {
+    return editDocument(tx, id, clock.now(), (model) => {
+      insertBlocks(model, content.blocks, model.getBlockIds().at(-1) ?? null);
+    });
+  }
+
   const position = await resolvePosition(tx.db, userId, {}, { id, height: 1 });
   const title = formatRecoveredTitle(content.title);
   const truncatedTitle = title.endsWith(content.title.trim())
@@ -77,19 +95,18 @@ export async function recoverUnsentWork(
   tx: Transaction,
   context: ClientContext,
   documents: DocumentRow[],
+  mode: "remove" | "refresh",
 ): Promise<void> {
   const recoveredIds = new Map<string | null, string>();
-  for (const { id, parentId, generation } of documents) {
-    const content = await readUnsentContent(tx.db, id);
-    if (!content) continue;
+  for (const { id, parentId, generation, title } of documents) {
+    const unsent = await readUnsentContent(tx.db, id);
+    // After a refresh, the comments can still be sent.
+    const comments = mode === "remove" ? await readUnsentComments(tx.db, id) : [];
+    if (!unsent && comments.length === 0) continue;
+    const blocks = [...(unsent?.blocks ?? []), ...comments.flatMap(createCommentBlocks)];
+    const content = { title, page: DEFAULT_PAGE_PROPS, ...unsent, blocks };
     const recoveredId = getRecoveredId(id, generation);
-    await insertRecoveredPage(
-      tx,
-      context,
-      recoveredId,
-      content,
-      recoveredIds.get(parentId) ?? null,
-    );
+    await writeRecoveredPage(tx, context, recoveredId, content, recoveredIds.get(parentId) ?? null);
     recoveredIds.set(id, recoveredId);
   }
 }
@@ -110,11 +127,31 @@ export async function recoverOrphanedEdit(
   const blocks = texts.flatMap(createParagraphs);
   if (blocks.length === 0) return;
   const id = getRecoveredId(edit.documentId, edit.generation);
-  if (await findDocumentRow(tx.db, id)) {
-    await editDocument(tx, id, context.clock.now(), (model) => {
-      insertBlocks(model, blocks, model.getBlockIds().at(-1) ?? null);
-    });
-  } else {
-    await insertRecoveredPage(tx, context, id, { title, page: DEFAULT_PAGE_PROPS, blocks }, null);
-  }
+  await writeRecoveredPage(tx, context, id, { title, page: DEFAULT_PAGE_PROPS, blocks }, null);
+}
+
+export async function recoverRefusedComment(
+  tx: Transaction,
+  context: ClientContext,
+  { queueId, change, rows }: OutgoingChange,
+): Promise<void> {
+  const document = await findDocumentRow(tx.db, queueId);
+  const comments = await takeRefusedComments(
+    tx,
+    change.id,
+    rows.some((row) => row.isCreate),
+  );
+  if (!document || comments.length === 0) return;
+  const content = {
+    title: document.title,
+    page: DEFAULT_PAGE_PROPS,
+    blocks: comments.flatMap(createCommentBlocks),
+  };
+  await writeRecoveredPage(
+    tx,
+    context,
+    getRecoveredId(queueId, document.generation),
+    content,
+    null,
+  );
 }

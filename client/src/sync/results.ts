@@ -12,6 +12,7 @@ import { findDocumentRow } from "../documents/queries";
 import { loadRecords, type RecordLookup } from "../records/local-record";
 import { evictDocuments } from "./eviction";
 import type { OutgoingChange } from "./outbox";
+import { recoverRefusedComment } from "./recovery";
 
 export interface Answer extends OutgoingChange {
   /** Absent if no answer arrived. */
@@ -40,7 +41,7 @@ function isFinalRefusal({ change, rows, result }: Answer): boolean {
   return !isInitialContent || result.code === "forbidden" || result.code === "gone";
 }
 
-/** Refused content refreshes its document, and a refused creation removes it. */
+/** Refused content refreshes its document, a refused creation removes it, and a refused comment is recovered. */
 async function evictIfRequired(
   tx: Transaction,
   context: ClientContext,
@@ -50,6 +51,8 @@ async function evictIfRequired(
   if ((await filterStillPending(tx.db, [answer])).length === 0) return;
   if (change.entity === "content") {
     await evictDocuments(tx, context, [change.id], "refresh");
+  } else if (change.entity === "comment") {
+    await recoverRefusedComment(tx, context, answer);
   } else if (change.entity === "document" && rows[0]?.isCreate) {
     const document = await findDocumentRow(tx.db, change.id);
     if (document?.version === 0) await evictDocuments(tx, context, [change.id], "remove");

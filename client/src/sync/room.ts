@@ -7,6 +7,7 @@ import type {
 import { updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
 import { findDocumentRow } from "../documents/queries";
+import { RoomPresence } from "../presence/room-presence";
 import { BackgroundJob } from "../scheduler";
 import { pullDocument, storeRevisions } from "./pull";
 import { ReconnectingSocket } from "./reconnecting-socket";
@@ -22,6 +23,7 @@ interface RevisionRange {
 /** The live connection of one open document. */
 export class Room {
   readonly socket: ReconnectingSocket<RoomServerMessage, RoomClientMessage>;
+  readonly presence: RoomPresence;
   readonly #context: ClientContext;
   readonly #documentId: string;
   readonly #storeJob: BackgroundJob;
@@ -32,10 +34,14 @@ export class Room {
     this.#context = context;
     this.#documentId = documentId;
     this.#storeJob = new BackgroundJob(context.scheduler, () => this.#storeReceivedRanges());
+    this.presence = new RoomPresence(context, documentId, (cursor) =>
+      this.socket.send({ type: "presence", ...cursor }),
+    );
     this.socket = new ReconnectingSocket(context, `/ws/doc/${encodeURIComponent(documentId)}`, {
       onMessage: (message) => this.#receive(message),
       onDisconnect: () => {
         for (const handleResult of this.#resultHandlers.values()) handleResult(null);
+        this.presence.clear();
       },
     });
   }
@@ -57,12 +63,17 @@ export class Room {
   }
 
   #receive(message: RoomServerMessage): void {
+    if (message.type === "ready") this.presence.announce();
     switch (message.type) {
       case "result":
         return this.#resultHandlers.get(message.result.changeId)?.(message.result);
       case "block_changed":
         return this.#enqueueRange(message);
+      case "presence":
+      case "presence_left":
+        return this.presence.receive(message);
       case "ready":
+      case "comment_added":
       case "revision_changed":
         return this.#enqueueRange({ revision: message.revision, updates: [] });
     }

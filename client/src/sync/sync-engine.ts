@@ -76,6 +76,10 @@ export class SyncEngine {
     return this.#rooms.has(documentId);
   }
 
+  findRoom(documentId: string): Room | undefined {
+    return this.#rooms.get(documentId);
+  }
+
   joinRoom(documentId: string): void {
     if (this.#rooms.has(documentId)) return;
     const room = new Room(this.#context, documentId);

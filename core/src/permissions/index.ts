@@ -5,6 +5,7 @@ export type Role = (typeof ROLES)[number];
 const REQUIRED_ROLES = {
   read: "commenter",
   comment: "commenter",
+  changeComment: "commenter",
   edit: "editor",
   addSubPage: "editor",
   useHistory: "editor",
@@ -22,15 +23,18 @@ export interface ActionContext {
   isSharedRoot?: boolean;
   /** The move would change who can read the document, or with which role. */
   changesAccess?: boolean;
+  /** The user wrote the comment that they would edit or delete. */
+  isAuthor?: boolean;
 }
 
 /** The one answer to "may this user do this?". A null `role` means no access. */
 export function isAllowed(
   role: Role | null,
   action: DocumentAction,
-  { isSharedRoot = false, changesAccess = false }: ActionContext = {},
+  { isSharedRoot = false, changesAccess = false, isAuthor = false }: ActionContext = {},
 ): boolean {
   if (role === null) return false;
+  if (action === "changeComment" && !isAuthor) return false;
   if (role === "owner") return true;
   if ((action === "move" || action === "trash") && (isSharedRoot || changesAccess)) return false;
   return ROLES.indexOf(role) >= ROLES.indexOf(REQUIRED_ROLES[action]);

@@ -1,4 +1,5 @@
 export * from "./changes";
 export * from "./feed";
+export * from "./presence";
 export * from "./sharing";
 export * from "./sockets";

@@ -1,5 +1,6 @@
 // Messages of /ws/sync and /ws/doc/<id>, as JSON text frames.
 import type { ChangeResult } from "./changes";
+import type { Cursor, PresenceMessage } from "./presence";
 
 export const CLOSE_CODES = {
   invalidMessage: 4400,
@@ -27,7 +28,10 @@ export type FeedClientMessage = AuthenticateMessage | PingMessage;
 export type FeedServerMessage = { type: "ready" } | { type: "feed_changed" } | PongMessage;
 
 export type RoomClientMessage =
-  AuthenticateMessage | PingMessage | { type: "block_changed"; changeId: string; update: string };
+  | AuthenticateMessage
+  | PingMessage
+  | { type: "block_changed"; changeId: string; update: string }
+  | ({ type: "presence" } & Cursor);
 
 /** Revisions are announced in order, after their commit, and before the sender's `result`. */
 export type RoomServerMessage =
@@ -39,5 +43,8 @@ export type RoomServerMessage =
   | { type: "block_changed"; revision: number; updates: string[] }
   /** A revision that has to be pulled: a record, or an update too large for the socket. */
   | { type: "revision_changed"; revision: number }
+  /** Like "revision_changed", for a revision that is a new comment. */
+  | { type: "comment_added"; revision: number }
+  | PresenceMessage
   | { type: "result"; result: ChangeResult }
   | PongMessage;

@@ -1,6 +1,8 @@
 // The records that sync. Times are milliseconds since the Unix epoch, by the server's clock.
 import type { Json } from "../blocks";
 import type { Role } from "../permissions";
+import type { CommentRecord, ReactionRecord } from "./comments";
+import type { NotificationRecord } from "./notifications";
 
 export interface User {
   id: string;
@@ -63,16 +65,28 @@ export interface InvitationRecord extends VersionedRecord {
   createdAt: number;
 }
 
+/** It reaches only the document's owner. */
+export interface PublicLinkRecord extends VersionedRecord {
+  documentId: string;
+  /** Null while the link is off. */
+  token: string | null;
+  includesSubPages: boolean;
+}
+
 /** Records that reach a user through the feed. */
 export interface UserScopedRecords {
   space: SpaceRecord;
   preference: PreferenceRecord;
   invitation: InvitationRecord;
+  notification: NotificationRecord;
+  publicLink: PublicLinkRecord;
 }
 
 /** Records that follow a document's access and arrive with its revisions. */
 export interface DocumentScopedRecords {
   member: MemberRecord;
+  comment: CommentRecord;
+  reaction: ReactionRecord;
 }
 
 export interface Records extends UserScopedRecords, DocumentScopedRecords {

@@ -2,6 +2,7 @@
 import { boolean, mixed, object, string, type InferType } from "yup";
 import type { Json } from "../blocks";
 import { LIMITS } from "../limits";
+import { commentFieldsSchema, reactionFieldsSchema } from "./comments";
 import { idSchema, sortKeySchema } from "./fields";
 
 const MAX_PREFERENCE_LENGTH = 2000;
@@ -20,6 +21,9 @@ export const WRITABLE_FIELD_SCHEMAS = {
     sortKey: sortKeySchema,
     isTrashed: boolean().strict(),
   }),
+  comment: commentFieldsSchema,
+  reaction: reactionFieldsSchema,
+  notification: object({ isRead: boolean().strict() }),
   preference: object({
     key: string().strict().min(1).max(200),
     value: mixed<NonNullable<Json>>()

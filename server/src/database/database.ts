@@ -12,11 +12,23 @@ export interface NotificationChannel {
   ): () => Promise<void>;
 }
 
+/** Carries messages of under 7,900 bytes to the other server processes. A message may be lost. */
+export interface BroadcastChannel {
+  send(payload: string): Promise<void>;
+  /** Returns the function that stops listening. */
+  listen(
+    onMessage: (payload: string) => void,
+    onError: (error: unknown) => void,
+  ): () => Promise<void>;
+}
+
 /** What differs between SQLite and PostgreSQL. */
 export interface Database {
   queries: Queries;
   /** Null when only one process uses the database. */
   channel: NotificationChannel | null;
+  /** Absent when only one process uses the database. */
+  broadcast?: BroadcastChannel;
   /** Runs `read` on one consistent state of the database. */
   readSnapshot<Result>(read: (queries: Queries) => Promise<Result>): Promise<Result>;
   /** Keeps other processes from migrating until `transaction` ends. */

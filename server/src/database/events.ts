@@ -12,7 +12,7 @@ export interface UpdatesEvent {
 /** What a committed transaction tells the sockets and background jobs of every process. */
 export type CommitEvent =
   | UpdatesEvent
-  | { type: "revision"; documentId: string; revision: number }
+  | { type: "revision"; documentId: string; revision: number; messageType?: "comment_added" }
   | { type: "feed"; userIds: string[] }
   | { type: "access_revoked"; userId: string; documentIds: string[] }
   | { type: "sessions_revoked"; sessionIds: string[] }

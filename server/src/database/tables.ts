@@ -1,9 +1,13 @@
 // The rows of every table. Times are milliseconds since the Unix epoch.
 import type { Role } from "@sheaf/core/permissions";
 import type {
+  CommentRecord,
   DocumentKind,
   DocumentScopedRecords,
   MemberRecord,
+  NotificationRecord,
+  PublicLinkRecord,
+  ReactionRecord,
   RecordEntity,
   User,
   UserScopedRecords,
@@ -19,6 +23,11 @@ interface WritableRecordColumns {
   /** The last accepted change, so that its repetition is recognised. */
   lastChangeId: string | null;
 }
+
+/** A record's fields as columns. */
+type Columns<Record> = {
+  [Name in keyof Record]: Record[Name] extends boolean ? SqlBoolean : Record[Name];
+};
 
 export interface Tables {
   migrations: { name: string };
@@ -97,6 +106,17 @@ export interface Tables {
     /** The `contentRevision` at the grant. The user never receives the log up to it. */
     grantRevision: number;
   };
+  comments: WritableRecordColumns &
+    Columns<Omit<CommentRecord, "authorName" | "mentions">> & { mentions: string };
+  reactions: WritableRecordColumns & Columns<ReactionRecord>;
+  notifications: WritableRecordColumns &
+    Columns<NotificationRecord> & {
+      userId: string;
+      commentId: string | null;
+      /** Null once the notification is read or mailed. */
+      mailDueAt: number | null;
+    };
+  publicLinks: Columns<PublicLinkRecord>;
   members: Omit<MemberRecord, "displayName" | "status"> & {
     documentTitle: string;
     inviterName: string;

@@ -4,6 +4,7 @@ import { executeInChunks } from "../database/chunks";
 import { groupBy } from "../database/grouping";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
+import { deleteNotifications } from "../inbox/notifications";
 import { loadSubtree, type DocumentRow } from "./tree";
 
 type AccessRow = Tables["access"];
@@ -25,10 +26,8 @@ async function loadInheritedRoles(
   return new Map(rows.map(({ userId, role }) => [userId, role]));
 }
 
-async function saveAccess(
-  { queries, events, feedUserIds }: WriteTransaction,
-  rows: AccessRow[],
-): Promise<void> {
+async function saveAccess(transaction: WriteTransaction, rows: AccessRow[]): Promise<void> {
+  const { queries, events, feedUserIds } = transaction;
   await executeInChunks(rows, (chunk) =>
     queries
       .insertInto("access")
@@ -45,6 +44,7 @@ async function saveAccess(
     feedUserIds.add(userId);
     const documentIds = userRows.filter((row) => row.role === null).map((row) => row.documentId);
     if (documentIds.length > 0) events.push({ type: "access_revoked", userId, documentIds });
+    await deleteNotifications(transaction, documentIds, { userId });
   }
 }
 

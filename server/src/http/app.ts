@@ -5,6 +5,7 @@ import { secureHeaders } from "hono/secure-headers";
 import type { Logger } from "pino";
 import { createAccountRoutes, createAuthRoutes } from "../accounts/routes";
 import { createDocumentRoutes } from "../documents/routes";
+import { createPublicLinkRoutes, createPublicPageRoutes } from "../public-links/routes";
 import type { Services } from "../services";
 import { createSharingRoutes } from "../sharing/routes";
 import type { SocketRegistry } from "../sockets/registry";
@@ -22,6 +23,8 @@ export function createApp(services: Services, sockets: SocketRegistry): Hono {
   // Before the middleware: an upgrade has no response whose headers could be changed.
   app.route("/ws", createSocketRoutes(services, sockets));
   app.use(logRequests(services.logger));
+  // Before the app's security headers, which would replace the stricter ones of public pages.
+  app.route("/", createPublicPageRoutes(services));
   app.use(
     secureHeaders({
       strictTransportSecurity: "max-age=15552000",
@@ -38,6 +41,7 @@ export function createApp(services: Services, sockets: SocketRegistry): Hono {
   app.route("/sync", createSyncRoutes(services));
   app.route("/", createDocumentRoutes(services));
   app.route("/", createSharingRoutes(services));
+  app.route("/", createPublicLinkRoutes(services));
   return app;
 }
 

@@ -5,6 +5,7 @@ import { announceRevisions } from "../content/announce-revisions";
 import { pruneCommitLog, type Store } from "../database/store";
 import { purgeExpiredTrash } from "../documents/trash";
 import { deleteExpiredRateLimits } from "../http/rate-limiter";
+import { mailUnreadNotifications } from "../inbox/inbox-mail";
 import type { Services } from "../services";
 import { DelayedJob } from "./delayed-job";
 
@@ -13,8 +14,9 @@ export async function flushFeeds(store: Store): Promise<void> {
   while (hasMore) hasMore = await store.write(announceRevisions);
 }
 
-/** Deletes everything that has expired. */
-export async function runMaintenance(store: Store): Promise<void> {
+/** Deletes everything that has expired, and sends the mail that is due. */
+export async function runMaintenance(services: Services): Promise<void> {
+  const { store } = services;
   await store.write(async (transaction) => {
     await deleteExpiredCodes(transaction);
     await revokeExpiredSessions(transaction);
@@ -23,15 +25,12 @@ export async function runMaintenance(store: Store): Promise<void> {
   });
   let hasMore = true;
   while (hasMore) hasMore = await store.write(purgeExpiredTrash);
+  await mailUnreadNotifications(services);
 }
 
 /** Returns the function that stops the jobs. */
-export function startBackgroundJobs({
-  store,
-  compactor,
-  timings,
-  logger,
-}: Services): () => Promise<void> {
+export function startBackgroundJobs(services: Services): () => Promise<void> {
+  const { store, compactor, timings, logger } = services;
   const feedJob = new DelayedJob(timings.feedDelayMs, logger.child({ job: "feed" }), () =>
     store.write(announceRevisions),
   );
@@ -44,7 +43,7 @@ export function startBackgroundJobs({
     timings.maintenanceIntervalMs,
     logger.child({ job: "maintenance" }),
     async () => {
-      await runMaintenance(store);
+      await runMaintenance(services);
       return true;
     },
   );

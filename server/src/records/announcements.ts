@@ -25,6 +25,7 @@ export async function announceDocumentRecord(
   documentId: string,
   entity: keyof DocumentScopedRecords,
   recordId: string,
+  messageType?: "comment_added",
 ): Promise<void> {
   const { revision } = await queries
     .updateTable("documentHeads")
@@ -37,5 +38,5 @@ export async function announceDocumentRecord(
     .values({ documentId, entity, recordId, revision })
     .onConflict((conflict) => conflict.columns(["entity", "recordId"]).doUpdateSet({ revision }))
     .execute();
-  events.push({ type: "revision", documentId, revision });
+  events.push({ type: "revision", documentId, revision, messageType });
 }

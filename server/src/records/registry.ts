@@ -1,11 +1,15 @@
 // A new entity is one line in each table that applies to it. The compiler names a missing line.
 import type { RecordState } from "@sheaf/core/protocol";
 import type { DocumentScopedRecords, UserScopedRecords, WritableEntity } from "@sheaf/core/records";
+import { commentWriter, loadComments } from "../comments/comment-entity";
+import { loadReactions, reactionWriter } from "../comments/reaction-entity";
 import { executeInChunks } from "../database/chunks";
 import { groupBy } from "../database/grouping";
 import type { Queries } from "../database/tables";
 import { documentWriter } from "../documents/document-entity";
+import { loadNotifications, notificationWriter } from "../inbox/notification-entity";
 import { loadPreferences, preferenceWriter } from "../preferences/preference-entity";
+import { loadPublicLinks } from "../public-links/public-links";
 import { loadInvitations } from "../sharing/invitations";
 import { loadMembers } from "../sharing/members";
 import { loadSpaces, spaceWriter } from "../spaces/space-entity";
@@ -18,12 +22,19 @@ const RECORD_LOADERS: { [Entity in ScopedEntity]: RecordLoader<Entity> } = {
   preference: loadPreferences,
   invitation: loadInvitations,
   member: loadMembers,
+  comment: loadComments,
+  reaction: loadReactions,
+  notification: loadNotifications,
+  publicLink: loadPublicLinks,
 };
 
 export const RECORD_WRITERS: { [Entity in WritableEntity]: RecordWriter<Entity> } = {
   space: spaceWriter,
   document: documentWriter,
   preference: preferenceWriter,
+  comment: commentWriter,
+  reaction: reactionWriter,
+  notification: notificationWriter,
 };
 
 /** Pairs each index entry with the current state of its record, in one query an entity. */

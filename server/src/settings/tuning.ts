@@ -22,6 +22,8 @@ export const DEFAULT_TIMINGS = {
   maintenanceIntervalMs: MINUTE_MS,
   /** A socket that has not answered one ping by the next is terminated. */
   heartbeatIntervalMs: 30 * SECOND_MS,
+  /** How often a shared room checks who is still there. A person disappears at the third miss. */
+  presenceIntervalMs: 2 * SECOND_MS,
   /** How long a new socket may take to authenticate. */
   authenticationTimeoutMs: 10 * SECOND_MS,
   /** Before the first retry of a mail. It doubles with each further retry. */

@@ -30,7 +30,7 @@ function findRoleAndRevision(queries: Queries, userId: string, documentId: strin
 
 /** A room keeps no role: each update's transaction checks the current one. */
 export function createRoomChannel(
-  { database, changeQueue }: Services,
+  { database, changeQueue, presence }: Services,
   registry: SocketRegistry,
   documentId: string,
 ): Channel {
@@ -61,6 +61,10 @@ export function createRoomChannel(
     },
 
     handleMessage(subscriber, message) {
+      if (message.type === "presence") {
+        presence.setCursor(documentId, subscriber, message);
+        return true;
+      }
       if (message.type !== "block_changed") return false;
       const { changeId, update } = message;
       try {

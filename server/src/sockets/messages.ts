@@ -1,12 +1,20 @@
 import type { RoomClientMessage } from "@sheaf/core/protocol";
+import { MAX_BLOCK_ID_LENGTH, MAX_RANGE_LENGTH } from "@sheaf/core/records";
 import { MAX_CHANGE_ID_LENGTH } from "../sync/parse-change";
 
 type Fields = Record<string, unknown>;
+
+function isNullOrString(value: unknown, maxLength: number): boolean {
+  return value === null || (typeof value === "string" && value.length <= maxLength);
+}
 
 // Plain checks, because a schema library would cost more than the rest of the typing path.
 const MESSAGE_VALIDATORS: Record<RoomClientMessage["type"], (message: Fields) => boolean> = {
   authenticate: ({ token }) => typeof token === "string",
   ping: () => true,
+  presence: ({ cursorBlockId, selection }) =>
+    isNullOrString(cursorBlockId, MAX_BLOCK_ID_LENGTH) &&
+    isNullOrString(selection, MAX_RANGE_LENGTH),
   block_changed: ({ changeId, update }) =>
     typeof changeId === "string" &&
     changeId.length <= MAX_CHANGE_ID_LENGTH &&

@@ -8,6 +8,7 @@ export const RECONNECT_CLOSE_CODE = 1012;
 export interface Subscriber {
   connection: Connection;
   userId: string;
+  userName: string;
   sessionId: string;
 }
 
@@ -83,7 +84,7 @@ export class SocketRegistry {
       }
       case "revision":
         return this.broadcastRevision(event.documentId, {
-          type: "revision_changed",
+          type: event.messageType ?? "revision_changed",
           revision: event.revision,
         });
       case "feed":

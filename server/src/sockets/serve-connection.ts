@@ -1,4 +1,5 @@
 // What both sockets share: parsing, authentication and pings.
+import { getDisplayName } from "@sheaf/core/accounts";
 import { CLOSE_CODES, type RoomClientMessage } from "@sheaf/core/protocol";
 import { findSession } from "../accounts/sessions";
 import type { Services } from "../services";
@@ -50,7 +51,12 @@ export function serveConnection(
   async function joinChannel(sessionId: string): Promise<Subscriber | null> {
     const session = await findSession(services, sessionId);
     if (!session || !connection.isOpen) return null;
-    const joining = { connection, sessionId, userId: session.user.id };
+    const joining = {
+      connection,
+      sessionId,
+      userId: session.user.id,
+      userName: getDisplayName(session.user),
+    };
     await channel.join(joining);
     return joining;
   }

@@ -1,5 +1,6 @@
 // Every route and socket message, with the kinds of user for whom it succeeds.
-import { getPreferenceId } from "@sheaf/core/ids";
+import { createId, getPreferenceId } from "@sheaf/core/ids";
+import { getReactionId } from "@sheaf/core/records";
 import { createContentChange, createRecordChange } from "./account";
 import { createUpdate } from "./content";
 
@@ -9,7 +10,7 @@ const WRITERS = ["editor", ...OWNER];
 const READERS = ["commenter", ...WRITERS];
 const SIGNED_IN = ["stranger", "removed", "invited", ...READERS];
 /** Weakest first, so that a destructive request is refused to the others before it succeeds. */
-export const EVERYONE = ["anonymous", "signedOut", ...SIGNED_IN];
+export const EVERYONE = ["anonymous", "linkViewer", "signedOut", ...SIGNED_IN];
 
 /** True for a success, and false for a refusal. Any other status is a fault of the row. */
 function isSuccess({ status, body }, refusalStatuses = [401, 403]) {
@@ -77,6 +78,118 @@ const listsPage = (response, { pageId }) =>
   isSuccess(response) && JSON.stringify(response.body.documents).includes(pageId);
 const edit = { changeId: "change", update: createUpdate() };
 const isEditDone = ({ result }) => result?.status === "done";
+
+const cursor = { cursorBlockId: null, selection: null };
+
+function createCommentChange(documentId, fields = {}, id = createId()) {
+  return createRecordChange("comment", id, 0, { documentId, body: "Text", ...fields });
+}
+
+function createReactionChange({ pageId, commentId }, userId) {
+  return createRecordChange("reaction", getReactionId(commentId, userId, "👍"), 0, {
+    documentId: pageId,
+    commentId,
+    userId,
+    emoji: "👍",
+    isActive: true,
+  });
+}
+
+/** Whether the account learns that the owner is in the page's room. */
+async function receivesPresence(account, { owner, pageId }) {
+  const sockets = [
+    await owner.joinSocket(`/ws/doc/${pageId}`),
+    await account.openSocket(`/ws/doc/${pageId}`),
+  ];
+  for (const socket of sockets) socket.send({ type: "presence", ...cursor });
+  await sockets[1].receive();
+  return (await sockets[1].receive()).type === "presence";
+}
+
+const COMMENT_ROWS = [
+  ...createChangeRows("comment", READERS, ({ pageId }) => createCommentChange(pageId)),
+  ...createChangeRows("reply", READERS, ({ pageId, commentId }) =>
+    createCommentChange(pageId, { parentCommentId: commentId }),
+  ),
+  ...createChangeRows("reply from another page", NOBODY, ({ editorPageId, commentId }) =>
+    createCommentChange(editorPageId, { parentCommentId: commentId }),
+  ),
+  ...createChangeRows("create with the comment's id", READERS, ({ pageId, commentId }) =>
+    createCommentChange(pageId, {}, commentId),
+  ),
+  ...[
+    ["edit", ["commenter"], { body: "Changed" }],
+    ["delete", ["commenter"], { isDeleted: true }],
+    ["resolve", READERS, { resolved: true }],
+  ].flatMap(([verb, allowed, fields]) =>
+    createChangeRows(
+      `${verb} the commenter's comment`,
+      allowed,
+      async ({ owner, pageId, commentId }) => {
+        const { record } = (await owner.pull(pageId)).records.find(({ id }) => id === commentId);
+        return createRecordChange("comment", commentId, record.version, fields);
+      },
+    ),
+  ),
+  createRouteRow(
+    "POST /sync",
+    "comment in the owner's name",
+    OWNER,
+    ({ pageId, owner }) => ({
+      body: { changes: [createCommentChange(pageId, { authorId: owner.user.id })] },
+    }),
+    (response, { owner }) =>
+      isSuccess(response) && response.body.results[0].record?.authorId === owner.user.id,
+  ),
+  ...createChangeRows("react", READERS, (fixture, { user }) =>
+    createReactionChange(fixture, user.id),
+  ),
+  ...createChangeRows("react in the owner's name", OWNER, (fixture) =>
+    createReactionChange(fixture, fixture.owner.user.id),
+  ),
+  ...createChangeRows("mark the owner's notification as read", OWNER, ({ notificationId }) =>
+    createRecordChange("notification", notificationId, 1, { isRead: true }),
+  ),
+  ...createChangeRows("create a notification", NOBODY, () =>
+    createRecordChange("notification", createId(), 0, {}),
+  ),
+];
+
+const isServed = (response) => isSuccess(response, [404]);
+
+const PUBLIC_LINK_ROWS = [
+  createRouteRow("PUT /documents/:id/public-link", "publish", OWNER, ({ pageId }) => ({
+    id: pageId,
+    body: { includesSubPages: true },
+  })),
+  createRouteRow("DELETE /documents/:id/public-link", "turn the link off", OWNER, ({ pageId }) => ({
+    id: pageId,
+  })),
+  createRouteRow("GET /sync", "see the link's token", OWNER, undefined, ({ body }, { linkToken }) =>
+    JSON.stringify(body).includes(linkToken),
+  ),
+  createRouteRow("GET /p/page.css", "the stylesheet", EVERYONE),
+  createRouteRow(
+    "GET /p/:token/:id?",
+    "the page, with its token",
+    EVERYONE,
+    ({ linkToken, pageId }) => ({ token: linkToken, id: pageId }),
+  ),
+  createRouteRow(
+    "GET /p/:token/:id?",
+    "the page, without its token",
+    NOBODY,
+    ({ pageId }) => ({ token: pageId, id: pageId }),
+    isServed,
+  ),
+  createRouteRow(
+    "GET /p/:token/:id?",
+    "a sub-page that isn't included",
+    NOBODY,
+    ({ linkToken, childId }) => ({ token: linkToken, id: childId }),
+    isServed,
+  ),
+];
 
 export const ACCESS_TABLE = [
   createRouteRow("GET /healthz", "health", EVERYONE),
@@ -223,6 +336,11 @@ export const ACCESS_TABLE = [
     id: memberIds.invited,
   })),
 
+  ...COMMENT_ROWS,
+  ...PUBLIC_LINK_ROWS,
+
+  createSocketRow("/ws/sync", "presence", NOBODY, ({ closeCode }) => !closeCode, cursor),
+  { route: "GET /ws/doc/:id", name: "presence", allowed: READERS, sendAttempt: receivesPresence },
   createSocketRow("/ws/sync", "authenticate", SIGNED_IN, ({ type }) => type === "ready"),
   createSocketRow("/ws/sync", "ping", SIGNED_IN, ({ type }) => type === "pong"),
   createSocketRow("/ws/sync", "block_changed", NOBODY, isEditDone, edit),

@@ -6,7 +6,12 @@ import { openSocket } from "./socket";
 export async function sendRequest(serverUrl, method, path, body, headers = {}) {
   const text = typeof body === "string" ? body : JSON.stringify(body);
   const response = await fetch(serverUrl + path, { method, headers, body: text });
-  return { status: response.status, headers: response.headers, body: await response.json() };
+  const isJson = response.headers.get("Content-Type")?.includes("json");
+  return {
+    status: response.status,
+    headers: response.headers,
+    body: await (isJson ? response.json() : response.text()),
+  };
 }
 
 export function createRecordChange(entity, id, version, fields, op = "upsert") {
@@ -111,6 +116,24 @@ export class Account {
     const memberId = await this.invite(documentId, account.user.email, role);
     await account.requestOk("POST", `/members/${memberId}/accept`);
     return memberId;
+  }
+
+  /** Returns the comment's id. */
+  async addComment(documentId, fields = {}) {
+    const change = createRecordChange("comment", createId(), 0, {
+      documentId,
+      body: "Text",
+      ...fields,
+    });
+    expect(await this.push(change)).toMatchObject({ status: "done" });
+    return change.id;
+  }
+
+  /** Returns the link's token. */
+  async publish(documentId, includesSubPages = false) {
+    return (
+      await this.requestOk("PUT", `/documents/${documentId}/public-link`, { includesSubPages })
+    ).token;
   }
 
   async openSocket(path, options) {

@@ -1,6 +1,7 @@
 import type { Database } from "../database";
 import type { Queries } from "../tables";
 import { createAccountTables } from "./accounts";
+import { createCommentTables, createInboxTables, createPublicLinkTables } from "./collaboration";
 import { createContentTables } from "./content";
 import { createDocumentTables } from "./documents";
 import { createPreferenceTables } from "./preferences";
@@ -17,6 +18,9 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   records: createRecordTables,
   preferences: createPreferenceTables,
   sharing: createSharingTables,
+  comments: createCommentTables,
+  inbox: createInboxTables,
+  publicLinks: createPublicLinkTables,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */

@@ -1,0 +1,80 @@
+import { publicLinkRequestSchema } from "@sheaf/core/protocol";
+import { PAGE_STYLESHEET } from "@sheaf/formats/page";
+import { Hono } from "hono";
+import { secureHeaders } from "hono/secure-headers";
+import { authorizeDocument } from "../documents/authorization";
+import { requireSession } from "../http/authentication";
+import { parseBody, parseIdParameter } from "../http/validation";
+import type { Services } from "../services";
+import { findPublicPage } from "./public-access";
+import { setPublicLink } from "./public-links";
+import { PublicPageRenderer, renderInactivePage, STYLESHEET_PATH } from "./public-page-renderer";
+
+/** The owner's commands. */
+export function createPublicLinkRoutes(services: Services): Hono {
+  const routes = new Hono();
+  routes.on(
+    ["PUT", "DELETE"],
+    "/documents/:id/public-link",
+    requireSession(services),
+    async (context) => {
+      const documentId = parseIdParameter(context);
+      const options =
+        context.req.method === "PUT" ? await parseBody(context, publicLinkRequestSchema) : null;
+      const token = await services.store.write(async (transaction) => {
+        const document = await authorizeDocument(
+          transaction.queries,
+          context.var.user.id,
+          documentId,
+          "publish",
+        );
+        return setPublicLink(transaction, document, options);
+      });
+      return context.json({ token });
+    },
+  );
+  return routes;
+}
+
+/** What a link viewer reads. */
+export function createPublicPageRoutes(services: Services): Hono {
+  const renderer = new PublicPageRenderer(services);
+  const routes = new Hono();
+
+  routes.use(
+    "/p/*",
+    secureHeaders({
+      strictTransportSecurity: false,
+      xFrameOptions: "DENY",
+      contentSecurityPolicy: {
+        defaultSrc: ["'none'"],
+        styleSrc: ["'self'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'"],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    }),
+  );
+
+  routes.get(STYLESHEET_PATH, (context) =>
+    context.body(PAGE_STYLESHEET, 200, {
+      "Content-Type": "text/css; charset=utf-8",
+      "Cache-Control": "public, max-age=31536000, immutable",
+    }),
+  );
+
+  routes.get("/p/:token/:id?", async (context) => {
+    const { token, id } = context.req.param();
+    context.header("X-Robots-Tag", "noindex");
+    // Turning the link off has to take effect at once.
+    context.header("Cache-Control", "no-store");
+    const page = await findPublicPage(services.database.queries, token, id);
+    return page
+      ? context.html(await renderer.renderPage(page))
+      : context.html(await renderInactivePage(), 404);
+  });
+
+  return routes;
+}
