@@ -1,6 +1,9 @@
 import type { EditorConfig, EditorMessage } from "@sheaf/core/editor-messages";
+import type { EditorView } from "prosemirror-view";
+import type { EditorAction } from "./actions/action";
 import type { Binding } from "./binding/binding";
 import type { HistoryDirection } from "./binding/history";
+import type { OverlayLayer } from "./overlays/layer";
 import type { HostRequests } from "./session/host-requests";
 import type { PageFrame } from "./session/page-frame";
 
@@ -20,6 +23,10 @@ export interface EditorContext {
   readonly binding: Binding;
   readonly frame: PageFrame;
   readonly host: HostRequests;
+  readonly actions: readonly EditorAction[];
+  readonly overlays: OverlayLayer;
+  /** The body. It does not exist yet while its plugins and first node views are created. */
+  readonly view: EditorView;
   send(message: SessionMessage): void;
   focusTitle(): void;
   /** Without `edge`, the selection stays where it was. */

@@ -81,7 +81,7 @@ test("a read-only document takes no edits", async ({ host, page, body }) => {
   await host.openDocument([TASK], { isEditable: false });
   await body.click();
   await page.keyboard.type("a\n");
-  await host.runCommand({ name: "setBlockType", type: "heading" });
+  await host.runCommand({ name: "runAction", id: "heading1" });
   await host.runCommand({ name: "setPageProps", props: { style: "tide" } });
   await expect(page.getByRole("checkbox", { name: "Pack" })).toBeDisabled();
   expect(await host.listMessages("edit")).toEqual([]);
@@ -90,7 +90,7 @@ test("a read-only document takes no edits", async ({ host, page, body }) => {
 test("an edit is sent when another document opens in the same task", async ({ host, page }) => {
   await host.openDocument(["one"]);
   await page.evaluate(() => {
-    window.editorHost.runCommand({ name: "setBlockType", type: "heading" });
+    window.editorHost.runCommand({ name: "runAction", id: "heading1" });
     window.editorHost.openDocument(["two"]);
   });
   expect(await host.listMessages("edit")).toMatchObject([

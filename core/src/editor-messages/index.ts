@@ -1,16 +1,10 @@
 // The messages between the editor and its host, on both platforms. They hold only JSON values
 // and, in fields named `updates`, bytes, which the phone's bridge carries as base64.
-import type {
-  BlockType,
-  DocumentSummary,
-  DocumentTarget,
-  JsonObject,
-  Marks,
-  PageProps,
-  ProjectionDelta,
-} from "../blocks";
+import type { DocumentSummary, DocumentTarget, PageProps, ProjectionDelta } from "../blocks";
+import type { ActionDescription, SelectionStatus } from "./actions";
 import type { RequestMessage, ResponseMessage } from "./requests";
 
+export * from "./actions";
 export * from "./requests";
 
 export interface EditorConfig {
@@ -34,10 +28,9 @@ export interface PageReference {
 }
 
 export type EditorCommand =
-  | { name: "undo" | "redo" | "indent" | "outdent" | "blur" }
+  | { name: "runAction"; id: string }
+  | { name: "blur" }
   | { name: "focus"; target: "title" | "body" }
-  | { name: "toggleMark"; mark: keyof Marks }
-  | { name: "setBlockType"; type: BlockType; props?: JsonObject }
   | { name: "setPageProps"; props: Partial<PageProps> }
   | { name: "revealBlock"; blockId: string };
 
@@ -75,6 +68,10 @@ export type EditorMessage =
       projection: ProjectionDelta;
     }
   | RequestMessage
+  | { type: "actions"; sessionId: string; actions: ActionDescription[] }
+  | { type: "selectionStatus"; sessionId: string; status: SelectionStatus }
+  /** The host writes the clipboard, and then shows `confirmation` if there is one. */
+  | { type: "copy"; sessionId: string; text: string; html?: string; confirmation?: string }
   | { type: "openDocument"; sessionId: string; target: DocumentTarget }
   | { type: "openUrl"; sessionId: string; url: string }
   /** A message for the user, such as a limit that refused an edit. */

@@ -3,10 +3,12 @@ import { gapCursor } from "prosemirror-gapcursor";
 import { Plugin } from "prosemirror-state";
 import { tableEditing } from "prosemirror-tables";
 import type { NodeViewConstructor } from "prosemirror-view";
+import { createActionReporterPlugin } from "../actions/host-reporter";
 import { BLOCK_DEFINITIONS } from "../blocks";
 import { createBlockView } from "../blocks/block-view";
 import { createClipboardPlugin } from "../clipboard/plugin";
 import type { EditorContext } from "../context";
+import { createSuggestionPlugin } from "../suggestions/plugin";
 import { createEditGuardPlugin } from "./edit-guard";
 import { createKeyPlugins } from "./keys";
 import { createLinkClicksPlugin } from "./link-clicks";
@@ -29,6 +31,8 @@ export function createBodyPlugins(context: EditorContext): Plugin[] {
   return [
     createEditGuardPlugin(context),
     createWindowingPlugin(context),
+    createSuggestionPlugin(context),
+    createActionReporterPlugin(context),
     createBlockViewsPlugin(context),
     ...Object.values(BLOCK_DEFINITIONS).flatMap((each) => each.createPlugins?.(context) ?? []),
     createLinkClicksPlugin(context),

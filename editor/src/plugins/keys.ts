@@ -1,10 +1,10 @@
-import { BLOCK_TYPES, type Marks } from "@sheaf/core/blocks";
+import { BLOCK_TYPES } from "@sheaf/core/blocks";
 import { chainCommands, selectAll } from "prosemirror-commands";
 import { keydownHandler, keymap } from "prosemirror-keymap";
 import { Plugin, Selection, type Command } from "prosemirror-state";
+import { createActionKeymap } from "../actions/keymap";
 import type { HistoryDirection } from "../binding/history";
 import { BLOCK_DEFINITIONS } from "../blocks";
-import { setBlockType } from "../commands/block-type";
 import { deleteSelection } from "../commands/delete-selection";
 import { indentBlocks, outdentBlocks } from "../commands/indent";
 import {
@@ -13,7 +13,6 @@ import {
   joinBackward,
   joinForward,
 } from "../commands/join";
-import { toggleNamedMark } from "../commands/marks";
 import {
   insertLineBreak,
   insertParagraphBelow,
@@ -22,9 +21,6 @@ import {
 } from "../commands/split";
 import type { EditorContext } from "../context";
 import { BLOCK_DEPTH, countBlocks, getBlockEnd } from "../document/block-queries";
-import { MARK_DEFINITIONS } from "../schema/marks";
-
-type KeysContext = Pick<EditorContext, "applyHistoryStep" | "focusTitle">;
 
 /** Keeps the browser from handling the key, which for Tab would move the focus. */
 const consumeKey: Command = () => true;
@@ -34,25 +30,6 @@ const blurEditor: Command = (_state, _dispatch, view) => {
   view?.dom.blur();
   return true;
 };
-
-const BLOCK_TYPE_KEYS: Record<string, Command> = {
-  "Mod-Alt-0": setBlockType("paragraph"),
-  "Mod-Alt-1": setBlockType("heading", { level: 1 }),
-  "Mod-Alt-2": setBlockType("heading", { level: 2 }),
-  "Mod-Alt-3": setBlockType("heading", { level: 3 }),
-  "Mod-Shift-7": setBlockType("numbered"),
-  "Mod-Shift-8": setBlockType("bullet"),
-  "Mod-Shift-9": setBlockType("checklist"),
-};
-
-const MARK_KEYS: Record<string, Command> = Object.fromEntries(
-  Object.entries(MARK_DEFINITIONS).flatMap(([name, { shortcuts }]) =>
-    shortcuts.map((shortcut) => [
-      shortcut,
-      chainCommands(toggleNamedMark(name as keyof Marks), consumeKey),
-    ]),
-  ),
-);
 
 /** The title and the body share one history, so both use this plugin. */
 export function createHistoryPlugin(context: Pick<EditorContext, "applyHistoryStep">): Plugin {
@@ -94,7 +71,7 @@ function createBlockKeysPlugin(): Plugin {
   });
 }
 
-export function createKeyPlugins(context: KeysContext): Plugin[] {
+export function createKeyPlugins(context: EditorContext): Plugin[] {
   const moveToTitle =
     (direction: "up" | "left"): Command =>
     ({ doc, selection }, _dispatch, view) => {
@@ -142,8 +119,11 @@ export function createKeyPlugins(context: KeysContext): Plugin[] {
     ArrowLeft: moveToTitle("left"),
     Escape: blurEditor,
     "Mod-a": selectAll,
-    ...BLOCK_TYPE_KEYS,
-    ...MARK_KEYS,
   });
-  return [createHistoryPlugin(context), createBlockKeysPlugin(), generalKeys];
+  return [
+    createHistoryPlugin(context),
+    createBlockKeysPlugin(),
+    generalKeys,
+    createActionKeymap(context),
+  ];
 }

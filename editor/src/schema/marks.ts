@@ -4,7 +4,6 @@ import type { MarkSpec } from "prosemirror-model";
 
 export interface MarkDefinition {
   spec: MarkSpec;
-  shortcuts: string[];
   inputRules: InputRule[];
 }
 
@@ -58,7 +57,6 @@ export const MARK_DEFINITIONS: Record<keyof Marks, MarkDefinition> = {
       parseDOM: [{ tag: "a[href]", getAttrs: (dom) => ({ href: dom.getAttribute("href") }) }],
       toDOM: ({ attrs: { href } }) => ["a", { href: isSafeHref(href) ? href : null }, 0],
     },
-    shortcuts: [],
     inputRules: [
       createMarkRule(
         /(?<open>\[)(?<text>[^[\]]+)(?<close>\]\((?<href>(?:[^\s()]|\([^\s()]*\))+)\))$/,
@@ -79,32 +77,26 @@ export const MARK_DEFINITIONS: Record<keyof Marks, MarkDefinition> = {
       })),
       toDOM: ({ attrs }) => ["mark", { "data-color": attrs.color }, 0],
     },
-    shortcuts: ["Mod-Shift-h"],
     inputRules: [createDelimiterRule("==", "highlight")],
   },
   bold: {
     spec: createTagSpec("strong", "b"),
-    shortcuts: ["Mod-b"],
     inputRules: [createDelimiterRule("**", "bold"), createDelimiterRule("__", "bold")],
   },
   italic: {
     spec: createTagSpec("em", "i"),
-    shortcuts: ["Mod-i"],
     inputRules: [createDelimiterRule("*", "italic"), createDelimiterRule("_", "italic")],
   },
   underline: {
     spec: createTagSpec("u"),
-    shortcuts: ["Mod-u"],
     inputRules: [createDelimiterRule("++", "underline")],
   },
   strike: {
     spec: createTagSpec("s"),
-    shortcuts: ["Mod-Shift-s", "Mod-Shift-x"],
     inputRules: [createDelimiterRule("~~", "strike")],
   },
   code: {
     spec: { ...createTagSpec("code"), code: true },
-    shortcuts: ["Mod-e"],
     inputRules: [createDelimiterRule("`", "code")],
   },
 };

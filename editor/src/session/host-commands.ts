@@ -1,10 +1,8 @@
 import type { EditorCommand } from "@sheaf/core/editor-messages";
 import { setPageProps } from "@sheaf/core/model";
-import { Selection, type Command } from "prosemirror-state";
+import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
-import { setBlockType } from "../commands/block-type";
-import { indentBlocks, outdentBlocks } from "../commands/indent";
-import { toggleNamedMark } from "../commands/marks";
+import { runAction } from "../actions/action";
 import type { EditorContext } from "../context";
 import { findBlockById } from "../document/block-queries";
 
@@ -29,19 +27,9 @@ export function runHostCommand(
   view: EditorView,
   command: EditorCommand,
 ): void {
-  const runInBody = (bodyCommand: Command) => void bodyCommand(view.state, view.dispatch, view);
   switch (command.name) {
-    case "undo":
-    case "redo":
-      return context.applyHistoryStep(command.name);
-    case "indent":
-      return runInBody(indentBlocks);
-    case "outdent":
-      return runInBody(outdentBlocks);
-    case "toggleMark":
-      return runInBody(toggleNamedMark(command.mark));
-    case "setBlockType":
-      return runInBody(setBlockType(command.type, command.props));
+    case "runAction":
+      return void runAction(context, command.id);
     case "setPageProps":
       if (context.isEditable) setPageProps(context.binding.model, command.props);
       return;

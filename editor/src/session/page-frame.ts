@@ -1,6 +1,7 @@
 import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
 import type { EditorConfig } from "@sheaf/core/editor-messages";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
+import { OVERLAY_STYLES } from "../overlays/styles";
 import { EDITOR_STYLESHEET } from "./styles";
 
 function appendElement(parent: HTMLElement, className: string): HTMLElement {
@@ -16,7 +17,7 @@ export class PageFrame {
   readonly #style = document.createElement("style");
 
   constructor(parent: HTMLElement) {
-    this.#style.textContent = PAGE_STYLESHEET + EDITOR_STYLESHEET;
+    this.#style.textContent = PAGE_STYLESHEET + EDITOR_STYLESHEET + OVERLAY_STYLES;
     document.head.append(this.#style);
     this.scroller = appendElement(parent, "editor-scroller");
     this.page = appendElement(this.scroller, "page");
@@ -26,6 +27,7 @@ export class PageFrame {
 
   applyConfig({ theme, layout, zoom, bottomInset }: EditorConfig): void {
     Object.assign(this.page.dataset, { theme, layout });
+    this.page.style.setProperty("--overlay-inset", `${bottomInset}px`);
     this.paper.style.zoom = String(zoom);
     this.paper.style.setProperty("--bottom-inset", `${bottomInset / zoom}px`);
   }

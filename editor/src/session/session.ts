@@ -7,10 +7,12 @@ import type {
 import { openDocumentModel, readPageProps } from "@sheaf/core/model";
 import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
+import { EDITOR_ACTIONS } from "../actions";
 import { Binding } from "../binding/binding";
 import type { HistoryDirection } from "../binding/history";
 import { selectDocumentEnd } from "../commands/split";
 import type { EditorContext, SessionMessage } from "../context";
+import { OverlayLayer } from "../overlays/layer";
 import { schema } from "../schema";
 import { createBodyView, getScrollProps } from "./body-view";
 import { flushDomSelection } from "./dom-selection";
@@ -32,6 +34,8 @@ export class Session implements EditorContext {
   readonly binding: Binding;
   readonly frame: PageFrame;
   readonly host = new HostRequests((message) => this.send(message));
+  readonly actions = EDITOR_ACTIONS;
+  readonly overlays: OverlayLayer;
   config: EditorConfig;
 
   readonly #sendToHost: (message: EditorMessage) => void;
@@ -54,12 +58,17 @@ export class Session implements EditorContext {
     this.frame = frame;
     this.config = config;
     this.#sendToHost = send;
+    this.overlays = new OverlayLayer(this);
     this.binding = new Binding(openDocumentModel(message.updates), schema);
     this.#reporter = new EditReporter(this);
     this.#showPageStyle();
     this.#title = createTitleView(this);
     this.#body = createBodyView(this);
     this.#addListeners();
+  }
+
+  get view(): EditorView {
+    return this.#body;
   }
 
   send(message: SessionMessage): void {
@@ -118,6 +127,7 @@ export class Session implements EditorContext {
     clearTimeout(this.#compositionTimer);
     this.binding.flushUpdates(); // The host awaits the projection of updates that were held.
     this.#reporter.flushReport();
+    this.overlays.destroy();
     this.#title.destroy();
     this.#body.destroy();
     this.binding.model.destroy();

@@ -3,6 +3,7 @@ import { TextSelection } from "prosemirror-state";
 import { tableEditing } from "prosemirror-tables";
 import { expect } from "vitest";
 import * as Y from "yjs";
+import { EDITOR_ACTIONS } from "../../src/actions";
 import { Binding } from "../../src/binding/binding";
 import { listBlocks } from "../../src/document/block-queries";
 import { getInlineText } from "../../src/document/inline-text";
@@ -35,6 +36,8 @@ export class Replica extends Binding {
     });
     const context = {
       isEditable,
+      binding: this,
+      actions: EDITOR_ACTIONS,
       send: (message) => this.messages.push(message),
       focusTitle: () => (this.isTitleFocused = true),
       applyHistoryStep: (direction) => this.applyHistoryStep(direction),

@@ -1,0 +1,63 @@
+import type { SelectionStatus } from "@sheaf/core/editor-messages";
+import { Plugin } from "prosemirror-state";
+import type { EditorContext } from "../context";
+import { buildIconSvg } from "../overlays/icon";
+import { listEnabledActions } from "./action";
+
+function getFocusedPart({ frame, view }: EditorContext): SelectionStatus["focus"] {
+  if (document.activeElement === view.dom) return "body";
+  return frame.paper.querySelector(".page-title") === document.activeElement ? "title" : null;
+}
+
+function readSelectionStatus(context: EditorContext): SelectionStatus {
+  const { state } = context.binding;
+  const actions = listEnabledActions(context);
+  return {
+    focus: getFocusedPart(context),
+    isEmpty: state.selection.empty,
+    enabledActionIds: actions.map(({ id }) => id),
+    activeActionIds: actions.filter((action) => action.isActive?.(state)).map(({ id }) => id),
+  };
+}
+
+/** Describes the actions to the host once, and their status whenever it changes. */
+export function createActionReporterPlugin(context: EditorContext): Plugin {
+  let frameId = 0;
+  let reportedJson: string | null = null;
+
+  function sendReport(): void {
+    frameId = 0;
+    if (reportedJson === null) {
+      const actions = context.actions.map(({ id, label, group, surfaces, shortcut, icon }) => {
+        return { id, label, group, surfaces, shortcut, iconSvg: buildIconSvg(icon) };
+      });
+      context.send({ type: "actions", actions });
+    }
+    const status = readSelectionStatus(context);
+    const json = JSON.stringify(status);
+    if (json !== reportedJson) context.send({ type: "selectionStatus", status });
+    reportedJson = json;
+  }
+
+  function scheduleReport(): void {
+    frameId ||= requestAnimationFrame(sendReport);
+  }
+
+  return new Plugin({
+    view() {
+      const listeners = new AbortController();
+      context.frame.paper.addEventListener("focusin", scheduleReport, { signal: listeners.signal });
+      context.frame.paper.addEventListener("focusout", scheduleReport, {
+        signal: listeners.signal,
+      });
+      scheduleReport();
+      return {
+        update: scheduleReport,
+        destroy() {
+          listeners.abort();
+          cancelAnimationFrame(frameId);
+        },
+      };
+    },
+  });
+}
