@@ -2,9 +2,11 @@
 // and, in fields named `updates`, bytes, which the phone's bridge carries as base64.
 import type { DocumentSummary, DocumentTarget, PageProps, ProjectionDelta } from "../blocks";
 import type { ActionDescription, SelectionStatus } from "./actions";
+import type { CollaborationCommand, CollaborationMessage } from "./collaboration";
 import type { RequestMessage, ResponseMessage } from "./requests";
 
 export * from "./actions";
+export * from "./collaboration";
 export * from "./requests";
 
 export interface EditorConfig {
@@ -28,6 +30,7 @@ export interface PageReference {
 }
 
 export type EditorCommand =
+  | CollaborationCommand
   | { name: "runAction"; id: string }
   | { name: "blur" }
   | { name: "focus"; target: "title" | "body" }
@@ -68,6 +71,7 @@ export type EditorMessage =
       projection: ProjectionDelta;
     }
   | RequestMessage
+  | CollaborationMessage
   | { type: "actions"; sessionId: string; actions: ActionDescription[] }
   | { type: "selectionStatus"; sessionId: string; status: SelectionStatus }
   /** The host writes the clipboard, and then shows `confirmation` if there is one. */

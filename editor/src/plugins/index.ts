@@ -7,6 +7,8 @@ import { createActionReporterPlugin } from "../actions/host-reporter";
 import { BLOCK_DEFINITIONS } from "../blocks";
 import { createBlockView } from "../blocks/block-view";
 import { createClipboardPlugin } from "../clipboard/plugin";
+import { createCommentsPlugin } from "../collaboration/comments-plugin";
+import { createPresencePlugin } from "../collaboration/presence-plugin";
 import type { EditorContext } from "../context";
 import { createSuggestionPlugin } from "../suggestions/plugin";
 import { createEditGuardPlugin } from "./edit-guard";
@@ -36,6 +38,8 @@ export function createBodyPlugins(context: EditorContext): Plugin[] {
     createBlockViewsPlugin(context),
     ...Object.values(BLOCK_DEFINITIONS).flatMap((each) => each.createPlugins?.(context) ?? []),
     createLinkClicksPlugin(context),
+    createCommentsPlugin(context),
+    createPresencePlugin(context),
     createClipboardPlugin(context),
     createRangeInputPlugin(),
     ...createShorthandPlugins(),

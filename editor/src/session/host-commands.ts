@@ -3,6 +3,7 @@ import { setPageProps } from "@sheaf/core/model";
 import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import { runAction } from "../actions/action";
+import { runCollaborationCommand } from "../collaboration/commands";
 import type { EditorContext } from "../context";
 import { findBlockById } from "../document/block-queries";
 
@@ -39,6 +40,15 @@ export function runHostCommand(
       return blurEditor(context);
     case "revealBlock":
       return revealBlock(context, view, command.blockId);
+    case "startComment":
+    case "setThreads":
+    case "activateThread":
+    case "setPresence":
+    case "revealPerson": {
+      const blockId = runCollaborationCommand(context, view, command);
+      if (blockId) revealBlock(context, view, blockId);
+      return;
+    }
     default:
       return command satisfies never;
   }

@@ -1,6 +1,7 @@
 import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
 import type { EditorConfig } from "@sheaf/core/editor-messages";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
+import { COLLABORATION_STYLES } from "../collaboration/styles";
 import { OVERLAY_STYLES } from "../overlays/styles";
 import { EDITOR_STYLESHEET } from "./styles";
 
@@ -17,7 +18,8 @@ export class PageFrame {
   readonly #style = document.createElement("style");
 
   constructor(parent: HTMLElement) {
-    this.#style.textContent = PAGE_STYLESHEET + EDITOR_STYLESHEET + OVERLAY_STYLES;
+    this.#style.textContent =
+      PAGE_STYLESHEET + EDITOR_STYLESHEET + COLLABORATION_STYLES + OVERLAY_STYLES;
     document.head.append(this.#style);
     this.scroller = appendElement(parent, "editor-scroller");
     this.page = appendElement(this.scroller, "page");
