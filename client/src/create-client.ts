@@ -6,10 +6,13 @@ import { CommentService } from "./comments/comment-service";
 import { ContentService } from "./content/content-service";
 import { Projector } from "./content/projector";
 import type { ClientContext } from "./context";
+import { DailyService } from "./daily/daily-service";
 import { migrateDatabase } from "./database/migrate";
 import { Store } from "./database/store";
 import { DocumentService } from "./documents/document-service";
 import { ListService } from "./documents/list-service";
+import { HistoryService } from "./history/history-service";
+import { VersionRecorder } from "./history/version-recorder";
 import { InboxService } from "./inbox/inbox-service";
 import { PreferenceService } from "./preferences/preference-service";
 import { PresenceService } from "./presence/presence-service";
@@ -22,6 +25,8 @@ import { SyncEngine } from "./sync/sync-engine";
 import { SyncService } from "./sync/sync-service";
 import type { Transport } from "./sync/transport";
 import { TabService } from "./tabs/tab-service";
+import { TaskService } from "./tasks/task-service";
+import { TemplateService } from "./templates/template-service";
 
 export interface ClientOptions {
   /** One database per server and user. */
@@ -39,7 +44,9 @@ export interface ClientServices {
   account: AccountService;
   comments: CommentService;
   content: ContentService;
+  daily: DailyService;
   documents: DocumentService;
+  history: HistoryService;
   inbox: InboxService;
   lists: ListService;
   preferences: PreferenceService;
@@ -49,6 +56,8 @@ export interface ClientServices {
   spaces: SpaceService;
   sync: SyncService;
   tabs: TabService;
+  tasks: TaskService;
+  templates: TemplateService;
 }
 
 export interface Client extends ClientServices {
@@ -78,23 +87,30 @@ export async function createClient(options: ClientOptions): Promise<Client> {
 
   const projector = new Projector(context);
   const sync = new SyncEngine(context, projector);
+  const recorder = new VersionRecorder(context);
+  const documents = new DocumentService(context, sync);
+  const preferences = new PreferenceService(context);
   sync.start();
 
   const account = new AccountService(context, sync, session.user);
   return {
     account,
     comments: new CommentService(context, account),
-    content: new ContentService(context, sync, projector),
-    documents: new DocumentService(context, sync),
+    content: new ContentService(context, sync, projector, recorder),
+    daily: new DailyService(context, preferences),
+    documents,
+    history: new HistoryService(context, recorder),
     inbox: new InboxService(context),
     lists: new ListService(context),
-    preferences: new PreferenceService(context),
+    preferences,
     presence: new PresenceService(sync),
     search: new SearchService(context),
     sharing: new SharingService(context, sync),
     spaces: new SpaceService(context),
     sync: new SyncService(context, sync),
     tabs: new TabService(context),
+    tasks: new TaskService(context, preferences),
+    templates: new TemplateService(context, documents),
     subscribe: (listener) =>
       store.subscribe((event) => {
         // Only editors need a document's bytes, and a first sync touches thousands of documents.

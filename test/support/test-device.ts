@@ -94,6 +94,7 @@ function assertOutboxesEmpty(devices) {
 /** An open document's projection stays marked until it closes. */
 function assertProjectionsCurrent(devices) {
   for (const device of devices) {
+    assert.deepEqual(device.query("select document_id from version_captures"), []);
     const staleRows = device.query("select id from documents where is_projection_stale");
     assert.deepEqual(
       staleRows.filter(({ id }) => !device.openedDocumentIds.has(id)),

@@ -7,6 +7,7 @@ export const TOPICS = [
   "preferences",
   "invitations",
   "members",
+  "versions",
   "comments",
   "notifications",
   "publicLinks",

@@ -2,7 +2,10 @@ import type { DocumentContent, ProjectionDelta } from "@sheaf/core/blocks";
 import { readContent } from "@sheaf/core/model";
 import { isAllowed } from "@sheaf/core/permissions";
 import type { ClientContext } from "../context";
+import { applyDraftEdit, findLatestDraft } from "../daily/drafts";
 import { findDocumentRow } from "../documents/queries";
+import { captureBeforeEdit } from "../history/capture";
+import type { VersionRecorder } from "../history/version-recorder";
 import { recoverOrphanedEdit } from "../sync/recovery";
 import type { SyncEngine } from "../sync/sync-engine";
 import { changesAppearance, writeProjection } from "./projection";
@@ -30,12 +33,19 @@ export class ContentService {
   readonly #context: ClientContext;
   readonly #sync: SyncEngine;
   readonly #projector: Projector;
+  readonly #recorder: VersionRecorder;
   readonly #documentIdsBySession = new Map<string, string>();
 
-  constructor(context: ClientContext, sync: SyncEngine, projector: Projector) {
+  constructor(
+    context: ClientContext,
+    sync: SyncEngine,
+    projector: Projector,
+    recorder: VersionRecorder,
+  ) {
     this.#context = context;
     this.#sync = sync;
     this.#projector = projector;
+    this.#recorder = recorder;
   }
 
   /**
@@ -52,11 +62,21 @@ export class ContentService {
     const { store, clock, scheduler } = this.#context;
     this.#documentIdsBySession.set(sessionId, documentId);
     this.#sync.joinRoom(documentId);
+    this.#recorder.reportActivity();
     // Queued as a write, so that it includes every edit that was handed in before it.
     const { document, confirmedUpdates, pendingUpdates } = await store.write((tx) =>
       readStoredContent(tx.db, documentId),
     );
-    if (!document) return { status: "missing" };
+    if (!document) {
+      const draft = await findLatestDraft(store.db, documentId);
+      if (!draft) return { status: "missing" };
+      return {
+        status: "ready",
+        updates: [draft.seed],
+        isEditable: true,
+        generation: draft.generation,
+      };
+    }
     if (!document.isDownloaded) return { status: "downloading" };
 
     if (this.#isOpen(documentId)) this.#projector.markOpen(documentId, document.isProjectionStale);
@@ -73,19 +93,23 @@ export class ContentService {
 
   /** Resolves once the edit and its pending change are committed. The session may be closed. */
   async applyEdit(edit: Edit): Promise<void> {
-    const { store, clock } = this.#context;
+    const { store, clock, server } = this.#context;
     const { sessionId, documentId, updates, projection } = edit;
+    this.#recorder.reportActivity();
     await store.write(async (tx) => {
       const document = await findDocumentRow(tx.db, documentId);
       if (document?.generation !== edit.generation) {
-        if (updates.length > 0) await recoverOrphanedEdit(tx, this.#context, edit);
-        return;
+        if (updates.length === 0 || (await applyDraftEdit(tx, this.#context, edit))) return;
+        return recoverOrphanedEdit(tx, this.#context, edit);
       }
+      if (updates.length > 0) await captureBeforeEdit(tx, document, clock.now());
       for (const update of updates) enqueueUpdate(tx, { documentId, update }, clock.now());
       if (projection) writeProjection(tx, documentId, projection);
       // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
       updateDocumentRow(tx, documentId, {
         isProjectionStale: true,
+        hasOfflineEdits:
+          document.hasOfflineEdits || (updates.length > 0 && !server.state.isReachable),
         updatedAt: updates.length > 0 ? clock.now() : document.updatedAt,
       });
       if (projection?.summary && changesAppearance(document, projection.summary))
@@ -102,6 +126,7 @@ export class ContentService {
     if (!documentId || this.#isOpen(documentId)) return;
     this.#sync.leaveRoom(documentId);
     this.#projector.markClosed(documentId);
+    this.#context.scheduler.runInBackground(() => this.#recorder.captureClosed(documentId));
   }
 
   async read(documentId: string): Promise<DocumentContent> {

@@ -2,6 +2,7 @@ import { captureUpdate, projectDocument, type DocumentModel } from "@sheaf/core/
 import { isAllowed } from "@sheaf/core/permissions";
 import { ClientError } from "../api";
 import type { Transaction } from "../database/store";
+import { captureBeforeEdit } from "../history/capture";
 import { replaceProjection } from "./projection";
 import { enqueueUpdate, readDocumentModel, updateDocumentRow } from "./storage";
 
@@ -12,11 +13,21 @@ export async function editDocument(
   now: number,
   edit: (model: DocumentModel) => void,
 ): Promise<void> {
-  const { update, projection } = await readDocumentModel(tx.db, documentId, (model, { role }) => {
-    if (!isAllowed(role, "edit")) throw new ClientError("forbidden", "You can't edit this page");
-    return { update: captureUpdate(model, () => edit(model)), projection: projectDocument(model) };
-  });
+  const { document, update, projection } = await readDocumentModel(
+    tx.db,
+    documentId,
+    (model, row) => {
+      if (!isAllowed(row.role, "edit"))
+        throw new ClientError("forbidden", "You can't edit this page");
+      return {
+        document: row,
+        update: captureUpdate(model, () => edit(model)),
+        projection: projectDocument(model),
+      };
+    },
+  );
   if (!update) return;
+  await captureBeforeEdit(tx, document, now);
   enqueueUpdate(tx, { documentId, update }, now);
   updateDocumentRow(tx, documentId, { updatedAt: now });
   await replaceProjection(tx, documentId, projection);

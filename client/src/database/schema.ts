@@ -15,7 +15,7 @@ import {
 } from "drizzle-orm/sqlite-core";
 
 // drizzle's own blob column needs Buffer.
-const bytes = customType<{ data: Uint8Array }>({ dataType: () => "blob" });
+export const bytes = customType<{ data: Uint8Array }>({ dataType: () => "blob" });
 const flag = () => integer({ mode: "boolean" }).notNull().default(false);
 const counter = () => integer().notNull().default(0);
 
@@ -80,6 +80,7 @@ export const documents = sqliteTable(
     ownerId: text().notNull(),
     parentId: text(),
     kind: text().$type<DocumentKind>().notNull(),
+    dailyDate: text(),
     sortKey: text().notNull(),
     deletedAt: integer(),
     createdAt: integer().notNull(),
@@ -96,6 +97,10 @@ export const documents = sqliteTable(
       .notNull()
       .default(sql`(hex(randomblob(8)))`),
     wasRefused: flag(),
+    /** The time of this device's first edit that no version holds yet. */
+    editedSince: integer(),
+    /** A version is due before the next updates from the server are merged. */
+    hasOfflineEdits: flag(),
 
     isProjectionStale: flag(),
     title: text().notNull().default(""),
@@ -103,12 +108,19 @@ export const documents = sqliteTable(
     cover: text(),
     style: text().$type<PageStyle>().notNull().default("linen"),
     blockCount: counter(),
+    isUntouched: flag(),
     preview: text({ mode: "json" }).$type<DocumentSummary["preview"]>().notNull().default([]),
   },
   (table) => [
     index("documents_children").on(table.parentId, table.sortKey, table.id),
     index("documents_updated").on(table.updatedAt),
     index("documents_opened").on(table.openedAt),
+    index("documents_daily")
+      .on(table.dailyDate)
+      .where(sql`daily_date is not null`),
+    index("documents_edited")
+      .on(table.editedSince)
+      .where(sql`edited_since is not null`),
     index("documents_trashed")
       .on(table.deletedAt)
       .where(sql`deleted_at is not null`),

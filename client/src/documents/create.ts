@@ -1,5 +1,7 @@
 import type { DocumentContent } from "@sheaf/core/blocks";
+import { getPersonalSpaceId } from "@sheaf/core/ids";
 import { encodeContent, projectDocument } from "@sheaf/core/model";
+import type { DocumentKind } from "@sheaf/core/records";
 import { enqueueUpdate, readModel, updateDocumentRow } from "../content/storage";
 import { writeProjection } from "../content/projection";
 import type { Transaction } from "../database/store";
@@ -9,27 +11,51 @@ import type { Position } from "./position";
 export interface NewDocument {
   /** Must not exist on the device. */
   id: string;
+  kind?: DocumentKind;
+  dailyDate?: string;
   position: Omit<Position, "ancestorIds">;
   content?: DocumentContent;
 }
 
+/** For daily notes and templates, which the tree doesn't list. */
+export function getPositionOutsideTree(userId: string): NewDocument["position"] {
+  const spaceId = getPersonalSpaceId(userId);
+  return { parentId: null, spaceId, sortKey: "a0", ownerId: userId, role: "owner" };
+}
+
 export function insertDocument(
   tx: Transaction,
-  { id, position, content }: NewDocument,
+  { id, kind = "page", dailyDate, position, content }: NewDocument,
   now: number,
-): void {
+): LocalRecord<"document"> {
   const { spaceId, parentId, sortKey, ownerId, role } = position;
-  const fields = { spaceId, parentId, sortKey };
-  new LocalRecord(tx, "document", id, null, []).create(
-    { ...fields, id, version: 0, ownerId, kind: "page", deletedAt: null, createdAt: now },
+  const fields = { spaceId, parentId, sortKey, kind, dailyDate };
+  const record = new LocalRecord(tx, "document", id, null, []);
+  record.create(
+    {
+      ...fields,
+      id,
+      version: 0,
+      ownerId,
+      dailyDate: dailyDate ?? null,
+      deletedAt: null,
+      createdAt: now,
+    },
     fields,
     now,
   );
   updateDocumentRow(tx, id, { role, updatedAt: now, isDownloaded: true });
-  if (!content) return;
+  if (content) writeInitialContent(tx, id, encodeContent(content), now);
+  return record;
+}
 
-  const update = encodeContent(content);
-  enqueueUpdate(tx, { documentId: id, update, isCreate: true }, now);
+export function writeInitialContent(
+  tx: Transaction,
+  documentId: string,
+  update: Uint8Array,
+  now: number,
+): void {
+  enqueueUpdate(tx, { documentId, update, isCreate: true }, now);
   const { summary, rows } = readModel([update], projectDocument);
-  writeProjection(tx, id, { summary, changedRows: rows, removedBlockIds: [] });
+  writeProjection(tx, documentId, { summary, changedRows: rows, removedBlockIds: [] });
 }

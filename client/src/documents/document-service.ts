@@ -5,6 +5,7 @@ import { isAllowed } from "@sheaf/core/permissions";
 import { ClientError } from "../api";
 import { editDocument } from "../content/headless-edit";
 import type { ClientContext } from "../context";
+import { emptyDailyNote } from "../daily/empty-note";
 import type { Transaction } from "../database/store";
 import { loadRecord } from "../records/local-record";
 import type { SyncEngine } from "../sync/sync-engine";
@@ -109,11 +110,12 @@ export class DocumentService {
     });
   }
 
-  /** Moves the page and its subtree to Trash. */
+  /** Moves the page and its subtree to Trash. A daily note is emptied, and a copy goes there. */
   async trash(id: string): Promise<void> {
     const { store, clock } = this.#context;
     await store.write(async (tx) => {
       const document = await requireTrashable(tx, id);
+      if (document.dailyDate) return emptyDailyNote(tx, this.#context, id, document.dailyDate);
       if (document.deletedAt !== null) return;
       const record = await loadRecord(tx, "document", id);
       record.update({ isTrashed: true }, clock.now());

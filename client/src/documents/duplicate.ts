@@ -22,7 +22,7 @@ import { isChildOf } from "./tree";
 
 /** Right after the original, or in the personal space if the user can't add pages there. */
 async function findCopyDestination(db: Database, original: DocumentWithPath): Promise<Destination> {
-  if (original.role !== "owner" && isSharedRoot(original)) return {};
+  if (original.kind !== "page" || (original.role !== "owner" && isSharedRoot(original))) return {};
   const { parentId, spaceId, sortKey } = original;
   const [next] = await listDocuments(db, {
     where: and(isChildOf(parentId, spaceId), gt(documents.sortKey, sortKey)),

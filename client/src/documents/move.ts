@@ -37,6 +37,9 @@ export async function planMove(
   destination: Destination,
 ): Promise<MovePlan> {
   const document = await requireDocument(db, id);
+  if (document.kind !== "page") {
+    throw new ClientError("forbidden", "Daily notes and templates can't be moved");
+  }
   const descendants = await listDescendants(db, id);
   const height = 1 + (descendants.at(-1)?.depth ?? 0);
   const spaceId = destination.spaceId ?? document.spaceId;

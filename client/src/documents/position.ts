@@ -52,6 +52,8 @@ async function resolveParent(
   if (!isAllowed(parent.role, "addSubPage")) {
     throw new ClientError("forbidden", "You can't add pages here");
   }
+  if (parent.kind === "template")
+    throw new ClientError("invalid", "A template can't have sub-pages");
   const ancestorIds = [...parent.path.map(({ id }) => id), parentId];
   return {
     parentId,

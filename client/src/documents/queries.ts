@@ -30,6 +30,7 @@ const ITEM_COLUMNS = {
   ownerId: documents.ownerId,
   parentId: documents.parentId,
   kind: documents.kind,
+  dailyDate: documents.dailyDate,
   sortKey: documents.sortKey,
   deletedAt: documents.deletedAt,
   createdAt: documents.createdAt,

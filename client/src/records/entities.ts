@@ -4,6 +4,7 @@ import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Topic } from "../api";
 import { comments, reactions } from "../comments/schema";
 import { documents, invitations, members, preferences, spaces } from "../database/schema";
+import { versions } from "../history/schema";
 import { notifications } from "../inbox/schema";
 import { publicLinks } from "../sharing/schema";
 
@@ -28,6 +29,7 @@ export const ENTITIES: { [Entity in RecordEntity]: EntityDefinition<Records[Enti
   },
   preference: { table: preferences, topic: "preferences" },
   member: { table: members, topic: "members", belongsToDocument: true },
+  version: { table: versions, topic: "versions", belongsToDocument: true },
   invitation: { table: invitations, topic: "invitations" },
   comment: { table: comments, topic: "comments", belongsToDocument: true },
   reaction: { table: reactions, topic: "comments", belongsToDocument: true },

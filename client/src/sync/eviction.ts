@@ -13,6 +13,7 @@ import {
   type DocumentRow,
 } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
+import { versionCaptures } from "../history/schema";
 import { ENTITIES } from "../records/entities";
 import { loadRecords } from "../records/local-record";
 import { recoverUnsentWork } from "./recovery";
@@ -103,6 +104,8 @@ function resetContent(tx: Transaction, ids: string[]): void {
         isProjectionStale: sql`server_revision = 0`,
         generation: sql`hex(randomblob(8))`,
         wasRefused: true,
+        editedSince: null,
+        hasOfflineEdits: false,
       })
       .where(isInList(documents.id, ids)),
   );
@@ -123,6 +126,7 @@ export async function evictDocuments(
   tx.add(
     tx.db.delete(contentUpdates).where(isInList(contentUpdates.documentId, ids)),
     tx.db.delete(blocks).where(isInList(blocks.documentId, ids)),
+    tx.db.delete(versionCaptures).where(isInList(versionCaptures.documentId, ids)),
   );
   if (mode === "remove") {
     await dropMovesInto(tx, ids);

@@ -26,7 +26,10 @@ async function readRows(
   maxRows: number,
 ): Promise<OutboxRow[]> {
   const candidates = await db
-    .select({ sequence: pendingChanges.sequence, size: sql<number>`ifnull(length(bytes), 0)` })
+    .select({
+      sequence: pendingChanges.sequence,
+      size: sql<number>`coalesce(length(bytes), length(fields))`,
+    })
     .from(pendingChanges)
     .where(condition)
     .orderBy(pendingChanges.sequence)

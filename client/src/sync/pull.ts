@@ -8,6 +8,7 @@ import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
 import { documents, type DocumentRow } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
+import { captureBeforeMerge } from "../history/capture";
 import { loadRecords } from "../records/local-record";
 
 /** One response can hold a large document. */
@@ -17,13 +18,14 @@ export const isBehindServer = sql`local_revision < server_revision`;
 
 type SyncState = Pick<
   DocumentRow,
-  "id" | "generation" | "localRevision" | "serverRevision" | "isDownloaded"
+  "id" | "generation" | "localRevision" | "serverRevision" | "isDownloaded" | "hasOfflineEdits"
 >;
 
 function selectSyncStates(db: Database, condition: SQL | undefined) {
-  const { id, generation, localRevision, serverRevision, isDownloaded } = documents;
+  const { id, generation, localRevision, serverRevision, isDownloaded, hasOfflineEdits } =
+    documents;
   return db
-    .select({ id, generation, localRevision, serverRevision, isDownloaded })
+    .select({ id, generation, localRevision, serverRevision, isDownloaded, hasOfflineEdits })
     .from(documents)
     .where(condition);
 }
@@ -34,8 +36,10 @@ export function storeRevisions(
   document: SyncState,
   revision: number,
   encodedUpdates: string[],
+  now: number,
 ): void {
   const updates = encodedUpdates.map(decodeBase64);
+  if (updates.length > 0) captureBeforeMerge(tx, document, now);
   for (const update of updates) appendConfirmedUpdate(tx, document.id, update);
   updateDocumentRow(tx, document.id, {
     localRevision: revision,
@@ -52,6 +56,7 @@ async function applyPullResponse(
   tx: Transaction,
   requested: SyncState[],
   response: PullResponse,
+  now: number,
 ): Promise<void> {
   const generations = new Map(requested.map(({ id, generation }) => [id, generation]));
   const states = await selectSyncStates(tx.db, isInList(documents.id, [...generations.keys()]));
@@ -64,14 +69,14 @@ async function applyPullResponse(
     // The document was discarded, or another pull overtook this one.
     if (!state || state.generation !== generations.get(pulled.id)) continue;
     if (pulled.revision <= state.localRevision) continue;
-    storeRevisions(tx, state, pulled.revision, pulled.updates);
+    storeRevisions(tx, state, pulled.revision, pulled.updates, now);
     for (const { entity, id, record } of pulled.records) getRecord(entity, id).receiveState(record);
   }
   tx.markChanged("sync");
 }
 
 async function pull(
-  { store, server }: ClientContext,
+  { store, server, clock }: ClientContext,
   requested: SyncState[],
 ): Promise<PullResponse> {
   const body: PullRequest = {
@@ -83,7 +88,7 @@ async function pull(
     body,
     timeoutMs: PULL_TIMEOUT_MS,
   });
-  await store.write((tx) => applyPullResponse(tx, requested, response));
+  await store.write((tx) => applyPullResponse(tx, requested, response, clock.now()));
   return response;
 }
 

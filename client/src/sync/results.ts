@@ -99,6 +99,8 @@ function applyAnswer(tx: Transaction, getRecord: RecordLookup, answer: Answer): 
   }
   if (result?.status === "refused" && isFinalRefusal(answer)) {
     record.settleChange(change.changeId, record.isConfirmed ? undefined : null);
+    // The user didn't ask for the version, and has lost no work with it.
+    if (change.entity === "version") return false;
     updateDocumentRow(tx, queueId, { wasRefused: true });
     tx.emit({ type: "notice", notice: { kind: "refused", message: result.message } });
     return false;

@@ -103,7 +103,13 @@ export class Room {
       if (!document || revision <= document.localRevision) return;
       const missingCount = revision - document.localRevision;
       if (missingCount <= updates.length)
-        storeRevisions(tx, document, revision, updates.slice(-missingCount));
+        storeRevisions(
+          tx,
+          document,
+          revision,
+          updates.slice(-missingCount),
+          this.#context.clock.now(),
+        );
       else if (revision > document.serverRevision)
         updateDocumentRow(tx, document.id, { serverRevision: revision });
       if (document.localRevision < document.serverRevision) tx.markChanged("sync");

@@ -1,4 +1,5 @@
 // Block types and their props. Stored props are untrusted: an invalid value reads as the default.
+import { isCalendarDate, isClockTime } from "../dates/validation";
 import { LIMITS } from "../limits";
 import type { Block, Json, JsonObject } from "./types";
 
@@ -24,13 +25,43 @@ const enumProp =
 const optionalCountProp: PropReader<number | null> = (stored) =>
   typeof stored === "number" && Number.isSafeInteger(stored) && stored >= 0 ? stored : null;
 
+const checkedStringProp =
+  (isValid: (value: unknown) => value is string): PropReader<string | null> =>
+  (stored) =>
+    isValid(stored) ? stored : null;
+
+export const REPEAT_INTERVALS = ["day", "weekday", "week", "month", "year"] as const;
+export type RepeatInterval = (typeof REPEAT_INTERVALS)[number];
+
+/** An assignee that was imported has only a name. */
+export type Assignee = { id: string | null; name: string; assignerId: string | null };
+
+const assigneeProp: PropReader<Assignee | null> = (stored) => {
+  const { id, name, assignerId } = (stored ?? {}) as Record<string, unknown>;
+  if (typeof name !== "string") return null;
+  return { id: stringProp(null)(id), name, assignerId: stringProp(null)(assignerId) };
+};
+
 const BLOCK_DEFINITIONS = {
   paragraph: { hasText: true, props: {} },
   heading: { hasText: true, props: { level: enumProp(1, 2, 3) } },
   bullet: { hasText: true, props: {} },
   /** A null `start` continues from the previous item. */
   numbered: { hasText: true, props: { start: optionalCountProp } },
-  checklist: { hasText: true, props: { checked: booleanProp(false) } },
+  checklist: {
+    hasText: true,
+    props: {
+      checked: booleanProp(false),
+      dueDate: checkedStringProp(isCalendarDate),
+      dueTime: checkedStringProp(isClockTime),
+      repeat: enumProp<RepeatInterval | null>(null, ...REPEAT_INTERVALS),
+      /** The day of the month that a repeat returns to after a month too short for it. */
+      repeatDay: (stored: unknown) => optionalCountProp(stored) || null,
+      assignee: assigneeProp,
+      /** It came from a daily template, so it never becomes overdue. */
+      isFromTemplate: booleanProp(false),
+    },
+  },
   toggle: { hasText: true, props: {} },
   quote: { hasText: true, props: {} },
   callout: { hasText: true, props: { icon: stringProp("💡") } },

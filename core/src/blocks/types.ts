@@ -78,6 +78,8 @@ export interface DocumentContent {
 export interface DocumentSummary extends PageProps {
   title: string;
   blockCount: number;
+  /** A daily note that nobody has added to. Plan limits don't count its blocks. */
+  isUntouched?: boolean;
   /** The first non-empty blocks, with their text shortened. */
   preview: { type: string; text: string; checked?: boolean }[];
 }

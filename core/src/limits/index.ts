@@ -11,6 +11,10 @@ export const LIMITS = {
   tableColumns: 50,
   commentLength: 10_000,
   trashRetentionDays: 30,
+  versionIntervalMinutes: 10,
+  freeHistoryDays: 7,
+  /** How long all of a Pro user's history is kept after Pro ends. */
+  historyGraceDays: 30,
 } as const;
 
 /** Bounds of the sync protocol. */

@@ -4,6 +4,7 @@ import type { Block, BlockRow, DocumentSummary, ProjectionDelta } from "../block
 import { readPageProps, readTitle } from "./content";
 import type { DocumentModel } from "./document-model";
 import { isSameJson } from "./json";
+import { isUntouched } from "./seeds";
 
 const PREVIEW_BLOCK_COUNT = 6;
 const PREVIEW_TEXT_LENGTH = 120;
@@ -34,7 +35,13 @@ function buildSummary(model: DocumentModel, lineCache: Map<string, PreviewLine>)
     if (line.text) preview.push(line);
     if (preview.length === PREVIEW_BLOCK_COUNT) break;
   }
-  return { ...readPageProps(model), title: readTitle(model), blockCount: blocks.length, preview };
+  return {
+    ...readPageProps(model),
+    title: readTitle(model),
+    blockCount: blocks.length,
+    isUntouched: isUntouched(model),
+    preview,
+  };
 }
 
 export function projectSummary(model: DocumentModel): DocumentSummary {

@@ -3,6 +3,7 @@ import type { Json } from "../blocks";
 import type { Role } from "../permissions";
 import type { CommentRecord, ReactionRecord } from "./comments";
 import type { NotificationRecord } from "./notifications";
+import type { VersionRecord } from "./versions";
 
 export interface User {
   id: string;
@@ -34,6 +35,8 @@ export interface DocumentRecord extends VersionedRecord {
   /** May name a document that the user cannot read. */
   parentId: string | null;
   kind: DocumentKind;
+  /** Set for a daily note, whose id is `getDailyNoteId(ownerId, dailyDate)`. */
+  dailyDate: string | null;
   sortKey: string;
   /** Set on the trashed root only. */
   deletedAt: number | null;
@@ -85,6 +88,7 @@ export interface UserScopedRecords {
 /** Records that follow a document's access and arrive with its revisions. */
 export interface DocumentScopedRecords {
   member: MemberRecord;
+  version: VersionRecord;
   comment: CommentRecord;
   reaction: ReactionRecord;
 }

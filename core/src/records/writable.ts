@@ -1,9 +1,12 @@
 // The fields that a device may write. A change holds only those that changed.
 import { boolean, mixed, object, string, type InferType } from "yup";
 import type { Json } from "../blocks";
+import { isCalendarDate } from "../dates/validation";
 import { LIMITS } from "../limits";
 import { commentFieldsSchema, reactionFieldsSchema } from "./comments";
 import { idSchema, sortKeySchema } from "./fields";
+import { DOCUMENT_KINDS } from "./records";
+import { versionFieldsSchema } from "./versions";
 
 const MAX_PREFERENCE_LENGTH = 2000;
 
@@ -20,7 +23,17 @@ export const WRITABLE_FIELD_SCHEMAS = {
     parentId: idSchema.optional().nullable(),
     sortKey: sortKeySchema,
     isTrashed: boolean().strict(),
+    /** `kind` and `dailyDate` are read only when the document is created. */
+    kind: string().strict().oneOf(DOCUMENT_KINDS),
+    dailyDate: string()
+      .strict()
+      .test(
+        "date",
+        "${path} must be a date like 2027-01-07",
+        (value) => value === undefined || isCalendarDate(value),
+      ),
   }),
+  version: versionFieldsSchema,
   comment: commentFieldsSchema,
   reaction: reactionFieldsSchema,
   notification: object({ isRead: boolean().strict() }),

@@ -15,7 +15,8 @@
 //   paragraph, bullet, quote   inline content
 //   heading      [data-level=1|2|3], inline content
 //   numbered     [data-number=<formatListNumber>], inline content
-//   checklist    [data-checked?] > .block-checkbox + .block-text
+//   checklist    [data-checked?] > .block-checkbox + .block-text + .task-chips?
+//                  > .task-chip[data-tone=today|overdue?] > (svg | .task-avatar) + label
 //   toggle       [data-open?] > .block-toggle + .block-text; or the summary of a details element
 //   callout      > .callout > .callout-icon + .block-text
 //   code_block   > .code > .code-header? + pre[data-lines=<formatLineNumbers>] > code
@@ -38,14 +39,17 @@ import { BLOCK_STYLES } from "./block-styles";
 import { INLINE_STYLES } from "./inline-styles";
 import { PAPER_STYLES } from "./paper-styles";
 import { PRINT_STYLES } from "./print-styles";
+import { TASK_CHIP_STYLES } from "./task-chips";
 import { VARIABLE_STYLES } from "./variables";
 
 export * from "./numbering";
+export { listTaskChips, type TaskChip } from "./task-chips";
 
 export const PAGE_STYLESHEET: string = [
   VARIABLE_STYLES,
   PAPER_STYLES,
   BLOCK_STYLES,
   INLINE_STYLES,
+  TASK_CHIP_STYLES,
   PRINT_STYLES,
 ].join("\n");

@@ -75,8 +75,8 @@ export class Compactor {
         logger.error({ err: error, documentId }, "Building a snapshot failed");
       }
     }
-    await store.write(async ({ queries }) => {
-      for (const [log, snapshot] of snapshots) await saveSnapshot(queries, log, snapshot);
+    await store.write(async (transaction) => {
+      for (const [log, snapshot] of snapshots) await saveSnapshot(transaction, log, snapshot);
     });
   }
 }

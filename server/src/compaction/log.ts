@@ -4,6 +4,7 @@ import { groupBy } from "../database/grouping";
 import type { WriteTransaction } from "../database/store";
 import type { Queries } from "../database/tables";
 import { MEGABYTE, MINUTE_MS } from "../settings/tuning";
+import { notifyAssignees } from "../tasks/notify-assignees";
 import type { Snapshot, SnapshotInput } from "./snapshot";
 
 // A log that passes one of these is compacted although its document is not quiet.
@@ -104,10 +105,11 @@ export async function loadLogs(queries: Queries, documentIds: string[]): Promise
 
 /** Replaces the log by its snapshot, unless the document was purged or compacted meanwhile. */
 export async function saveSnapshot(
-  queries: Queries,
+  transaction: WriteTransaction,
   { documentId, revision }: DocumentLog,
   snapshot: Snapshot,
 ): Promise<void> {
+  const { queries } = transaction;
   const data = Buffer.from(snapshot.data);
   const log = queries.selectFrom("updates").where("documentId", "=", documentId);
   const remainingBytes = log
@@ -140,6 +142,7 @@ export async function saveSnapshot(
     .set({ summary: JSON.stringify(snapshot.summary) })
     .where("id", "=", documentId)
     .execute();
+  await notifyAssignees(transaction, documentId, snapshot.assignments);
   const columns = ["documentId", "revision", "data"] as const;
   await executeInChunks(snapshot.failedRevisions, (revisions) =>
     queries

@@ -1,6 +1,7 @@
 import type { DocumentSummary } from "@sheaf/core/blocks";
 import { openDocumentModel, projectSummary } from "@sheaf/core/model";
 import * as Y from "yjs";
+import { projectAssignments, type Assignment } from "../tasks/project-assignments";
 
 export interface SnapshotInput {
   snapshot: Uint8Array | null;
@@ -10,6 +11,7 @@ export interface SnapshotInput {
 export interface Snapshot {
   data: Uint8Array;
   summary: DocumentSummary;
+  assignments: Assignment[];
   /** The updates that could not be applied, and that the snapshot leaves out. */
   failedRevisions: number[];
 }
@@ -67,7 +69,13 @@ export function buildSnapshot(input: SnapshotInput): Snapshot {
     failedRevisions.push(failed.revision);
     data = tryMerge(remaining);
   }
-  return { data, summary: projectSummary(openDocumentModel([data])), failedRevisions };
+  const model = openDocumentModel([data]);
+  return {
+    data,
+    summary: projectSummary(model),
+    assignments: projectAssignments(model),
+    failedRevisions,
+  };
 }
 
 /** Builds on the calling thread: no start-up cost, but a large document blocks the server. */

@@ -11,6 +11,7 @@ import type {
   RecordEntity,
   User,
   UserScopedRecords,
+  VersionRecord,
 } from "@sheaf/core/records";
 import type { Generated, Kysely } from "kysely";
 
@@ -68,6 +69,7 @@ export interface Tables {
     ownerId: string;
     parentId: string | null;
     kind: DocumentKind;
+    dailyDate: string | null;
     sortKey: string;
     /** 1 at the top level. */
     depth: number;
@@ -97,6 +99,17 @@ export interface Tables {
   /** Updates that compaction could not apply. They are kept, but never served. */
   quarantinedUpdates: Tables["updates"];
   snapshots: { documentId: string; data: Buffer };
+  versions: WritableRecordColumns &
+    Omit<VersionRecord, "authorName"> & {
+      /** The document's owner, whose plan decides the retention. */
+      ownerId: string;
+      receivedAt: number;
+      snapshot: Buffer;
+    };
+  /** Until when all of a present or former Pro user's versions are kept. */
+  historyGrace: { userId: string; expiresAt: number };
+  /** The assigned tasks of each snapshot, so that an assignee is notified once. */
+  assignments: { documentId: string; blockId: string; userId: string };
   access: {
     userId: string;
     documentId: string;

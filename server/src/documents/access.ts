@@ -1,9 +1,10 @@
 // The `access` table holds each user's effective role on each document, and indexes their feed.
-import { getStrongestRole, type Role } from "@sheaf/core/permissions";
+import { getStrongestRole, isAllowed, type Role } from "@sheaf/core/permissions";
 import { executeInChunks } from "../database/chunks";
 import { groupBy } from "../database/grouping";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
+import { announceVersionsAgain } from "../history/announce-versions";
 import { deleteNotifications } from "../inbox/notifications";
 import { loadSubtree, type DocumentRow } from "./tree";
 
@@ -130,11 +131,15 @@ export async function rewriteAccess(
   );
 
   const changedRows: AccessRow[] = [];
+  const idsWithNewEditor = new Set<string>();
   for (const { documentId, contentRevision } of heads) {
     const remainingRoles = new Map(rolesByDocument.get(documentId));
     for (const reader of readersByDocument.get(documentId) ?? []) {
       const role = remainingRoles.get(reader.userId) ?? null;
       if (role !== reader.role) changedRows.push({ ...reader, role, commitNumber });
+      if (isAllowed(role, "useHistory") && !isAllowed(reader.role, "useHistory")) {
+        idsWithNewEditor.add(documentId);
+      }
       remainingRoles.delete(reader.userId);
     }
     for (const [userId, role] of remainingRoles) {
@@ -142,6 +147,7 @@ export async function rewriteAccess(
     }
   }
   await saveAccess(transaction, changedRows);
+  await announceVersionsAgain(transaction, [...idsWithNewEditor]);
   return changedRows.length > 0;
 }
 

@@ -9,6 +9,7 @@ import {
 } from "../records/entity";
 import { announceDocuments, grantInitialAccess, rewriteAccess } from "./access";
 import { authorizeDocument, requireAllowed } from "./authorization";
+import { requireKindAllowsUpdate, resolveKind } from "./kinds";
 import {
   getChildPlacement,
   getTopLevelPlacement,
@@ -24,8 +25,9 @@ type DocumentWrite = RecordWrite<"document">;
 
 async function createDocument(
   transaction: WriteTransaction,
-  { userId, id, fields, versionColumns }: DocumentWrite,
+  write: DocumentWrite,
 ): Promise<WriteOutcome<"document">> {
+  const { userId, id, fields, versionColumns } = write;
   const { queries, now } = transaction;
   const sortKey = requireField("sortKey", fields.sortKey);
   const { isParentInTrash, ...placement } = await resolvePlacement(
@@ -39,7 +41,7 @@ async function createDocument(
     id,
     ...versionColumns,
     ...placement,
-    kind: "page",
+    ...resolveKind(write),
     sortKey,
     deletedAt: fields.isTrashed ? now : null,
     isInTrash: fields.isTrashed || isParentInTrash ? 1 : 0,
@@ -77,6 +79,7 @@ async function updateDocument(
   const { userId, id, fields, versionColumns } = write;
   const action = fields.isTrashed === undefined ? "move" : "trash";
   const document = await authorizeDocument(queries, userId, id, action);
+  requireKindAllowsUpdate(document, write);
   const parent =
     document.parentId === null ? undefined : await findDocument(queries, userId, document.parentId);
   requireAllowed(document.role, action, { isSharedRoot: !isAllowed(parent?.role ?? null, "edit") });

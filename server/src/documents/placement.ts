@@ -44,6 +44,8 @@ export async function resolvePlacement(
   const parent = await findDocument(queries, userId, parentId);
   if (!parent) return resolveAbsentTarget(queries, userId, "document", parentId);
   requireAllowed(parent.role, "addSubPage");
+  if (parent.kind === "template")
+    throw new RequestError("invalid", "A template can't have sub-pages");
   return getChildPlacement(parent);
 }
 

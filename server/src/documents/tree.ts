@@ -15,8 +15,30 @@ const NODE_COLUMNS = [
 ] as const;
 
 export function presentDocument(row: DocumentRecord): DocumentRecord {
-  const { id, version, spaceId, ownerId, parentId, kind, sortKey, deletedAt, createdAt } = row;
-  return { id, version, spaceId, ownerId, parentId, kind, sortKey, deletedAt, createdAt };
+  const {
+    id,
+    version,
+    spaceId,
+    ownerId,
+    parentId,
+    kind,
+    dailyDate,
+    sortKey,
+    deletedAt,
+    createdAt,
+  } = row;
+  return {
+    id,
+    version,
+    spaceId,
+    ownerId,
+    parentId,
+    kind,
+    dailyDate,
+    sortKey,
+    deletedAt,
+    createdAt,
+  };
 }
 
 export function parseSummary({ summary }: Pick<DocumentRow, "summary">): DocumentSummary | null {

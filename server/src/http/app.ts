@@ -5,6 +5,7 @@ import { secureHeaders } from "hono/secure-headers";
 import type { Logger } from "pino";
 import { createAccountRoutes, createAuthRoutes } from "../accounts/routes";
 import { createDocumentRoutes } from "../documents/routes";
+import { createHistoryRoutes } from "../history/routes";
 import { createPublicLinkRoutes, createPublicPageRoutes } from "../public-links/routes";
 import type { Services } from "../services";
 import { createSharingRoutes } from "../sharing/routes";
@@ -40,6 +41,7 @@ export function createApp(services: Services, sockets: SocketRegistry): Hono {
   app.route("/account", createAccountRoutes(services));
   app.route("/sync", createSyncRoutes(services));
   app.route("/", createDocumentRoutes(services));
+  app.route("/", createHistoryRoutes(services));
   app.route("/", createSharingRoutes(services));
   app.route("/", createPublicLinkRoutes(services));
   return app;

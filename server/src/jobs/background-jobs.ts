@@ -4,6 +4,7 @@ import { revokeExpiredSessions } from "../accounts/sessions";
 import { announceRevisions } from "../content/announce-revisions";
 import { pruneCommitLog, type Store } from "../database/store";
 import { purgeExpiredTrash } from "../documents/trash";
+import { deleteExpiredVersions, renewHistoryGrace } from "../history/retention";
 import { deleteExpiredRateLimits } from "../http/rate-limiter";
 import { mailUnreadNotifications } from "../inbox/inbox-mail";
 import type { Services } from "../services";
@@ -22,9 +23,12 @@ export async function runMaintenance(services: Services): Promise<void> {
     await revokeExpiredSessions(transaction);
     await deleteExpiredRateLimits(transaction.queries);
     await pruneCommitLog(transaction);
+    await renewHistoryGrace(transaction);
   });
-  let hasMore = true;
-  while (hasMore) hasMore = await store.write(purgeExpiredTrash);
+  for (const deleteBatch of [purgeExpiredTrash, deleteExpiredVersions]) {
+    let hasMore = true;
+    while (hasMore) hasMore = await store.write(deleteBatch);
+  }
   await mailUnreadNotifications(services);
 }
 

@@ -8,6 +8,7 @@ import { groupBy } from "../database/grouping";
 import type { Queries } from "../database/tables";
 import { documentWriter } from "../documents/document-entity";
 import { loadNotifications, notificationWriter } from "../inbox/notification-entity";
+import { loadVersions, versionWriter } from "../history/version-entity";
 import { loadPreferences, preferenceWriter } from "../preferences/preference-entity";
 import { loadPublicLinks } from "../public-links/public-links";
 import { loadInvitations } from "../sharing/invitations";
@@ -22,6 +23,7 @@ const RECORD_LOADERS: { [Entity in ScopedEntity]: RecordLoader<Entity> } = {
   preference: loadPreferences,
   invitation: loadInvitations,
   member: loadMembers,
+  version: loadVersions,
   comment: loadComments,
   reaction: loadReactions,
   notification: loadNotifications,
@@ -32,6 +34,7 @@ export const RECORD_WRITERS: { [Entity in WritableEntity]: RecordWriter<Entity> 
   space: spaceWriter,
   document: documentWriter,
   preference: preferenceWriter,
+  version: versionWriter,
   comment: commentWriter,
   reaction: reactionWriter,
   notification: notificationWriter,

@@ -12,6 +12,7 @@ interface DocumentPlan {
   revision: number;
   afterRevision: number;
   needsSnapshot: boolean;
+  includesVersions: boolean;
 }
 
 interface PullPlan {
@@ -89,7 +90,13 @@ async function planPull(
       plan.uncompactedIds.push(id);
     } else {
       const needsSnapshot = afterRevision < head.snapshotRevision;
-      plan.documents.push({ id, revision: head.revision, afterRevision, needsSnapshot });
+      plan.documents.push({
+        id,
+        revision: head.revision,
+        afterRevision,
+        needsSnapshot,
+        includesVersions: isAllowed(head.role, "useHistory"),
+      });
       byteCount += head.logBytes + (needsSnapshot ? head.snapshotBytes : 0);
     }
   }
@@ -117,11 +124,15 @@ async function loadDocuments(queries: Queries, plans: DocumentPlan[]): Promise<P
   const isNewer = matchNewerRows(plans);
   const updates = await queries.selectFrom("updates").selectAll().where(isNewer).execute();
   updates.sort((first, second) => first.revision - second.revision);
-  const recordEntries = await queries
+  const idsWithVersions = new Set(plans.flatMap((plan) => (plan.includesVersions ? plan.id : [])));
+  const newerEntries = await queries
     .selectFrom("documentRecords")
     .selectAll()
     .where(isNewer)
     .execute();
+  const recordEntries = newerEntries.filter(
+    ({ entity, documentId }) => entity !== "version" || idsWithVersions.has(documentId),
+  );
 
   const contentByDocument = groupBy([...snapshots, ...updates], (row) => row.documentId);
   const recordsByDocument = groupBy(

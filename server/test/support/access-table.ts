@@ -3,6 +3,7 @@ import { createId, getPreferenceId } from "@sheaf/core/ids";
 import { getReactionId } from "@sheaf/core/records";
 import { createContentChange, createRecordChange } from "./account";
 import { createUpdate } from "./content";
+import { addVersion, createVersionChange } from "./versions";
 
 const NOBODY = [];
 const OWNER = ["owner"];
@@ -192,6 +193,19 @@ const PUBLIC_LINK_ROWS = [
 ];
 
 export const ACCESS_TABLE = [
+  ...createChangeRows("add a version", WRITERS, ({ pageId }) => createVersionChange(pageId)),
+  ...createChangeRows(
+    "delete a version",
+    OWNER,
+    async ({ owner, pageId }) => ({
+      ...createRecordChange("version", await addVersion(owner, pageId), 1, {}),
+      op: "delete",
+    }),
+    "DELETE",
+  ),
+  createRouteRow("GET /versions/:id", "a snapshot", WRITERS, async ({ owner, pageId }) => ({
+    id: await addVersion(owner, pageId),
+  })),
   createRouteRow("GET /healthz", "health", EVERYONE),
   createRouteRow("POST /auth/otp", "request a code", EVERYONE, ({ owner }) => ({
     body: { email: owner.user.email },

@@ -2,9 +2,9 @@ import { type BlockType, isBlockType, readProps } from "@sheaf/core/blocks";
 import { resolveLinkedPage } from "../../content/page-links";
 import type { BlockNode } from "../../content/tree";
 import type { Highlighter } from "../../highlight";
-import { formatListNumber } from "../../page";
+import { formatListNumber, listTaskChips } from "../../page";
 import { type InlineOptions, renderRuns } from "./inline";
-import { type Attributes, renderElement, renderTextElement } from "./markup";
+import { type Attributes, escapeHtml, renderElement, renderTextElement } from "./markup";
 import { renderCodeFrame, renderTableFrame } from "./page-frames";
 import { renderPageLink } from "./page-links";
 
@@ -36,6 +36,14 @@ function renderWrappedText(node: BlockNode, options: BlockOptions): string {
   return renderElement("span", { class: "block-text" }, renderText(node, options));
 }
 
+function renderTaskChips({ block }: BlockNode): string {
+  const chips = listTaskChips(readProps("checklist", block.props), null).map(
+    ({ iconHtml, label }) =>
+      renderElement("span", { class: "task-chip" }, iconHtml + escapeHtml(label)),
+  );
+  return chips.length > 0 ? renderElement("span", { class: "task-chips" }, chips.join("")) : "";
+}
+
 const RENDERERS: Record<BlockType, BlockRenderer> = {
   paragraph: (node, options) => ({ tag: "p", html: renderText(node, options) }),
   heading: (node, options) => {
@@ -58,7 +66,7 @@ const RENDERERS: Record<BlockType, BlockRenderer> = {
     });
     return {
       attributes: { "data-checked": checked },
-      html: checkbox + renderWrappedText(node, options),
+      html: checkbox + renderWrappedText(node, options) + renderTaskChips(node),
     };
   },
   toggle: (node, options) => ({

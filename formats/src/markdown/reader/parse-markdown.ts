@@ -5,6 +5,7 @@ import markPlugin from "markdown-it-mark";
 import type { ReadOptions } from "../../content/options";
 import { normalizeSource } from "../../content/source";
 import { parseHtml } from "../../html/reader/parse-html";
+import { extractTaskFields } from "../task-fields";
 import { renderPlugin } from "./render-plugin";
 import { syntaxPlugin } from "./syntax-plugin";
 
@@ -20,5 +21,5 @@ export function parseMarkdown(text: string, options: MarkdownReadOptions = {}): 
     .use(markPlugin)
     .use(syntaxPlugin)
     .use(renderPlugin);
-  return parseHtml(parser.render(normalizeSource(text)), options);
+  return parseHtml(parser.render(normalizeSource(text)), options).map(extractTaskFields);
 }

@@ -5,6 +5,7 @@ import { type BlockGroup, type BlockNode, groupListItems } from "../../content/t
 import { renderPortableRuns } from "../../html/writer/inline";
 import { escapeHtml } from "../../html/writer/markup";
 import { findCalloutName } from "../callouts";
+import { appendTaskFields } from "../task-fields";
 import { createHtml } from "./nodes";
 import { convertPageLink, convertRuns } from "./phrasing";
 
@@ -50,13 +51,14 @@ function convertNested({ children, indent }: BlockNode, options: WriteOptions): 
 }
 
 function convertListItem(node: BlockNode, options: WriteOptions): ListItem {
+  const runs = node.type === "checklist" ? appendTaskFields(node.block) : node.block.runs;
   const nested = convertNested(node, options);
   return {
     type: "listItem",
     checked: node.type === "checklist" ? readProps(node.type, node.block.props).checked : null,
     // Only bullets, and numbers from 1, can follow a paragraph without a blank line.
     spread: nested.some((child) => child.type !== "list" || (child.start ?? 1) !== 1),
-    children: [createParagraph(convertRuns(node.block.runs, options)), ...nested],
+    children: [createParagraph(convertRuns(runs, options)), ...nested],
   };
 }
 

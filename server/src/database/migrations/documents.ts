@@ -17,6 +17,7 @@ export async function createDocumentTables({ schema }: Queries): Promise<void> {
     .addColumn("ownerId", "text", required)
     .addColumn("parentId", "text")
     .addColumn("kind", "text", required)
+    .addColumn("dailyDate", "text")
     .addColumn("sortKey", "text", required)
     .addColumn("depth", "integer", required)
     .addColumn("deletedAt", "bigint")

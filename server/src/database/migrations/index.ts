@@ -4,10 +4,12 @@ import { createAccountTables } from "./accounts";
 import { createCommentTables, createInboxTables, createPublicLinkTables } from "./collaboration";
 import { createContentTables } from "./content";
 import { createDocumentTables } from "./documents";
+import { createHistoryTables } from "./history";
 import { createPreferenceTables } from "./preferences";
 import { createRecordTables } from "./records";
 import { createServerTables } from "./server";
 import { createSharingTables } from "./sharing";
+import { createTaskTables } from "./tasks";
 
 /** Applied in this order, each once. The keys are stored, so they never change. */
 const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
@@ -21,6 +23,8 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   comments: createCommentTables,
   inbox: createInboxTables,
   publicLinks: createPublicLinkTables,
+  history: createHistoryTables,
+  tasks: createTaskTables,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */

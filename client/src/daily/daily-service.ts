@@ -1,0 +1,131 @@
+import type { Block, DocumentContent } from "@sheaf/core/blocks";
+import { isCalendarDate, type CalendarDate } from "@sheaf/core/dates";
+import { getDailyNoteId } from "@sheaf/core/ids";
+import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
+import { insertBlocks, readContent } from "@sheaf/core/model";
+import { and, between, eq, gt } from "drizzle-orm";
+import { ClientError } from "../api";
+import { editDocument } from "../content/headless-edit";
+import { enqueueUpdate, readDocumentModel, readModel, updateDocumentRow } from "../content/storage";
+import type { ClientContext } from "../context";
+import { readDeviceValue, writeDeviceValue } from "../database/device-values";
+import { documents } from "../database/schema";
+import type { Transaction } from "../database/store";
+import { findDocumentRow } from "../documents/queries";
+import type { PreferenceService } from "../preferences/preference-service";
+import { DAILY_TEMPLATE_KEY, findDailyTemplateId } from "../templates/template-content";
+import { buildDraft, insertDailyNote, saveDraft, type DailyDraft } from "./drafts";
+
+const LAST_CAPTURE_KEY = "lastCaptureId";
+
+/** Dates come from the app, whose clock and zone are the ones that the user sees. */
+export class DailyService {
+  readonly #context: ClientContext;
+  readonly #preferences: PreferenceService;
+
+  constructor(context: ClientContext, preferences: PreferenceService) {
+    this.#context = context;
+    this.#preferences = preferences;
+  }
+
+  /** Creates the note from the daily template, unless it exists. Returns its id. */
+  async createNote(date: CalendarDate): Promise<string> {
+    return this.#ensureNote(date, (tx, draft) => insertDailyNote(tx, this.#context, draft));
+  }
+
+  /** Returns an id that `content.open` accepts. A missing note is created by its first edit. */
+  async prepareNote(date: CalendarDate): Promise<string> {
+    return this.#ensureNote(date, saveDraft);
+  }
+
+  /** The start of the note, or of what it would hold if it were created. Topic: blocks. */
+  async readExcerpt(
+    date: CalendarDate,
+    blockLimit: number,
+  ): Promise<DocumentContent & { blockCount: number }> {
+    const { store, userId } = this.#context;
+    const noteId = getDailyNoteId(userId, date);
+    const content = (await findDocumentRow(store.db, noteId))
+      ? await readDocumentModel(store.db, noteId, readContent)
+      : readModel([(await buildDraft(store.db, userId, date)).seed], readContent);
+    return {
+      ...content,
+      blocks: content.blocks.slice(0, blockLimit),
+      blockCount: content.blocks.length,
+    };
+  }
+
+  /** The dates in the range, ends included, whose notes aren't empty. Topics: documents, blocks. */
+  async listNoteDates(from: CalendarDate, to: CalendarDate): Promise<CalendarDate[]> {
+    const rows = await this.#context.store.db
+      .select({ date: documents.dailyDate })
+      .from(documents)
+      .where(
+        and(
+          between(documents.dailyDate, from, to),
+          eq(documents.role, "owner"),
+          gt(documents.blockCount, 0),
+        ),
+      )
+      .orderBy(documents.dailyDate);
+    return rows.flatMap(({ date }) => date ?? []);
+  }
+
+  /** Adds `blocks` to the end of the day's note. `id` makes a repeated call harmless. */
+  async capture({
+    id,
+    date,
+    blocks,
+  }: {
+    id: string;
+    date: CalendarDate;
+    blocks: Block[];
+  }): Promise<void> {
+    const { store, clock } = this.#context;
+    const noteId = await this.createNote(date);
+    await store.write(async (tx) => {
+      if ((await readDeviceValue(tx.db, LAST_CAPTURE_KEY)) === id) return;
+      writeDeviceValue(tx, LAST_CAPTURE_KEY, id);
+      await editDocument(tx, noteId, clock.now(), (model) => {
+        if (model.getBlockCount() + blocks.length > LIMITS.blocksPerDocument) {
+          throw new ClientError("too_large", LIMIT_MESSAGES.blocksPerDocument);
+        }
+        insertBlocks(model, blocks, model.getBlockIds().at(-1) ?? null);
+      });
+    });
+  }
+
+  /** Topics: preferences, documents. */
+  async getTemplateId(): Promise<string | null> {
+    return findDailyTemplateId(this.#context.store.db);
+  }
+
+  /** Null clears the choice. Today's note also gets the template, if it is still blank. */
+  async setTemplate(templateId: string | null, today: CalendarDate): Promise<void> {
+    const { store, userId, clock } = this.#context;
+    await this.#preferences.set(DAILY_TEMPLATE_KEY, templateId);
+    const documentId = getDailyNoteId(userId, today);
+    await store.write(async (tx) => {
+      const note = await findDocumentRow(tx.db, documentId);
+      if (templateId === null || !note?.isUntouched || note.blockCount > 0) return;
+      const { seed } = await buildDraft(tx.db, userId, today);
+      enqueueUpdate(tx, { documentId, update: seed }, clock.now());
+      updateDocumentRow(tx, documentId, { isProjectionStale: true });
+      tx.emit({ type: "updates", documentId, updates: [seed], sourceSessionId: null });
+    });
+  }
+
+  async #ensureNote(
+    date: CalendarDate,
+    storeDraft: (tx: Transaction, draft: DailyDraft) => void,
+  ): Promise<string> {
+    if (!isCalendarDate(date)) throw new ClientError("invalid", "This date doesn't exist");
+    const { store, userId } = this.#context;
+    const noteId = getDailyNoteId(userId, date);
+    await store.write(async (tx) => {
+      if (await findDocumentRow(tx.db, noteId)) return;
+      storeDraft(tx, await buildDraft(tx.db, userId, date));
+    });
+    return noteId;
+  }
+}
