@@ -4,6 +4,7 @@ import type { EditorAction } from "./actions/action";
 import type { Binding } from "./binding/binding";
 import type { HistoryDirection } from "./binding/history";
 import type { OverlayLayer } from "./overlays/layer";
+import type { PageDirectory } from "./page-links/page-directory";
 import type { HostRequests } from "./session/host-requests";
 import type { PageFrame } from "./session/page-frame";
 
@@ -23,6 +24,8 @@ export interface EditorContext {
   readonly binding: Binding;
   readonly frame: PageFrame;
   readonly host: HostRequests;
+  readonly pages: PageDirectory;
+  readonly initialFoldedIds: readonly string[];
   readonly actions: readonly EditorAction[];
   readonly overlays: OverlayLayer;
   /** The body. It does not exist yet while its plugins and first node views are created. */

@@ -63,6 +63,10 @@ export function createEditor(element: HTMLElement, send: (message: EditorMessage
         return addressedSession?.receiveUpdates(message.updates);
       case "response":
         return addressedSession?.host.receiveResponse(message);
+      case "pageReferences":
+        return addressedSession?.pages.addReferences(message.references);
+      case "pageRelations":
+        return addressedSession?.pages.setRelations(message.relations);
       case "command":
         return addressedSession?.runCommand(message.command);
       default:

@@ -3,7 +3,8 @@ import { serializeSelection } from "../src/clipboard/copy";
 import { pasteClipboard, pressKey, undoEdit } from "./support/actions";
 import { expectEdit, expectEqualToReopened, openReplica } from "./support/replica";
 
-const copyFrom = (source) => serializeSelection(openReplica(source).state.selection);
+const copySelection = (replica) => serializeSelection(replica.state.selection, replica);
+const copyFrom = (source) => copySelection(openReplica(source));
 
 describe("pasted text", () => {
   test.each([
@@ -81,7 +82,7 @@ describe("a copy", () => {
     const poll = { type: "poll", props: { options: ["yes"] }, runs: null };
     const source = openReplica([poll]);
     const target = openReplica("|");
-    pasteClipboard(serializeSelection(source.state.selection))(target);
+    pasteClipboard(copySelection(source))(target);
     expect(target.model.readBlock(target.model.getBlockIds()[0])).toMatchObject(poll);
   });
 });

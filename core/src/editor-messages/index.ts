@@ -1,12 +1,14 @@
 // The messages between the editor and its host, on both platforms. They hold only JSON values
 // and, in fields named `updates`, bytes, which the phone's bridge carries as base64.
-import type { DocumentSummary, DocumentTarget, PageProps, ProjectionDelta } from "../blocks";
+import type { DocumentTarget, PageProps, ProjectionDelta } from "../blocks";
 import type { ActionDescription, SelectionStatus } from "./actions";
 import type { CollaborationCommand, CollaborationMessage } from "./collaboration";
+import type { PageReference, PageRelations } from "./pages";
 import type { RequestMessage, ResponseMessage } from "./requests";
 
 export * from "./actions";
 export * from "./collaboration";
+export * from "./pages";
 export * from "./requests";
 
 export interface EditorConfig {
@@ -22,17 +24,15 @@ export interface EditorConfig {
   bottomInset: number;
 }
 
-/** What the editor shows of another page. */
-export interface PageReference {
-  id: string;
-  status: "available" | "trashed" | "unavailable";
-  summary: DocumentSummary | null;
+export interface TextCounts {
+  wordCount: number;
+  characterCount: number;
 }
 
 export type EditorCommand =
   | CollaborationCommand
   | { name: "runAction"; id: string }
-  | { name: "blur" }
+  | { name: "blur" | "openFind" | "openPageStyle" | "countText" }
   | { name: "focus"; target: "title" | "body" }
   | { name: "setPageProps"; props: Partial<PageProps> }
   | { name: "revealBlock"; blockId: string };
@@ -45,6 +45,8 @@ export type HostMessage =
       documentId: string;
       updates: Uint8Array[];
       isEditable: boolean;
+      /** The last "foldsChanged" of this document on this device. */
+      foldedBlockIds?: string[];
     }
   | { type: "close"; sessionId: string }
   /** Updates from other devices, tabs or screens. Some may be known already. */
@@ -52,6 +54,8 @@ export type HostMessage =
   /** The edit with this `sequence`, and all before it, are stored on the device. */
   | { type: "editStored"; sessionId: string; sequence: number }
   | ResponseMessage
+  | { type: "pageReferences"; sessionId: string; references: PageReference[] }
+  | { type: "pageRelations"; sessionId: string; relations: PageRelations }
   | { type: "configure"; config: EditorConfig }
   | { type: "command"; sessionId: string; command: EditorCommand };
 
@@ -76,7 +80,12 @@ export type EditorMessage =
   | { type: "selectionStatus"; sessionId: string; status: SelectionStatus }
   /** The host writes the clipboard, and then shows `confirmation` if there is one. */
   | { type: "copy"; sessionId: string; text: string; html?: string; confirmation?: string }
-  | { type: "openDocument"; sessionId: string; target: DocumentTarget }
+  /** Asks for "pageReferences" about these pages, now and whenever they change. */
+  | { type: "watchPages"; sessionId: string; ids: string[]; needsPreviews: boolean }
+  | { type: "foldsChanged"; sessionId: string; blockIds: string[] }
+  /** Answers the command "countText". */
+  | { type: "textCounts"; sessionId: string; page: TextCounts; selection: TextCounts | null }
+  | { type: "openDocument"; sessionId: string; target: DocumentTarget; isNew?: boolean }
   | { type: "openUrl"; sessionId: string; url: string }
   /** A message for the user, such as a limit that refused an edit. */
   | { type: "notice"; sessionId: string; message: string };

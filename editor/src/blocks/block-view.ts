@@ -44,3 +44,14 @@ export function createBlockView(
     },
   };
 }
+
+/** Leaves the events and DOM changes inside `controls` to the block's own code. */
+export function addControls(view: NodeView, controls: Element): NodeView {
+  // The default action would move the focus, which raises or dismisses the keyboard.
+  controls.addEventListener("mousedown", (event) => event.preventDefault());
+  return {
+    ...view,
+    stopEvent: (event) => event.composedPath().includes(controls),
+    ignoreMutation: ({ type, target }) => type !== "selection" && controls.contains(target),
+  };
+}

@@ -1,12 +1,12 @@
 import { findLanguage } from "@sheaf/formats/highlight";
-import { formatLineNumbers } from "@sheaf/formats/page";
 import { chainCommands, newlineInCode } from "prosemirror-commands";
-import type { Node } from "prosemirror-model";
 import type { Command } from "prosemirror-state";
+import { createCodeView } from "../code/code-view";
+import { createHighlightingPlugin } from "../code/highlighting";
+import { indentLines, insertIndentedLine, outdentLines } from "../code/indentation";
 import { findBlockWithCaretAt } from "../commands/join";
 import { insertParagraph, insertParagraphBelow } from "../commands/split";
 import { findBlockAfter, getBlockEnd, getIndent } from "../document/block-queries";
-import { createBlockView } from "./block-view";
 import {
   createBlockSpec,
   createShorthandRule,
@@ -14,13 +14,14 @@ import {
   type BlockDefinition,
 } from "./definition";
 
-const EXIT_SUFFIX = "\n\n";
+const TWO_BLANK_LINES = /\n[ \t]*\n[ \t]*$/;
 
 /** Enter after two empty lines leaves the block, since a virtual keyboard has no other way out. */
 const exitAfterEmptyLines: Command = (state, dispatch) => {
   const block = findBlockWithCaretAt(state, "end");
-  if (!block?.node.lastChild?.text?.endsWith(EXIT_SUFFIX)) return false;
-  const textEnd = state.selection.from - EXIT_SUFFIX.length;
+  const suffix = block && TWO_BLANK_LINES.exec(block.node.lastChild?.text ?? "")?.[0];
+  if (!suffix) return false;
+  const textEnd = state.selection.from - suffix.length;
   const tr = state.tr.delete(textEnd, state.selection.from);
   dispatch?.(insertParagraph(tr, textEnd + 1, getIndent(block.node)));
   return true;
@@ -42,16 +43,6 @@ const exitLastBlock: Command = (state, dispatch) => {
   return insertParagraphBelow(state, dispatch);
 };
 
-const insertIndentation: Command = (state, dispatch) => {
-  if (!state.selection.empty) return false;
-  dispatch?.(state.tr.insertText("  ").scrollIntoView());
-  return true;
-};
-
-function renderLineNumbers(dom: HTMLElement, node: Node): void {
-  dom.querySelector("pre")?.setAttribute("data-lines", formatLineNumbers(node.textContent));
-}
-
 export const codeBlock: BlockDefinition = {
   spec: createBlockSpec("code_block", {
     code: true,
@@ -61,15 +52,22 @@ export const codeBlock: BlockDefinition = {
         node,
         "div",
         { spellcheck: "false", autocorrect: "off", autocapitalize: "off" },
-        ["div", { class: "code" }, ["pre", ["code", 0]]],
+        [
+          "div",
+          { class: "code" },
+          ["div", { class: "code-header", contenteditable: "false" }],
+          ["pre", ["code", 0]],
+        ],
       ),
   }),
   keys: {
-    Enter: chainCommands(applyTypedLanguage, exitAfterEmptyLines, newlineInCode),
+    Enter: chainCommands(applyTypedLanguage, exitAfterEmptyLines, insertIndentedLine),
     "Shift-Enter": newlineInCode,
     ArrowDown: exitLastBlock,
-    Tab: insertIndentation,
+    Tab: indentLines,
+    "Shift-Tab": outdentLines,
   },
   inputRules: [createShorthandRule(/^```$/, "code_block")],
-  createView: () => (node) => createBlockView(node, renderLineNumbers),
+  createView: (context) => (node) => createCodeView(context, node),
+  createPlugins: () => [createHighlightingPlugin()],
 };

@@ -4,24 +4,31 @@ import { InputRule } from "prosemirror-inputrules";
 import type { NodeSpec } from "prosemirror-model";
 import { Selection, type Command } from "prosemirror-state";
 import {
-  addRow,
   CellSelection,
   deleteCellSelection,
   goToNextCell,
   isInTable,
   nextCell,
-  selectedRect,
   selectionCell,
 } from "prosemirror-tables";
 import { insertParagraphBelow } from "../commands/split";
 import { getIndent } from "../document/block-queries";
 import { createBlockNode } from "../document/conversion";
+import { createTableControlsPlugin } from "../tables/controls";
+import { getTableDirection } from "../tables/direction";
+import { insertLine } from "../tables/table-edits";
+import { createBlockView } from "./block-view";
 import {
   createBlockSpec,
   describeBlockElement,
   findBlockStartingAt,
   type BlockDefinition,
 } from "./definition";
+
+/** Automatic table layout treats `width` alone as a preference. */
+function formatWidthStyle(width: number): string {
+  return `width: ${width}px; min-width: ${width}px; max-width: ${width}px`;
+}
 
 /** The nodes inside a table. prosemirror-tables requires the span attributes, which stay 1. */
 export const TABLE_PART_SPECS: Record<string, NodeSpec> = {
@@ -44,20 +51,11 @@ export const TABLE_PART_SPECS: Record<string, NodeSpec> = {
     },
     toDOM: ({ attrs: { align, colwidth } }) => [
       "td",
-      { "data-align": align, style: colwidth && `width: ${colwidth[0]}px` },
+      { "data-align": align, style: colwidth && formatWidthStyle(colwidth[0]) },
       0,
     ],
   },
   cell_text: { content: "inline*", toDOM: () => ["div", { dir: "auto" }, 0] },
-};
-
-const appendRow: Command = (state, dispatch) => {
-  if (!isInTable(state)) return false;
-  const rect = selectedRect(state);
-  const tr = addRow(state.tr, rect, rect.map.height);
-  const $row = tr.doc.resolve(rect.tableStart + rect.table.content.size);
-  dispatch?.(tr.setSelection(Selection.near($row)).scrollIntoView());
-  return true;
 };
 
 const goToCellBelow: Command = (state, dispatch) => {
@@ -108,11 +106,14 @@ export const table: BlockDefinition = {
       ]),
   }),
   keys: {
-    Tab: chainCommands(goToNextCell(1), appendRow),
+    Tab: chainCommands(goToNextCell(1), insertLine("row", "end")),
     "Shift-Tab": goToNextCell(-1),
     Enter: chainCommands(goToCellBelow, insertParagraphBelow),
     Backspace: deleteCells,
     Delete: deleteCells,
   },
   inputRules: [shorthandRule],
+  createView: () => (initialNode) =>
+    createBlockView(initialNode, (dom, node) => dom.setAttribute("dir", getTableDirection(node))),
+  createPlugins: (context) => (context.isEditable ? [createTableControlsPlugin(context)] : []),
 };

@@ -1,3 +1,6 @@
+import { continueToggle, toggleFold } from "../folding/fold-commands";
+import { createFoldingPlugins } from "../folding/plugins";
+import { createToggleView } from "../folding/toggle-view";
 import {
   createBlockSpec,
   createShorthandRule,
@@ -12,11 +15,14 @@ export const toggle: BlockDefinition = {
       describeBlockElement(
         node,
         "div",
-        { "data-open": "" },
-        ["span", { class: "block-toggle", contenteditable: "false" }],
+        {},
+        ["button", { class: "block-toggle", type: "button", contenteditable: "false" }],
         ["div", { class: "block-text" }, 0],
       ),
   }),
   getPlaceholder: () => "Toggle",
+  keys: { Enter: continueToggle, "Mod-Enter": toggleFold() },
   inputRules: [createShorthandRule(/^>>\s$/, "toggle")],
+  createView: () => createToggleView,
+  createPlugins: createFoldingPlugins,
 };

@@ -1,13 +1,16 @@
-import { formatDocumentPath, getBlockText, readIndent, type Block } from "@sheaf/core/blocks";
+import { readIndent, type Block } from "@sheaf/core/blocks";
 import { serializeClipboardHtml } from "@sheaf/formats/html";
 import { serializeMarkdown, type WriteOptions } from "@sheaf/formats/markdown";
 import type { Node } from "prosemirror-model";
 import type { Selection } from "prosemirror-state";
 import { CellSelection } from "prosemirror-tables";
-import { PAGE_LINK_LABEL } from "../blocks/page-link";
+import type { EditorContext } from "../context";
 import { BLOCK_DEPTH, getIndent, listSelectedBlocks } from "../document/block-queries";
 import { readBlockNode } from "../document/conversion";
+import { resolvePage } from "../page-links/link-views";
 import type { ClipboardContent } from "./paste";
+
+type CopyContext = Pick<EditorContext, "pages" | "config">;
 
 function isInsideTextblock({ $from, $to }: Selection): boolean {
   return $from.parent.isTextblock && $from.sameParent($to);
@@ -43,18 +46,22 @@ export function readSelectedBlocks(selection: Selection): Block[] {
 }
 
 /** The text is Markdown, except for part of one block, which is usually pasted into a field. */
-export function serializeSelection(selection: Selection, origin: string): ClipboardContent {
+export function serializeSelection(
+  selection: Selection,
+  { pages, config }: CopyContext,
+): ClipboardContent {
   const options: WriteOptions = {
-    resolvePage: (target) => ({
-      title: PAGE_LINK_LABEL,
-      href: origin + formatDocumentPath(target),
-    }),
+    resolvePage: (target) => resolvePage(pages, target, config.origin),
+  };
+  const getAtomText = (node: Node) => {
+    if (node.type.name !== "page_mention") return node.textContent;
+    return resolvePage(pages, { documentId: node.attrs.documentId, blockId: null })?.title ?? "";
   };
   const blocks = readSelectedBlocks(selection);
   return {
     html: serializeClipboardHtml(blocks, options),
     text: isInsideTextblock(selection)
-      ? getBlockText(blocks[0]!)
+      ? selection.$from.doc.textBetween(selection.from, selection.to, null, getAtomText)
       : serializeMarkdown(blocks, options),
   };
 }

@@ -3,6 +3,11 @@ import { parseHtml } from "@sheaf/formats/html";
 import { parseDelimitedText, parseMarkdown } from "@sheaf/formats/markdown";
 import { TextSelection, type Transaction } from "prosemirror-state";
 import { replaceSelectionWithBlocks } from "../commands/insert-blocks";
+import { insertParagraph } from "../commands/split";
+import { getBlockEnd, getIndent } from "../document/block-queries";
+import { createBlockNode } from "../document/conversion";
+import { replaceSelectionWithMention } from "../page-links/insert-links";
+import { fillCells, findFirstSelectedCell, type CellLocation } from "../tables/table-edits";
 
 export interface ClipboardContent {
   text: string;
@@ -47,6 +52,14 @@ function parseRichContent(
   return text.includes("\n") ? blocks : adaptSingleLine(text, blocks, isInsideText);
 }
 
+/** One table fills the cells from `cell` on. A grid that was divided into several goes below. */
+function pasteTables(tr: Transaction, cell: CellLocation, tables: Block[]): Transaction {
+  if (tables.length === 1)
+    return fillCells(tr, cell, createBlockNode(tr.doc.type.schema, tables[0]!));
+  insertParagraph(tr, getBlockEnd(cell.table), getIndent(cell.table.node));
+  return replaceSelectionWithBlocks(tr, tables);
+}
+
 /** Replaces the selection of `tr` with the clipboard's content. */
 export function pasteContent(
   tr: Transaction,
@@ -65,9 +78,14 @@ export function pasteContent(
   if (hasSelectedText && !isPlainText && isSafeHref(href) && !/\s/.test(href)) {
     return tr.addMark(selection.from, selection.to, parent.type.schema.mark("link", { href }));
   }
+  const target = !isPlainText && parent.isTextblock && parseDocumentUrl(href, origin);
+  if (target) return replaceSelectionWithMention(tr, target).scrollIntoView();
 
   const isInsideText = parent.isTextblock && parent.content.size > selection.to - selection.from;
   const blocks = isPlainText ? [] : parseRichContent({ ...content, text }, origin, isInsideText);
+  const cell = findFirstSelectedCell(selection);
+  if (cell && blocks.length && blocks.every(({ table }) => table))
+    return pasteTables(tr, cell, blocks);
   // Text that parses to nothing, such as spaces or a link definition, is pasted as it is.
   return replaceSelectionWithBlocks(tr, blocks.length || !text ? blocks : parsePlainText(text));
 }

@@ -11,9 +11,13 @@ function readDataTransfer(data: DataTransfer): ClipboardContent {
   return { html, text: data.getData("text/plain") || data.getData("text/uri-list") };
 }
 
-function copySelection({ state }: EditorView, event: ClipboardEvent, origin: string): boolean {
+function copySelection(
+  { state }: EditorView,
+  event: ClipboardEvent,
+  context: EditorContext,
+): boolean {
   if (state.selection.empty || !event.clipboardData) return false;
-  const { html, text } = serializeSelection(state.selection, origin);
+  const { html, text } = serializeSelection(state.selection, context);
   event.clipboardData.setData("text/html", html);
   event.clipboardData.setData("text/plain", text);
   event.preventDefault();
@@ -29,9 +33,9 @@ export function createClipboardPlugin(context: EditorContext): Plugin {
         keydown(_view, event) {
           isPlainText = event.shiftKey && (event.ctrlKey || event.metaKey) && event.code === "KeyV";
         },
-        copy: (view, event) => copySelection(view, event, context.config.origin),
+        copy: (view, event) => copySelection(view, event, context),
         cut(view, event) {
-          if (!copySelection(view, event, context.config.origin)) return false;
+          if (!copySelection(view, event, context)) return false;
           view.dispatch(
             deleteSelectedContent(view.state.tr).scrollIntoView().setMeta("uiEvent", "cut"),
           );

@@ -14,6 +14,7 @@ import {
   getBlockEnd,
   getIndent,
 } from "../document/block-queries";
+import { isBlockHidden } from "../folding/fold-state";
 import { setBlockType } from "./block-type";
 import { deleteSelectedContent } from "./delete-selection";
 import { outdentBlocks } from "./indent";
@@ -31,10 +32,11 @@ export const insertParagraphBelow: Command = (state, dispatch) => {
   return true;
 };
 
-/** Puts the caret at the end, in a new paragraph if the last block is not prose. */
-export const selectDocumentEnd: Command = ({ doc, tr }, dispatch) => {
-  const last = findBlockBefore(doc, doc.content.size)?.node;
-  if (last?.isTextblock && !last.type.spec.code)
+/** Puts the caret at the end, in a new paragraph if the last block is not visible prose. */
+export const selectDocumentEnd: Command = (state, dispatch) => {
+  const { doc, tr } = state;
+  const last = findBlockBefore(doc, doc.content.size);
+  if (last?.node.isTextblock && !last.node.type.spec.code && !isBlockHidden(state, last.pos))
     dispatch?.(tr.setSelection(Selection.atEnd(doc)).scrollIntoView());
   else dispatch?.(insertParagraph(tr, doc.content.size - 1));
   return true;

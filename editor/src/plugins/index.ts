@@ -10,6 +10,8 @@ import { createClipboardPlugin } from "../clipboard/plugin";
 import { createCommentsPlugin } from "../collaboration/comments-plugin";
 import { createPresencePlugin } from "../collaboration/presence-plugin";
 import type { EditorContext } from "../context";
+import { createFindPlugin } from "../find/plugin";
+import { createPageHeaderPlugin } from "../page-style/page-header";
 import { createSuggestionPlugin } from "../suggestions/plugin";
 import { createEditGuardPlugin } from "./edit-guard";
 import { createKeyPlugins } from "./keys";
@@ -17,6 +19,7 @@ import { createLinkClicksPlugin } from "./link-clicks";
 import { createPlaceholderPlugin } from "./placeholder";
 import { createRangeInputPlugin } from "./range-input";
 import { createShorthandPlugins } from "./shorthand";
+import { createTextDirectionPlugin } from "./text-direction";
 import { createWindowingPlugin } from "./windowing";
 
 function createBlockViewsPlugin(context: EditorContext): Plugin {
@@ -35,6 +38,9 @@ export function createBodyPlugins(context: EditorContext): Plugin[] {
     createWindowingPlugin(context),
     createSuggestionPlugin(context),
     createActionReporterPlugin(context),
+    createFindPlugin(context),
+    createPageHeaderPlugin(context),
+    createTextDirectionPlugin(),
     createBlockViewsPlugin(context),
     ...Object.values(BLOCK_DEFINITIONS).flatMap((each) => each.createPlugins?.(context) ?? []),
     createLinkClicksPlugin(context),

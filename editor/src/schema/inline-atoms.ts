@@ -1,7 +1,5 @@
-import { formatDocumentPath } from "@sheaf/core/blocks";
 import type { InlineAtomAttrs, InlineAtomType, JsonObject } from "@sheaf/core/blocks";
 import type { NodeSpec } from "prosemirror-model";
-import { PAGE_LINK_LABEL } from "../blocks/page-link";
 
 type InlineAtomSpecs = {
   /** `readAttrs` validates the stored attributes, which are untrusted. */
@@ -30,11 +28,7 @@ export const INLINE_ATOM_SPECS: InlineAtomSpecs = {
       documentId: readId(stored.documentId) ?? "",
       blockId: readId(stored.blockId),
     }),
-    toDOM: ({ attrs: { documentId, blockId } }) => [
-      "a",
-      { class: "page-mention", href: formatDocumentPath({ documentId, blockId }) },
-      PAGE_LINK_LABEL,
-    ],
+    toDOM: () => ["span", {}], // `createLinkView` fills it.
   },
 };
 

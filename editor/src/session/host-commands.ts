@@ -6,6 +6,9 @@ import { runAction } from "../actions/action";
 import { runCollaborationCommand } from "../collaboration/commands";
 import type { EditorContext } from "../context";
 import { findBlockById } from "../document/block-queries";
+import { countText } from "../document/word-count";
+import { openFind } from "../find/find-state";
+import { openPageStyle } from "../page-style/page-header";
 
 function revealBlock({ binding }: EditorContext, view: EditorView, blockId: string): void {
   // A block that was joined onto another is revealed as part of that one.
@@ -23,6 +26,15 @@ function blurEditor({ frame }: EditorContext): void {
   if (element instanceof HTMLElement && frame.scroller.contains(element)) element.blur();
 }
 
+function sendTextCounts(context: EditorContext): void {
+  const { doc, selection } = context.binding.state;
+  context.send({
+    type: "textCounts",
+    page: countText(doc.content),
+    selection: selection.empty ? null : countText(selection.content().content),
+  });
+}
+
 export function runHostCommand(
   context: EditorContext,
   view: EditorView,
@@ -38,6 +50,12 @@ export function runHostCommand(
       return command.target === "title" ? context.focusTitle() : context.focusBody();
     case "blur":
       return blurEditor(context);
+    case "openFind":
+      return void openFind(view.state, view.dispatch);
+    case "openPageStyle":
+      return openPageStyle(context);
+    case "countText":
+      return sendTextCounts(context);
     case "revealBlock":
       return revealBlock(context, view, command.blockId);
     case "startComment":

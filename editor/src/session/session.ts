@@ -4,7 +4,7 @@ import type {
   EditorMessage,
   HostMessage,
 } from "@sheaf/core/editor-messages";
-import { openDocumentModel, readPageProps } from "@sheaf/core/model";
+import { openDocumentModel } from "@sheaf/core/model";
 import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import { EDITOR_ACTIONS } from "../actions";
@@ -13,6 +13,7 @@ import type { HistoryDirection } from "../binding/history";
 import { selectDocumentEnd } from "../commands/split";
 import type { EditorContext, SessionMessage } from "../context";
 import { OverlayLayer } from "../overlays/layer";
+import { PageDirectory } from "../page-links/page-directory";
 import { schema } from "../schema";
 import { createBodyView, getScrollProps } from "./body-view";
 import { flushDomSelection } from "./dom-selection";
@@ -34,6 +35,8 @@ export class Session implements EditorContext {
   readonly binding: Binding;
   readonly frame: PageFrame;
   readonly host = new HostRequests((message) => this.send(message));
+  readonly pages = new PageDirectory();
+  readonly initialFoldedIds: readonly string[];
   readonly actions = EDITOR_ACTIONS;
   readonly overlays: OverlayLayer;
   config: EditorConfig;
@@ -55,13 +58,13 @@ export class Session implements EditorContext {
     this.id = message.sessionId;
     this.documentId = message.documentId;
     this.isEditable = message.isEditable;
+    this.initialFoldedIds = message.foldedBlockIds ?? [];
     this.frame = frame;
     this.config = config;
     this.#sendToHost = send;
     this.overlays = new OverlayLayer(this);
     this.binding = new Binding(openDocumentModel(message.updates), schema);
     this.#reporter = new EditReporter(this);
-    this.#showPageStyle();
     this.#title = createTitleView(this);
     this.#body = createBodyView(this);
     this.#addListeners();
@@ -143,7 +146,6 @@ export class Session implements EditorContext {
         this.#reporter.scheduleReport();
       },
     };
-    binding.model.page.observe(() => this.#showPageStyle());
     this.#resizeObserver.observe(frame.scroller);
     const { signal } = this.#listeners;
     frame.paper.addEventListener("mousedown", (event) => this.#focusBelowBody(event), { signal });
@@ -152,10 +154,6 @@ export class Session implements EditorContext {
 
   #isComposing(): boolean {
     return !this.#listeners.signal.aborted && (this.#title.composing || this.#body.composing);
-  }
-
-  #showPageStyle(): void {
-    this.frame.page.dataset.style = readPageProps(this.binding.model).style;
   }
 
   /** The virtual keyboard either shrinks the editor or covers part of it. */

@@ -1,3 +1,9 @@
+import { BLOCK_CONTROL_STYLES } from "../blocks/styles";
+import { FIND_STYLES } from "../find/styles";
+import { PAGE_LINK_STYLES } from "../page-links/styles";
+import { PAGE_STYLE_STYLES } from "../page-style/styles";
+import { TABLE_CONTROL_STYLES } from "../tables/styles";
+
 /** Rules that only the editor needs. They include what ProseMirror requires of its host. */
 export const EDITOR_STYLESHEET = `
 .editor-scroller {
@@ -50,4 +56,9 @@ img.ProseMirror-separator { display: inline; margin: 0; border: 0; }
 @keyframes editor-caret-blink { to { visibility: hidden; } }
 
 .ProseMirror .block-checkbox:enabled, .ProseMirror a[href] { cursor: pointer; }
-.ProseMirror .block-checkbox, .ProseMirror .callout-icon { -webkit-user-select: none; user-select: none; }`;
+.ProseMirror .block-checkbox, .ProseMirror .callout-icon { -webkit-user-select: none; user-select: none; }
+${BLOCK_CONTROL_STYLES}
+${TABLE_CONTROL_STYLES}
+${PAGE_LINK_STYLES}
+${PAGE_STYLE_STYLES}
+${FIND_STYLES}`;

@@ -7,6 +7,9 @@ import { EDITOR_ACTIONS } from "../../src/actions";
 import { Binding } from "../../src/binding/binding";
 import { listBlocks } from "../../src/document/block-queries";
 import { getInlineText } from "../../src/document/inline-text";
+import { createFindPlugin } from "../../src/find/plugin";
+import { createFoldingPlugins } from "../../src/folding/plugins";
+import { PageDirectory } from "../../src/page-links/page-directory";
 import { createEditGuardPlugin } from "../../src/plugins/edit-guard";
 import { createKeyPlugins } from "../../src/plugins/keys";
 import { createRangeInputPlugin } from "../../src/plugins/range-input";
@@ -18,6 +21,8 @@ import { encodeDocument, formatState } from "./notation";
 export class Replica extends Binding {
   messages = [];
   isTitleFocused = false;
+  pages = new PageDirectory();
+  config = { origin: "https://sheaf.test" };
 
   constructor(
     update,
@@ -37,6 +42,7 @@ export class Replica extends Binding {
     const context = {
       isEditable,
       binding: this,
+      initialFoldedIds: [],
       actions: EDITOR_ACTIONS,
       send: (message) => this.messages.push(message),
       focusTitle: () => (this.isTitleFocused = true),
@@ -44,6 +50,8 @@ export class Replica extends Binding {
     };
     this.setPlugins([
       createEditGuardPlugin(context),
+      ...createFoldingPlugins(context),
+      createFindPlugin(context),
       createRangeInputPlugin(),
       ...createShorthandPlugins(),
       ...createKeyPlugins(context),

@@ -2,3 +2,4 @@ export type { ReadOptions, ResolvedPage, WriteOptions } from "../content/options
 export { parseHtml } from "./reader/parse-html";
 export { serializeClipboardHtml } from "./writer/clipboard";
 export { type PageHtmlOptions, renderPageFragment, renderPageHtml } from "./writer/page";
+export { renderIcon, renderMention, renderPageLink } from "./writer/page-links";

@@ -1,0 +1,79 @@
+import Image from "@lucide/icons/icons/image";
+import Palette from "@lucide/icons/icons/palette";
+import Shapes from "@lucide/icons/icons/shapes";
+import type { PageProps } from "@sheaf/core/blocks";
+import { readPageProps } from "@sheaf/core/model";
+import { getCoverSvg } from "@sheaf/formats/covers";
+import { renderIcon } from "@sheaf/formats/html";
+import { isEmojiIcon } from "@sheaf/formats/icons";
+import { Plugin } from "prosemirror-state";
+import type { EditorContext } from "../context";
+import { createFixedAnchor } from "../overlays/anchors";
+import { buildIconSvg, type IconData } from "../overlays/icon";
+import { createButton, createElement } from "../session/elements";
+import { openStylePanel, type StyleTab } from "./style-panel";
+
+function createHeaderParts(context: EditorContext, { icon, cover }: PageProps): HTMLElement[] {
+  function createPart(tab: StyleTab, className: string, label: string, html: string): HTMLElement {
+    // A fixed anchor, because each choice replaces the button and can move the title.
+    const openPanel = (button: Element) =>
+      openStylePanel(context, tab, createFixedAnchor(button.getBoundingClientRect()));
+    const part = context.isEditable
+      ? createButton({ className, label, onClick: openPanel })
+      : createElement("div", className);
+    part.innerHTML = html;
+    return part;
+  }
+
+  function createTextButton(tab: StyleTab, buttonIcon: IconData, label: string): HTMLElement {
+    return createPart(tab, "paper-button", label, buildIconSvg(buttonIcon) + label);
+  }
+
+  const parts: HTMLElement[] = [];
+  const buttons = createElement("div", "page-header-buttons");
+  const coverSvg = getCoverSvg(cover);
+  if (coverSvg) parts.push(createPart("cover", "page-cover", "Change cover", coverSvg));
+  else buttons.append(createTextButton("cover", Image, "Add cover"));
+  if (icon) {
+    const iconPart = createPart("icon", "page-icon", "Change icon", renderIcon(icon));
+    iconPart.toggleAttribute("data-emoji", isEmojiIcon(icon));
+    parts.push(iconPart);
+  } else {
+    buttons.prepend(createTextButton("icon", Shapes, "Add icon"));
+  }
+  buttons.append(createTextButton("style", Palette, "Page style"));
+  return context.isEditable ? [...parts, buttons] : parts;
+}
+
+/** Shows the page's style, and its cover and icon above the title. */
+export function createPageHeaderPlugin(context: EditorContext): Plugin {
+  const { frame, binding } = context;
+  const header = createElement("div", "page-header");
+
+  function renderHeader(): void {
+    const page = readPageProps(binding.model);
+    frame.page.dataset.style = page.style;
+    header.replaceChildren(...createHeaderParts(context, page));
+  }
+
+  return new Plugin({
+    view() {
+      renderHeader();
+      frame.paper.prepend(header);
+      binding.model.page.observe(renderHeader);
+      return {
+        destroy() {
+          binding.model.page.unobserve(renderHeader);
+          header.remove();
+        },
+      };
+    },
+  });
+}
+
+/** For the host's menu, which is above the editor's top right corner. */
+export function openPageStyle(context: EditorContext): void {
+  if (!context.isEditable) return;
+  const { right, top } = context.frame.scroller.getBoundingClientRect();
+  openStylePanel(context, "style", createFixedAnchor(new DOMRect(right, top)));
+}
