@@ -29,7 +29,8 @@ export async function listVersions(
     })
     .from(versions)
     .where(and(eq(versions.documentId, documentId), lte(createdAt, until)))
-    .orderBy(desc(createdAt), id);
+    .orderBy(desc(createdAt), id)
+    .limit(limit);
 }
 
 /** Adds a version, unless the one before it has the same content. */
