@@ -11,6 +11,8 @@ export const TOPICS = [
   "comments",
   "notifications",
   "publicLinks",
+  /** Content of closed documents has arrived. */
+  "pulls",
   /** Any document's record, role or appearance. */
   "documents",
   /** Any document's block rows or preview. It changes with every keystroke. */

@@ -91,6 +91,8 @@ export const documents = sqliteTable(
     serverRevision: counter(),
     /** `content_updates` holds every revision up to this one. */
     localRevision: counter(),
+    /** The last revision at which content arrived from another device. */
+    receivedRevision: counter(),
     isDownloaded: flag(),
     /** Changes when the local bytes are discarded, which invalidates edits and pulls in flight. */
     generation: text()

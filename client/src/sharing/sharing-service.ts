@@ -5,9 +5,11 @@ import { isInList, isOutsideTrash } from "../database/expressions";
 import { documents, invitations, members } from "../database/schema";
 import type { Database } from "../database/store";
 import { listDocuments, readDocumentsWithPaths, type DocumentItem } from "../documents/queries";
+import { PreferenceService } from "../preferences/preference-service";
 import type { SyncEngine } from "../sync/sync-engine";
 import { parseInput } from "../validation";
 import { publicLinks } from "./schema";
+import { listChangedIds, recordVisit } from "./visits";
 
 export type Member = typeof members.$inferSelect;
 export type Invitation = typeof invitations.$inferSelect;
@@ -21,9 +23,11 @@ export interface PublicLink {
 export class SharingService {
   readonly #db: Database;
   readonly #sync: SyncEngine;
+  readonly #preferences: PreferenceService;
 
-  constructor({ store }: ClientContext, sync: SyncEngine) {
-    this.#db = store.db;
+  constructor(context: ClientContext, sync: SyncEngine) {
+    this.#db = context.store.db;
+    this.#preferences = new PreferenceService(context);
     this.#sync = sync;
   }
 
@@ -68,6 +72,15 @@ export class SharingService {
     });
   }
 
+  /** Shared pages that changed since the last visit, and their ancestors. Topics: pulls, preferences. */
+  async listChangedIds(): Promise<string[]> {
+    return listChangedIds(this.#db, (id) => this.#sync.hasRoom(id));
+  }
+
+  async recordVisit(documentId: string): Promise<void> {
+    await recordVisit(this.#db, this.#preferences, documentId);
+  }
+
   /** Topic: invitations. */
   async listInvitations(): Promise<Invitation[]> {
     return this.#db.select().from(invitations).orderBy(desc(invitations.createdAt));
@@ -97,6 +110,15 @@ export class SharingService {
     return link?.token ? { token: link.token, includesSubPages: link.includesSubPages } : null;
   }
 
+  /** An ancestor whose public link includes the document. Topics: publicLinks, documents. */
+  async findPublicAncestor(documentId: string): Promise<DocumentItem | null> {
+    const [document] = await readDocumentsWithPaths(this.#db, [documentId]);
+    for (const ancestor of document?.path ?? []) {
+      if ((await this.getPublicLink(ancestor.id))?.includesSubPages) return ancestor;
+    }
+    return null;
+  }
+
   /** Null `options` turn the link off. */
   async setPublicLink(
     documentId: string,
@@ -111,6 +133,8 @@ export class SharingService {
 
   async acceptInvitation(memberId: string): Promise<void> {
     await this.#sync.runCommand({ method: "POST", path: `/members/${memberId}/accept` });
+    // The page may be on screen already, with a socket that is waiting after being refused.
+    this.#sync.resume();
   }
 
   async setRole(memberId: string, role: MemberRole): Promise<void> {

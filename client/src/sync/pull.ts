@@ -44,6 +44,7 @@ export function storeRevisions(
   updateDocumentRow(tx, document.id, {
     localRevision: revision,
     serverRevision: Math.max(revision, document.serverRevision),
+    receivedRevision: updates.length > 0 ? revision : undefined,
     isDownloaded: true,
     isProjectionStale: updates.length > 0 || !document.isDownloaded ? true : undefined,
   });
@@ -72,7 +73,7 @@ async function applyPullResponse(
     storeRevisions(tx, state, pulled.revision, pulled.updates, now);
     for (const { entity, id, record } of pulled.records) getRecord(entity, id).receiveState(record);
   }
-  tx.markChanged("sync");
+  tx.markChanged("sync", "pulls");
 }
 
 async function pull(

@@ -68,3 +68,16 @@ export interface SessionInfo {
 export function getDisplayName(user: Pick<User, "displayName" | "email">): string {
   return user.displayName || user.email.replace(/@.*/, "");
 }
+
+/** Reads typed or pasted addresses, also as `Name <address>`. Throws an error that names a bad one. */
+export function parseEmailList(text: string): string[] {
+  const entries = text
+    .replace(/"[^"@]*"/g, "")
+    .split(/[,;\n]/)
+    .flatMap((entry) => entry.replace(/^[^<@]*<([^<>]*)>/, "$1 ").split(/\s+/))
+    .filter((entry) => entry !== "");
+  if (entries.length === 0) throw new Error("Enter an email address");
+  const invalidEntry = entries.find((entry) => !emailSchema.isValidSync(entry));
+  if (invalidEntry) throw new Error(`“${invalidEntry}” isn’t a valid email address`);
+  return [...new Set(entries.map((entry) => emailSchema.cast(entry)))];
+}

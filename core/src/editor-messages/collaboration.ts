@@ -1,13 +1,14 @@
 import type { Cursor, Presence } from "../protocol";
 import type { CommentAnchor } from "../records";
 
+/** The editor action that sends "commentRequested", for the selection or else the caret's block. */
+export const COMMENT_ACTION = { id: "comment", shortcut: "Mod+Shift+M" };
+
 export interface ThreadAnchor extends CommentAnchor {
   id: string;
 }
 
 export type CollaborationCommand =
-  /** Answered by "commentRequested", for the selection or else the caret's block. */
-  | { name: "startComment" }
   /** Replaces the threads that are highlighted. */
   | { name: "setThreads"; threads: ThreadAnchor[] }
   /** Emphasises a thread's highlight, and scrolls to it if it is out of view. */

@@ -1,3 +1,4 @@
+import { COLLABORATION_ACTIONS } from "../collaboration/actions";
 import { PAGE_LINK_ACTIONS } from "../page-links/actions";
 import { TABLE_ACTIONS } from "../tables/actions";
 import type { EditorAction } from "./action";
@@ -12,4 +13,5 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
   ...INSERTION_ACTIONS,
   ...TABLE_ACTIONS,
   ...FORMAT_ACTIONS,
+  ...COLLABORATION_ACTIONS,
 ];

@@ -2,7 +2,7 @@ import type { CollaborationCommand } from "@sheaf/core/editor-messages";
 import type { EditorView } from "prosemirror-view";
 import type { EditorContext } from "../context";
 import { findCurrentBlock } from "./comment-anchors";
-import { commentsKey, startComment } from "./comments-plugin";
+import { commentsKey } from "./comments-plugin";
 import { presenceKey } from "./presence-plugin";
 
 function isBlockInView(
@@ -29,9 +29,6 @@ export function runCollaborationCommand(
   if (!comments || !presence) throw new Error("The view lacks the comments or presence plugin");
 
   switch (command.name) {
-    case "startComment":
-      startComment(context);
-      return null;
     case "setThreads":
       comments.setThreads(command.threads);
       view.dispatch(view.state.tr);

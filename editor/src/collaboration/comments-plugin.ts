@@ -4,19 +4,12 @@ import { Decoration, DecorationSet } from "prosemirror-view";
 import type { EditorContext } from "../context";
 import { getBlockId } from "../document/block-queries";
 import { getRenderedChunks } from "../plugins/windowing";
-import { createCommentAnchor } from "./comment-anchors";
 import { ThreadIndex } from "./thread-index";
 
 /** Work that grows with the document or its threads waits for this pause in typing. */
 const IDLE_DELAY_MS = 400;
 
 export const commentsKey = new PluginKey<CommentHighlights>("comments");
-
-/** Asks the host for a new thread on the selection or, without one, on the caret's block. */
-export function startComment(context: EditorContext): void {
-  const { model, state } = context.binding;
-  context.send({ type: "commentRequested", anchor: createCommentAnchor(model, state.selection) });
-}
 
 class CommentHighlights {
   readonly index: ThreadIndex;

@@ -58,7 +58,6 @@ export function runHostCommand(
       return sendTextCounts(context);
     case "revealBlock":
       return revealBlock(context, view, command.blockId);
-    case "startComment":
     case "setThreads":
     case "activateThread":
     case "setPresence":
