@@ -104,6 +104,25 @@ test("edits that the worker never received reach a tab that stays open", async (
   await expect(getBody(secondTab)).toHaveText("First and lastSecond");
 });
 
+test("the owner closes the socket of a document whose tab has closed", async ({
+  page,
+  device,
+  account,
+}) => {
+  const id = await account.createDocument("Recipes");
+  await page.goto("/");
+  await waitUntilSynced(page);
+  const [socket, tab] = await Promise.all([
+    page.waitForEvent("websocket", (candidate) => candidate.url().endsWith(`/ws/doc/${id}`)),
+    device.openTab(`/doc/${id}`),
+  ]);
+  await expect(getBody(tab)).toBeVisible();
+
+  await tab.close();
+
+  await expect.poll(() => socket.isClosed()).toBe(true);
+});
+
 test("a hidden owner hands the database to a visible tab, and stays up to date", async ({
   page,
   secondTab,
