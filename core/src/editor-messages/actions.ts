@@ -1,8 +1,10 @@
+import type { HighlightColor } from "../blocks";
+
 /**
- * Where an action is offered besides the command palette: the "/" menu, the "Turn into" menu, the
- * formatting bubble or the context menu. The keyboard bar shows "bubble" and "turnInto" actions.
+ * Where an action is offered besides the command palette: the "/" menu, the formatting bubble, the
+ * context menu, or the choices of "Turn into" and "Highlight".
  */
-export type ActionSurface = "slash" | "turnInto" | "bubble" | "context";
+export type ActionSurface = "slash" | "bubble" | "context" | "turnInto" | "highlight";
 
 /** What the host knows of an editor action. */
 export interface ActionDescription {
@@ -13,6 +15,10 @@ export interface ActionDescription {
   surfaces: ActionSurface[];
   /** Such as "Mod+Shift+M". */
   shortcut?: string;
+  /** Offers it in a document that the user cannot edit, and binds its shortcut outside the body. */
+  allowsReadOnly?: boolean;
+  /** Drawn instead of the icon, where there is no room for the label. */
+  swatch?: HighlightColor;
   /** SVG markup in `currentColor`. */
   iconSvg: string;
 }

@@ -5,11 +5,13 @@ import type { ActionDescription, SelectionStatus } from "./actions";
 import type { CollaborationCommand, CollaborationMessage } from "./collaboration";
 import type { PageReference, PageRelations } from "./pages";
 import type { RequestMessage, ResponseMessage } from "./requests";
+import type { BlockMove, OutlinePatch } from "./view";
 
 export * from "./actions";
 export * from "./collaboration";
 export * from "./pages";
 export * from "./requests";
+export * from "./view";
 
 export interface EditorConfig {
   theme: "light" | "dark";
@@ -34,6 +36,8 @@ export type EditorCommand =
   | { name: "runAction"; id: string }
   | { name: "blur" | "openFind" | "openPageStyle" | "countText" }
   | { name: "focus"; target: "title" | "body" }
+  | { name: "watchOutline"; isWatched: boolean }
+  | { name: "moveBlocks"; move: BlockMove }
   | { name: "setPageProps"; props: Partial<PageProps> }
   | { name: "revealBlock"; blockId: string };
 
@@ -47,6 +51,8 @@ export type HostMessage =
       isEditable: boolean;
       /** The last "foldsChanged" of this document on this device. */
       foldedBlockIds?: string[];
+      /** The last "viewState" of this document's tab. */
+      viewState?: string;
     }
   | { type: "close"; sessionId: string }
   /** Updates from other devices, tabs or screens. Some may be known already. */
@@ -78,6 +84,13 @@ export type EditorMessage =
   | CollaborationMessage
   | { type: "actions"; sessionId: string; actions: ActionDescription[] }
   | { type: "selectionStatus"; sessionId: string; status: SelectionStatus }
+  | { type: "outline"; sessionId: string; patch: OutlinePatch }
+  /** Asks for another zoom. Null is the default zoom. */
+  | { type: "zoom"; sessionId: string; percent: number | null }
+  /** The scroll position and the caret, in a form that only the editor reads. */
+  | { type: "viewState"; sessionId: string; documentId: string; viewState: string }
+  /** A long press has picked up a block. */
+  | { type: "blockLifted"; sessionId: string }
   /** The host writes the clipboard, and then shows `confirmation` if there is one. */
   | { type: "copy"; sessionId: string; text: string; html?: string; confirmation?: string }
   /** Asks for "pageReferences" about these pages, now and whenever they change. */

@@ -1,5 +1,5 @@
 // What the editor can ask its host. Parameters and results hold only JSON values.
-import type { DocumentSummary } from "../blocks";
+import type { Block, DocumentSummary } from "../blocks";
 
 export interface PageSuggestion {
   id: string;
@@ -11,6 +11,10 @@ export interface PageSuggestion {
 export interface EditorRequests {
   /** An empty query gives recent pages. */
   searchPages: { params: { query: string }; result: PageSuggestion[] };
+  /** Lets the user choose another page for some blocks. The result is its id. */
+  pickMoveTarget: { params: null; result: string | null };
+  /** Resolves once the blocks are stored on the device. */
+  appendBlocks: { params: { documentId: string; blocks: Block[] }; result: null };
   /** Creates a sub-page of the open document. */
   createPage: { params: { id: string; title: string }; result: null };
 }

@@ -10,8 +10,8 @@ export interface EditorAction extends Omit<ActionDescription, "iconSvg"> {
   shorthand?: string;
   /** Other words that find it in the "/" menu. */
   keywords?: string[];
-  /** Offers it in a document that the user cannot edit. */
-  allowsReadOnly?: boolean;
+  /** Defaults to true. If false, the key is left to the app. */
+  handlesShortcut?(state: EditorState): boolean;
   isDestructive?: boolean;
   /** Defaults to true. It runs after each state change, so it must not walk the document. */
   isEnabled?(state: EditorState, context: EditorContext): boolean;

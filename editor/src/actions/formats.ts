@@ -1,3 +1,4 @@
+import Ban from "@lucide/icons/icons/ban";
 import Bold from "@lucide/icons/icons/letter-b";
 import CodeXml from "@lucide/icons/icons/code-xml";
 import Highlighter from "@lucide/icons/icons/highlighter";
@@ -5,11 +6,12 @@ import Italic from "@lucide/icons/icons/italic";
 import RemoveFormatting from "@lucide/icons/icons/remove-formatting";
 import Strikethrough from "@lucide/icons/icons/strikethrough";
 import Underline from "@lucide/icons/icons/underline";
-import type { Marks } from "@sheaf/core/blocks";
+import { HIGHLIGHT_COLORS, type HighlightColor, type Marks } from "@sheaf/core/blocks";
 import {
   canFormatSelection,
   clearFormatting,
   findSelectionMark,
+  setHighlight,
   toggleNamedMark,
 } from "../commands/marks";
 import type { IconData } from "../overlays/icon";
@@ -34,6 +36,21 @@ function defineMark(
   };
 }
 
+function defineHighlight(color: HighlightColor | null): EditorAction {
+  const name = color ? color.charAt(0).toUpperCase() + color.slice(1) : "No";
+  return {
+    id: `highlight.${color ?? "none"}`,
+    label: `${name} highlight`,
+    icon: color ? Highlighter : Ban,
+    swatch: color ?? undefined,
+    group: "Format",
+    surfaces: ["highlight"],
+    isEnabled: (state) => !state.selection.empty && canFormatSelection(state),
+    isActive: (state) => (findSelectionMark(state, "highlight")?.attrs.color ?? null) === color,
+    run: wrapCommand(setHighlight(color)),
+  };
+}
+
 export const FORMAT_ACTIONS: EditorAction[] = [
   defineMark("bold", "Bold", Bold, "Mod+B"),
   defineMark("italic", "Italic", Italic, "Mod+I"),
@@ -41,6 +58,7 @@ export const FORMAT_ACTIONS: EditorAction[] = [
   defineMark("strike", "Strikethrough", Strikethrough, "Mod+Shift+S"),
   defineMark("code", "Inline code", CodeXml, "Mod+E"),
   defineMark("highlight", "Highlight", Highlighter, "Mod+Shift+H"),
+  ...[...HIGHLIGHT_COLORS, null].map(defineHighlight),
   {
     id: "clearFormatting",
     label: "Clear formatting",

@@ -1,8 +1,23 @@
-import type { SelectionStatus } from "@sheaf/core/editor-messages";
-import { Plugin } from "prosemirror-state";
+import type { ActionDescription, SelectionStatus } from "@sheaf/core/editor-messages";
+import type { Plugin } from "prosemirror-state";
 import type { EditorContext } from "../context";
 import { buildIconSvg } from "../overlays/icon";
-import { listEnabledActions } from "./action";
+import { createListenerPlugin } from "../plugins/listeners";
+import { listEnabledActions, type EditorAction } from "./action";
+
+function describeAction(action: EditorAction): ActionDescription {
+  const { id, label, group, surfaces, shortcut, allowsReadOnly, swatch, icon } = action;
+  return {
+    id,
+    label,
+    group,
+    surfaces,
+    shortcut,
+    allowsReadOnly,
+    swatch,
+    iconSvg: buildIconSvg(icon),
+  };
+}
 
 function getFocusedPart({ frame, view }: EditorContext): SelectionStatus["focus"] {
   if (document.activeElement === view.dom) return "body";
@@ -28,10 +43,7 @@ export function createActionReporterPlugin(context: EditorContext): Plugin {
   function sendReport(): void {
     frameId = 0;
     if (reportedJson === null) {
-      const actions = context.actions.map(({ id, label, group, surfaces, shortcut, icon }) => {
-        return { id, label, group, surfaces, shortcut, iconSvg: buildIconSvg(icon) };
-      });
-      context.send({ type: "actions", actions });
+      context.send({ type: "actions", actions: context.actions.map(describeAction) });
     }
     const status = readSelectionStatus(context);
     const json = JSON.stringify(status);
@@ -43,21 +55,10 @@ export function createActionReporterPlugin(context: EditorContext): Plugin {
     frameId ||= requestAnimationFrame(sendReport);
   }
 
-  return new Plugin({
-    view() {
-      const listeners = new AbortController();
-      context.frame.paper.addEventListener("focusin", scheduleReport, { signal: listeners.signal });
-      context.frame.paper.addEventListener("focusout", scheduleReport, {
-        signal: listeners.signal,
-      });
-      scheduleReport();
-      return {
-        update: scheduleReport,
-        destroy() {
-          listeners.abort();
-          cancelAnimationFrame(frameId);
-        },
-      };
-    },
-  });
+  return createListenerPlugin((signal) => {
+    context.frame.paper.addEventListener("focusin", scheduleReport, { signal });
+    context.frame.paper.addEventListener("focusout", scheduleReport, { signal });
+    signal.addEventListener("abort", () => cancelAnimationFrame(frameId));
+    scheduleReport();
+  }, scheduleReport);
 }

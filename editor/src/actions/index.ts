@@ -2,9 +2,13 @@ import { COLLABORATION_ACTIONS } from "../collaboration/actions";
 import { PAGE_LINK_ACTIONS } from "../page-links/actions";
 import { TABLE_ACTIONS } from "../tables/actions";
 import type { EditorAction } from "./action";
+import { ARRANGEMENT_ACTIONS } from "./arrangement";
 import { BLOCK_TYPE_ACTIONS } from "./block-types";
+import { EDITING_ACTIONS } from "./editing";
 import { FORMAT_ACTIONS } from "./formats";
 import { INSERTION_ACTIONS } from "./insertions";
+import { LINK_ACTIONS } from "./links";
+import { ZOOM_ACTIONS } from "./zoom";
 
 /** Menus list actions in this order. Read them from `EditorContext.actions`. */
 export const EDITOR_ACTIONS: readonly EditorAction[] = [
@@ -13,5 +17,9 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
   ...INSERTION_ACTIONS,
   ...TABLE_ACTIONS,
   ...FORMAT_ACTIONS,
+  ...LINK_ACTIONS,
   ...COLLABORATION_ACTIONS,
+  ...EDITING_ACTIONS,
+  ...ARRANGEMENT_ACTIONS,
+  ...ZOOM_ACTIONS,
 ];

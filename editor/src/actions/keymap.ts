@@ -14,9 +14,10 @@ function formatKeyName(shortcut: string): string {
 /** A disabled action consumes its key too, or the browser would apply its own formatting. */
 export function createActionKeymap(context: EditorContext): Plugin {
   const bindings: Record<string, Command> = {};
-  for (const { id, shortcut } of context.actions) {
+  for (const { id, shortcut, handlesShortcut } of context.actions) {
     if (!shortcut) continue;
-    bindings[formatKeyName(shortcut)] = () => {
+    bindings[formatKeyName(shortcut)] = (state) => {
+      if (handlesShortcut?.(state) === false) return false;
       runAction(context, id);
       return true;
     };

@@ -4,11 +4,15 @@ import type { Anchor, DocumentModel } from "@sheaf/core/model";
 import type { Node, ResolvedPos } from "prosemirror-model";
 import { NodeSelection, TextSelection, type Selection } from "prosemirror-state";
 import { BLOCK_DEPTH, findBlockById, getBlockId } from "../document/block-queries";
+import { BlockSelection } from "../selection/block-selection";
 
 const ROW_DEPTH = BLOCK_DEPTH + 1;
 const CELL_DEPTH = BLOCK_DEPTH + 2;
 
-export type SavedSelection = { blockId: string } | { anchor: Anchor; head: Anchor };
+export type SavedSelection =
+  | { blockId: string }
+  | { anchorBlockId: string; headBlockId: string }
+  | { anchor: Anchor; head: Anchor };
 
 /** Null outside text, and in a block that is not stored yet. */
 export function createAnchorAt(
@@ -53,6 +57,11 @@ export function saveSelection(model: DocumentModel, selection: Selection): Saved
     const blockId = getBlockId(selection.node);
     return blockId ? { blockId } : null;
   }
+  if (selection instanceof BlockSelection) {
+    const anchorBlockId = getBlockId(selection.anchorBlock.node);
+    const headBlockId = getBlockId(selection.headBlock.node);
+    return anchorBlockId && headBlockId ? { anchorBlockId, headBlockId } : null;
+  }
   if (!(selection instanceof TextSelection)) return null;
   const [anchor, head] = [selection.$anchor, selection.$head].map(($pos) =>
     createAnchorAt(model, $pos, $pos.pos < selection.to ? "after" : "before"),
@@ -68,6 +77,11 @@ export function resolveSelection(
   if ("blockId" in saved) {
     const block = findBlockById(doc, saved.blockId);
     return block && NodeSelection.create(doc, block.pos);
+  }
+  if ("anchorBlockId" in saved) {
+    const anchorBlock = findBlockById(doc, saved.anchorBlockId);
+    const headBlock = findBlockById(doc, saved.headBlockId);
+    return anchorBlock && headBlock && new BlockSelection(doc, anchorBlock, headBlock);
   }
   const anchor = findAnchorPos(model, doc, saved.anchor, true);
   const head = findAnchorPos(model, doc, saved.head, true);

@@ -2,8 +2,9 @@ import { isTextBlockType, readProps, type BlockType, type JsonObject } from "@sh
 import type { NodeType } from "prosemirror-model";
 import type { Command } from "prosemirror-state";
 import type { Transform } from "prosemirror-transform";
-import { getBlockId, getIndent, listSelectedBlocks } from "../document/block-queries";
+import { getBlockId, getIndent } from "../document/block-queries";
 import { replaceBlocks } from "../document/patch";
+import { listChosenBlocks } from "../selection/block-selection";
 
 /**
  * Prepares the inline content in [from, to) for a block of `type`: code has no marks, and "\n" for
@@ -33,7 +34,7 @@ export function convertInlineContent(
 export function setBlockType(typeName: BlockType, props: JsonObject = {}): Command {
   return (state, dispatch) => {
     const type = state.schema.nodes[typeName]!;
-    const blocks = listSelectedBlocks(state.selection).filter(({ node }) => node.isTextblock);
+    const blocks = listChosenBlocks(state.selection).filter(({ node }) => node.isTextblock);
     if (!isTextBlockType(typeName) || !blocks.length) return false;
     const { tr } = state;
     const replacements = blocks.map(({ node, pos }) => {

@@ -10,9 +10,16 @@ import { createClipboardPlugin } from "../clipboard/plugin";
 import { createCommentsPlugin } from "../collaboration/comments-plugin";
 import { createPresencePlugin } from "../collaboration/presence-plugin";
 import type { EditorContext } from "../context";
+import { createBlockHandlesPlugin } from "../drag/block-handles";
+import { createLongPressPlugin } from "../drag/long-press";
 import { createFindPlugin } from "../find/plugin";
+import { createBubblePlugin } from "../menus/bubble";
+import { createContextMenuPlugin } from "../menus/context-menu";
 import { createPageHeaderPlugin } from "../page-style/page-header";
+import { createBlockSelectionPlugins } from "../selection/plugin";
 import { createSuggestionPlugin } from "../suggestions/plugin";
+import { createOutlinePlugin } from "../view/outline";
+import { createPinchZoomPlugin } from "../view/pinch-zoom";
 import { createEditGuardPlugin } from "./edit-guard";
 import { createKeyPlugins } from "./keys";
 import { createLinkClicksPlugin } from "./link-clicks";
@@ -39,6 +46,12 @@ export function createBodyPlugins(context: EditorContext): Plugin[] {
     createSuggestionPlugin(context),
     createActionReporterPlugin(context),
     createFindPlugin(context),
+    createBubblePlugin(context),
+    createContextMenuPlugin(context),
+    ...createBlockSelectionPlugins(context),
+    createLongPressPlugin(context),
+    createPinchZoomPlugin(context),
+    createOutlinePlugin(context),
     createPageHeaderPlugin(context),
     createTextDirectionPlugin(),
     createBlockViewsPlugin(context),
@@ -50,7 +63,7 @@ export function createBodyPlugins(context: EditorContext): Plugin[] {
     createRangeInputPlugin(),
     ...createShorthandPlugins(),
     ...createKeyPlugins(context),
-    ...(context.isEditable ? [createPlaceholderPlugin()] : []),
+    ...(context.isEditable ? [createPlaceholderPlugin(), createBlockHandlesPlugin(context)] : []),
     gapCursor(),
     // Last, as its documentation advises, because it handles arrow keys and the mouse broadly.
     tableEditing({ allowTableNodeSelection: true }),

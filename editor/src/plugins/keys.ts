@@ -6,30 +6,16 @@ import { createActionKeymap } from "../actions/keymap";
 import type { HistoryDirection } from "../binding/history";
 import { BLOCK_DEFINITIONS } from "../blocks";
 import { deleteSelection } from "../commands/delete-selection";
-import { indentBlocks, outdentBlocks } from "../commands/indent";
 import {
   clearBlockFormat,
   findBlockWithCaretAt,
   joinBackward,
   joinForward,
 } from "../commands/join";
-import {
-  insertLineBreak,
-  insertParagraphBelow,
-  leaveEmptyBlock,
-  splitBlock,
-} from "../commands/split";
+import { insertLineBreak, leaveEmptyBlock, splitBlock } from "../commands/split";
 import type { EditorContext } from "../context";
 import { BLOCK_DEPTH, countBlocks, getBlockEnd } from "../document/block-queries";
-
-/** Keeps the browser from handling the key, which for Tab would move the focus. */
-const consumeKey: Command = () => true;
-
-/** Tab indents, so keyboard users need another way out of the editor. */
-const blurEditor: Command = (_state, _dispatch, view) => {
-  view?.dom.blur();
-  return true;
-};
+import { createBlockSelectionKeysPlugin } from "../selection/keys";
 
 /** The title and the body share one history, so both use this plugin. */
 export function createHistoryPlugin(context: Pick<EditorContext, "applyHistoryStep">): Plugin {
@@ -105,7 +91,6 @@ export function createKeyPlugins(context: EditorContext): Plugin[] {
   const generalKeys = keymap({
     Enter: chainCommands(leaveEmptyBlock, splitBlock),
     "Shift-Enter": insertLineBreak,
-    "Mod-Enter": insertParagraphBelow,
     Backspace: deleteBackward,
     "Shift-Backspace": deleteBackward,
     "Mod-Backspace": deleteBackward,
@@ -113,15 +98,13 @@ export function createKeyPlugins(context: EditorContext): Plugin[] {
     Delete: deleteForward,
     "Mod-Delete": deleteForward,
     "Alt-Delete": deleteForward,
-    Tab: chainCommands(indentBlocks, consumeKey),
-    "Shift-Tab": chainCommands(outdentBlocks, consumeKey),
     ArrowUp: moveToTitle("up"),
     ArrowLeft: moveToTitle("left"),
-    Escape: blurEditor,
     "Mod-a": selectAll,
   });
   return [
     createHistoryPlugin(context),
+    createBlockSelectionKeysPlugin(),
     createBlockKeysPlugin(),
     generalKeys,
     createActionKeymap(context),

@@ -6,6 +6,12 @@ function findHref({ target }: Event): string | null {
   return target instanceof Element ? (target.closest("a")?.getAttribute("href") ?? null) : null;
 }
 
+export function openHref(context: EditorContext, href: string): void {
+  const target = parseDocumentUrl(href, href.startsWith("/") ? "" : context.config.origin);
+  if (target) context.send({ type: "openDocument", target });
+  else if (isSafeHref(href)) context.send({ type: "openUrl", url: href });
+}
+
 /** Hands a clicked link to the host. The editor's own page never navigates. */
 export function createLinkClicksPlugin(context: EditorContext): Plugin {
   return new Plugin({
@@ -21,9 +27,7 @@ export function createLinkClicksPlugin(context: EditorContext): Plugin {
           if (!href) return false;
           event.preventDefault();
           if (event.shiftKey) return false; // It extends the selection.
-          const target = parseDocumentUrl(href, href.startsWith("/") ? "" : context.config.origin);
-          if (target) context.send({ type: "openDocument", target });
-          else if (isSafeHref(href)) context.send({ type: "openUrl", url: href });
+          openHref(context, href);
           return true;
         },
       },

@@ -2,7 +2,7 @@
 // the selection are rendered, and the others are empty boxes of the same height.
 import { areSequencesEqual } from "@sheaf/core/sequences";
 import type { Node } from "prosemirror-model";
-import { Plugin, PluginKey, type EditorState } from "prosemirror-state";
+import { Plugin, PluginKey, type EditorState, type Transaction } from "prosemirror-state";
 import { Decoration, DecorationSet } from "prosemirror-view";
 import type { EditorContext } from "../context";
 import { flushDomSelection } from "../session/dom-selection";
@@ -30,6 +30,11 @@ const windowingKey = new PluginKey<WindowState>("windowing");
 /** The chunks that are in the DOM, in document order. Plugins decorate only these. */
 export function getRenderedChunks(state: EditorState): readonly RenderedChunk[] {
   return windowingKey.getState(state)?.chunks ?? [];
+}
+
+/** Renders the chunk at `pos` as if it were in the viewport, so that it can be scrolled to. */
+export function renderChunkAt(tr: Transaction, pos: number): Transaction {
+  return tr.setMeta(windowingKey, [pos]);
 }
 
 function findRequiredIndexes({ doc, selection }: EditorState, viewportPositions: number[]) {

@@ -9,6 +9,7 @@ import { findBlockById } from "../document/block-queries";
 import { countText } from "../document/word-count";
 import { openFind } from "../find/find-state";
 import { openPageStyle } from "../page-style/page-header";
+import { moveBlocksById, setOutlineWatched } from "../view/outline";
 
 function revealBlock({ binding }: EditorContext, view: EditorView, blockId: string): void {
   // A block that was joined onto another is revealed as part of that one.
@@ -43,6 +44,10 @@ export function runHostCommand(
   switch (command.name) {
     case "runAction":
       return void runAction(context, command.id);
+    case "watchOutline":
+      return view.dispatch(setOutlineWatched(view.state.tr, command.isWatched));
+    case "moveBlocks":
+      return void moveBlocksById(command.move)(view.state, view.dispatch);
     case "setPageProps":
       if (context.isEditable) setPageProps(context.binding.model, command.props);
       return;

@@ -2,6 +2,8 @@ import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
 import type { EditorConfig } from "@sheaf/core/editor-messages";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
 import { COLLABORATION_STYLES } from "../collaboration/styles";
+import { DRAG_STYLES } from "../drag/styles";
+import { MENU_STYLES } from "../menus/styles";
 import { OVERLAY_STYLES } from "../overlays/styles";
 import { EDITOR_STYLESHEET } from "./styles";
 
@@ -19,7 +21,12 @@ export class PageFrame {
 
   constructor(parent: HTMLElement) {
     this.#style.textContent =
-      PAGE_STYLESHEET + EDITOR_STYLESHEET + COLLABORATION_STYLES + OVERLAY_STYLES;
+      PAGE_STYLESHEET +
+      EDITOR_STYLESHEET +
+      COLLABORATION_STYLES +
+      OVERLAY_STYLES +
+      MENU_STYLES +
+      DRAG_STYLES;
     document.head.append(this.#style);
     this.scroller = appendElement(parent, "editor-scroller");
     this.page = appendElement(this.scroller, "page");

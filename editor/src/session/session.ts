@@ -15,6 +15,7 @@ import type { EditorContext, SessionMessage } from "../context";
 import { OverlayLayer } from "../overlays/layer";
 import { PageDirectory } from "../page-links/page-directory";
 import { schema } from "../schema";
+import { restoreViewState, ViewStateReporter } from "../view/view-state";
 import { createBodyView, getScrollProps } from "./body-view";
 import { flushDomSelection } from "./dom-selection";
 import { EditReporter } from "./edit-reporter";
@@ -43,6 +44,7 @@ export class Session implements EditorContext {
 
   readonly #sendToHost: (message: EditorMessage) => void;
   readonly #reporter: EditReporter;
+  readonly #viewReporter: ViewStateReporter;
   readonly #title: EditorView;
   readonly #body: EditorView;
   readonly #listeners = new AbortController();
@@ -67,7 +69,9 @@ export class Session implements EditorContext {
     this.#reporter = new EditReporter(this);
     this.#title = createTitleView(this);
     this.#body = createBodyView(this);
+    this.#viewReporter = new ViewStateReporter(this, this.#listeners.signal, message.viewState);
     this.#addListeners();
+    if (message.viewState) restoreViewState(this, message.viewState);
   }
 
   get view(): EditorView {
@@ -130,6 +134,7 @@ export class Session implements EditorContext {
     clearTimeout(this.#compositionTimer);
     this.binding.flushUpdates(); // The host awaits the projection of updates that were held.
     this.#reporter.flushReport();
+    this.#viewReporter.flushReport();
     this.overlays.destroy();
     this.#title.destroy();
     this.#body.destroy();
@@ -140,7 +145,10 @@ export class Session implements EditorContext {
     const { binding, frame } = this;
     binding.delegate = {
       isComposing: () => this.#isComposing(),
-      onStateChange: (state) => this.#body.updateState(state),
+      onStateChange: (state) => {
+        this.#body.updateState(state);
+        this.#viewReporter.scheduleReport();
+      },
       wrapRemoteChange: (apply) => {
         preserveScrollPosition(frame.scroller, apply);
         this.#reporter.scheduleReport();
