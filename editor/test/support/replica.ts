@@ -42,6 +42,7 @@ export class Replica extends Binding {
     const context = {
       isEditable,
       binding: this,
+      config: this.config,
       initialFoldedIds: [],
       actions: EDITOR_ACTIONS,
       send: (message) => this.messages.push(message),
