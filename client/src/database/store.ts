@@ -1,7 +1,14 @@
 import type { Query, SQL } from "drizzle-orm";
 import { SQLiteAsyncDialect } from "drizzle-orm/sqlite-core";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
-import type { ClientEvent, SqliteAdapter, SqlStatement, SqlValue, Topic } from "../api";
+import {
+  ClientError,
+  type ClientEvent,
+  type SqliteAdapter,
+  type SqlStatement,
+  type SqlValue,
+  type Topic,
+} from "../api";
 
 export type Database = SqliteRemoteDatabase;
 
@@ -93,7 +100,7 @@ export class Store {
   }
 
   async #executeBatch(statements: SqlStatement[]): Promise<SqlValue[][][]> {
-    if (this.#isClosed) throw new Error("The store is closed");
+    if (this.#isClosed) throw new ClientError("closed", "You are no longer signed in");
     return this.#adapter.executeBatch(statements);
   }
 }
