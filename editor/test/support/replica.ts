@@ -64,6 +64,10 @@ export class Replica extends Binding {
     return listBlocks(this.state.doc).map(({ node }) => node);
   }
 
+  nodeDOM() {
+    return null;
+  }
+
   encodeState() {
     return Y.encodeStateAsUpdate(this.model.doc);
   }
