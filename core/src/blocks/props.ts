@@ -1,4 +1,5 @@
 // Block types and their props. Stored props are untrusted: an invalid value reads as the default.
+import { isAssetId } from "../assets/references";
 import { isCalendarDate, isClockTime } from "../dates/validation";
 import { LIMITS } from "../limits";
 import type { Block, Json, JsonObject } from "./types";
@@ -24,6 +25,8 @@ const enumProp =
 
 const optionalCountProp: PropReader<number | null> = (stored) =>
   typeof stored === "number" && Number.isSafeInteger(stored) && stored >= 0 ? stored : null;
+
+const positiveCountProp: PropReader<number | null> = (stored) => optionalCountProp(stored) || null;
 
 const checkedStringProp =
   (isValid: (value: unknown) => value is string): PropReader<string | null> =>
@@ -56,7 +59,7 @@ const BLOCK_DEFINITIONS = {
       dueTime: checkedStringProp(isClockTime),
       repeat: enumProp<RepeatInterval | null>(null, ...REPEAT_INTERVALS),
       /** The day of the month that a repeat returns to after a month too short for it. */
-      repeatDay: (stored: unknown) => optionalCountProp(stored) || null,
+      repeatDay: positiveCountProp,
       assignee: assigneeProp,
       /** It came from a daily template, so it never becomes overdue. */
       isFromTemplate: booleanProp(false),
@@ -71,6 +74,28 @@ const BLOCK_DEFINITIONS = {
   page_link: {
     hasText: false,
     props: { documentId: stringProp(""), display: enumProp("row", "card") },
+  },
+  /** Its text is the caption. */
+  image: {
+    hasText: true,
+    props: {
+      assetId: checkedStringProp(isAssetId),
+      /** The upright image's size, which reserves its space before it loads. */
+      pixelWidth: positiveCountProp,
+      pixelHeight: positiveCountProp,
+      /** In CSS pixels. Null is `pixelWidth`. The page's width limits both. */
+      width: positiveCountProp,
+      align: enumProp("center", "left", "right"),
+      alt: stringProp(""),
+    },
+  },
+  file: {
+    hasText: false,
+    props: {
+      assetId: checkedStringProp(isAssetId),
+      name: stringProp(""),
+      byteCount: optionalCountProp,
+    },
   },
 } satisfies Record<string, { hasText: boolean; props: Record<string, PropReader<Json>> }>;
 

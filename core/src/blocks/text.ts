@@ -1,3 +1,4 @@
+import { readProps } from "./props";
 import type { Block, Run } from "./types";
 
 /** In UTF-16 code units. An inline atom counts as one. */
@@ -14,8 +15,9 @@ export function getRunsText(runs: readonly Run[]): string {
   return runs.map(getRunText).join("");
 }
 
-/** A table gives tab-separated cells, one line per row. */
-export function getBlockText({ runs, table }: Block): string {
+/** A table gives tab-separated cells, one line per row. A file gives its name. */
+export function getBlockText({ type, props, runs, table }: Block): string {
+  if (type === "file") return readProps(type, props).name;
   if (table) return table.rows.map((row) => row.cells.map(getRunsText).join("\t")).join("\n");
   return getRunsText(runs ?? []);
 }

@@ -60,7 +60,7 @@ export type PageStyle = (typeof PAGE_STYLES)[number];
 export interface PageProps {
   /** An emoji, or "icon:<name>" for one of the bundled icons. */
   icon: string | null;
-  /** The name of a bundled cover. */
+  /** The name of a bundled cover, or "asset:<id>" for an image. */
   cover: string | null;
   style: PageStyle;
 }

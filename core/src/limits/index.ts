@@ -17,6 +17,33 @@ export const LIMITS = {
   historyGraceDays: 30,
 } as const;
 
+export interface PlanLimits {
+  /** In all of the documents that a user owns. */
+  blocks: number;
+  uploadBytes: number;
+  aiRequestsPerMonth: number;
+  collaboratorsPerDocument: number;
+  historyDays: number;
+}
+
+/** `Infinity` means no limit. */
+export const PLAN_LIMITS: Record<"free" | "pro", PlanLimits> = {
+  free: {
+    blocks: 1_000,
+    uploadBytes: 5 * MEGABYTE,
+    aiRequestsPerMonth: 10,
+    collaboratorsPerDocument: 3,
+    historyDays: LIMITS.freeHistoryDays,
+  },
+  pro: {
+    blocks: Infinity,
+    uploadBytes: 100 * MEGABYTE,
+    aiRequestsPerMonth: 500,
+    collaboratorsPerDocument: Infinity,
+    historyDays: Infinity,
+  },
+};
+
 /** Bounds of the sync protocol. */
 export const SYNC_LIMITS = {
   changesPerRequest: 500,

@@ -5,7 +5,9 @@ import { checklist } from "./checklist";
 import { codeBlock } from "./code-block";
 import type { BlockDefinition } from "./definition";
 import { divider } from "./divider";
+import { file } from "./file";
 import { heading } from "./heading";
+import { image } from "./image";
 import { numbered } from "./numbered";
 import { pageLink } from "./page-link";
 import { paragraph } from "./paragraph";
@@ -27,4 +29,6 @@ export const BLOCK_DEFINITIONS: Record<BlockType, BlockDefinition> = {
   divider,
   table,
   page_link: pageLink,
+  image,
+  file,
 };

@@ -1,8 +1,16 @@
+import type { AssetReference } from "@sheaf/core/assets";
 import type { DocumentSummary, DocumentTarget } from "@sheaf/core/blocks";
+
+export type ResolvedImage = { assetId: string; pixelWidth: number; pixelHeight: number };
+export type ResolvedFile = { assetId: string; name: string; byteCount: number };
 
 export interface ReadOptions {
   /** A link that resolves becomes a page mention or, alone in its paragraph, a page link. */
   resolveLink?: (href: string, text: string) => DocumentTarget | null;
+  /** An image that resolves becomes an image block. Any other reads as its alt text. */
+  resolveImage?: (source: string) => ResolvedImage | null;
+  /** A link that resolves becomes a file block. */
+  resolveFile?: (href: string, text: string) => ResolvedFile | null;
 }
 
 /** What the output may reveal of a linked page. */
@@ -15,4 +23,6 @@ export interface ResolvedPage extends Partial<DocumentSummary> {
 export interface WriteOptions {
   /** Of a page that doesn't resolve, the output shows only `UNAVAILABLE_PAGE_TITLE`. */
   resolvePage?: (target: DocumentTarget) => ResolvedPage | null;
+  /** A trusted URL, so it may be relative. Of an asset that doesn't resolve, only text is shown. */
+  resolveAsset?: (reference: AssetReference) => string | null;
 }

@@ -1,6 +1,7 @@
 import type { BlockType } from "@sheaf/core/blocks";
 import { LIMITS } from "@sheaf/core/limits";
 import { CODE_STYLES, PAGE_LINK_STYLES, TABLE_STYLES } from "./framed-block-styles";
+import { FILE_STYLES, IMAGE_STYLES } from "./media-styles";
 
 const INDENTS = Array.from({ length: LIMITS.indentDepth }, (_value, index) => index + 1);
 
@@ -170,6 +171,8 @@ summary.block::-webkit-details-marker { display: none; }
 
   table: TABLE_STYLES,
   page_link: PAGE_LINK_STYLES,
+  image: IMAGE_STYLES,
+  file: FILE_STYLES,
 };
 
 export const BLOCK_STYLES = `

@@ -15,6 +15,7 @@ import {
 } from "./elements";
 import { readCodeBlock, readFormula, readImage, readPageLink } from "./leaf-elements";
 import { isList, isWordListMarker, readListItem, readWordListItem } from "./lists";
+import { readFileBlock, readImageBlock } from "./media";
 import { BLOCK_TAGS, IGNORED_TAGS } from "./tags";
 import { convertTable, splitTable } from "./tables";
 
@@ -32,6 +33,8 @@ export class TreeReader {
   private readonly builder = new BlockBuilder();
   /** The icon of the current Notion callout, which is not part of its text. */
   private calloutIcon: Element | null = null;
+  /** The last image of the current <figure>, which takes its <figcaption>. */
+  private figureImage: Block | null = null;
 
   constructor(private readonly options: ReadOptions) {}
 
@@ -74,8 +77,7 @@ export class TreeReader {
     if (element.name === "br") {
       if (!hasClass(element, "Apple-interchange-newline")) this.builder.addBreak(context);
     } else if (element.name === "img") {
-      const { text, marks } = readImage(element, context.marks);
-      this.builder.addText(text, { ...context, marks });
+      this.visitImage(element, context);
     } else if (element.name === "a") {
       this.visitAnchor(element, context);
     } else if (hasClass(element, "katex")) {
@@ -85,10 +87,31 @@ export class TreeReader {
     }
   }
 
+  private visitImage(image: Element, context: Context): void {
+    this.figureImage = readImageBlock(image, context.indent, this.options);
+    if (this.figureImage) return this.builder.addBlock(this.figureImage);
+    const { text, marks } = readImage(image, context.marks);
+    this.builder.addText(text, { ...context, marks });
+  }
+
+  private visitCaption({ children }: Element, context: Context): void {
+    const image = this.figureImage;
+    if (!image) return this.visitNodes(children, context);
+    this.figureImage = null;
+    const blocks = new TreeReader(this.options).readBlocks(children, context);
+    const [first] = blocks;
+    const isText = first?.type === context.template.type;
+    if (isText) image.runs = first.runs;
+    for (const block of blocks.slice(isText ? 1 : 0)) this.builder.addBlock(block);
+  }
+
   private visitAnchor(anchor: Element, context: Context): void {
     const { href } = anchor.attribs;
     const target = href ? this.options.resolveLink?.(href, extractText(anchor)) : null;
-    if (!target) return this.visitNodes(anchor.children, context);
+    if (!target) {
+      const file = readFileBlock(anchor, context.indent, this.options);
+      return file ? this.builder.addBlock(file) : this.visitNodes(anchor.children, context);
+    }
     const pageLink = this.builder.hasPendingItem() ? null : readPageLink(anchor, target, context);
     if (pageLink) return this.builder.addBlock(pageLink);
     const { link, ...marks } = context.marks;
@@ -115,6 +138,11 @@ export class TreeReader {
     switch (name) {
       case "hr":
         return this.builder.addBlock(createBlock("divider", { indent }, null));
+      case "figure":
+        this.figureImage = null;
+        return this.visitNodes(children, context);
+      case "figcaption":
+        return this.visitCaption(element, context);
       case "pre":
         return this.builder.addBlock(readCodeBlock(element, indent));
       case "table":
@@ -158,10 +186,12 @@ export class TreeReader {
   private visitTable(table: Element, context: Context): void {
     const { rows, otherNodes } = splitTable(table);
     this.visitNodes(otherNodes, context);
+    // A cell holds only text.
+    const { resolveImage, resolveFile, ...cellOptions } = this.options;
     const cells = rows.map((row) =>
       row.map((element) => ({
         element,
-        blocks: new TreeReader(this.options).readBlocks([element], context),
+        blocks: new TreeReader(cellOptions).readBlocks([element], context),
       })),
     );
     for (const block of convertTable(cells, context.indent)) this.builder.addBlock(block);

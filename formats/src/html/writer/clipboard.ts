@@ -10,6 +10,7 @@ import {
 import { encodePayload, PAYLOAD_ATTRIBUTE } from "../clipboard-payload";
 import { renderPlainLink, renderPortableRuns } from "./inline";
 import { escapeHtml, renderElement, renderStartTag, renderTextElement } from "./markup";
+import { renderFigure, renderFileLink } from "./media";
 import { renderTableSections } from "./table";
 
 interface BlockParts {
@@ -59,6 +60,8 @@ const RENDERERS: Record<BlockType, (parts: BlockParts) => string> = {
     );
     return renderElement("table", {}, sections);
   }),
+  image: appendChildren(({ block, textHtml, options }) => renderFigure(block, textHtml, options)),
+  file: appendChildren(({ block, options }) => renderFileLink(block, options)),
   page_link: appendChildren(({ block, options }) =>
     renderElement("p", {}, renderPlainLink(resolveLinkedPage(block.props, options))),
   ),

@@ -5,6 +5,7 @@ import type { Highlighter } from "../../highlight";
 import { formatListNumber, listTaskChips } from "../../page";
 import { type InlineOptions, renderRuns } from "./inline";
 import { type Attributes, escapeHtml, renderElement, renderTextElement } from "./markup";
+import { renderFigure, renderFileCard } from "./media";
 import { renderCodeFrame, renderTableFrame } from "./page-frames";
 import { renderPageLink } from "./page-links";
 
@@ -86,6 +87,10 @@ const RENDERERS: Record<BlockType, BlockRenderer> = {
     attributes: { "data-header": readProps("table", block.props).hasHeader },
     html: renderTableFrame(block, options),
   }),
+  image: (node, options) => ({
+    html: renderFigure(node.block, renderText(node, options), options),
+  }),
+  file: ({ block }, options) => ({ html: renderFileCard(block, options) }),
   page_link: ({ block }, options) => {
     const { display } = readProps("page_link", block.props);
     const html = renderPageLink(resolveLinkedPage(block.props, options), display);

@@ -8,11 +8,11 @@ import {
 import type { LayoutName, ThemeName } from "@sheaf/core/tokens";
 import type { WriteOptions } from "../../content/options";
 import { buildBlockTree } from "../../content/tree";
-import { getCoverSvg } from "../../covers";
 import { type Highlighter, loadHighlighter } from "../../highlight";
 import { isEmojiIcon } from "../../icons";
 import { PAGE_STYLESHEET } from "../../page";
 import { renderElement, renderStartTag, renderTextElement } from "./markup";
+import { renderCover } from "./media";
 import { renderBlockNodes } from "./page-blocks";
 import { renderIcon, renderMention } from "./page-links";
 
@@ -41,12 +41,15 @@ async function loadHighlighters(blocks: Block[]): Promise<Map<string, Highlighte
   return new Map(await Promise.all(entries));
 }
 
-function renderHeader({ title, page: { cover, icon } }: DocumentContent): string {
-  const coverSvg = getCoverSvg(cover);
+function renderHeader(
+  { title, page: { cover, icon } }: DocumentContent,
+  options: WriteOptions,
+): string {
+  const coverHtml = renderCover(cover, options);
   const coverAttributes = { class: "page-cover", "aria-hidden": "true" };
   const iconAttributes = { class: "page-icon", "data-emoji": isEmojiIcon(icon) };
   return [
-    coverSvg ? renderElement("div", coverAttributes, coverSvg) : "",
+    coverHtml ? renderElement("div", coverAttributes, coverHtml) : "",
     icon ? renderElement("div", iconAttributes, renderIcon(icon)) : "",
     renderTextElement("h1", { class: "page-title", dir: "auto" }, getDisplayTitle(title)),
   ].join("");
@@ -61,7 +64,7 @@ async function renderRoot(
   const tree = buildBlockTree(content.blocks);
   const blocks = renderBlockNodes(tree, { ...options, highlighters, renderMention });
   const paperAttributes = { class: "page-paper", "data-leaves": options.hasLeaves };
-  const paper = renderElement("article", paperAttributes, renderHeader(content) + blocks);
+  const paper = renderElement("article", paperAttributes, renderHeader(content, options) + blocks);
   const attributes = {
     class: "page",
     "data-theme": options.theme ?? "auto",

@@ -6,6 +6,7 @@ import { renderPortableRuns } from "../../html/writer/inline";
 import { escapeHtml } from "../../html/writer/markup";
 import { findCalloutName } from "../callouts";
 import { appendTaskFields } from "../task-fields";
+import { convertFile, convertImage } from "./media";
 import { createHtml } from "./nodes";
 import { convertPageLink, convertRuns } from "./phrasing";
 
@@ -113,6 +114,8 @@ const CONVERTERS: Record<BlockType, Converter> = {
   })),
   divider: appendChildren(() => ({ type: "thematicBreak" })),
   table: appendChildren(convertTable),
+  image: appendChildren(convertImage),
+  file: appendChildren(convertFile),
   page_link: appendChildren(({ props }, options) => {
     const title = readProps("page_link", props).display === "card" ? "card" : null;
     return createParagraph([convertPageLink(props, title, options)]);
