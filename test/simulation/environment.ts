@@ -59,14 +59,18 @@ export class Environment {
   }
 
   #recordSentWords(transport) {
-    const recordUpdate = async (documentId, update) => {
+    const recordText = async (documentId, text) => {
       if ((await this.listPurgedIds()).has(documentId)) return;
-      this.ledger.markSentBeforePurge(atob(update), documentId);
+      this.ledger.markSentBeforePurge(text, documentId);
     };
+    const recordUpdate = (documentId, update) => recordText(documentId, atob(update));
     return {
       request: async (request) => {
         const { changes = [] } = JSON.parse(request.body ?? "{}");
-        for (const { id, update } of changes) if (update) await recordUpdate(id, update);
+        for (const { id, update, fields } of changes) {
+          if (update) await recordUpdate(id, update);
+          if (fields?.body) await recordText(fields.documentId, fields.body);
+        }
         return transport.request(request);
       },
       connect: (path, handlers) => {

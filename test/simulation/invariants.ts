@@ -5,7 +5,7 @@ import { getStrongestRole } from "@sheaf/core/permissions";
 import { findWords } from "./word-ledger";
 
 /** Rows that are equal on all devices of one user. */
-const USER_QUERIES = ["spaces", "preferences", "invitations"].map(
+const USER_QUERIES = ["spaces", "preferences", "invitations", "notifications"].map(
   (table) => `select * from ${table} order by id`,
 );
 
@@ -13,6 +13,8 @@ const USER_QUERIES = ["spaces", "preferences", "invitations"].map(
 const DOCUMENT_QUERIES = [
   "select version, space_id, owner_id, parent_id, sort_key, deleted_at from documents where id = ?",
   "select * from members where document_id = ? order by id",
+  "select * from comments where document_id = ? order by id",
+  "select * from reactions where document_id = ? order by id",
 ];
 
 function openStoredModel(device, documentId) {
@@ -47,6 +49,8 @@ async function assertNoWordIsLost(environment) {
       const content = readContent(openStoredModel(device, id));
       const location = content.title.startsWith("Recovered") ? ownerId : id;
       for (const word of findWords(JSON.stringify(content))) locations.add(`${location}/${word}`);
+      for (const { body } of device.query("select body from comments where document_id = ?", id))
+        locations.add(`${id}/${body}`);
     }
   }
   const lostWords = environment.ledger

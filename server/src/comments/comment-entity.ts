@@ -83,7 +83,7 @@ export async function requireComment(
   return presentComment(row);
 }
 
-/** Replies that arrive in one commit share its time, but have to keep their order. */
+/** Comments that arrive in one commit share its time, but have to keep their order. */
 async function getReplyTime(
   { queries, now }: WriteTransaction,
   documentId: string,
@@ -93,7 +93,7 @@ async function getReplyTime(
     .selectFrom("comments")
     .select(({ fn }) => fn.max<number | null>("createdAt").as("lastTime"))
     .where("documentId", "=", documentId)
-    .where("parentCommentId", "=", threadId)
+    .where((eb) => eb.or({ id: threadId, parentCommentId: threadId }))
     .executeTakeFirstOrThrow();
   return Math.max(now, (lastTime ?? 0) + 1);
 }

@@ -1,7 +1,14 @@
+import { COMMENT_ACTIONS } from "./comments";
 import { OUTAGE_ACTIONS } from "./outages";
 import { PAGE_ACTIONS } from "./pages";
 import { SHARING_ACTIONS } from "./sharing";
 import { TEXT_ACTIONS } from "./text";
 
 /** Each is `{name, weight, run(environment, device)}`. */
-export const ACTIONS = [...TEXT_ACTIONS, ...PAGE_ACTIONS, ...SHARING_ACTIONS, ...OUTAGE_ACTIONS];
+export const ACTIONS = [
+  ...TEXT_ACTIONS,
+  ...PAGE_ACTIONS,
+  ...SHARING_ACTIONS,
+  ...COMMENT_ACTIONS,
+  ...OUTAGE_ACTIONS,
+];
