@@ -33,5 +33,5 @@ button.callout-icon {
 .page-paper button:focus-visible { outline: 2px solid var(--accent); }
 .search-field { flex: none; margin: 6px 6px 0; }
 .overlay-sheet .picker > .search-field { margin-inline: 12px; }
-.overlay-popover.picker { width: 220px; max-height: min(var(--available-height), 340px); }
+.overlay-popover.picker { width: 220px; max-height: min(var(--available-height, 100vh), 340px); }
 .overlay-sheet-body.picker { height: 60vh; }`;

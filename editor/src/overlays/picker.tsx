@@ -1,5 +1,5 @@
 import Check from "@lucide/icons/icons/check";
-import { useId, useState, type KeyboardEvent, type ReactNode } from "react";
+import { useEffect, useId, useState, type KeyboardEvent, type ReactNode } from "react";
 import type { EditorContext } from "../context";
 import type { Anchor } from "./anchors";
 import { Icon } from "./icon";
@@ -31,6 +31,8 @@ function Picker(props: PickerOptions & { onClose: () => void }): ReactNode {
   const [query, setQuery] = useState("");
   const items = props.getItems(query.trim());
   const [activeIndex, setActiveIndex] = useState(() => items.findIndex((item) => item.isChecked));
+  // An effect instead of a ref, because a sheet has no layout until it has opened.
+  useEffect(() => revealRow(document.getElementById(`${id}-${activeIndex}`)), [id, activeIndex]);
 
   function chooseItem(item: PickerItem): void {
     props.onClose();
@@ -71,7 +73,6 @@ function Picker(props: PickerOptions & { onClose: () => void }): ReactNode {
           <div
             key={item.label}
             id={`${id}-${index}`}
-            ref={index === activeIndex ? revealRow : null}
             role="option"
             aria-selected={index === activeIndex}
             className="overlay-row"

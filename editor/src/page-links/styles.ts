@@ -1,6 +1,15 @@
 export const PAGE_LINK_STYLES = `
 .editor-body [data-status="loading"] > a { visibility: hidden; }
 .editor-body [data-status="trashed"] > a, .editor-body [data-status="trashed"] .page-link-icon { color: var(--ink3); }
+.editor-body .page-mention {
+  display: inline-block;
+  max-width: 100%;
+  line-height: 20px;
+  white-space: nowrap;
+  text-overflow: ellipsis;
+  overflow-x: clip;
+}
+.page[data-layout="phone"] .block[data-pair="end"] { padding-top: 0; }
 .page-link-status {
   flex: none;
   padding: 2px 8px;

@@ -52,4 +52,7 @@ button.page-cover { display: block; width: calc(100% + 2 * var(--paper-padding))
 .icon-grid { display: grid; grid-template-columns: repeat(8, 1fr); }
 .icon-grid .overlay-button { min-width: 0; min-height: 36px; padding: 0; color: var(--page-accent); font-size: 22px; }
 .icon-grid svg { width: 21px; height: 21px; }
+.icon-glyph, .page-header .page-icon, .editor-scroller :is(.callout-icon, .page-link-icon) {
+  font-family: "Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji", sans-serif;
+}
 .icon-glyph { display: flex; line-height: 1; }`;

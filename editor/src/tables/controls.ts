@@ -32,6 +32,7 @@ class TableControls implements PluginView {
   #hoveredCell: HTMLTableCellElement | null = null;
   #geometry: TableGeometry | null = null;
   #isPressed = false;
+  #isMenuOpen = false;
 
   constructor(context: EditorContext, view: EditorView) {
     this.#context = context;
@@ -70,7 +71,10 @@ class TableControls implements PluginView {
       icon: axis === "row" ? EllipsisVertical : Ellipsis,
     });
     this.#addDrag(handle, {
-      onClick: () => openLineMenu(this.#context, axis, handle),
+      onClick: () => {
+        this.#isMenuOpen = true;
+        openLineMenu(this.#context, axis, handle);
+      },
       onMove: (point) => this.#showGuide(axis, this.#geometry?.findDropTarget(axis, point).edge),
       onDrop: (point) => {
         const offset = this.#geometry?.findDropTarget(axis, point).offset;
@@ -141,7 +145,7 @@ class TableControls implements PluginView {
   #findActiveCell(): HTMLTableCellElement | null {
     if (this.#hoveredCell?.isConnected) return this.#hoveredCell;
     const cell = findFirstSelectedCell(this.#view.state.selection);
-    if (!cell || !(this.#view.hasFocus() || this.#context.overlays.hasPopup)) return null;
+    if (!cell || !(this.#view.hasFocus() || this.#isMenuOpen)) return null;
     const element = this.#view.nodeDOM(getCellPos(cell));
     return element instanceof HTMLTableCellElement ? element : null;
   }
@@ -167,6 +171,7 @@ class TableControls implements PluginView {
   }
 
   #render(): void {
+    this.#isMenuOpen &&= this.#context.overlays.hasPopup;
     const cellElement = this.#findActiveCell();
     this.#geometry = cellElement && new TableGeometry(cellElement);
     this.#element.toggleAttribute("hidden", !this.#geometry);

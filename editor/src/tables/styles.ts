@@ -35,9 +35,10 @@ export const TABLE_CONTROL_STYLES = `
 .table-resize {
   top: calc(var(--cell-y) - 10px);
   left: calc(var(--cell-end) - 2px);
-  width: 4px;
+  width: 5px;
   height: 20px;
-  background: var(--page-accent);
+  background: var(--raised);
+  box-shadow: inset 0 0 0 1px var(--control);
   cursor: col-resize;
 }
 .table-controls button:active { background: var(--page-accent); color: var(--on-accent); }
