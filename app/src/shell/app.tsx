@@ -1,5 +1,5 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, type ReactNode } from "react";
 import { useStoredSession } from "../features/session/use-stored-session";
 import {
   ThemePreferenceContext,
@@ -12,6 +12,7 @@ import { useFontsReady } from "../ui/fonts";
 import { UiProvider } from "../ui/ui-provider";
 import { useLazyModule } from "../ui/use-lazy-module";
 import type { SessionProps } from "../features/session/session-provider";
+import { resetLocation } from "./launch";
 
 export function App(): ReactNode {
   const themeState = useStoredThemePreference();
@@ -20,6 +21,8 @@ export function App(): ReactNode {
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
+  const userId = session?.user.id;
+  useLayoutEffect(() => (userId ? resetLocation : undefined), [userId]);
   if (!isReady) return null;
   return (
     <ThemePreferenceContext value={themeState}>

@@ -4,3 +4,6 @@ import { Linking } from "react-native";
 export async function isPlainLaunch(): Promise<boolean> {
   return !(await Linking.getInitialURL());
 }
+
+/** The phone has no address bar or window title that outlives a session. */
+export function resetLocation(): void {}

@@ -16,7 +16,7 @@ import { createAppNavigation } from "./create-navigation";
 import { DESTINATIONS } from "./destinations";
 import { AppNavigationContext, type RouteParams } from "./navigation";
 import { addDocumentHistory, createLinking } from "./routing";
-import { SCREENS } from "./screens";
+import { preloadDocumentScreen, SCREENS } from "./screens";
 import { ShellLayout } from "./shell-layout";
 
 const Tab = createBottomTabNavigator<RouteParams>();
@@ -43,6 +43,7 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
       <NavigationContainer
         ref={container}
         linking={linking}
+        onReady={Platform.OS === "web" ? preloadDocumentScreen : undefined}
         initialState={createInitialState(initialDocumentId)}
         documentTitle={{ formatter: formatWindowTitle }}
       >

@@ -23,6 +23,13 @@ export const SCREENS: Record<keyof RouteParams, ComponentType> = {
 
 const importDocumentScreen = () => import("../features/editor/document-screen");
 
+/** Loads the editor once the first screen is drawn, so that a new document takes keys at once. */
+export function preloadDocumentScreen(): void {
+  // Safari has no requestIdleCallback. The route reports a failed load when it is opened.
+  const schedule = globalThis.requestIdleCallback ?? setTimeout;
+  schedule(() => void importDocumentScreen().catch(() => {}));
+}
+
 /** Stays mounted while the document changes, so the phone keeps one warm editor. */
 function DocumentRoute(): ReactNode {
   const { params } = useRoute<RouteProp<RouteParams, "Document">>();

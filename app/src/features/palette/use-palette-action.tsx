@@ -1,6 +1,6 @@
 import { useOverlay } from "../../ui/overlay";
 import { runCommand } from "../../ui/toast";
-import type { Action } from "../actions/action-registry";
+import { useActionRegistry, type Action } from "../actions/action-registry";
 import { CommandPalette } from "./command-palette";
 import { PALETTE_ACTION_ID, type PaletteEntry } from "./use-palette-entries";
 
@@ -8,9 +8,12 @@ export const PALETTE_SHORTCUT = "Mod+K";
 
 export function usePaletteAction(): Omit<Action, "group"> {
   const showOverlay = useOverlay();
+  const registry = useActionRegistry();
   async function openPalette(): Promise<void> {
     const entry = await showOverlay<PaletteEntry>((close) => <CommandPalette onClose={close} />);
-    await entry?.run();
+    if (!entry) return;
+    // The action may have been redefined, with newer data, while the palette was open.
+    await (registry.listActions().find(({ id }) => id === entry.id) ?? entry).run();
   }
   return {
     id: PALETTE_ACTION_ID,
