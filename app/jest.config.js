@@ -1,0 +1,39 @@
+/** Packages that are published as ES modules or untranspiled, by the start of their names. */
+const TRANSPILED_PACKAGES = [
+  "@expo",
+  "@lucide",
+  "@react-native",
+  "@react-navigation",
+  "burnt",
+  "expo",
+  "fractional-indexing",
+  "lib0",
+  "lucide",
+  "quick-lru",
+  "react-native",
+  "standard-navigation",
+  "uuid",
+];
+
+function createProject(platform) {
+  const caller = { name: "metro", bundler: "jest", platform };
+  const babel = ["babel-jest", { caller }];
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ["<rootDir>/test"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join("|")})`],
+    // The build of lib0 that metro.config.js selects.
+    moduleNameMapper: { "^lib0/webcrypto$": "<rootDir>/../node_modules/lib0/webcrypto.js" },
+    setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/native-modules.tsx"],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  testTimeout: 60_000,
+};

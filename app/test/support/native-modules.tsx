@@ -1,0 +1,46 @@
+// Stand-ins for what exists only on a phone.
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// The cache's five-minute timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval,
+});
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("burnt", () => ({ toast: jest.fn() }));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+
+const mockSecureItems = new Map();
+jest.mock("expo-secure-store", () => ({
+  getItemAsync: async (key) => mockSecureItems.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockSecureItems.set(key, value),
+  deleteItemAsync: async (key) => void mockSecureItems.delete(key),
+}));
+
+const mockSettings = new Map();
+jest.mock("expo-sqlite/kv-store", () => ({
+  getItemSync: (key) => mockSettings.get(key) ?? null,
+  setItemSync: (key, value) => void mockSettings.set(key, value),
+}));
+
+// `launchApp` supplies a real client on better-sqlite3 in place of the one on expo-sqlite.
+jest.mock("../../src/platform/connect-client", () => ({ connectClient: jest.fn() }));
+// The editor runs in a WebView, which the browser tests cover.
+jest.mock("../../src/features/editor/host/editor-page", () => () => null);
+
+beforeEach(() => {
+  mockSecureItems.clear();
+  mockSettings.clear();
+});
