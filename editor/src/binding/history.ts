@@ -6,10 +6,15 @@ import { saveSelection, type SavedSelection } from "./positions";
 
 export type HistoryDirection = "undo" | "redo";
 
+/** True for a cut, paste or drop. ProseMirror also gives typing a `uiEvent`, namely "input". */
+export function isTransfer(tr: Transaction): boolean {
+  return ["cut", "paste", "drop"].includes(tr.getMeta("uiEvent"));
+}
+
 /** True for an edit that types or deletes within one textblock. */
 function isTyping(tr: Transaction): boolean {
   const [step] = tr.steps;
-  if (tr.steps.length > 1 || !(step instanceof ReplaceStep) || tr.getMeta("uiEvent")) return false;
+  if (tr.steps.length > 1 || !(step instanceof ReplaceStep) || isTransfer(tr)) return false;
   const $from = tr.before.resolve(step.from);
   return $from.parent.isTextblock && step.to <= $from.end() && !step.slice.openStart;
 }

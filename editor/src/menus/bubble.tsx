@@ -28,7 +28,7 @@ function Bubble({ anchor }: { anchor: Anchor }): ReactNode {
     <Popover
       anchor={anchor}
       // The phone's own menu appears above a selection.
-      placement={context.config.layout === "phone" ? "bottom" : "top"}
+      placement={context.config.layout === "phone" ? "bottom" : "top-start"}
       canCoverAnchor
       role="toolbar"
       aria-label="Selection"
@@ -64,7 +64,8 @@ function hasSelectedText({ view, isEditable }: EditorContext): boolean {
   const { selection } = view.state;
   if (selection.empty) return false;
   if (!(selection instanceof TextSelection || selection instanceof AllSelection)) return false;
-  if (isEditable) return view.hasFocus();
+  // On a touch screen, the keyboard bar has these controls.
+  if (isEditable) return view.hasFocus() && !matchMedia("(pointer: coarse)").matches;
   // A read-only body has no focus, and keeps its selection when the user selects elsewhere.
   const domSelection = getSelection();
   return domSelection?.isCollapsed === false && view.dom.contains(domSelection.anchorNode);

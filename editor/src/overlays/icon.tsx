@@ -1,6 +1,6 @@
 import type { LucideIconData } from "@lucide/icons";
 import { buildLucideSvg } from "@lucide/icons/build";
-import type { ReactNode } from "react";
+import { memo } from "react";
 
 /** The default export of `@lucide/icons/icons/<name>`. The package root would bundle every icon. */
 export type IconData = LucideIconData;
@@ -10,7 +10,8 @@ export function buildIconSvg(icon: IconData): string {
   return buildLucideSvg(icon, { strokeWidth: 1.75, includeDefaultClasses: false });
 }
 
-export function Icon({ icon }: { icon: IconData }): ReactNode {
+// Rendering again would replace the SVG, and so cancel a click that is in progress on it.
+export const Icon = memo(function Icon({ icon }: { icon: IconData }) {
   const markup = { __html: buildIconSvg(icon) };
   return <span className="overlay-icon" aria-hidden dangerouslySetInnerHTML={markup} />;
-}
+});

@@ -2,6 +2,7 @@
 import { PluginKey, type Selection, type Transaction } from "prosemirror-state";
 import { ReplaceStep } from "prosemirror-transform";
 import { isFromModel } from "../binding/binding";
+import { isTransfer } from "../binding/history";
 import { getInlineText } from "../document/inline-text";
 
 const MAX_QUERY_LENGTH = 100;
@@ -36,7 +37,7 @@ function getTextBeforeCaret({ $from, empty }: Selection): string | null {
 function findTypedTrigger(tr: Transaction, triggers: readonly string[]): SuggestionMatch | null {
   const step = tr.steps.at(-1);
   const insertsText = step instanceof ReplaceStep && step.slice.content.lastChild?.isText;
-  if (!insertsText || isFromModel(tr) || tr.getMeta("uiEvent")) return null;
+  if (!insertsText || isFromModel(tr) || isTransfer(tr)) return null;
   const text = getTextBeforeCaret(tr.selection) ?? "";
   const startsWord = /(^|[\s(\ufffc])$/.test(text.slice(-2, -1));
   const trigger = triggers.find((each) => text.endsWith(each) && (each.length > 1 || startsWord));

@@ -26,7 +26,7 @@ export const typeText = (text) => (replica) => {
   for (const character of text) {
     const { selection, tr } = replica.state;
     if (runHandlers(replica, "handleTextInput", selection.from, selection.to, character)) continue;
-    replica.dispatch(tr.insertText(character));
+    replica.dispatch(tr.insertText(character).setMeta("uiEvent", "input"));
   }
 };
 
