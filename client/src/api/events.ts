@@ -8,6 +8,8 @@ export const TOPICS = [
   "invitations",
   "members",
   "versions",
+  /** An editor changed a checklist item. Task lists follow `TASK_TOPICS`. */
+  "tasks",
   "comments",
   "notifications",
   "publicLinks",
@@ -21,6 +23,8 @@ export const TOPICS = [
   "sync",
 ] as const;
 export type Topic = (typeof TOPICS)[number];
+
+export const TASK_TOPICS: readonly Topic[] = ["tasks", "documents", "members", "preferences"];
 
 /** Something that sync did and that the user has to be told. */
 export interface Notice {

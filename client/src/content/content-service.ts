@@ -8,6 +8,7 @@ import { captureBeforeEdit } from "../history/capture";
 import type { VersionRecorder } from "../history/version-recorder";
 import { recoverOrphanedEdit } from "../sync/recovery";
 import type { SyncEngine } from "../sync/sync-engine";
+import { changesTasks } from "../tasks/changes";
 import { changesAppearance, writeProjection } from "./projection";
 import type { Projector } from "./projector";
 import { enqueueUpdate, readDocumentModel, readStoredContent, updateDocumentRow } from "./storage";
@@ -105,6 +106,8 @@ export class ContentService {
       if (updates.length > 0) await captureBeforeEdit(tx, document, clock.now());
       for (const update of updates) enqueueUpdate(tx, { documentId, update }, clock.now());
       if (projection) writeProjection(tx, documentId, projection);
+      if (projection && (await changesTasks(tx.db, documentId, projection)))
+        tx.markChanged("tasks");
       // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
       updateDocumentRow(tx, documentId, {
         isProjectionStale: true,

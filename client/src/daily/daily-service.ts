@@ -1,4 +1,4 @@
-import type { Block, DocumentContent } from "@sheaf/core/blocks";
+import { getRunsText, type Block, type DocumentContent } from "@sheaf/core/blocks";
 import { isCalendarDate, type CalendarDate } from "@sheaf/core/dates";
 import { getDailyNoteId } from "@sheaf/core/ids";
 import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
@@ -38,21 +38,18 @@ export class DailyService {
     return this.#ensureNote(date, saveDraft);
   }
 
-  /** The start of the note, or of what it would hold if it were created. Topic: blocks. */
+  /** The first blocks with text of the note, or of what it would start with. Topic: blocks. */
   async readExcerpt(
     date: CalendarDate,
     blockLimit: number,
-  ): Promise<DocumentContent & { blockCount: number }> {
+  ): Promise<DocumentContent & { hasMore: boolean }> {
     const { store, userId } = this.#context;
     const noteId = getDailyNoteId(userId, date);
     const content = (await findDocumentRow(store.db, noteId))
       ? await readDocumentModel(store.db, noteId, readContent)
       : readModel([(await buildDraft(store.db, userId, date)).seed], readContent);
-    return {
-      ...content,
-      blocks: content.blocks.slice(0, blockLimit),
-      blockCount: content.blocks.length,
-    };
+    const blocks = content.blocks.filter(({ runs }) => runs && getRunsText(runs).trim());
+    return { ...content, blocks: blocks.slice(0, blockLimit), hasMore: blocks.length > blockLimit };
   }
 
   /** The dates in the range, ends included, whose notes aren't empty. Topics: documents, blocks. */

@@ -1,6 +1,5 @@
 import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
-import { formatDailyTitle } from "@sheaf/core/daily";
-import type { CalendarDate } from "@sheaf/core/dates";
+import { formatDailyTitle, type CalendarDate } from "@sheaf/core/dates";
 import { createId } from "@sheaf/core/ids";
 import { readContent, restoreContent } from "@sheaf/core/model";
 import { eq } from "drizzle-orm";

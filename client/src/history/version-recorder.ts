@@ -13,7 +13,7 @@ import { insertVersion } from "./versions";
 
 /** Captures are decoded once nothing has been opened or typed for this long. */
 const IDLE_DELAY_MS = 2000;
-const INTERVAL_CHECK_MS = 30_000;
+const INTERVAL_CHECK_MS = 15_000;
 
 /** Takes the versions that no edit triggers, and decodes captures into versions when idle. */
 export class VersionRecorder {

@@ -1,14 +1,16 @@
 import { readProps, type Block, type JsonObject } from "@sheaf/core/blocks";
 import type { CalendarDate } from "@sheaf/core/dates";
+import type { AssigneeCandidate } from "@sheaf/core/editor-messages";
 import { insertBlocks, type DocumentModel } from "@sheaf/core/model";
 import { isAllowed } from "@sheaf/core/permissions";
-import { getTickChanges, type TaskChanges, type TaskProps } from "@sheaf/core/tasks";
+import { getTickChanges, type TaskChanges } from "@sheaf/core/tasks";
 import { and, eq, gte, isNotNull, isNull, lt, or } from "drizzle-orm";
 import { ClientError } from "../api";
 import { editDocument } from "../content/headless-edit";
 import type { ClientContext } from "../context";
-import { blocks } from "../database/schema";
+import type { DocumentItem } from "../documents/queries";
 import type { PreferenceService } from "../preferences/preference-service";
+import { listCollaborators, listPagesSharedWith } from "./assignees";
 import {
   countTasksBySection,
   effectiveDueDate,
@@ -37,7 +39,7 @@ function writeTaskProps(model: DocumentModel, blockId: string, changes: TaskChan
   }
 }
 
-/** Reads follow the topics blocks, documents, members and preferences. */
+/** Reads follow `TASK_TOPICS`. */
 export class TaskService {
   readonly #context: ClientContext;
   readonly #preferences: PreferenceService;
@@ -72,16 +74,13 @@ export class TaskService {
     return listTasks(store.db, where, undefined, limit);
   }
 
-  /** Null if the block is not a checklist item. */
-  async getProps({ documentId, blockId }: TaskAddress): Promise<TaskProps | null> {
-    // Queued as a write, so that it includes every edit that was handed in before it.
-    const [row] = await this.#context.store.write((tx) =>
-      tx.db
-        .select()
-        .from(blocks)
-        .where(and(eq(blocks.documentId, documentId), eq(blocks.id, blockId))),
-    );
-    return row?.type === "checklist" ? readProps("checklist", row.props) : null;
+  /** The other people that a task of `documentId` can be offered to. */
+  async listCollaborators(documentId: string): Promise<AssigneeCandidate[]> {
+    return listCollaborators(this.#context.store.db, this.#context.userId, documentId);
+  }
+
+  async listPagesSharedWith(otherUserId: string): Promise<DocumentItem[]> {
+    return listPagesSharedWith(this.#context.store.db, otherUserId);
   }
 
   async update({ documentId, blockId }: TaskAddress, changes: TaskChanges): Promise<void> {

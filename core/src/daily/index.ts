@@ -1,14 +1,10 @@
 // Lets offline devices start the same daily note without doubling its template.
 import { DEFAULT_PAGE_PROPS, getBlockText, type Block, type DocumentContent } from "../blocks";
-import { formatDate, type CalendarDate } from "../dates";
+import { formatDailyTitle, type CalendarDate } from "../dates";
 import { encodeBase64, stringifyCanonically } from "../encoding";
 import { deriveId } from "../ids";
 import { createSeededRandom, encodeContent, FIRST_SEED_CLIENT_ID } from "../model";
 import { fillPlaceholders } from "../templates/placeholders";
-
-export function formatDailyTitle(date: CalendarDate): string {
-  return formatDate(date, "EEEE, d MMMM");
-}
 
 /**
  * An update that is the same, byte for byte, on every device. Two different updates under one

@@ -3,7 +3,7 @@
 import type { DocumentTarget, PageProps, ProjectionDelta } from "../blocks";
 import type { ActionDescription, SelectionStatus } from "./actions";
 import type { CollaborationCommand, CollaborationMessage } from "./collaboration";
-import type { PageReference, PageRelations } from "./pages";
+import type { PageCaption, PageReference, PageRelations } from "./pages";
 import type { RequestMessage, ResponseMessage } from "./requests";
 import type { BlockMove, OutlinePatch } from "./view";
 
@@ -11,6 +11,7 @@ export * from "./actions";
 export * from "./collaboration";
 export * from "./pages";
 export * from "./requests";
+export * from "./tasks";
 export * from "./view";
 
 export interface EditorConfig {
@@ -39,6 +40,7 @@ export type EditorCommand =
   | { name: "watchOutline"; isWatched: boolean }
   | { name: "moveBlocks"; move: BlockMove }
   | { name: "setPageProps"; props: Partial<PageProps> }
+  | { name: "setCaption"; caption: PageCaption }
   | { name: "revealBlock"; blockId: string };
 
 export type HostMessage =

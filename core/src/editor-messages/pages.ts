@@ -13,6 +13,12 @@ export interface RelatedPage extends Pick<DocumentSummary, "title" | "icon"> {
   block?: { id: string; text: string };
 }
 
+/** The line above the title of a daily note or a template. */
+export interface PageCaption {
+  kind: "daily" | "template";
+  text: string;
+}
+
 export interface PageRelations {
   subPages: RelatedPage[];
   backlinks: RelatedPage[];

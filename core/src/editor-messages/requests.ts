@@ -1,5 +1,6 @@
 // What the editor can ask its host. Parameters and results hold only JSON values.
 import type { Block, DocumentSummary } from "../blocks";
+import type { TaskRequests } from "./tasks";
 
 export interface PageSuggestion {
   id: string;
@@ -8,7 +9,7 @@ export interface PageSuggestion {
   location: string;
 }
 
-export interface EditorRequests {
+export interface EditorRequests extends TaskRequests {
   /** An empty query gives recent pages. */
   searchPages: { params: { query: string }; result: PageSuggestion[] };
   /** Lets the user choose another page for some blocks. The result is its id. */

@@ -48,7 +48,7 @@ export function projectSummary(model: DocumentModel): DocumentSummary {
   return buildSummary(model, new Map());
 }
 
-function findLinkedDocumentIds({ type, props, runs, table }: Block): string[] {
+export function findLinkedDocumentIds({ type, props, runs, table }: Block): string[] {
   const ids = type === "page_link" ? [props.documentId] : [];
   for (const { insert } of runs ?? table?.rows.flatMap((row) => row.cells.flat()) ?? []) {
     if (typeof insert !== "string" && insert.inline === "page_mention") {

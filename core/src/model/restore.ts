@@ -57,6 +57,9 @@ function diffFields(current: JsonObject, saved: JsonObject): JsonObject {
 
 function restoreTable(model: DocumentModel, tableId: string, { table }: Block): void {
   if (!table) return;
+  // A deleted row or column keeps its order key, and returns under its id once it is flagged.
+  for (const { id } of [...table.columns, ...table.rows])
+    model.store.setField(tableId, `on/${id}`, true);
   const columnIds = model.setTableColumns(tableId, table.columns);
   const rowIds = model.setTableRows(
     tableId,

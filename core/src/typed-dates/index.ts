@@ -2,7 +2,7 @@
 import { GB as parser } from "chrono-node/en";
 import { format } from "date-fns/format";
 import type { RepeatInterval } from "../blocks";
-import { getLocalDate, isCalendarDate } from "../dates";
+import { getLocalDate, isCalendarDate, type ClockTime } from "../dates";
 import type { TaskSchedule } from "../tasks";
 
 const REPEAT_PATTERNS: [RegExp, RepeatInterval][] = [
@@ -45,4 +45,14 @@ export function splitTypedSchedule(
   const match = /\s@([^@]+)$/.exec(line);
   const schedule = match?.[1] ? parseSchedule(match[1], now) : null;
   return match && schedule ? { text: line.slice(0, match.index).trimEnd(), schedule } : null;
+}
+
+/** Reads "9", "9.30", "09:30" or "2pm". Null for anything else. */
+export function parseTime(text: string): ClockTime | null {
+  const phrase = text
+    .trim()
+    .replace(/^\d\d?$/, "$&:00")
+    .replace(/(?<=\d)\.(?=\d)/, ":");
+  // On this day no zone changes its clocks, so every time exists.
+  return parseSchedule(phrase, new Date(2027, 0, 7))?.dueTime ?? null;
 }

@@ -1,8 +1,15 @@
-import type { Command } from "prosemirror-state";
+import { TextSelection, type Command } from "prosemirror-state";
 import type { NodeViewConstructor } from "prosemirror-view";
 import type { EditorContext } from "../context";
-import { listSelectedBlocks } from "../document/block-queries";
-import { changeAttrs, replaceBlocks } from "../document/patch";
+import {
+  findBlockAt,
+  getBlockEnd,
+  listSelectedBlocks,
+  type BlockEntry,
+} from "../document/block-queries";
+import { replaceBlocks } from "../document/patch";
+import { TaskChipsView } from "../tasks/chips-view";
+import { tickTask } from "../tasks/commands";
 import { createBlockView } from "./block-view";
 import {
   createBlockSpec,
@@ -25,29 +32,53 @@ const toggleChecked: Command = ({ selection, tr }, dispatch) => {
   const checked = items.some(({ node }) => !node.attrs.checked);
   replaceBlocks(
     tr,
-    items.map((item) => changeAttrs(item, { checked })),
+    items.map((item) => tickTask(item, checked)),
   );
   dispatch?.(tr);
   return true;
 };
 
-function createView({ isEditable }: EditorContext): NodeViewConstructor {
+function createView(context: EditorContext): NodeViewConstructor {
   return (initialNode, view, getPos) => {
-    const blockView = createBlockView(initialNode, ({ firstElementChild }, node) => {
+    function findTask(): BlockEntry | null {
+      const pos = getPos();
+      return pos === undefined ? null : findBlockAt(view.state.doc.resolve(pos));
+    }
+    const chips = new TaskChipsView(context);
+    const blockView = createBlockView(initialNode, (dom, node) => {
+      const { firstElementChild } = dom;
+      chips.update(dom, node);
       firstElementChild?.setAttribute("aria-checked", String(node.attrs.checked));
       firstElementChild?.setAttribute("aria-label", node.textContent || "To-do");
     });
     const checkbox = blockView.dom.querySelector("button")!;
-    checkbox.disabled = !isEditable;
+    checkbox.disabled = !context.isEditable;
     // The default action would move the focus, which raises or dismisses the keyboard.
     checkbox.addEventListener("mousedown", (event) => event.preventDefault());
     checkbox.addEventListener("click", () => {
-      const pos = getPos();
-      if (pos === undefined) return;
-      const { doc, tr } = view.state;
-      view.dispatch(tr.setNodeAttribute(pos, "checked", !doc.nodeAt(pos)?.attrs.checked));
+      const task = findTask();
+      if (!task) return;
+      const { tr } = view.state;
+      replaceBlocks(tr, [tickTask(task, !task.node.attrs.checked)]);
+      view.dispatch(tr);
     });
-    return { ...blockView, stopEvent: ({ target }) => target === checkbox };
+    // A press beside the chips puts the caret at the end of the text.
+    chips.element.addEventListener("mousedown", (event) => {
+      event.preventDefault();
+      const task = findTask();
+      if (!task || event.target !== chips.element) return;
+      const { doc, tr } = view.state;
+      view.dispatch(tr.setSelection(TextSelection.create(doc, getBlockEnd(task) - 1)));
+      view.focus();
+    });
+    return {
+      ...blockView,
+      stopEvent: (event) =>
+        event.target === checkbox ||
+        (event.type === "mousedown" && event.composedPath().includes(chips.element)),
+      ignoreMutation: ({ type, target }) => type !== "selection" && chips.element.contains(target),
+      destroy: () => chips.destroy(),
+    };
   };
 }
 

@@ -8,6 +8,7 @@ import type { EditorContext } from "../context";
 import { findBlockById } from "../document/block-queries";
 import { countText } from "../document/word-count";
 import { openFind } from "../find/find-state";
+import { setPageCaption } from "../page-style/page-caption";
 import { openPageStyle } from "../page-style/page-header";
 import { moveBlocksById, setOutlineWatched } from "../view/outline";
 
@@ -59,6 +60,8 @@ export function runHostCommand(
       return void openFind(view.state, view.dispatch);
     case "openPageStyle":
       return openPageStyle(context);
+    case "setCaption":
+      return setPageCaption(context.frame, command.caption);
     case "countText":
       return sendTextCounts(context);
     case "revealBlock":

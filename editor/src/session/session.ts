@@ -14,6 +14,7 @@ import { selectDocumentEnd } from "../commands/split";
 import type { EditorContext, SessionMessage } from "../context";
 import { OverlayLayer } from "../overlays/layer";
 import { PageDirectory } from "../page-links/page-directory";
+import { setPageCaption } from "../page-style/page-caption";
 import { schema } from "../schema";
 import { restoreViewState, ViewStateReporter } from "../view/view-state";
 import { createBodyView, getScrollProps } from "./body-view";
@@ -136,6 +137,7 @@ export class Session implements EditorContext {
     this.#reporter.flushReport();
     this.#viewReporter.flushReport();
     this.overlays.destroy();
+    setPageCaption(this.frame, null);
     this.#title.destroy();
     this.#body.destroy();
     this.binding.model.destroy();

@@ -1,8 +1,10 @@
 import { BLOCK_CONTROL_STYLES } from "../blocks/styles";
 import { FIND_STYLES } from "../find/styles";
 import { PAGE_LINK_STYLES } from "../page-links/styles";
+import { PAGE_CAPTION_STYLES } from "../page-style/page-caption";
 import { PAGE_STYLE_STYLES } from "../page-style/styles";
 import { TABLE_CONTROL_STYLES } from "../tables/styles";
+import { TASK_STYLES } from "../tasks/styles";
 
 /** Rules that only the editor needs. They include what ProseMirror requires of its host. */
 export const EDITOR_STYLESHEET = `
@@ -61,4 +63,6 @@ ${BLOCK_CONTROL_STYLES}
 ${TABLE_CONTROL_STYLES}
 ${PAGE_LINK_STYLES}
 ${PAGE_STYLE_STYLES}
+${PAGE_CAPTION_STYLES}
+${TASK_STYLES}
 ${FIND_STYLES}`;

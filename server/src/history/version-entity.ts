@@ -1,3 +1,4 @@
+import { getDisplayName } from "@sheaf/core/accounts";
 import { isAllowed } from "@sheaf/core/permissions";
 import { executeInChunks } from "../database/chunks";
 import type { WriteTransaction } from "../database/store";
@@ -18,7 +19,9 @@ export const loadVersions: RecordLoader<"version"> = async (queries, ids) => {
     .execute();
   return rows.map(({ displayName, email, ...version }) => ({
     ...version,
-    authorName: displayName || (email ?? "Deleted account"),
+    authorName: email
+      ? getDisplayName({ displayName: displayName ?? "", email })
+      : "Deleted account",
   }));
 };
 
