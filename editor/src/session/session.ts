@@ -159,6 +159,8 @@ export class Session implements EditorContext {
     this.#resizeObserver.observe(frame.scroller);
     const { signal } = this.#listeners;
     frame.paper.addEventListener("mousedown", (event) => this.#focusBelowBody(event), { signal });
+    // 20 ms after a focus, ProseMirror reverts a caret that a busy browser has not reported yet.
+    frame.paper.addEventListener("click", flushDomSelection, { signal });
     frame.paper.addEventListener("focusin", () => binding.history.closeStep(), { signal });
   }
 

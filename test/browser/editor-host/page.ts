@@ -61,6 +61,10 @@ class EditorHost {
     return [title, ...blocks.map(getBlockText)];
   }
 
+  getBlockId(blockIndex) {
+    return openDocumentModel(this.#updates).getBlockIds()[blockIndex];
+  }
+
   /** Inserts `text` at the start of a block, as another device. */
   typeRemotely(blockIndex, text) {
     const model = openDocumentModel(this.#updates);
