@@ -9,6 +9,7 @@ import type { VersionRecorder } from "../history/version-recorder";
 import { recoverOrphanedEdit } from "../sync/recovery";
 import type { SyncEngine } from "../sync/sync-engine";
 import { changesTasks } from "../tasks/changes";
+import { appendBlocks, type BlockAppend } from "./append-blocks";
 import { changesAppearance, writeProjection } from "./projection";
 import type { Projector } from "./projector";
 import { enqueueUpdate, readDocumentModel, readStoredContent, updateDocumentRow } from "./storage";
@@ -130,6 +131,12 @@ export class ContentService {
     this.#sync.leaveRoom(documentId);
     this.#projector.markClosed(documentId);
     this.#context.scheduler.runInBackground(() => this.#recorder.captureClosed(documentId));
+  }
+
+  /** Adds copies of `append.blocks` to the end of a document, open or not. */
+  async appendBlocks(append: BlockAppend): Promise<void> {
+    const { store, clock } = this.#context;
+    await store.write((tx) => appendBlocks(tx, append, clock.now()));
   }
 
   async read(documentId: string): Promise<DocumentContent> {

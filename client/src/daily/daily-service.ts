@@ -1,22 +1,18 @@
 import { getRunsText, type Block, type DocumentContent } from "@sheaf/core/blocks";
 import { isCalendarDate, type CalendarDate } from "@sheaf/core/dates";
 import { getDailyNoteId } from "@sheaf/core/ids";
-import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
-import { insertBlocks, readContent } from "@sheaf/core/model";
+import { readContent } from "@sheaf/core/model";
 import { and, between, eq, gt } from "drizzle-orm";
 import { ClientError } from "../api";
-import { editDocument } from "../content/headless-edit";
+import { appendBlocks } from "../content/append-blocks";
 import { enqueueUpdate, readDocumentModel, readModel, updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
-import { readDeviceValue, writeDeviceValue } from "../database/device-values";
 import { documents } from "../database/schema";
 import type { Transaction } from "../database/store";
 import { findDocumentRow } from "../documents/queries";
 import type { PreferenceService } from "../preferences/preference-service";
 import { DAILY_TEMPLATE_KEY, findDailyTemplateId } from "../templates/template-content";
 import { buildDraft, insertDailyNote, saveDraft, type DailyDraft } from "./drafts";
-
-const LAST_CAPTURE_KEY = "lastCaptureId";
 
 /** Dates come from the app, whose clock and zone are the ones that the user sees. */
 export class DailyService {
@@ -80,16 +76,7 @@ export class DailyService {
   }): Promise<void> {
     const { store, clock } = this.#context;
     const noteId = await this.createNote(date);
-    await store.write(async (tx) => {
-      if ((await readDeviceValue(tx.db, LAST_CAPTURE_KEY)) === id) return;
-      writeDeviceValue(tx, LAST_CAPTURE_KEY, id);
-      await editDocument(tx, noteId, clock.now(), (model) => {
-        if (model.getBlockCount() + blocks.length > LIMITS.blocksPerDocument) {
-          throw new ClientError("too_large", LIMIT_MESSAGES.blocksPerDocument);
-        }
-        insertBlocks(model, blocks, model.getBlockIds().at(-1) ?? null);
-      });
-    });
+    await store.write((tx) => appendBlocks(tx, { id, documentId: noteId, blocks }, clock.now()));
   }
 
   /** Topics: preferences, documents. */

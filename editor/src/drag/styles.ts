@@ -53,6 +53,7 @@ export const DRAG_STYLES = `
   user-select: none;
 }
 .drag-preview, .drop-line { position: absolute; top: 0; left: 0; }
+@media (pointer: fine) { .drag-preview { margin: 32px 0 0 16px; } }
 .drag-card {
   margin: 0 -8px;
   padding: 0 8px;

@@ -1,5 +1,6 @@
-import { Plugin, type EditorState } from "prosemirror-state";
-import { Decoration, DecorationSet } from "prosemirror-view";
+import type { ResolvedPos } from "prosemirror-model";
+import { Plugin, TextSelection, type EditorState, type Selection } from "prosemirror-state";
+import { Decoration, DecorationSet, type EditorView } from "prosemirror-view";
 import type { EditorContext } from "../context";
 import { findBlockAtY } from "../drag/block-geometry";
 import { trackMouseDrag } from "../drag/pointer-drag";
@@ -16,6 +17,27 @@ function decorateSelectedBlocks(state: EditorState): DecorationSet | null {
     .filter((block) => isBlockSelected(selection, block))
     .map(({ node, pos }) => Decoration.node(pos, pos + node.nodeSize, { "data-selected": "true" }));
   return DecorationSet.create(doc, decorations);
+}
+
+/** ProseMirror would read the DOM range of a block selection back as selected text. */
+function keepBlockSelection(
+  { state: { selection } }: EditorView,
+  $anchor: ResolvedPos,
+  $head: ResolvedPos,
+): Selection | null {
+  if (!(selection instanceof BlockSelection)) return null;
+  const coveredText = TextSelection.between(selection.$from, selection.$to);
+  return coveredText.eq(TextSelection.between($anchor, $head)) ? selection : null;
+}
+
+/** A click ends a block selection or, with Shift, extends it. */
+function handleBodyPress(view: EditorView, event: MouseEvent): boolean {
+  const { state, dispatch } = view;
+  if (event.button !== 0 || !(state.selection instanceof BlockSelection)) return false;
+  const block = event.shiftKey && findBlockAtY(view, event.clientY, event.clientX);
+  (block ? extendSelectionTo(block) : collapseBlockSelection)(state, dispatch);
+  if (block) event.preventDefault();
+  return event.defaultPrevented;
 }
 
 /** A drag that starts beside the text selects the blocks that it passes. */
@@ -42,8 +64,12 @@ function selectFromMargin(context: EditorContext, event: MouseEvent): void {
 }
 
 export function createBlockSelectionPlugins(context: EditorContext): Plugin[] {
-  const appearance = new Plugin({
-    props: { decorations: decorateSelectedBlocks },
+  const bodySelection = new Plugin({
+    props: {
+      decorations: decorateSelectedBlocks,
+      createSelectionBetween: keepBlockSelection,
+      handleDOMEvents: { mousedown: handleBodyPress },
+    },
     view: () => ({
       update({ state: { selection } }) {
         const hasBar = selection instanceof BlockSelection && context.config.layout === "phone";
@@ -58,5 +84,5 @@ export function createBlockSelectionPlugins(context: EditorContext): Plugin[] {
     const listener = (event: MouseEvent) => selectFromMargin(context, event);
     context.frame.page.addEventListener("mousedown", listener, { signal });
   });
-  return [appearance, marginSelection];
+  return [bodySelection, marginSelection];
 }
