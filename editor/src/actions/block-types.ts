@@ -104,6 +104,7 @@ export const BLOCK_TYPE_ACTIONS: EditorAction[] = [
     label: "Callout",
     icon: Lightbulb,
     group: "Insert",
+    shorthand: "!!",
     keywords: ["note", "tip", "warning"],
   }),
 ];

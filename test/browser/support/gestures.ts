@@ -1,10 +1,5 @@
 import { expect } from "@playwright/test";
-
-/** A point near the start of `locator`, at a fraction of its height. */
-export async function getPoint(locator, heightFraction = 0.5) {
-  const { x, y, height } = await locator.boundingBox();
-  return { x: x + 12, y: y + height * heightFraction };
-}
+import { getPoint } from "./shell";
 
 /** Playwright's own touchscreen can only tap. */
 export async function createTouchscreen(page) {
