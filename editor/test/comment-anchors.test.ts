@@ -1,3 +1,4 @@
+import { readContent, restoreContent } from "@sheaf/core/model";
 import { TextSelection } from "prosemirror-state";
 import { expect, test, vi } from "vitest";
 import { createCommentAnchor } from "../src/collaboration/comment-anchors";
@@ -19,11 +20,11 @@ function startThread(source) {
     replica.receiveUpdates([peer.encodeState()]);
     index.refresh();
   }
-  function readHighlights() {
+  function readHighlights(threadId = "thread") {
     index.reattachThreads();
     const { doc } = replica.state;
     return listBlocks(doc).flatMap(({ node, pos }) =>
-      (index.getHighlights(node.attrs.id)?.get("thread") ?? []).map(({ from, to }) =>
+      (index.getHighlights(node.attrs.id)?.get(threadId) ?? []).map(({ from, to }) =>
         doc.textBetween(pos + from, pos + to),
       ),
     );
@@ -34,6 +35,26 @@ function startThread(source) {
 const SOURCE = "First / Stay in |a little flat| there / Last";
 const splitInside = (model, [, id]) => model.splitBlock(id, 16);
 const deleteQuote = (model, [, id]) => model.deleteText(id, 8, 21);
+
+test.each([
+  ["split", splitInside],
+  ["deleted", deleteQuote],
+  ["deleted with their block", (model, [, id]) => model.deleteBlock(id)],
+])(
+  "after a restore, a comment is on its words that were %s, and a new one can be added",
+  (_name, edit) => {
+    const { replica, index, editRemotely, readHighlights } = startThread(SOURCE);
+    const saved = readContent(replica.model);
+    const { from, to } = replica.state.selection;
+    editRemotely(edit);
+    editRemotely((model) => restoreContent(model, saved));
+    expect(readHighlights()).toEqual(["a little flat"]);
+
+    const selection = TextSelection.create(replica.state.doc, from + 2, to);
+    index.setThreads([{ id: "new", ...createCommentAnchor(replica.model, selection) }]);
+    expect(readHighlights("new")).toEqual(["little flat"]);
+  },
+);
 
 test.each([
   ["typing before it", [(model, [, id]) => model.insertText(id, 8, "just ")], ["a little flat"]],

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { openDocumentModel, projectDocument, readContent } from "@sheaf/core/model";
 import { getStrongestRole } from "@sheaf/core/permissions";
+import { DAILY_INVARIANTS } from "./daily-invariants";
 import { findWords } from "./word-ledger";
 
 /** Rows that are equal on all devices of one user. */
@@ -150,4 +151,5 @@ export const INVARIANTS = {
   "no word is lost": assertNoWordIsLost,
   "the tree has no cycle": assertTreeHasNoCycle,
   "projections equal a rebuild": assertProjectionsEqualRebuild,
+  ...DAILY_INVARIANTS,
 };

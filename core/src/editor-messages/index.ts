@@ -36,7 +36,8 @@ export type EditorCommand =
   | CollaborationCommand
   | { name: "runAction"; id: string }
   | { name: "blur" | "openFind" | "openPageStyle" | "countText" }
-  | { name: "focus"; target: "title" | "body" }
+  /** "blank" is the body's first empty line, or else its end. */
+  | { name: "focus"; target: "title" | "body" | "blank" }
   | { name: "watchOutline"; isWatched: boolean }
   | { name: "moveBlocks"; move: BlockMove }
   | { name: "setPageProps"; props: Partial<PageProps> }

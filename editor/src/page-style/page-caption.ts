@@ -29,4 +29,5 @@ export const PAGE_CAPTION_STYLES = `
   font: 600 12px/16px var(--font-sans);
 }
 .page-paper:has(.page-icon) > .page-caption { margin-top: 4px; }
+.page-header:has(+ .page-caption) > .page-header-buttons { left: auto; right: -8px; }
 .page-caption svg { flex: none; width: 14px; height: 14px; }`;

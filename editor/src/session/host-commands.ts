@@ -5,7 +5,7 @@ import type { EditorView } from "prosemirror-view";
 import { runAction } from "../actions/action";
 import { runCollaborationCommand } from "../collaboration/commands";
 import type { EditorContext } from "../context";
-import { findBlockById } from "../document/block-queries";
+import { findBlockById, listBlocks } from "../document/block-queries";
 import { countText } from "../document/word-count";
 import { openFind } from "../find/find-state";
 import { setPageCaption } from "../page-style/page-caption";
@@ -21,6 +21,13 @@ function revealBlock({ binding }: EditorContext, view: EditorView, blockId: stri
   view.dispatch(tr.setSelection(Selection.near(doc.resolve(block.pos)))); // This renders its chunk.
   const dom = view.nodeDOM(block.pos);
   if (dom instanceof Element) dom.scrollIntoView({ block: "center" });
+}
+
+function selectFirstBlank({ state: { doc, tr }, dispatch }: EditorView): void {
+  const blank = listBlocks(doc).find(({ node }) => node.isTextblock && node.content.size === 0);
+  const selection = blank ? Selection.near(doc.resolve(blank.pos)) : Selection.atEnd(doc);
+  // A typed key would replace a selected block.
+  if (selection.empty) dispatch(tr.setSelection(selection));
 }
 
 function blurEditor({ frame }: EditorContext): void {
@@ -53,6 +60,7 @@ export function runHostCommand(
       if (context.isEditable) setPageProps(context.binding.model, command.props);
       return;
     case "focus":
+      if (command.target === "blank") selectFirstBlank(view);
       return command.target === "title" ? context.focusTitle() : context.focusBody();
     case "blur":
       return blurEditor(context);

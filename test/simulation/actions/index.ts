@@ -1,4 +1,5 @@
 import { COMMENT_ACTIONS } from "./comments";
+import { DAILY_ACTIONS } from "./daily";
 import { OUTAGE_ACTIONS } from "./outages";
 import { PAGE_ACTIONS } from "./pages";
 import { SHARING_ACTIONS } from "./sharing";
@@ -10,5 +11,6 @@ export const ACTIONS = [
   ...PAGE_ACTIONS,
   ...SHARING_ACTIONS,
   ...COMMENT_ACTIONS,
+  ...DAILY_ACTIONS,
   ...OUTAGE_ACTIONS,
 ];
