@@ -38,6 +38,7 @@ export async function startDeployment() {
 
   return {
     url,
+    editFile,
     /** Changes what building the same source again would change. */
     async replaceBuild(oldNumber: number, newNumber: number) {
       for (const fileName of ["index.html", "sw.js"]) {
