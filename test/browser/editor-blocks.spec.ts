@@ -62,7 +62,7 @@ test.describe("in a table", () => {
     expect((await host.readStoredText())[2]).toBe("a\tx\tb\nc\t\td\ne\t\tf");
   });
 
-  test("dragging a handle moves its row @phone", async ({ host, page }) => {
+  test("dragging a handle moves its row @phone", async ({ page }) => {
     await dragControl(getButton(page, "Row actions"), 0, 75);
     await expect(page.getByRole("row")).toHaveText(["cd", "ef", "ab"]);
   });
