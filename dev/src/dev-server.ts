@@ -1,4 +1,10 @@
-import { createServer, openDatabase, scaleRateLimits, type ListeningAddress } from "@sheaf/server";
+import {
+  createServer,
+  openDatabase,
+  openFileStore,
+  scaleRateLimits,
+  type ListeningAddress,
+} from "@sheaf/server";
 import type { Hono } from "hono";
 import { createDevRoutes } from "./dev-routes";
 import type { Mailbox } from "./mailbox";
@@ -27,6 +33,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const database = openDatabase({ databaseUrl, dataDirectory });
   const server = await createServer({
     database,
+    fileStore: openFileStore({ dataDirectory }),
     mail: mailbox,
     settings: { publicUrl },
     rateLimits: scaleRateLimits(RATE_LIMIT_FACTOR),

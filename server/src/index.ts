@@ -1,4 +1,6 @@
+export { openFileStore } from "./adapters/open-file-store";
 export { createSmtpSender } from "./adapters/smtp";
+export type { FileStore } from "./assets/file-store";
 export { createInlineSnapshotBuilder, type SnapshotBuilder } from "./compaction/snapshot";
 export type { Database } from "./database/database";
 export { openDatabase } from "./database/open";

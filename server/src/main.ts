@@ -7,6 +7,7 @@ import {
   createSmtpSender,
   createWebAppRoutes,
   openDatabase,
+  openFileStore,
   parseSettings,
   SettingsError,
 } from "./index";
@@ -23,12 +24,11 @@ async function startServer(): Promise<void> {
     );
   }
   const logger = createLogger(settings.logLevel);
-  const database = openDatabase({
-    databaseUrl: settings.databaseUrl,
-    dataDirectory: resolve(PROJECT_DIRECTORY, settings.dataDirectory),
-  });
+  const dataDirectory = resolve(PROJECT_DIRECTORY, settings.dataDirectory);
+  const database = openDatabase({ databaseUrl: settings.databaseUrl, dataDirectory });
+  const fileStore = openFileStore({ s3Url: settings.s3Url, dataDirectory });
   const mail = createSmtpSender(settings.smtpUrl, settings.mailFrom);
-  const server = await createServer({ database, mail, settings, logger });
+  const server = await createServer({ database, fileStore, mail, settings, logger });
   server.app.route("/", createWebAppRoutes(webDirectory));
   const { url } = await server.listen(settings);
 

@@ -1,6 +1,7 @@
 import type { Hono } from "hono";
 import type { Logger } from "pino";
 import { loadSigningKey } from "./accounts/signing-key";
+import type { FileStore } from "./assets/file-store";
 import { Compactor } from "./compaction/compactor";
 import type { SnapshotBuilder } from "./compaction/snapshot";
 import { WorkerSnapshotBuilder } from "./compaction/worker-snapshot-builder";
@@ -31,6 +32,7 @@ import { ChangeQueue } from "./sync/change-queue";
 export interface ServerOptions {
   /** The caller closes it, after closing the server. */
   database: Database;
+  fileStore: FileStore;
   mail: MailSender;
   settings: ServerSettings;
   clock?: Clock;
@@ -69,6 +71,7 @@ async function createServices(options: ServerOptions): Promise<Services> {
   };
   return {
     ...base,
+    fileStore: options.fileStore,
     signingKey: await loadSigningKey(database.queries),
     rateLimiter: new RateLimiter(database, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits }),
     mailQueue: new MailQueue(options.mail, timings.mailRetryDelayMs, logger),

@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import type { SigningKey } from "./accounts/signing-key";
+import type { FileStore } from "./assets/file-store";
 import type { Compactor } from "./compaction/compactor";
 import type { Database } from "./database/database";
 import type { Store } from "./database/store";
@@ -14,6 +15,7 @@ import type { ChangeQueue } from "./sync/change-queue";
 export interface Services {
   database: Database;
   store: Store;
+  fileStore: FileStore;
   clock: Clock;
   logger: Logger;
   settings: ServerSettings;

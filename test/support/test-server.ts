@@ -1,7 +1,11 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import {
   createInlineSnapshotBuilder,
   createLogger,
   createServer,
+  openFileStore,
   openSqliteDatabase,
   scaleRateLimits,
 } from "@sheaf/server";
@@ -12,6 +16,7 @@ export class TestServer {
   mails = [];
   loggedErrors = [];
   clockOffsetMs = 0;
+  dataDirectory = mkdtempSync(join(tmpdir(), "sheaf-files-"));
 
   constructor({ database = openSqliteDatabase(":memory:"), ...options } = {}) {
     this.database = database;
@@ -21,6 +26,7 @@ export class TestServer {
   async start() {
     this.instance = await createServer({
       database: this.database,
+      fileStore: openFileStore(this),
       mail: { send: async (mail) => void this.mails.push(mail) },
       settings: { publicUrl: "https://notes.example.com" },
       clock: { now: () => Date.now() + this.clockOffsetMs },
@@ -43,6 +49,7 @@ export class TestServer {
   async close() {
     await this.stop();
     await this.database.close();
+    rmSync(this.dataDirectory, { recursive: true, force: true });
   }
 
   /** Returns a new session, `{token, user}`, of <name>@example.com. */

@@ -1,2 +1,4 @@
+export * from "./protocol";
 export * from "./references";
 export * from "./sizes";
+export * from "./status";

@@ -11,6 +11,8 @@ export const LIMITS = {
   tableColumns: 50,
   commentLength: 10_000,
   trashRetentionDays: 30,
+  /** How long a file is kept after the last content or version that named it. */
+  unusedAssetDays: 30,
   versionIntervalMinutes: 10,
   freeHistoryDays: 7,
   /** How long all of a Pro user's history is kept after Pro ends. */

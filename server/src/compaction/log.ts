@@ -1,4 +1,5 @@
 // The statements of compaction.
+import { replaceContentAssetUses } from "../assets/asset-uses";
 import { executeInChunks } from "../database/chunks";
 import { groupBy } from "../database/grouping";
 import type { WriteTransaction } from "../database/store";
@@ -143,6 +144,7 @@ export async function saveSnapshot(
     .where("id", "=", documentId)
     .execute();
   await notifyAssignees(transaction, documentId, snapshot.assignments);
+  await replaceContentAssetUses(transaction, documentId, snapshot.assetIds);
   const columns = ["documentId", "revision", "data"] as const;
   await executeInChunks(snapshot.failedRevisions, (revisions) =>
     queries

@@ -1,5 +1,6 @@
+import { listAssetReferences } from "@sheaf/core/assets";
 import type { DocumentSummary } from "@sheaf/core/blocks";
-import { openDocumentModel, projectSummary } from "@sheaf/core/model";
+import { openDocumentModel, projectSummary, readContent } from "@sheaf/core/model";
 import * as Y from "yjs";
 import { projectAssignments, type Assignment } from "../tasks/project-assignments";
 
@@ -12,6 +13,7 @@ export interface Snapshot {
   data: Uint8Array;
   summary: DocumentSummary;
   assignments: Assignment[];
+  assetIds: string[];
   /** The updates that could not be applied, and that the snapshot leaves out. */
   failedRevisions: number[];
 }
@@ -70,10 +72,12 @@ export function buildSnapshot(input: SnapshotInput): Snapshot {
     data = tryMerge(remaining);
   }
   const model = openDocumentModel([data]);
+  const { blocks, page } = readContent(model);
   return {
     data,
     summary: projectSummary(model),
     assignments: projectAssignments(model),
+    assetIds: listAssetReferences(blocks, page.cover).map(({ assetId }) => assetId),
     failedRevisions,
   };
 }

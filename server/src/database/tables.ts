@@ -99,6 +99,17 @@ export interface Tables {
   /** Updates that compaction could not apply. They are kept, but never served. */
   quarantinedUpdates: Tables["updates"];
   snapshots: { documentId: string; data: Buffer };
+  /** The sizes are null until the upload is complete. At `expiresAt`, a file without assets is deleted. */
+  files: {
+    id: string;
+    originalBytes: number | null;
+    displayBytes: number | null;
+    expiresAt: number | null;
+  };
+  /** At `expiresAt`, an asset without uses is deleted. */
+  assets: { documentId: string; assetId: string; fileId: string; expiresAt: number | null };
+  /** `referrer` is "content/<document id>" or "version/<version id>". */
+  assetUses: { referrer: string; documentId: string; assetId: string };
   versions: WritableRecordColumns &
     Omit<VersionRecord, "authorName"> & {
       /** The document's owner, whose plan decides the retention. */

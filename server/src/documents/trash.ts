@@ -1,4 +1,5 @@
 import { LIMITS } from "@sheaf/core/limits";
+import { releaseDocumentFiles } from "../assets/garbage-collection";
 import { executeInChunks } from "../database/chunks";
 import type { WriteTransaction } from "../database/store";
 import { RequestError } from "../http/errors";
@@ -62,6 +63,7 @@ async function purgeDocuments(
   const documentIds = documents.map((document) => document.id);
   await revokeAllAccess(transaction, documentIds);
   await withdrawInvitations(transaction, documentIds);
+  await releaseDocumentFiles(transaction, documentIds);
   await insertTombstones(queries, "document", ownerId, documentIds);
   await executeInChunks(documentIds, (ids) =>
     queries.deleteFrom("documents").where("id", "in", ids),

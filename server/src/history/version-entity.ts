@@ -1,5 +1,6 @@
 import { getDisplayName } from "@sheaf/core/accounts";
 import { isAllowed } from "@sheaf/core/permissions";
+import { deleteVersionAssetUses, insertVersionAssetUses } from "../assets/asset-uses";
 import { executeInChunks } from "../database/chunks";
 import type { WriteTransaction } from "../database/store";
 import { authorizeDocument } from "../documents/authorization";
@@ -33,6 +34,7 @@ export async function deleteVersions(
     versions.map(({ id }) => id),
     (ids) => transaction.queries.deleteFrom("versions").where("id", "in", ids),
   );
+  await deleteVersionAssetUses(transaction, versions);
   for (const { id, documentId } of versions) {
     await announceDocumentRecord(transaction, documentId, "version", id);
   }
@@ -55,6 +57,7 @@ export const versionWriter: RecordWriter<"version"> = {
     const { queries, now } = transaction;
     const documentId = requireField("documentId", fields.documentId);
     const { ownerId } = await authorizeDocument(queries, userId, documentId, "useHistory");
+    const snapshot = Buffer.from(requireField("snapshot", fields.snapshot), "base64");
     await queries
       .insertInto("versions")
       .values({
@@ -67,9 +70,10 @@ export const versionWriter: RecordWriter<"version"> = {
         contentHash: requireField("contentHash", fields.contentHash),
         createdAt: requireField("createdAt", fields.createdAt),
         receivedAt: now,
-        snapshot: Buffer.from(requireField("snapshot", fields.snapshot), "base64"),
+        snapshot,
       })
       .execute();
+    await insertVersionAssetUses(transaction, { id, documentId, snapshot });
     await announceDocumentRecord(transaction, documentId, "version", id);
     const [record = null] = await loadVersions(queries, [id]);
     return { record };

@@ -4,6 +4,7 @@ import { routePath } from "hono/route";
 import { secureHeaders } from "hono/secure-headers";
 import type { Logger } from "pino";
 import { createAccountRoutes, createAuthRoutes } from "../accounts/routes";
+import { createAssetRoutes } from "../assets/routes";
 import { createDocumentRoutes } from "../documents/routes";
 import { createHistoryRoutes } from "../history/routes";
 import { createPublicLinkRoutes, createPublicPageRoutes } from "../public-links/routes";
@@ -41,6 +42,7 @@ export function createApp(services: Services, sockets: SocketRegistry): Hono {
   app.route("/account", createAccountRoutes(services));
   app.route("/sync", createSyncRoutes(services));
   app.route("/", createDocumentRoutes(services));
+  app.route("/", createAssetRoutes(services));
   app.route("/", createHistoryRoutes(services));
   app.route("/", createSharingRoutes(services));
   app.route("/", createPublicLinkRoutes(services));

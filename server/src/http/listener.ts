@@ -10,6 +10,8 @@ import { WebSocketServer } from "ws";
 const MAX_SOCKET_MESSAGE_BYTES = 2 * SYNC_LIMITS.socketUpdateBytes;
 /** Longer than reverse proxies keep an idle connection, so that they close it first. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+/** Node's default of five minutes would cut off a 100 MB upload on a slow link. */
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const IDLE_CHECK_INTERVAL_MS = 10;
 
 export interface ListenOptions {
@@ -43,6 +45,7 @@ export class Listener {
       websocket: { server },
     }) as HttpServer;
     this.httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+    this.httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
     this.httpServer.on("connection", (socket) => {
       this.sockets.add(socket);
       socket.on("close", () => this.sockets.delete(socket));

@@ -1,6 +1,7 @@
 // Each job finds its work in the database, so any process finishes what a crashed one left.
 import { deleteExpiredCodes } from "../accounts/codes";
 import { revokeExpiredSessions } from "../accounts/sessions";
+import { deleteExpiredAssets, deleteOrphanedFiles } from "../assets/garbage-collection";
 import { announceRevisions } from "../content/announce-revisions";
 import { pruneCommitLog, type Store } from "../database/store";
 import { purgeExpiredTrash } from "../documents/trash";
@@ -25,11 +26,12 @@ export async function runMaintenance(services: Services): Promise<void> {
     await pruneCommitLog(transaction);
     await renewHistoryGrace(transaction);
   });
-  for (const deleteBatch of [purgeExpiredTrash, deleteExpiredVersions]) {
+  for (const deleteBatch of [purgeExpiredTrash, deleteExpiredVersions, deleteExpiredAssets]) {
     let hasMore = true;
     while (hasMore) hasMore = await store.write(deleteBatch);
   }
   await mailUnreadNotifications(services);
+  await deleteOrphanedFiles(services);
 }
 
 /** Returns the function that stops the jobs. */

@@ -1,10 +1,17 @@
 import { createHash } from "node:crypto";
-import { DEFAULT_PAGE_PROPS, type Block, type DocumentContent } from "@sheaf/core/blocks";
+import { listAssetReferences } from "@sheaf/core/assets";
+import {
+  DEFAULT_PAGE_PROPS,
+  getBlockText,
+  type Block,
+  type DocumentContent,
+} from "@sheaf/core/blocks";
 import { openDocumentModel, projectDocument, readContent } from "@sheaf/core/model";
 import { getPublicPath } from "@sheaf/core/protocol";
 import { renderPageHtml } from "@sheaf/formats/html";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
 import { LRUCache } from "lru-cache";
+import type { Download } from "../assets/download";
 import { executeInChunks } from "../database/chunks";
 import { loadSubtree, parseSummary } from "../documents/tree";
 import type { Services } from "../services";
@@ -52,11 +59,8 @@ export class PublicPageRenderer {
   constructor(private readonly services: Services) {}
 
   async renderPage(page: PublicPage): Promise<string> {
-    const { token, documentId, contentRevision } = page;
-    const { content, linkedIds } = await this.documentCache.forceFetch(
-      `${documentId}/${contentRevision}`,
-      { context: documentId },
-    );
+    const { token, documentId } = page;
+    const { content, linkedIds } = await this.loadDocument(page);
     const relatedPages = await this.loadRelatedPages(page, linkedIds);
     const key = JSON.stringify([page, relatedPages]);
     const cachedHtml = this.htmlCache.get(key);
@@ -78,10 +82,28 @@ export class PublicPageRenderer {
         ...HEAD_OPTIONS,
         hasLeaves: children.length > 0,
         resolvePage: (target) => pagesById.get(target.documentId) ?? null,
+        resolveAsset: ({ assetId }) => `${getPublicPath(token, documentId)}/assets/${assetId}`,
       },
     );
     this.htmlCache.set(key, html);
     return html;
+  }
+
+  /** Null unless the page shows the asset now. An image's original is never public. */
+  async findDownload(page: PublicPage, assetId: string): Promise<Download | null> {
+    const { content } = await this.loadDocument(page);
+    const blocks = content.blocks.filter(({ props }) => props.assetId === assetId);
+    const references = listAssetReferences(blocks, content.page.cover);
+    const kind = references.find((reference) => reference.assetId === assetId)?.kind;
+    if (!kind) return null;
+    const variant = kind === "image" ? "display" : "original";
+    return { documentId: page.documentId, assetId, variant, fileName: blocks.map(getBlockText)[0] };
+  }
+
+  private loadDocument({ documentId, contentRevision }: PublicPage): Promise<DecodedDocument> {
+    return this.documentCache.forceFetch(`${documentId}/${contentRevision}`, {
+      context: documentId,
+    });
   }
 
   private async decodeDocument(documentId: string): Promise<DecodedDocument> {

@@ -2,6 +2,7 @@ import { publicLinkRequestSchema } from "@sheaf/core/protocol";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
+import { createMissingFileError, sendAsset } from "../assets/download";
 import { authorizeDocument } from "../documents/authorization";
 import { requireSession } from "../http/authentication";
 import { parseBody, parseIdParameter } from "../http/validation";
@@ -65,11 +66,23 @@ export function createPublicPageRoutes(services: Services): Hono {
     }),
   );
 
-  routes.get("/p/:token/:id?", async (context) => {
-    const { token, id } = context.req.param();
+  routes.use("/p/*", (context, next) => {
     context.header("X-Robots-Tag", "noindex");
     // Turning the link off has to take effect at once.
     context.header("Cache-Control", "no-store");
+    return next();
+  });
+
+  routes.get("/p/:token/:id/assets/:assetId", async (context) => {
+    const { token, id, assetId } = context.req.param();
+    const page = await findPublicPage(services.database.queries, token, id);
+    const download = page && (await renderer.findDownload(page, assetId));
+    if (!download) throw createMissingFileError();
+    return sendAsset(context, services, download);
+  });
+
+  routes.get("/p/:token/:id?", async (context) => {
+    const { token, id } = context.req.param();
     const page = await findPublicPage(services.database.queries, token, id);
     return page
       ? context.html(await renderer.renderPage(page))

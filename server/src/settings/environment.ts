@@ -14,6 +14,7 @@ export interface Settings extends ServerSettings {
   dataDirectory: string;
   webDirectory: string;
   databaseUrl?: string;
+  s3Url?: string;
   smtpUrl: string;
   mailFrom: string;
   logLevel: string;
@@ -41,6 +42,10 @@ const environmentSchema = object({
     .required(MISSING_MESSAGE)
     .matches(/.@./, "${path} must hold an email address"),
   DATABASE_URL: createUrlSchema("postgres", "postgresql"),
+  S3_URL: createUrlSchema("https", "http").matches(
+    /\/\/[^:/]+:[^/]+@[^/]+\/[^/?]/,
+    "${path} must hold a key id, a secret and a bucket",
+  ),
   DATA_DIR: string().default("data"),
   WEB_DIR: string().default("app/dist/web"),
   HOST: string().default("127.0.0.1"),
@@ -69,6 +74,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
       smtpUrl: values.SMTP_URL,
       mailFrom: values.MAIL_FROM,
       databaseUrl: values.DATABASE_URL,
+      s3Url: values.S3_URL,
       dataDirectory: values.DATA_DIR,
       webDirectory: values.WEB_DIR,
       host: values.HOST,

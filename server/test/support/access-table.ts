@@ -2,6 +2,7 @@
 import { createId, getPreferenceId } from "@sheaf/core/ids";
 import { getReactionId } from "@sheaf/core/records";
 import { createContentChange, createRecordChange } from "./account";
+import { addAsset, uploadAsset } from "./assets";
 import { createUpdate } from "./content";
 import { addVersion, createVersionChange } from "./versions";
 
@@ -157,6 +158,45 @@ const COMMENT_ROWS = [
 ];
 
 const isServed = (response) => isSuccess(response, [404]);
+
+const ASSET_ROWS = [
+  {
+    route: "POST /assets",
+    name: "upload",
+    allowed: WRITERS,
+    async sendAttempt(account, { pageId }) {
+      const address = { documentId: pageId, assetId: createId() };
+      return isSuccess(await uploadAsset(account, address, "Text", { kind: "file" }));
+    },
+  },
+  createRouteRow("PUT /documents/:documentId/assets/:assetId", "copy", WRITERS, ({ pageId }) => ({
+    documentId: pageId,
+    assetId: createId(),
+  })),
+  createRouteRow(
+    "GET /documents/:documentId/assets/:assetId/:variant",
+    "download",
+    READERS,
+    async ({ owner, pageId }) => ({ ...(await addAsset(owner, pageId)), variant: "original" }),
+  ),
+  ...[
+    ["the page's image", EVERYONE, "pageId", "pageId"],
+    ["a private sub-page's image", NOBODY, "childId", "childId"],
+    ["a private sub-page's image, under the page's id", NOBODY, "childId", "pageId"],
+  ].map(([name, allowed, assetPageKey, requestedPageKey]) =>
+    createRouteRow(
+      "GET /p/:token/:id/assets/:assetId",
+      name,
+      allowed,
+      async (fixture) => ({
+        ...(await addAsset(fixture.owner, fixture[assetPageKey])),
+        token: fixture.linkToken,
+        id: fixture[requestedPageKey],
+      }),
+      isServed,
+    ),
+  ),
+];
 
 const PUBLIC_LINK_ROWS = [
   createRouteRow("PUT /documents/:id/public-link", "publish", OWNER, ({ pageId }) => ({
@@ -352,6 +392,7 @@ export const ACCESS_TABLE = [
 
   ...COMMENT_ROWS,
   ...PUBLIC_LINK_ROWS,
+  ...ASSET_ROWS,
 
   createSocketRow("/ws/sync", "presence", NOBODY, ({ closeCode }) => !closeCode, cursor),
   { route: "GET /ws/doc/:id", name: "presence", allowed: READERS, sendAttempt: receivesPresence },

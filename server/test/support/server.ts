@@ -1,14 +1,17 @@
+import { mkdirSync } from "node:fs";
+import { dirname } from "node:path";
 import { expect, onTestFinished } from "vitest";
 import {
   createInlineSnapshotBuilder,
   createLogger,
   createServer,
   openDatabase,
+  openFileStore,
   scaleRateLimits,
 } from "../../src";
 import { DAY_MS } from "../../src/settings/tuning";
 import { Account, sendRequest } from "./account";
-import { createStorage } from "./databases";
+import { createStorage, createTemporaryDirectory } from "./databases";
 
 const ERROR_LOG_LEVEL = 50;
 
@@ -16,11 +19,14 @@ const ERROR_LOG_LEVEL = 50;
 export async function startServer(dialect, { storage, expectsErrors, ...options } = {}) {
   storage ??= await createStorage(dialect);
   const database = openDatabase(storage);
+  const fileStore = openFileStore({ dataDirectory: createTemporaryDirectory() });
+  mkdirSync(fileStore.spoolDirectory, { recursive: true });
   const mails = [];
   const logEntries = [];
   const clock = { time: Date.UTC(2030, 0, 1), now: () => clock.time };
   const server = await createServer({
     database,
+    fileStore,
     clock,
     mail: { send: async (mail) => void mails.push(mail) },
     settings: { publicUrl: "https://notes.example.com" },
@@ -66,6 +72,7 @@ export async function startServer(dialect, { storage, expectsErrors, ...options 
     url,
     storage,
     database,
+    filesDirectory: dirname(fileStore.spoolDirectory),
     clock,
     mails,
     logEntries,

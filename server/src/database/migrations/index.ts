@@ -1,6 +1,7 @@
 import type { Database } from "../database";
 import type { Queries } from "../tables";
 import { createAccountTables } from "./accounts";
+import { createAssetTables } from "./assets";
 import { createCommentTables, createInboxTables, createPublicLinkTables } from "./collaboration";
 import { createContentTables } from "./content";
 import { createDocumentTables } from "./documents";
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   publicLinks: createPublicLinkTables,
   history: createHistoryTables,
   tasks: createTaskTables,
+  assets: createAssetTables,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */

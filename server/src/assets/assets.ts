@@ -1,0 +1,55 @@
+import type { AssetAddress } from "@sheaf/core/assets";
+import type { WriteTransaction } from "../database/store";
+import type { Queries, Tables } from "../database/tables";
+import { authorizeDocument } from "../documents/authorization";
+import { UNUSED_ASSET_RETENTION_MS } from "./asset-uses";
+
+export function findAssetFile(
+  queries: Queries,
+  { documentId, assetId }: AssetAddress,
+): Promise<Tables["files"] | undefined> {
+  return queries
+    .selectFrom("assets")
+    .innerJoin("files", "files.id", "fileId")
+    .selectAll("files")
+    .where("documentId", "=", documentId)
+    .where("assetId", "=", assetId)
+    .executeTakeFirst();
+}
+
+/** An existing asset keeps its file, so a repeated upload changes nothing. */
+export async function insertAsset(
+  { queries, now }: WriteTransaction,
+  { documentId, assetId }: AssetAddress,
+  fileId: string,
+): Promise<void> {
+  await queries
+    .insertInto("assets")
+    .values({ documentId, assetId, fileId, expiresAt: now + UNUSED_ASSET_RETENTION_MS })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/**
+ * Creates the asset with the file of one that has the same id, in a document that `userId` can
+ * read. Returns whether the asset exists now.
+ */
+export async function copyAsset(
+  transaction: WriteTransaction,
+  userId: string,
+  address: AssetAddress,
+): Promise<boolean> {
+  const { queries } = transaction;
+  await authorizeDocument(queries, userId, address.documentId, "edit");
+  const source = await queries
+    .selectFrom("assets")
+    .innerJoin("access", "access.documentId", "assets.documentId")
+    .select("fileId")
+    .where("assetId", "=", address.assetId)
+    .where("userId", "=", userId)
+    .where("role", "is not", null)
+    .limit(1)
+    .executeTakeFirst();
+  if (source) await insertAsset(transaction, address, source.fileId);
+  return source !== undefined;
+}

@@ -1,0 +1,25 @@
+import { IMAGE_MEDIA_TYPES, UNREADABLE_IMAGE_MESSAGE } from "@sheaf/core/assets";
+import sharp from "sharp";
+import { RequestError } from "../http/errors";
+
+/** Twice the paper's width. The height leaves a long screenshot readable. */
+const DISPLAY_BOUNDS = { width: 1536, height: 8192 };
+const CONVERSION_TIMEOUT_SECONDS = 60;
+
+/** Returns an upright WebP. sharp writes no metadata unless asked to, so the location is dropped. */
+export async function createDisplayCopy(originalPath: string): Promise<Buffer> {
+  const unreadableError = new RequestError("invalid", UNREADABLE_IMAGE_MESSAGE);
+  const rejectImage = (): never => {
+    throw unreadableError;
+  };
+  // Many cameras write JPEGs that decode with a warning.
+  const image = sharp(originalPath, { animated: true, autoOrient: true, failOn: "error" });
+  const { mediaType = "" } = await image.metadata().catch(rejectImage);
+  if (!IMAGE_MEDIA_TYPES.includes(mediaType)) throw unreadableError;
+  return image
+    .resize({ ...DISPLAY_BOUNDS, fit: "inside", withoutEnlargement: true })
+    .webp({ quality: 82, effort: 2 })
+    .timeout({ seconds: CONVERSION_TIMEOUT_SECONDS })
+    .toBuffer()
+    .catch(rejectImage);
+}
