@@ -38,7 +38,7 @@ export const Sidebar = memo(function Sidebar() {
         <DestinationLinks section="main" />
       </View>
       <SidebarTree />
-      <View style={styles.section}>
+      <View style={[styles.section, styles.footer]}>
         <DestinationLinks section="footer" />
         <View style={styles.divider}>
           <Divider />
@@ -144,6 +144,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE[8],
     paddingRight: SPACE[6],
   },
+  footer: { paddingTop: SPACE[12] },
   divider: { margin: SPACE[8] },
   status: { flexDirection: "row", alignItems: "center", gap: SPACE[8], paddingRight: SPACE[8] },
 });

@@ -1,14 +1,22 @@
 import { DESKTOP_MIN_WIDTH, type ThemeName } from "@sheaf/core/tokens";
 import { useMemo, type ReactNode } from "react";
-import { useColorScheme, useWindowDimensions } from "react-native";
+import { Dimensions, useColorScheme, useWindowDimensions } from "react-native";
 import { ReducedMotionContext, useSystemReducedMotion } from "./motion";
 import { SystemAppearance } from "./system-appearance";
 import { createTheme, ThemeContext } from "./theme";
 
 export type ThemePreference = ThemeName | "system";
 
-/** A phone held sideways is wide enough for the sidebar, but too low for it. */
-const DESKTOP_MIN_HEIGHT = 480;
+const TABLET_MIN_SIDE = 480;
+
+/**
+ * A phone held sideways is wide enough for the sidebar, but too low for it. The window's height
+ * cannot tell, because an on-screen keyboard changes it.
+ */
+function hasPhoneScreen(): boolean {
+  const { width, height } = Dimensions.get("screen");
+  return Math.min(width, height) < TABLET_MIN_SIDE;
+}
 
 interface ThemeProviderProps {
   preference: ThemePreference;
@@ -17,10 +25,10 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactNode {
   const systemName = useColorScheme() === "dark" ? "dark" : "light";
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const isMotionReduced = useSystemReducedMotion();
   const name = preference === "system" ? systemName : preference;
-  const layout = width >= DESKTOP_MIN_WIDTH && height >= DESKTOP_MIN_HEIGHT ? "desktop" : "phone";
+  const layout = width >= DESKTOP_MIN_WIDTH && !hasPhoneScreen() ? "desktop" : "phone";
   const theme = useMemo(() => createTheme(name, layout), [name, layout]);
   return (
     <ThemeContext value={theme}>
