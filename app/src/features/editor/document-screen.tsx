@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
 import { useLiveQuery } from "../session/use-live-query";
 import { TabsBar } from "../tabs/tabs-bar";
+import { SidePanelProvider } from "../toolbar/side-panel-context";
+import { SidePanelSlot } from "../toolbar/side-panel-slot";
 import { DocumentToolbar } from "./document-toolbar";
 import { EditorContext } from "./editor-context";
 import { EditorPane } from "./editor-pane";
@@ -26,13 +28,21 @@ export function DocumentScreen(target: EditorTarget): ReactNode {
 
   return (
     <EditorContext value={host}>
-      <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
-        {documentId !== null && <DocumentToolbar documentId={documentId} />}
-        {isPhone && <TabsBar />}
-        <EditorPane />
-      </View>
+      <SidePanelProvider>
+        <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
+          {documentId !== null && <DocumentToolbar documentId={documentId} />}
+          {isPhone && <TabsBar />}
+          <View style={styles.columns}>
+            <EditorPane />
+            {documentId !== null && <SidePanelSlot documentId={documentId} />}
+          </View>
+        </View>
+      </SidePanelProvider>
     </EditorContext>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  columns: { flex: 1, flexDirection: "row" },
+});

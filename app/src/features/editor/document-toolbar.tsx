@@ -4,12 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { createStyles } from "../../ui/theme";
 import { DocumentLocation } from "../documents/document-location";
 import { DocumentMenuButton } from "../documents/document-menu-button";
+import { TOOLBAR_ITEMS } from "../toolbar/toolbar-items";
+import { useEditorState } from "./editor-context";
 
 export function DocumentToolbar({ documentId }: { documentId: string }): ReactNode {
   const styles = useStyles();
+  const { status } = useEditorState();
   return (
     <View role="toolbar" aria-label="Document" style={styles.toolbar}>
       <DocumentLocation documentId={documentId} />
+      {status !== "missing" &&
+        TOOLBAR_ITEMS.map((Item, index) => <Item key={index} documentId={documentId} />)}
       <DocumentMenuButton documentId={documentId} />
     </View>
   );

@@ -1,17 +1,17 @@
 // How features inside the document screen talk to the editor.
 import type { EditorMessage } from "@sheaf/core/editor-messages";
 import { useEffect } from "react";
-import { useSnapshot } from "valtio";
+import { useSnapshot, type Snapshot } from "valtio";
 import { createRequiredContext } from "../../ui/required-context";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import type { EditorHost, EditorState } from "./host/editor-host";
 
 type MessageOfType<Type> = Extract<EditorMessage, { type: Type }>;
 
-/** `useEditor().runCommand({ name: "undo" })` */
+/** `useEditor().runAction("undo")` */
 export const [EditorContext, useEditor] = createRequiredContext<EditorHost>("EditorContext");
 
-export function useEditorState(): Readonly<EditorState> {
+export function useEditorState(): Snapshot<EditorState> {
   return useSnapshot(useEditor().state);
 }
 

@@ -7,6 +7,8 @@ import { ErrorBoundary } from "../../ui/error-boundary";
 import { Text } from "../../ui/text";
 import { createStyles } from "../../ui/theme";
 import { runCommand, showErrorToast } from "../../ui/toast";
+import { EditingEffects } from "../editing/editing-effects";
+import { KeyboardArea } from "../keyboard-bar/keyboard-area";
 import { useEditor, useEditorMessage, useEditorState } from "./editor-context";
 import { EditorPlaceholder } from "./editor-placeholder";
 import { EditorSurface } from "./host/editor-surface";
@@ -25,25 +27,28 @@ export function EditorPane(): ReactNode {
   useEditorMessage("notice", ({ message }) => showErrorToast(message));
 
   return (
-    <ErrorBoundary>
-      {saveError !== null && (
-        <View role="alert" style={styles.saveError}>
-          <Text color="danger" align="center">
-            Your latest changes aren’t saved yet. Keep Sheaf open and check that this device has
-            free space.
-          </Text>
-        </View>
-      )}
-      <View style={styles.pane}>
-        <EditorSurface host={host} />
-
-        {status !== "open" && (
-          <View style={[StyleSheet.absoluteFill, status !== "loading" && styles.cover]}>
-            <EditorPlaceholder />
+    <KeyboardArea>
+      <EditingEffects />
+      <ErrorBoundary>
+        {saveError !== null && (
+          <View role="alert" style={styles.saveError}>
+            <Text color="danger" align="center">
+              Your latest changes aren’t saved yet. Keep Sheaf open and check that this device has
+              free space.
+            </Text>
           </View>
         )}
-      </View>
-    </ErrorBoundary>
+        <View style={styles.pane}>
+          <EditorSurface host={host} />
+
+          {status !== "open" && (
+            <View style={[StyleSheet.absoluteFill, status !== "loading" && styles.cover]}>
+              <EditorPlaceholder />
+            </View>
+          )}
+        </View>
+      </ErrorBoundary>
+    </KeyboardArea>
   );
 }
 

@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
 import { useClient } from "../session/client-context";
 import { useSession } from "../session/session-context";
-import { useDefaultZoom } from "../settings/use-default-zoom";
+import { useTabs } from "../tabs/tabs-context";
 import { EditorHost } from "./host/editor-host";
+import { useDocumentZoom } from "./use-document-zoom";
 
 export interface EditorTarget {
   documentId: string | null;
@@ -18,12 +19,13 @@ export interface EditorTarget {
 /** Creates a screen's editor host, which holds the document open while the screen is focused. */
 export function useEditorHost({ documentId, blockId, isNew }: EditorTarget): EditorHost {
   const client = useClient();
-  const host = useMemo(() => new EditorHost(client), [client]);
+  const tabs = useTabs();
+  const host = useMemo(() => new EditorHost(client, tabs), [client, tabs]);
   const openDocumentId = useIsFocused() ? documentId : null;
 
   const { name: theme, layout } = useTheme();
   const origin = useSession().session.serverUrl;
-  const zoom = useDefaultZoom() / 100;
+  const zoom = useDocumentZoom(host, documentId) / 100;
   const bottomInset = useSafeAreaInsets().bottom;
 
   useLayoutEffect(() => {

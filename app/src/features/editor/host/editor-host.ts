@@ -1,11 +1,13 @@
 import type { Client } from "@sheaf/client";
 import type {
+  ActionDescription,
   EditorCommand,
   EditorConfig,
   EditorMessage,
   HostMessage,
+  SelectionStatus,
 } from "@sheaf/core/editor-messages";
-import { proxy } from "valtio";
+import { proxy, ref } from "valtio";
 import { EditorSession } from "./editor-session";
 
 export interface EditorState {
@@ -16,6 +18,16 @@ export interface EditorState {
   openError: unknown;
   /** Why an edit is not stored yet, or null. */
   saveError: unknown;
+  zoomPercent: number;
+  actions: ActionDescription[];
+  /** Null until the open document has reported it. */
+  selection: SelectionStatus | null;
+}
+
+/** Keeps each document's scroll position and caret. */
+export interface ViewStateStore {
+  getViewState(documentId: string): unknown;
+  setViewState(documentId: string, viewState: string): void;
 }
 
 type WithoutSessionId<Message> = Message extends { sessionId: string }
@@ -33,6 +45,9 @@ export class EditorHost {
     isEditable: false,
     openError: null,
     saveError: null,
+    zoomPercent: 100,
+    actions: [],
+    selection: null,
   });
   private readonly listeners = new Set<(message: EditorMessage) => void>();
   /** The current session, and closed ones whose last edits may still arrive. */
@@ -43,7 +58,10 @@ export class EditorHost {
   private postToEditor: ((message: HostMessage) => void) | null = null;
   private isEditorReady = false;
 
-  constructor(private readonly client: Client) {}
+  constructor(
+    private readonly client: Client,
+    private readonly viewStates?: ViewStateStore,
+  ) {}
 
   /** Replaces the open document. Null closes it. */
   openDocument(documentId: string | null): void {
@@ -57,13 +75,17 @@ export class EditorHost {
     this.session?.close();
     this.session = null;
     const { documentId } = this.state;
-    this.updateState({ status: documentId ? "loading" : "closed", openError: null });
+    this.updateState({
+      status: documentId ? "loading" : "closed",
+      openError: null,
+      selection: null,
+    });
     if (!documentId || !this.isEditorReady || !this.postToEditor) return;
 
     this.session = new EditorSession({
       client: this.client,
       documentId,
-      postMessage: (message) => this.postMessage(message),
+      postMessage: (message) => this.postMessage(this.addViewState(message)),
       onResult: (result) =>
         this.updateState(
           result.status === "ready" ? { isEditable: result.isEditable } : { status: result.status },
@@ -77,6 +99,7 @@ export class EditorHost {
 
   configureEditor(config: EditorConfig): void {
     this.config = config;
+    this.state.zoomPercent = Math.round(config.zoom * 100);
     this.postMessage({ type: "configure", config });
   }
 
@@ -91,6 +114,10 @@ export class EditorHost {
 
   runCommand(command: EditorCommand): void {
     this.sendMessage({ type: "command", command });
+  }
+
+  runAction(id: string): void {
+    this.runCommand({ name: "runAction", id });
   }
 
   /** Reports the editor's messages about the open document. */
@@ -117,7 +144,12 @@ export class EditorHost {
       return this.startEditor();
     }
     if (message.type === "edit") this.sessions.get(message.sessionId)?.storeEdit(message);
+    if (message.type === "viewState") {
+      this.viewStates?.setViewState(message.documentId, message.viewState);
+    }
     if (message.sessionId !== this.session?.id) return;
+    if (message.type === "actions") this.state.actions = ref(message.actions);
+    if (message.type === "selectionStatus") this.state.selection = ref(message.status);
     if (message.type === "opened") this.handleOpened(this.session);
     for (const listener of this.listeners) listener(message);
   }
@@ -133,6 +165,12 @@ export class EditorHost {
     this.sessions.set(session.id, session);
     this.state.status = "open";
     for (const message of this.queuedMessages.splice(0)) this.sendMessage(message);
+  }
+
+  private addViewState(message: HostMessage): HostMessage {
+    if (message.type !== "open") return message;
+    const viewState = this.viewStates?.getViewState(message.documentId);
+    return typeof viewState === "string" ? { ...message, viewState } : message;
   }
 
   private postMessage(message: HostMessage): void {

@@ -1,7 +1,6 @@
 import type { EditorMessage } from "@sheaf/core/editor-messages";
 import { memo, useEffect, useRef, useState, type ReactNode } from "react";
 import { AppState, StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type WebView from "react-native-webview";
 import { decodeMessage, encodeMessage } from "./bridge-codec";
 import type { EditorHost } from "./editor-host";
@@ -78,11 +77,7 @@ export const EditorSurface = memo(function EditorSurface({
   }, [isProcessGone]);
 
   if (isProcessGone) return null;
-  return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-      <EditorWebView host={host} onProcessGone={() => setIsProcessGone(true)} />
-    </KeyboardAvoidingView>
-  );
+  return <EditorWebView host={host} onProcessGone={() => setIsProcessGone(true)} />;
 });
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

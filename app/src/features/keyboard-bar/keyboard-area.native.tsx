@@ -1,0 +1,33 @@
+import { useEffect, type ReactNode } from "react";
+import { Platform, StyleSheet } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardEvents,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
+import { useEditor } from "../editor/editor-context";
+import { KeyboardBar } from "./keyboard-bar";
+
+/** Ends above the virtual keyboard, with the keyboard bar as its last row. */
+export function KeyboardArea({ children }: { children: ReactNode }): ReactNode {
+  const editor = useEditor();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+
+  useEffect(() => {
+    // Android's back button hides the keyboard, but leaves the focus in the WebView.
+    if (Platform.OS !== "android") return;
+    const subscription = KeyboardEvents.addListener("keyboardDidHide", () =>
+      editor.runCommand({ name: "blur" }),
+    );
+    return () => subscription.remove();
+  }, [editor]);
+
+  return (
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.area}>
+      {children}
+      <KeyboardBar isKeyboardVisible={isKeyboardVisible} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ area: { flex: 1 } });

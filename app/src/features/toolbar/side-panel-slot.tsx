@@ -1,0 +1,18 @@
+import type { ComponentType, ReactNode } from "react";
+import { useIsScreenVisible } from "../../ui/screen-visibility";
+import { OutlinePanel } from "../outline/outline-panel";
+import { useOpenPanel, type DocumentPanelProps } from "./side-panel-context";
+
+/** Each renders a `SidePanel`. */
+const SIDE_PANELS: Record<string, ComponentType<DocumentPanelProps>> = {
+  outline: OutlinePanel,
+};
+
+/** The open panel. It stays open from one document to the next, with fresh state. */
+export function SidePanelSlot({ documentId }: { documentId: string }): ReactNode {
+  const [name, setName] = useOpenPanel();
+  const isVisible = useIsScreenVisible();
+  const Panel = name === null ? undefined : SIDE_PANELS[name];
+  if (!Panel || !isVisible) return null;
+  return <Panel key={documentId} documentId={documentId} onClose={() => setName(null)} />;
+}
