@@ -6,7 +6,7 @@ import { KeyGenerator, type RandomSource } from "./keys";
 import { Layout } from "./layout";
 import { MALFORMED_TYPE, readRecord, readStoredProps, type BlockRecord } from "./records";
 import { concatenateRuns, type Segment } from "./streams";
-import { parseCellId, readCellSegments, readTableContent } from "./table-records";
+import { parseCellId, readCellSegments } from "./table-records";
 import type { LayoutBlock } from "./trees";
 
 export class RecordStore {
@@ -64,7 +64,7 @@ export class RecordStore {
       props: readStoredProps(record),
       runs: hasText ? concatenateRuns(this.getSegments(id)) : null,
     };
-    if (record && block.type === "table") block.table = readTableContent(id, record);
+    if (record && block.type === "table") block.table = this.layout.getTableContent(id, record);
     return block;
   }
 
