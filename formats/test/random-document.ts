@@ -4,6 +4,11 @@ import { appendText } from "../src/content/runs";
 import { removeImpliedStarts } from "../src/html/reader/lists";
 import { mention } from "./notation";
 
+/** The other types are written as separate files. */
+const SELF_CONTAINED_TYPES = BLOCK_TYPES.filter(
+  (type) => !["image", "file", "whiteboard"].includes(type),
+);
+
 const FRAGMENTS = [
   ...["word", "two words", "é", "日本語", "שלום", "😀", "7", " ", "  ", "\t", "\n", "a\u00a0b"],
   ..."* ** _ __ ~ ~~ = == ` `` ``` | \\ \\| # > - + 1. 1) --- === ! [ ] ( ) < & \" ' : . $".split(
@@ -61,7 +66,7 @@ export function generateBlocks(seed) {
   }
 
   function generateBlock() {
-    const type = pick(BLOCK_TYPES);
+    const type = pick(SELF_CONTAINED_TYPES);
     const props = {
       indent: pick([0, 0, 0, 1, 1, 2, 3, 20]),
       level: pick([1, 2, 3]),

@@ -71,6 +71,7 @@ const BLOCK_DEFINITIONS = {
   code_block: { hasText: true, props: { language: stringProp("") } },
   divider: { hasText: false, props: {} },
   table: { hasText: false, props: { hasHeader: booleanProp(true) } },
+  whiteboard: { hasText: false, props: {} },
   page_link: {
     hasText: false,
     props: { documentId: stringProp(""), display: enumProp("row", "card") },

@@ -1,3 +1,4 @@
+import { getElementsText } from "../whiteboard";
 import { readProps } from "./props";
 import type { Block, Run } from "./types";
 
@@ -16,7 +17,8 @@ export function getRunsText(runs: readonly Run[]): string {
 }
 
 /** A table gives tab-separated cells, one line per row. A file gives its name. */
-export function getBlockText({ type, props, runs, table }: Block): string {
+export function getBlockText({ type, props, runs, table, elements }: Block): string {
+  if (elements) return getElementsText(elements);
   if (type === "file") return readProps(type, props).name;
   if (table) return table.rows.map((row) => row.cells.map(getRunsText).join("\t")).join("\n");
   return getRunsText(runs ?? []);

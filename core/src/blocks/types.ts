@@ -1,4 +1,5 @@
 // Blocks as plain JSON: what the model reads and writes, and what formats convert.
+import type { WhiteboardElement } from "../whiteboard";
 
 export type Json = string | number | boolean | null | Json[] | { [key: string]: Json };
 export type JsonObject = Record<string, Json>;
@@ -52,6 +53,8 @@ export interface Block {
   /** Null for a block without text. Only a code block has "\n" in its text. */
   runs: Run[] | null;
   table?: TableContent;
+  /** Of a whiteboard, from back to front. */
+  elements?: WhiteboardElement[];
 }
 
 export const PAGE_STYLES = ["linen", "tide", "clay", "moss", "wheat", "heather"] as const;
@@ -84,7 +87,10 @@ export interface DocumentSummary extends PageProps {
   preview: { type: string; text: string; checked?: boolean }[];
 }
 
-/** One block as the device's database holds it, for search, tasks and backlinks. */
+/**
+ * One block as the device's database holds it, for search, tasks and backlinks. Each whiteboard
+ * element with text has a row of its own, whose id is "<block id>/<element id>".
+ */
 export interface BlockRow {
   id: string;
   type: string;

@@ -35,7 +35,7 @@ export interface TextCounts {
 export type EditorCommand =
   | CollaborationCommand
   | { name: "runAction"; id: string }
-  | { name: "blur" | "openFind" | "openPageStyle" | "countText" }
+  | { name: "blur" | "closeWhiteboard" | "openFind" | "openPageStyle" | "countText" }
   /** "blank" is the body's first empty line, or else its end. */
   | { name: "focus"; target: "title" | "body" | "blank" }
   | { name: "watchOutline"; isWatched: boolean }
@@ -92,6 +92,8 @@ export type EditorMessage =
   | { type: "zoom"; sessionId: string; percent: number | null }
   /** The scroll position and the caret, in a form that only the editor reads. */
   | { type: "viewState"; sessionId: string; documentId: string; viewState: string }
+  /** While a whiteboard is open, the host gives the editor the whole screen. */
+  | { type: "whiteboardToggled"; sessionId: string; isOpen: boolean }
   /** A long press has picked up a block. */
   | { type: "blockLifted"; sessionId: string }
   /** The host writes the clipboard, and then shows `confirmation` if there is one. */

@@ -4,6 +4,7 @@ import { PAGE_STYLES, type DocumentContent, type Json } from "../blocks";
 import { decodeBase64, encodeBase64, stringifyCanonically } from "../encoding";
 import { deriveId } from "../ids";
 import { isJsonObject } from "../model";
+import { parseElement } from "../whiteboard";
 
 export interface EncodedSnapshot {
   snapshot: string;
@@ -69,6 +70,7 @@ const isContent = checkFields({
       props: isObject,
       runs: allowNull(isRunList),
       table: allowAbsent(isTable),
+      elements: allowAbsent(checkItems((value) => parseElement(value) !== null)),
     }),
   ),
 });

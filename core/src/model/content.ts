@@ -1,26 +1,17 @@
 // The title, the page props and whole documents as plain JSON.
 import * as Y from "yjs";
-import { DEFAULT_PAGE_PROPS, getRunsText, PAGE_STYLES } from "../blocks";
+import { DEFAULT_PAGE_PROPS, PAGE_STYLES } from "../blocks";
 import type { Block, DocumentContent, PageProps } from "../blocks";
-import { measureCommonEnds } from "../sequences";
 import type { DocumentModel } from "./document-model";
-import { readRuns } from "./streams";
+import { readStreamText, replaceStreamText } from "./streams";
 import { openDocumentModel, type ModelOptions } from "./updates";
 
 export function readTitle(model: DocumentModel): string {
-  return getRunsText(readRuns(model.title));
+  return readStreamText(model.title);
 }
 
-/** Diffs by code point: Yjs replaces both halves of a divided surrogate pair with U+FFFD. */
 export function setTitle(model: DocumentModel, title: string): void {
-  const before = [...readTitle(model)];
-  const after = [...title];
-  const { prefix, suffix } = measureCommonEnds(before, after);
-  const index = before.slice(0, prefix).join("").length;
-  model.transact(() => {
-    model.title.delete(index, before.slice(prefix, before.length - suffix).join("").length);
-    model.title.insert(index, after.slice(prefix, after.length - suffix).join(""));
-  });
+  model.transact(() => replaceStreamText(model.title, title));
 }
 
 export function readPageProps({ page }: DocumentModel): PageProps {

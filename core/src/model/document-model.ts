@@ -7,6 +7,7 @@ import { concatenateRuns, createInsertion, locateOffset } from "./streams";
 import { deleteBlock, joinBlocks, placeBlocks, splitBlock } from "./structure";
 import { addCellStream, setColumns, setLines } from "./table-edits";
 import { parseCellId } from "./table-records";
+import { Whiteboard } from "./whiteboard";
 
 /** The transaction origin of updates applied with `DocumentModel.applyUpdate`. */
 export const REMOTE_ORIGIN = "remote";
@@ -20,6 +21,7 @@ export class DocumentModel {
   readonly title: Y.Text;
   readonly page: Y.Map<unknown>;
   readonly store: RecordStore;
+  readonly #whiteboards = new Map<string, Whiteboard>();
 
   constructor(doc: Y.Doc, random: RandomSource = Math.random) {
     this.doc = doc;
@@ -30,7 +32,7 @@ export class DocumentModel {
 
   /** Groups writes into one update and one undo step. The transaction origin is the model. */
   transact<Result>(write: () => Result): Result {
-    return this.doc.transact(write, this);
+    return this.store.transact(write);
   }
 
   /** Returns false if `update` threw. It may then be partly applied. */
@@ -73,6 +75,13 @@ export class DocumentModel {
 
   readRuns(id: string): Run[] {
     return concatenateRuns(this.store.getSegments(id));
+  }
+
+  /** Always the same object for one `id`. */
+  getWhiteboard(id: string): Whiteboard {
+    const whiteboard = this.#whiteboards.get(id) ?? new Whiteboard(this.store, id);
+    this.#whiteboards.set(id, whiteboard);
+    return whiteboard;
   }
 
   /** Also revives a block that was visible only because of its text. */

@@ -4,10 +4,18 @@ import type * as Y from "yjs";
 import type { TableContent } from "../blocks";
 import { areSequencesEqual, findPartitionIndex } from "../sequences";
 import { compareOrder } from "./keys";
-import { isOwnerId, readRecord, readStream, type BlockRecord, type Placement } from "./records";
+import {
+  isOwnerId,
+  isRecordPresent,
+  readRecord,
+  readStream,
+  type BlockRecord,
+  type Placement,
+} from "./records";
 import { isSameRun, readSegments, type Segment } from "./streams";
 import { readTableContent, readTableGrid } from "./table-records";
 import { buildTrees, readLink, type LayoutBlock, type Link, type Piece, type Tree } from "./trees";
+import { hasVisibleElement } from "./whiteboard-records";
 
 export interface LayoutChanges {
   /** Blocks whose type, props, content or visibility may have changed. */
@@ -244,11 +252,12 @@ function isBlockVisible({ pieces }: LayoutBlock, record: BlockRecord | null): bo
   if (!pieces[0]!.segment) {
     const atomType = record.get("atom");
     if (typeof atomType !== "string") return !record.get("deleted");
+    if (atomType === "whiteboard") return isRecordPresent(record) || hasVisibleElement(record);
     if (atomType === "table") {
       const { rows, columns, hasText } = readTableGrid(record);
       if (!rows.length || !columns.length) return false;
       if (hasText) return true;
     }
   }
-  return record.has("type") && !record.get("deleted");
+  return isRecordPresent(record);
 }

@@ -1,9 +1,12 @@
 // The one projection from a document to database rows. The editor, device and server share it.
 import { getBlockText, readProps } from "../blocks";
 import type { Block, BlockRow, DocumentSummary, ProjectionDelta } from "../blocks";
+import { getElementText, type WhiteboardElement } from "../whiteboard";
 import { readPageProps, readTitle } from "./content";
 import type { DocumentModel } from "./document-model";
 import { isSameJson } from "./json";
+import { compareStrings } from "./keys";
+import { readRecord } from "./records";
 import { isUntouched } from "./seeds";
 
 const PREVIEW_BLOCK_COUNT = 6;
@@ -20,6 +23,7 @@ type PreviewLine = DocumentSummary["preview"][number];
 
 function projectPreviewLine(block: Block): PreviewLine {
   const { type, props } = block;
+  if (type === "whiteboard") return { type, text: "Whiteboard" };
   const text = truncateText(getBlockText(block).trim());
   return type === "checklist"
     ? { type, text, checked: readProps(type, props).checked }
@@ -58,25 +62,62 @@ export function findLinkedDocumentIds({ type, props, runs, table }: Block): stri
   return [...new Set(ids)].filter((id): id is string => typeof id === "string" && id !== "");
 }
 
-function projectRow(model: DocumentModel, id: string): BlockRow {
-  const block = model.readBlock(id);
+function getSortKey(model: DocumentModel, id: string): string {
   const { tree, indexInTree } = model.store.getBlock(id);
-  return {
+  // "!" sorts before every character of a key or an id.
+  return `${tree.key}!${tree.id}!${indexInTree.toString(36).padStart(4, "0")}`;
+}
+
+function formatElementRowId(boardId: string, elementId: string): string {
+  return `${boardId}/${elementId}`;
+}
+
+/** The id of the block that the row `rowId` belongs to. */
+export function getRowBlockId(rowId: string): string {
+  return rowId.split("/")[0]!;
+}
+
+/** Null for an element without text. With a row for each element, typing reindexes only that one. */
+function projectElementRow(
+  model: DocumentModel,
+  boardId: string,
+  element: WhiteboardElement,
+): BlockRow | null {
+  const text = getElementText(element);
+  if (!text) return null;
+  const id = formatElementRowId(boardId, element.id);
+  const sortKey = `${getSortKey(model, boardId)}!${element.id}`;
+  return { id, type: "whiteboard", sortKey, text, props: {}, linkedDocumentIds: [] };
+}
+
+function findElementRow(model: DocumentModel, boardId: string, elementId: string): BlockRow | null {
+  const isBoard = readRecord(model.store.records, boardId)?.get("atom") === "whiteboard";
+  if (!isBoard || !model.hasBlock(boardId)) return null;
+  const entry = model.getWhiteboard(boardId).findEntry(elementId);
+  return entry && projectElementRow(model, boardId, entry.element);
+}
+
+/** The block's row, and then those of its elements. */
+function projectRows(model: DocumentModel, id: string): BlockRow[] {
+  const block = model.readBlock(id);
+  const row = {
     id,
     type: block.type,
-    // "!" sorts before every character of a key or an id.
-    sortKey: `${tree.key}!${tree.id}!${indexInTree.toString(36).padStart(4, "0")}`,
-    text: getBlockText(block),
+    sortKey: getSortKey(model, id),
+    text: block.elements ? "" : getBlockText(block),
     props: block.props,
     linkedDocumentIds: findLinkedDocumentIds(block),
   };
+  if (!block.elements) return [row];
+  const elementRows = block.elements.flatMap((each) => projectElementRow(model, id, each) ?? []);
+  return [row, ...elementRows.sort((left, right) => compareStrings(left.sortKey, right.sortKey))];
 }
 
 export function projectDocument(model: DocumentModel): {
   summary: DocumentSummary;
   rows: BlockRow[];
 } {
-  const rows = model.getBlockIds().map((id) => projectRow(model, id));
+  const rows = model.getBlockIds().flatMap((id) => projectRows(model, id));
   return { summary: projectSummary(model), rows };
 }
 
@@ -87,6 +128,8 @@ export function projectDocument(model: DocumentModel): {
 export function trackProjection(model: DocumentModel): () => ProjectionDelta {
   const takeChanges = model.store.layout.trackChanges();
   const lineCache = new Map<string, PreviewLine>();
+  const changedElements = new Map<string, [boardId: string, elementId: string]>();
+  model.store.elements.subscribe((...ids) => changedElements.set(formatElementRowId(...ids), ids));
   let previousSummary = buildSummary(model, lineCache);
   return () => {
     const { contentIds, positionIds } = takeChanges();
@@ -98,10 +141,17 @@ export function trackProjection(model: DocumentModel): () => ProjectionDelta {
       removedBlockIds: [],
     };
     previousSummary = summary;
-    for (const id of new Set([...contentIds, ...positionIds])) {
-      if (model.hasBlock(id)) delta.changedRows.push(projectRow(model, id));
+    const blockIds = new Set([...contentIds, ...positionIds]);
+    for (const id of blockIds) {
+      if (model.hasBlock(id)) projectRows(model, id).forEach((row) => delta.changedRows.push(row));
       else delta.removedBlockIds.push(id);
     }
+    for (const [rowId, [boardId, elementId]] of changedElements) {
+      const row = findElementRow(model, boardId, elementId);
+      if (!row) delta.removedBlockIds.push(rowId);
+      else if (!blockIds.has(boardId)) delta.changedRows.push(row);
+    }
+    changedElements.clear();
     return delta;
   };
 }

@@ -23,6 +23,11 @@ export function readRecord(records: Y.Map<unknown>, id: string): BlockRecord | n
   return record instanceof Y.Map ? record : null;
 }
 
+/** The block was not deleted, and its creation was not undone. */
+export function isRecordPresent(record: BlockRecord | null): boolean {
+  return record !== null && record.has("type") && !record.get("deleted");
+}
+
 export function readStream(record: BlockRecord | null): Y.Text | null {
   const stream = record?.get("text");
   return stream instanceof Y.Text ? stream : null;

@@ -17,7 +17,10 @@ import { diffWords, sliceRuns } from "./word-diff";
 type ContentRestorer = (model: DocumentModel, id: string, saved: Block) => void;
 
 /** By block type, for content that is neither props nor the block's own text. */
-const CONTENT_RESTORERS = new Map<string, ContentRestorer>([["table", restoreTable]]);
+const CONTENT_RESTORERS = new Map<string, ContentRestorer>([
+  ["table", restoreTable],
+  ["whiteboard", (model, id, { elements }) => model.getWhiteboard(id).replaceElements(elements)],
+]);
 
 /** Makes the text `id`, of a block or a cell, equal `runs`. */
 export function restoreText(model: DocumentModel, id: string, runs: readonly Run[]): void {

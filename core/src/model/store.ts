@@ -4,21 +4,32 @@ import { isBlockType, isTextBlockType, type Block, type Json } from "../blocks";
 import { isJson, isSameJson } from "./json";
 import { KeyGenerator, type RandomSource } from "./keys";
 import { Layout } from "./layout";
-import { MALFORMED_TYPE, readRecord, readStoredProps, type BlockRecord } from "./records";
+import {
+  isRecordPresent,
+  MALFORMED_TYPE,
+  readRecord,
+  readStoredProps,
+  type BlockRecord,
+} from "./records";
 import { concatenateRuns, type Segment } from "./streams";
 import { parseCellId, readCellSegments } from "./table-records";
 import type { LayoutBlock } from "./trees";
+import { ELEMENT_PREFIX, ElementIndex } from "./whiteboard-records";
 
 export class RecordStore {
   readonly records: Y.Map<unknown>;
   readonly layout: Layout;
+  readonly elements: ElementIndex;
   readonly keys: KeyGenerator;
+  readonly transact: <Result>(write: () => Result) => Result;
 
   /** Writes with `localOrigin` invalidate the layout at once, to allow reads in a transaction. */
   constructor(doc: Y.Doc, random: RandomSource, localOrigin: unknown) {
     this.records = doc.getMap("blocks");
     this.layout = new Layout(this.records);
+    this.elements = new ElementIndex(this.records);
     this.keys = new KeyGenerator(random);
+    this.transact = (write) => doc.transact(write, localOrigin);
     this.records.observeDeep((events, { origin }) => {
       if (origin !== localOrigin) events.forEach((event) => this.#invalidate(event));
     });
@@ -27,10 +38,23 @@ export class RecordStore {
   #invalidate(event: Y.YEvent<Y.AbstractType<unknown>>): void {
     const [id, field] = event.path.map(String);
     const keys: string[] = event instanceof Y.YMapEvent ? [...event.keysChanged].map(String) : [];
-    if (id === undefined) keys.forEach((key) => this.layout.invalidateRecord(key));
-    else if (field === undefined) keys.forEach((key) => this.layout.invalidateField(id, key));
+    if (id === undefined) keys.forEach((key) => this.#invalidateRecord(key));
+    else if (field === undefined) keys.forEach((key) => this.invalidateField(id, key));
     else if (field === "text") this.layout.invalidateStream(id);
-    else this.layout.invalidateField(id, field);
+    else this.invalidateField(id, field);
+  }
+
+  #invalidateRecord(id: string): void {
+    this.layout.invalidateRecord(id);
+    this.elements.invalidateRecord(id);
+  }
+
+  /** A whiteboard's element affects the layout only while it could revive a deleted block. */
+  invalidateField(id: string, field: string): void {
+    const isElement = field.startsWith(ELEMENT_PREFIX);
+    if (isElement) this.elements.invalidateElement(id, field.slice(ELEMENT_PREFIX.length));
+    if (isElement && isRecordPresent(readRecord(this.records, id))) return;
+    this.layout.invalidateField(id, field);
   }
 
   getBlock(id: string): LayoutBlock {
@@ -65,6 +89,7 @@ export class RecordStore {
       runs: hasText ? concatenateRuns(this.getSegments(id)) : null,
     };
     if (record && block.type === "table") block.table = this.layout.getTableContent(id, record);
+    if (block.type === "whiteboard") block.elements = this.elements.getCache(id).listElements();
     return block;
   }
 

@@ -1,7 +1,8 @@
 // A stream is a Y.Text. Split markers divide it into segments.
 import * as Y from "yjs";
-import { getRunLength, HIGHLIGHT_COLORS } from "../blocks";
+import { getRunLength, getRunsText, HIGHLIGHT_COLORS } from "../blocks";
 import type { InlineAtom, Marks, Run } from "../blocks";
+import { measureCommonEnds } from "../sequences";
 import { isJson, isJsonObject, isSameJson } from "./json";
 import { isOwnerId, MALFORMED_TYPE } from "./records";
 
@@ -67,6 +68,26 @@ function readMarkerId(embed: unknown, ownerId: string): string | null {
 /** Reads a stream that has no markers, such as a table cell or the title. */
 export function readRuns(stream: Y.Text): Run[] {
   return (stream.toDelta() as StoredRun[]).map(readRun);
+}
+
+export function readStreamText(stream: Y.Text): string {
+  return getRunsText(readRuns(stream));
+}
+
+/**
+ * Replaces only the part that differs. `caret`, the offset in `text` at which the edit ended, tells
+ * which part that is when characters repeat.
+ */
+export function replaceStreamText(stream: Y.Text, text: string, caret = text.length): void {
+  const storedText = readStreamText(stream);
+  const tailLength = storedText.endsWith(text.slice(caret)) ? text.length - caret : 0;
+  // By code point: Yjs replaces both halves of a divided surrogate pair with U+FFFD.
+  const before = [...storedText.slice(0, storedText.length - tailLength)];
+  const after = [...text.slice(0, text.length - tailLength)];
+  const { prefix, suffix } = measureCommonEnds(before, after);
+  const index = before.slice(0, prefix).join("").length;
+  stream.delete(index, before.slice(prefix, before.length - suffix).join("").length);
+  stream.insert(index, after.slice(prefix, after.length - suffix).join(""));
 }
 
 export function readSegments(ownerId: string, stream: Y.Text): Segment[] {

@@ -6,6 +6,7 @@ import type { RecordStore } from "./store";
 import { createStream, locateOffset } from "./streams";
 import { clearCells, fillTable } from "./table-edits";
 import { getSegmentEnd } from "./trees";
+import { Whiteboard } from "./whiteboard";
 
 export function splitBlock(store: RecordStore, id: string, offset: number): string {
   storeInferredPlacements(store);
@@ -35,8 +36,9 @@ export function joinBlocks(store: RecordStore, targetId: string, id: string): vo
 }
 
 export function deleteBlock(store: RecordStore, id: string): void {
-  const { type, props, runs } = store.readBlock(id);
+  const { type, props, runs, elements } = store.readBlock(id);
   if (runs) store.editRange(id, 0, Infinity, (length) => ({ delete: length }));
+  else if (elements) new Whiteboard(store, id).replaceElements([]);
   else clearCells(store, id);
   // Props of known text blocks are formatting, which a revived block needs. Others can be content.
   if (!runs || !isBlockType(type)) {
@@ -71,7 +73,8 @@ export function placeBlocks(
   });
 }
 
-function createBlock(store: RecordStore, { type, props, runs, table }: Block, key: string): string {
+function createBlock(store: RecordStore, block: Block, key: string): string {
+  const { type, props, runs, table, elements } = block;
   const id = store.keys.createId(12);
   const fields: Record<string, unknown> = { type, key };
   if (runs) fields.text = createStream(runs);
@@ -81,6 +84,7 @@ function createBlock(store: RecordStore, { type, props, runs, table }: Block, ke
   }
   store.addRecord(id, fields);
   if (table) fillTable(store, id, table);
+  if (type === "whiteboard") new Whiteboard(store, id).replaceElements(elements);
   return id;
 }
 

@@ -15,5 +15,5 @@ function isPermanent({ content, parent, parentSub: field }: Y.Item): boolean {
   if (content instanceof Y.ContentEmbed) return "marker" in content.embed;
   // A created block has no other position. A split-off block can follow its predecessor again.
   if (field === "key" && parent instanceof Y.Map) return parent.has("text") || parent.has("atom");
-  return field === "atom" || /^[rc]\//.test(field ?? "");
+  return field === "atom" || field === "initial" || /^[rc]\//.test(field ?? "");
 }

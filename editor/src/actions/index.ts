@@ -2,6 +2,7 @@ import { COLLABORATION_ACTIONS } from "../collaboration/actions";
 import { PAGE_LINK_ACTIONS } from "../page-links/actions";
 import { TABLE_ACTIONS } from "../tables/actions";
 import { TASK_ACTIONS } from "../tasks/actions";
+import { WHITEBOARD_ACTIONS } from "../whiteboard/actions";
 import type { EditorAction } from "./action";
 import { ARRANGEMENT_ACTIONS } from "./arrangement";
 import { BLOCK_TYPE_ACTIONS } from "./block-types";
@@ -16,6 +17,7 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
   ...BLOCK_TYPE_ACTIONS,
   ...PAGE_LINK_ACTIONS,
   ...INSERTION_ACTIONS,
+  ...WHITEBOARD_ACTIONS,
   ...TABLE_ACTIONS,
   ...TASK_ACTIONS,
   ...FORMAT_ACTIONS,

@@ -88,6 +88,12 @@ export class Binding {
     if (tr.docChanged) this.dispatch(tr.scrollIntoView());
   }
 
+  /** Shows the blocks that a direct write to the model has changed. */
+  showModelChanges(): void {
+    const tr = this.#createModelTransaction(null);
+    if (tr.docChanged) this.dispatch(tr);
+  }
+
   #createModelTransaction(savedSelection: SavedSelection | null): Transaction {
     const { tr } = this.state;
     applyModelChanges(tr, this.model, this.#takeModelChanges());

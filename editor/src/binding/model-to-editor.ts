@@ -16,7 +16,11 @@ function getBlockOrder(model: DocumentModel): BlockOrder {
 }
 
 function renderBlock(model: DocumentModel, schema: Schema, id: string | null): Node {
-  return id ? createBlockNode(schema, model.readBlock(id)) : schema.node("paragraph");
+  if (!id) return schema.node("paragraph");
+  const node = createBlockNode(schema, model.readBlock(id));
+  if (node.type.name !== "whiteboard") return node;
+  // Drawing doesn't render the block again, so its node reads the elements from the model.
+  return node.type.create({ ...node.attrs, listElements: model.getWhiteboard(id).listElements });
 }
 
 export function renderDocument(model: DocumentModel, schema: Schema, chunkSize: number): Node {

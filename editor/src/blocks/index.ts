@@ -14,6 +14,7 @@ import { paragraph } from "./paragraph";
 import { quote } from "./quote";
 import { table } from "./table";
 import { toggle } from "./toggle";
+import { whiteboard } from "./whiteboard";
 
 /** `paragraph` is first, which makes it the schema's default block. */
 export const BLOCK_DEFINITIONS: Record<BlockType, BlockDefinition> = {
@@ -31,4 +32,5 @@ export const BLOCK_DEFINITIONS: Record<BlockType, BlockDefinition> = {
   page_link: pageLink,
   image,
   file,
+  whiteboard,
 };

@@ -7,7 +7,7 @@ import { findBlockAt, getBlockId } from "../document/block-queries";
 import { CaretLayer, type Caret } from "./caret-layer";
 import { decodeRange, encodeRange } from "./ranges";
 
-const REPORT_INTERVAL_MS = 80;
+export const REPORT_INTERVAL_MS = 80;
 
 export const presenceKey = new PluginKey<RemoteSelections>("presence");
 

@@ -56,6 +56,7 @@ export function createBlockNode(schema: Schema, block: Block): Node {
   const attrs: JsonObject = readProps(block.type, block.props);
   attrs.id = id;
   if (type.isTextblock) return createTextblock(type, attrs, block.runs ?? []);
+  if (block.elements) return type.create({ ...attrs, listElements: () => block.elements });
   return type.create(attrs, block.table && createRows(schema, block.table));
 }
 
@@ -99,7 +100,9 @@ function readTableNode(table: Node): TableContent {
 /** The props of a block node that differ from their defaults. */
 export function readNodeProps({ attrs, type }: Node): JsonObject {
   const isStored = ([name, value]: [string, unknown]) =>
-    name !== "id" && !isSameJson(value, type.spec.attrs?.[name]?.default);
+    name !== "id" &&
+    name !== "listElements" &&
+    !isSameJson(value, type.spec.attrs?.[name]?.default);
   return Object.fromEntries(Object.entries(attrs).filter(isStored));
 }
 
@@ -115,5 +118,6 @@ export function readBlockNode(node: Node): Block {
     props: readNodeProps(node),
     runs: node.isTextblock ? node.children.map(readInlineNode) : null,
     ...(node.type.name === "table" && { table: readTableNode(node) }),
+    ...(node.type.name === "whiteboard" && { elements: node.attrs.listElements() }),
   };
 }

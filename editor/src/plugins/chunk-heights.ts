@@ -14,6 +14,7 @@ const PADDING_BY_TYPE: Record<string, number> = {
   callout: 40,
   code_block: 46,
   table: 26,
+  whiteboard: 360,
 };
 
 function estimateBlockHeight(node: Node, width: number): number {

@@ -1,5 +1,5 @@
 import type { EditorCommand } from "@sheaf/core/editor-messages";
-import { setPageProps } from "@sheaf/core/model";
+import { getRowBlockId, setPageProps } from "@sheaf/core/model";
 import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import { runAction } from "../actions/action";
@@ -11,10 +11,11 @@ import { openFind } from "../find/find-state";
 import { setPageCaption } from "../page-style/page-caption";
 import { openPageStyle } from "../page-style/page-header";
 import { moveBlocksById, setOutlineWatched } from "../view/outline";
+import { getLauncher } from "../whiteboard/launcher";
 
 function revealBlock({ binding }: EditorContext, view: EditorView, blockId: string): void {
   // A block that was joined onto another is revealed as part of that one.
-  const currentId = binding.model.store.layout.findBlock(blockId)?.id;
+  const currentId = binding.model.store.layout.findBlock(getRowBlockId(blockId))?.id;
   const { doc, tr } = view.state;
   const block = currentId && findBlockById(doc, currentId);
   if (!block) return;
@@ -64,6 +65,8 @@ export function runHostCommand(
       return command.target === "title" ? context.focusTitle() : context.focusBody();
     case "blur":
       return blurEditor(context);
+    case "closeWhiteboard":
+      return getLauncher(context).closeCanvas();
     case "openFind":
       return void openFind(view.state, view.dispatch);
     case "openPageStyle":

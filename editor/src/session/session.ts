@@ -17,6 +17,7 @@ import { PageDirectory } from "../page-links/page-directory";
 import { setPageCaption } from "../page-style/page-caption";
 import { schema } from "../schema";
 import { restoreViewState, ViewStateReporter } from "../view/view-state";
+import { getLauncher } from "../whiteboard/launcher";
 import { createBodyView, getScrollProps } from "./body-view";
 import { flushDomSelection } from "./dom-selection";
 import { EditReporter } from "./edit-reporter";
@@ -165,7 +166,8 @@ export class Session implements EditorContext {
   }
 
   #isComposing(): boolean {
-    return !this.#listeners.signal.aborted && (this.#title.composing || this.#body.composing);
+    if (this.#listeners.signal.aborted) return false;
+    return this.#title.composing || this.#body.composing || getLauncher(this).isComposing;
   }
 
   /** The virtual keyboard either shrinks the editor or covers part of it. */

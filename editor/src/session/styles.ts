@@ -5,6 +5,7 @@ import { PAGE_CAPTION_STYLES } from "../page-style/page-caption";
 import { PAGE_STYLE_STYLES } from "../page-style/styles";
 import { TABLE_CONTROL_STYLES } from "../tables/styles";
 import { TASK_STYLES } from "../tasks/styles";
+import { WHITEBOARD_PREVIEW_STYLES } from "../whiteboard/styles";
 
 /** Rules that only the editor needs. They include what ProseMirror requires of its host. */
 export const EDITOR_STYLESHEET = `
@@ -65,4 +66,5 @@ ${PAGE_LINK_STYLES}
 ${PAGE_STYLE_STYLES}
 ${PAGE_CAPTION_STYLES}
 ${TASK_STYLES}
+${WHITEBOARD_PREVIEW_STYLES}
 ${FIND_STYLES}`;

@@ -8,6 +8,11 @@ import { createListenerPlugin } from "../plugins/listeners";
 const MAX_WHEEL_DELTA = 10;
 const ZOOM_PER_WHEEL_DELTA = 0.01;
 
+export function getWheelZoomFactor({ deltaY }: WheelEvent): number {
+  const delta = Math.min(Math.max(deltaY, -MAX_WHEEL_DELTA), MAX_WHEEL_DELTA);
+  return Math.exp(-delta * ZOOM_PER_WHEEL_DELTA);
+}
+
 function measureSpan({ touches }: TouchEvent): number | null {
   const [first, second] = Array.from(touches, getPoint);
   return first && second ? getDistance(first, second) : null;
@@ -46,9 +51,8 @@ export function createPinchZoomPlugin(context: EditorContext): Plugin {
   function handleWheel(event: WheelEvent): void {
     if (!event.ctrlKey) return;
     event.preventDefault();
-    const delta = Math.min(Math.max(event.deltaY, -MAX_WHEEL_DELTA), MAX_WHEEL_DELTA);
     readHostZoom();
-    scaleZoom(Math.exp(-delta * ZOOM_PER_WHEEL_DELTA));
+    scaleZoom(getWheelZoomFactor(event));
   }
 
   return createListenerPlugin((signal) => {

@@ -23,6 +23,10 @@ export interface ResolvedPage extends Partial<DocumentSummary> {
 export interface WriteOptions {
   /** Of a page that doesn't resolve, the output shows only `UNAVAILABLE_PAGE_TITLE`. */
   resolvePage?: (target: DocumentTarget) => ResolvedPage | null;
+  /** For Markdown: stores `svg` as a file and returns its URL. Without it, only text is written. */
+  storeWhiteboard?: (svg: string) => string;
+  /** For a PDF: fits whiteboards into this many pixels, with their text as HTML over the SVG. */
+  whiteboardWidth?: number;
   /** A trusted URL, so it may be relative. Of an asset that doesn't resolve, only text is shown. */
   resolveAsset?: (reference: AssetReference) => string | null;
 }

@@ -14,6 +14,7 @@ import {
   type Run,
   type TableContent,
 } from "@sheaf/core/blocks";
+import { parseElements } from "@sheaf/core/whiteboard";
 import { createTableBlocks } from "../content/blocks";
 import { appendText, createRun, MARK_NAMES } from "../content/runs";
 import { parseAlignment } from "./reader/tables";
@@ -56,6 +57,9 @@ function decodeBlock(json: Json): Block[] {
   if (typeof type !== "string") return [];
   const props = toObject(fields.props);
   if (type === "table") return decodeTable(toObject(table), props);
+  if (type === "whiteboard") {
+    return [{ type, props, runs: null, elements: parseElements(fields.elements) }];
+  }
   if (type === "code_block") return [{ type, props, runs: decodeCode(runs) }];
   const hasText = isBlockType(type) ? isTextBlockType(type) : Array.isArray(runs);
   return [{ type, props, runs: hasText ? decodeRuns(runs) : null }];

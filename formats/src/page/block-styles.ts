@@ -2,6 +2,7 @@ import type { BlockType } from "@sheaf/core/blocks";
 import { LIMITS } from "@sheaf/core/limits";
 import { CODE_STYLES, PAGE_LINK_STYLES, TABLE_STYLES } from "./framed-block-styles";
 import { FILE_STYLES, IMAGE_STYLES } from "./media-styles";
+import { WHITEBOARD_STYLES } from "./whiteboard-styles";
 
 const INDENTS = Array.from({ length: LIMITS.indentDepth }, (_value, index) => index + 1);
 
@@ -170,6 +171,7 @@ summary.block::-webkit-details-marker { display: none; }
 .block hr { margin: 0; border: 0; border-top: 1px solid var(--line); }`,
 
   table: TABLE_STYLES,
+  whiteboard: WHITEBOARD_STYLES,
   page_link: PAGE_LINK_STYLES,
   image: IMAGE_STYLES,
   file: FILE_STYLES,

@@ -12,6 +12,7 @@ import { renderPlainLink, renderPortableRuns } from "./inline";
 import { escapeHtml, renderElement, renderStartTag, renderTextElement } from "./markup";
 import { renderFigure, renderFileLink } from "./media";
 import { renderTableSections } from "./table";
+import { describeWhiteboard } from "./whiteboard";
 
 interface BlockParts {
   block: Block;
@@ -62,6 +63,7 @@ const RENDERERS: Record<BlockType, (parts: BlockParts) => string> = {
   }),
   image: appendChildren(({ block, textHtml, options }) => renderFigure(block, textHtml, options)),
   file: appendChildren(({ block, options }) => renderFileLink(block, options)),
+  whiteboard: appendChildren(({ block }) => renderTextElement("p", {}, describeWhiteboard(block))),
   page_link: appendChildren(({ block, options }) =>
     renderElement("p", {}, renderPlainLink(resolveLinkedPage(block.props, options))),
   ),

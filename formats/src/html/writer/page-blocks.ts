@@ -8,6 +8,7 @@ import { type Attributes, escapeHtml, renderElement, renderTextElement } from ".
 import { renderFigure, renderFileCard } from "./media";
 import { renderCodeFrame, renderTableFrame } from "./page-frames";
 import { renderPageLink } from "./page-links";
+import { renderWhiteboardFrame } from "./whiteboard";
 
 export interface BlockOptions extends InlineOptions {
   /** By the `language` prop of a code block. */
@@ -91,6 +92,9 @@ const RENDERERS: Record<BlockType, BlockRenderer> = {
     html: renderFigure(node.block, renderText(node, options), options),
   }),
   file: ({ block }, options) => ({ html: renderFileCard(block, options) }),
+  whiteboard: ({ block }, options) => ({
+    html: renderWhiteboardFrame(block, options.whiteboardWidth),
+  }),
   page_link: ({ block }, options) => {
     const { display } = readProps("page_link", block.props);
     const html = renderPageLink(resolveLinkedPage(block.props, options), display);

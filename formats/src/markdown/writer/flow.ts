@@ -9,6 +9,7 @@ import { appendTaskFields } from "../task-fields";
 import { convertFile, convertImage } from "./media";
 import { createHtml } from "./nodes";
 import { convertPageLink, convertRuns } from "./phrasing";
+import { convertWhiteboard } from "./whiteboard";
 
 type Converter = (group: BlockGroup, options: WriteOptions) => BlockContent[];
 
@@ -116,6 +117,7 @@ const CONVERTERS: Record<BlockType, Converter> = {
   table: appendChildren(convertTable),
   image: appendChildren(convertImage),
   file: appendChildren(convertFile),
+  whiteboard: appendChildren(convertWhiteboard),
   page_link: appendChildren(({ props }, options) => {
     const title = readProps("page_link", props).display === "card" ? "card" : null;
     return createParagraph([convertPageLink(props, title, options)]);
