@@ -1,6 +1,8 @@
 import type { SignInResponse } from "@sheaf/core/accounts";
 import { AccountService } from "./account/account-service";
 import type { ClientEvent, SqliteAdapter } from "./api";
+import { AssetService } from "./assets/asset-service";
+import type { BlobStore } from "./assets/blob-store";
 import { systemClock, type Clock } from "./clock";
 import { CommentService } from "./comments/comment-service";
 import { ContentService } from "./content/content-service";
@@ -31,6 +33,7 @@ import { TemplateService } from "./templates/template-service";
 export interface ClientOptions {
   /** One database per server and user. */
   database: SqliteAdapter;
+  blobStore: BlobStore;
   transport: Transport;
   session: SignInResponse;
   isOnline?: boolean;
@@ -42,6 +45,7 @@ export interface ClientOptions {
 /** Every method is async, with arguments and results that survive structured cloning. */
 export interface ClientServices {
   account: AccountService;
+  assets: AssetService;
   comments: CommentService;
   content: ContentService;
   daily: DailyService;
@@ -93,8 +97,10 @@ export async function createClient(options: ClientOptions): Promise<Client> {
   sync.start();
 
   const account = new AccountService(context, sync, session.user);
+  const assets = new AssetService(context, options.blobStore, account);
   return {
     account,
+    assets,
     comments: new CommentService(context, account),
     content: new ContentService(context, sync, projector, recorder),
     daily: new DailyService(context, preferences),

@@ -1,4 +1,6 @@
 export * from "./api";
+export type { AssetFileQuery, NewAsset } from "./assets/asset-service";
+export type { BlobStore, LocalFile } from "./assets/blob-store";
 export { systemClock, type Clock } from "./clock";
 export type { CommentText } from "./comments/comment-service";
 export type { Comment, ReactionGroup, Thread } from "./comments/threads";
@@ -21,7 +23,12 @@ export type { SearchResult } from "./search/search-service";
 export type { Invitation, Member, PublicLink } from "./sharing/sharing-service";
 export type { SpaceItem } from "./spaces/space-service";
 export type { SyncState, SyncStatus } from "./sync/sync-service";
-export { createFetchTransport, type Transport } from "./sync/transport";
+export {
+  createFetchTransport,
+  type FileRequest,
+  type HttpResponse,
+  type Transport,
+} from "./sync/transport";
 export type { OpenTab } from "./tabs/tab-service";
 export type { TaskFilter, TaskItem, TaskPage, TaskSectionName } from "./tasks/queries";
 export type { TaskQuery, TaskSection, TaskSectionRow } from "./tasks/sections";

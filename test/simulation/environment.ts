@@ -33,6 +33,7 @@ export class Environment {
       const device = new TestDevice(this.server, await this.server.signIn(userName), {
         clockOffsetMs: this.random.getInteger(80 * DAY_MS) - 40 * DAY_MS,
         refusesSockets: this.random.getBoolean(0.2),
+        interruptsFiles: () => this.hasNetworkFaults && this.networkRandom.getBoolean(0.3),
         wrapTransport: (transport) =>
           addNetworkFaults(
             this.#recordSentWords(wrapTransport(transport)),

@@ -63,6 +63,18 @@ async function assertNoWordIsLost(environment) {
   assert.deepEqual(lostWords, []);
 }
 
+/** A file whose page refused it is on the server under its Recovered page. */
+async function assertNoFileIsLost({ server, devices }) {
+  const storedIds = new Set((await server.readTable("assets")).map(({ assetId }) => assetId));
+  for (const device of devices) {
+    const rows = device.query("select props ->> 'assetId' as id from blocks where type = 'file'");
+    assert.deepEqual(
+      rows.filter(({ id }) => !storedIds.has(id)),
+      [],
+    );
+  }
+}
+
 function assertTreeHasNoCycle({ devices }) {
   for (const device of devices) {
     const unreachable = device.query(`with recursive reachable(id) as (
@@ -149,6 +161,7 @@ export const INVARIANTS = {
   "devices hold what they may read": assertDevicesHoldWhatTheyMayRead,
   "all devices agree": assertDevicesAgree,
   "no word is lost": assertNoWordIsLost,
+  "no file is lost": assertNoFileIsLost,
   "the tree has no cycle": assertTreeHasNoCycle,
   "projections equal a rebuild": assertProjectionsEqualRebuild,
   ...DAILY_INVARIANTS,

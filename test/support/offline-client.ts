@@ -1,5 +1,6 @@
 import { createClient } from "@sheaf/client";
 import { createId } from "@sheaf/core/ids";
+import { createMemoryBlobStore } from "./memory-blob-store";
 import { createSqliteAdapter } from "./sqlite-adapter";
 
 const offlineTransport = {
@@ -23,6 +24,7 @@ export async function createOfflineClient({
   };
   const client = await createClient({
     database,
+    blobStore: createMemoryBlobStore(),
     transport: offlineTransport,
     session: { token: "unused", user },
     isOnline: false,

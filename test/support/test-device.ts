@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { createClient, createFetchTransport, systemClock } from "@sheaf/client";
 import WebSocket from "ws";
+import { createMemoryBlobStore } from "./memory-blob-store";
 import { createSqliteAdapter } from "./sqlite-adapter";
 import { TestEditor } from "./test-editor";
 import { waitUntilPasses } from "./wait";
@@ -12,11 +13,13 @@ const LONGEST_ACCELERATED_TIMER_MS = 15_000;
 /** A real client with its own database and network, whose polls and backoffs run faster. */
 export class TestDevice {
   database = createSqliteAdapter();
+  files = new Map();
   notices = [];
   errors = [];
   openedDocumentIds = new Set();
   isOnline = true;
   refusesSockets = false;
+  interruptsFiles = () => false;
   clockOffsetMs = 0;
   /** Lets a test put faults between the device and the server. */
   wrapTransport = (transport) => transport;
@@ -28,6 +31,11 @@ export class TestDevice {
   async start() {
     this.client = await createClient({
       database: this.database,
+      blobStore: createMemoryBlobStore(this.files, async (path, init) => {
+        if (!this.isOnline || !this.server.url || this.interruptsFiles())
+          throw new TypeError("fetch failed");
+        return fetch(this.server.url + path, init);
+      }),
       transport: this.wrapTransport(this.#createTransport()),
       session: this.session,
       isOnline: this.isOnline,
@@ -86,6 +94,12 @@ function assertOutboxesEmpty(devices) {
   for (const device of devices) {
     assert.deepEqual(
       device.query("select entity, entity_id, fields, attempts from pending_changes"),
+      [],
+    );
+    assert.deepEqual(
+      device.query(
+        "select * from assets natural join asset_files where upload_state <> 'uploaded'",
+      ),
       [],
     );
   }

@@ -3,6 +3,7 @@ import * as Network from "expo-network";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { AppState } from "react-native";
 import type { ClientConnection } from "./client-connection";
+import { createBlobStore } from "./phone/blob-store";
 import { openDatabase } from "./phone/open-database";
 import { getDatabaseName, type Session } from "./session";
 
@@ -15,8 +16,10 @@ export async function connectClient(session: Session): Promise<ClientConnection>
   const fileName = `${getDatabaseName(session)}.db`;
   const isOnline = isConnected(await Network.getNetworkStateAsync());
   const database = await openDatabase(fileName);
+  const blobStore = createBlobStore(getDatabaseName(session), session.serverUrl);
   const client = await createClient({
     database,
+    blobStore,
     transport: createFetchTransport(session.serverUrl),
     session: { token: session.token, user: session.user },
     isOnline,
@@ -46,6 +49,7 @@ export async function connectClient(session: Session): Promise<ClientConnection>
   async function erase(): Promise<void> {
     await close();
     await deleteDatabaseAsync(fileName);
+    blobStore.erase();
   }
 
   return { client, close, erase };

@@ -9,6 +9,7 @@ import {
   type WorkerMessage,
 } from "../../src/platform/browser/protocol";
 import { getDatabaseName } from "../../src/platform/session";
+import { createBlobStore } from "./blob-store";
 import { openDatabase } from "./open-database";
 import { TabServer, type TabPort } from "./tab-server";
 
@@ -25,6 +26,7 @@ async function runClient({ session, isOnline, tabId: ownerTabId }: StartRequest)
   const database = await openDatabase(databaseName);
   const client = await createClient({
     database,
+    blobStore: createBlobStore(databaseName, session.serverUrl),
     transport: createFetchTransport(session.serverUrl),
     session: { token: session.token, user: session.user },
     isOnline,

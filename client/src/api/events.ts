@@ -13,6 +13,8 @@ export const TOPICS = [
   "comments",
   "notifications",
   "publicLinks",
+  /** Any file's upload or download. */
+  "assets",
   /** Content of closed documents has arrived. */
   "pulls",
   /** Any document's record, role or appearance. */

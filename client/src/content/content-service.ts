@@ -1,6 +1,7 @@
 import type { DocumentContent, ProjectionDelta } from "@sheaf/core/blocks";
 import { readContent } from "@sheaf/core/model";
 import { isAllowed } from "@sheaf/core/permissions";
+import { enqueueCopiedAssets } from "../assets/references";
 import type { ClientContext } from "../context";
 import { applyDraftEdit, findLatestDraft } from "../daily/drafts";
 import { findDocumentRow } from "../documents/queries";
@@ -106,6 +107,7 @@ export class ContentService {
       }
       if (updates.length > 0) await captureBeforeEdit(tx, document, clock.now());
       for (const update of updates) enqueueUpdate(tx, { documentId, update }, clock.now());
+      if (projection && updates.length > 0) enqueueCopiedAssets(tx, documentId, projection);
       if (projection) writeProjection(tx, documentId, projection);
       if (projection && (await changesTasks(tx.db, documentId, projection)))
         tx.markChanged("tasks");

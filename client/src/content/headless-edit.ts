@@ -1,6 +1,12 @@
-import { captureUpdate, projectDocument, type DocumentModel } from "@sheaf/core/model";
+import {
+  captureUpdate,
+  projectDocument,
+  trackProjection,
+  type DocumentModel,
+} from "@sheaf/core/model";
 import { isAllowed } from "@sheaf/core/permissions";
 import { ClientError } from "../api";
+import { enqueueCopiedAssets } from "../assets/references";
 import type { Transaction } from "../database/store";
 import { captureBeforeEdit } from "../history/capture";
 import { replaceProjection } from "./projection";
@@ -13,15 +19,17 @@ export async function editDocument(
   now: number,
   edit: (model: DocumentModel) => void,
 ): Promise<void> {
-  const { document, update, projection } = await readDocumentModel(
+  const { document, update, delta, projection } = await readDocumentModel(
     tx.db,
     documentId,
     (model, row) => {
       if (!isAllowed(row.role, "edit"))
         throw new ClientError("forbidden", "You can't edit this page");
+      const takeDelta = trackProjection(model);
       return {
         document: row,
         update: captureUpdate(model, () => edit(model)),
+        delta: takeDelta(),
         projection: projectDocument(model),
       };
     },
@@ -30,6 +38,7 @@ export async function editDocument(
   await captureBeforeEdit(tx, document, now);
   enqueueUpdate(tx, { documentId, update }, now);
   updateDocumentRow(tx, documentId, { updatedAt: now });
+  enqueueCopiedAssets(tx, documentId, delta);
   await replaceProjection(tx, documentId, projection);
   tx.emit({ type: "updates", documentId, updates: [update], sourceSessionId: null });
 }

@@ -1,6 +1,7 @@
 // Writes what `core` projects from a document: its summary, block rows and search rows.
 import type { BlockRow, DocumentSummary, ProjectionDelta } from "@sheaf/core/blocks";
 import { and, eq, sql } from "drizzle-orm";
+import { recordReceivedAssets } from "../assets/references";
 import { isInList } from "../database/expressions";
 import { blocks, type DocumentRow } from "../database/schema";
 import type { Transaction } from "../database/store";
@@ -48,6 +49,7 @@ export function writeProjection(tx: Transaction, documentId: string, delta: Proj
     tx.add(tx.db.delete(blocks).where(isRemoved));
   }
   if (delta.changedRows.length > 0) writeBlockRows(tx, documentId, delta.changedRows);
+  recordReceivedAssets(tx, documentId, delta);
   tx.markChanged("blocks");
 }
 

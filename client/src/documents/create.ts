@@ -2,6 +2,7 @@ import type { DocumentContent } from "@sheaf/core/blocks";
 import { getPersonalSpaceId } from "@sheaf/core/ids";
 import { encodeContent, projectDocument } from "@sheaf/core/model";
 import type { DocumentKind } from "@sheaf/core/records";
+import { enqueueCopiedAssets } from "../assets/references";
 import { enqueueUpdate, readModel, updateDocumentRow } from "../content/storage";
 import { writeProjection } from "../content/projection";
 import type { Transaction } from "../database/store";
@@ -57,5 +58,7 @@ export function writeInitialContent(
 ): void {
   enqueueUpdate(tx, { documentId, update, isCreate: true }, now);
   const { summary, rows } = readModel([update], projectDocument);
-  writeProjection(tx, documentId, { summary, changedRows: rows, removedBlockIds: [] });
+  const delta = { summary, changedRows: rows, removedBlockIds: [] };
+  enqueueCopiedAssets(tx, documentId, delta);
+  writeProjection(tx, documentId, delta);
 }

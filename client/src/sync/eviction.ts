@@ -1,6 +1,7 @@
 // The one way that a document's bytes leave the device, whatever the cause.
 import type { RecordEntity } from "@sheaf/core/records";
-import { and, eq, inArray, min, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, min, or, sql } from "drizzle-orm";
+import { evictAssets, listUnsentAssets } from "../assets/unsent-assets";
 import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
 import {
@@ -42,15 +43,14 @@ async function includeUnsentSubPages(db: Database, documentIds: string[]): Promi
 }
 
 /** Synced documents first, then new ones in the order of their creation: parents before children. */
-async function listDocumentsWithPendingChanges(
-  db: Database,
-  ids: string[],
-): Promise<DocumentRow[]> {
+async function listDocumentsWithUnsentWork(db: Database, ids: string[]): Promise<DocumentRow[]> {
+  const idsWithFiles = (await listUnsentAssets(db, ids)).map(({ documentId }) => documentId);
+  const hasUnsentWork = or(isNotNull(pendingChanges.id), isInList(documents.id, idsWithFiles));
   const rows = await db
     .select({ document: documents })
-    .from(pendingChanges)
-    .innerJoin(documents, eq(documents.id, pendingChanges.queueId))
-    .where(isInList(pendingChanges.queueId, ids))
+    .from(documents)
+    .leftJoin(pendingChanges, eq(documents.id, pendingChanges.queueId))
+    .where(and(isInList(documents.id, ids), hasUnsentWork))
     .groupBy(documents.id)
     .orderBy(eq(documents.version, 0), min(pendingChanges.sequence));
   return rows.map(({ document }) => document);
@@ -122,12 +122,13 @@ export async function evictDocuments(
   mode: "remove" | "refresh",
 ): Promise<void> {
   const ids = mode === "remove" ? await includeUnsentSubPages(tx.db, documentIds) : documentIds;
-  await recoverUnsentWork(tx, context, await listDocumentsWithPendingChanges(tx.db, ids), mode);
+  await recoverUnsentWork(tx, context, await listDocumentsWithUnsentWork(tx.db, ids), mode);
   tx.add(
     tx.db.delete(contentUpdates).where(isInList(contentUpdates.documentId, ids)),
     tx.db.delete(blocks).where(isInList(blocks.documentId, ids)),
     tx.db.delete(versionCaptures).where(isInList(versionCaptures.documentId, ids)),
   );
+  evictAssets(tx, ids, mode);
   if (mode === "remove") {
     await dropMovesInto(tx, ids);
     deleteRecords(tx, ids);

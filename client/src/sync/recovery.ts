@@ -1,4 +1,5 @@
 // Copies work that can no longer be sent to private "Recovered" pages.
+import { getCoverAssetId } from "@sheaf/core/assets";
 import {
   DEFAULT_PAGE_PROPS,
   getDisplayTitle,
@@ -8,6 +9,7 @@ import {
 import { deriveId } from "@sheaf/core/ids";
 import { LIMITS } from "@sheaf/core/limits";
 import { insertBlocks, readContent } from "@sheaf/core/model";
+import { listUnsentAssets, takeOrphanedAsset } from "../assets/unsent-assets";
 import {
   readUnsentComments,
   takeRefusedComments,
@@ -42,18 +44,24 @@ function createCommentBlocks({ quote, body }: UnsentComment): Block[] {
   return [...quoteBlocks, ...createParagraphs(body)];
 }
 
-/** The blocks that differ from what the server has. Null if nothing was written. */
+/** The blocks that differ from what the server has, or whose file it lacks. Null if nothing was written. */
 async function readUnsentContent(
   db: Database,
   documentId: string,
 ): Promise<DocumentContent | null> {
   const { confirmedUpdates, pendingUpdates } = await readStoredContent(db, documentId);
-  if (pendingUpdates.length === 0) return null;
+  const unsentAssets = await listUnsentAssets(db, [documentId]);
+  const unsentAssetIds = new Set<unknown>(unsentAssets.map(({ assetId }) => assetId));
+  if (pendingUpdates.length === 0 && unsentAssetIds.size === 0) return null;
   const confirmed = readModel(confirmedUpdates, readContent);
   const current = readModel([...confirmedUpdates, ...pendingUpdates], readContent);
   const confirmedBlocks = new Set(confirmed.blocks.map((block) => JSON.stringify(block)));
-  const blocks = current.blocks.filter((block) => !confirmedBlocks.has(JSON.stringify(block)));
-  if (blocks.length === 0 && current.title === confirmed.title) return null;
+  const blocks = current.blocks.filter(
+    (block) =>
+      !confirmedBlocks.has(JSON.stringify(block)) || unsentAssetIds.has(block.props.assetId),
+  );
+  const hasUnsentCover = unsentAssetIds.has(getCoverAssetId(current.page.cover));
+  if (blocks.length === 0 && current.title === confirmed.title && !hasUnsentCover) return null;
   return { ...current, blocks };
 }
 
@@ -123,8 +131,12 @@ export async function recoverOrphanedEdit(
   if (!edit.projection) return;
   const { summary, changedRows } = edit.projection;
   const title = summary?.title ?? "";
-  const texts = changedRows.length > 0 ? changedRows.map((row) => row.text) : [title];
-  const blocks = texts.flatMap(createParagraphs);
+  const blocks =
+    changedRows.length > 0
+      ? changedRows.flatMap(
+          (row) => takeOrphanedAsset(tx, edit.documentId, row) ?? createParagraphs(row.text),
+        )
+      : createParagraphs(title);
   if (blocks.length === 0) return;
   const id = getRecoveredId(edit.documentId, edit.generation);
   await writeRecoveredPage(tx, context, id, { title, page: DEFAULT_PAGE_PROPS, blocks }, null);

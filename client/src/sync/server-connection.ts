@@ -1,15 +1,29 @@
 import type { ErrorResponse } from "@sheaf/core/protocol";
 import { ClientError } from "../api";
 import type { Scheduler } from "../scheduler";
-import type { HttpRequest, Socket, SocketHandlers, Transport } from "./transport";
+import type {
+  FileRequest,
+  HttpRequest,
+  HttpResponse,
+  Socket,
+  SocketHandlers,
+  Transport,
+} from "./transport";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 /** A large body gets more time: enough for a 10 KB/s uplink. */
 const SLOWEST_BYTES_PER_MS = 10;
+const FILE_STALL_TIMEOUT_MS = 120_000;
 
 export interface ServerRequest extends Pick<HttpRequest, "method" | "path"> {
   body?: unknown;
   timeoutMs?: number;
+}
+
+export interface FileTransfer {
+  path: string;
+  send(request: FileRequest): Promise<HttpResponse>;
+  onProgress?(fraction: number): void;
 }
 
 /** A request that did not succeed. `status` is 0 if no response arrived. */
@@ -100,6 +114,31 @@ export class ServerConnection {
       }
       throw error;
     }
+  }
+
+  /** Rejects with a `RequestError`. A failure doesn't change the connection's state. */
+  async transferFile({ path, send, onProgress }: FileTransfer): Promise<void> {
+    const controller = new AbortController();
+    const startTimeout = () =>
+      this.#scheduler.setTimeout(() => controller.abort(), FILE_STALL_TIMEOUT_MS);
+    let cancelTimeout = startTimeout();
+    this.#activeRequests.add(controller);
+    const response = await send({
+      path,
+      headers: { Authorization: `Bearer ${this.#token}` },
+      signal: controller.signal,
+      onProgress: (fraction) => {
+        if (!this.#activeRequests.has(controller)) return;
+        cancelTimeout();
+        cancelTimeout = startTimeout();
+        onProgress?.(fraction);
+      },
+    }).catch(() => null);
+    cancelTimeout();
+    this.#activeRequests.delete(controller);
+    if (!response) throw new RequestError(0, NO_RESPONSE);
+    const isStoredDownload = response.status === 200 && response.body === "";
+    if (!isStoredDownload) parseResponse(response.status, response.body);
   }
 
   /** Opens a socket and authenticates on it. */

@@ -1,4 +1,5 @@
 import { count, max, sql } from "drizzle-orm";
+import { listUploadQueues } from "../assets/queries";
 import { updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
 import { documents, pendingChanges } from "../database/schema";
@@ -44,7 +45,7 @@ export class SyncService {
   async getStatus(): Promise<SyncStatus> {
     const { store, server } = this.#context;
     const { db } = store;
-    const [queues, refused, [downloads]] = await db.batch([
+    const [changeQueues, refused, [downloads]] = await db.batch([
       db
         .select({
           id: pendingChanges.queueId,
@@ -59,6 +60,7 @@ export class SyncService {
         .where(sql`was_refused`),
       db.select({ count: count() }).from(documents).where(isBehindServer),
     ]);
+    const queues = [...changeQueues, ...(await listUploadQueues(db))];
     const failing = queues.filter(({ attempts }) => (attempts ?? 0) >= FAILURES_UNTIL_NOT_SYNCED);
     // In an outage only the oldest changes are tried, and the others wait behind them.
     const isBlocked =

@@ -6,6 +6,16 @@ export interface HttpRequest {
   signal: AbortSignal;
 }
 
+export interface HttpResponse {
+  status: number;
+  body: string;
+}
+
+export interface FileRequest extends Pick<HttpRequest, "path" | "headers" | "signal"> {
+  /** From 0 to 1. */
+  onProgress(fraction: number): void;
+}
+
 export interface SocketHandlers {
   onOpen(): void;
   onMessage(text: string): void;
@@ -19,7 +29,7 @@ export interface Socket {
 
 export interface Transport {
   /** Rejects only if no response arrived. */
-  request(request: HttpRequest): Promise<{ status: number; body: string }>;
+  request(request: HttpRequest): Promise<HttpResponse>;
   connect(path: string, handlers: SocketHandlers): Socket;
 }
 

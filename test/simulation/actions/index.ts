@@ -1,3 +1,4 @@
+import { ASSET_ACTIONS } from "./assets";
 import { COMMENT_ACTIONS } from "./comments";
 import { DAILY_ACTIONS } from "./daily";
 import { OUTAGE_ACTIONS } from "./outages";
@@ -11,6 +12,7 @@ export const ACTIONS = [
   ...PAGE_ACTIONS,
   ...SHARING_ACTIONS,
   ...COMMENT_ACTIONS,
+  ...ASSET_ACTIONS,
   ...DAILY_ACTIONS,
   ...OUTAGE_ACTIONS,
 ];

@@ -1,0 +1,58 @@
+import { formatAssetCover, type AssetAddress, type AssetVariant } from "@sheaf/core/assets";
+import { and, count, eq, max, sql, type SQL } from "drizzle-orm";
+import type { Database, Transaction } from "../database/store";
+import { assetFiles, assets, type AssetRow } from "./schema";
+
+export const isUnsent = sql`upload_state <> 'uploaded'`;
+
+export const isOnDevice = sql`exists (select 1 from asset_files where asset_id = assets.asset_id)`;
+
+export const isNamedByContent = sql`(
+  exists (select 1 from blocks where document_id = assets.document_id
+    and type in ('image', 'file') and props ->> 'assetId' = assets.asset_id)
+  or exists (select 1 from documents where id = assets.document_id
+    and cover = ${formatAssetCover("")} || assets.asset_id))`;
+
+export function hasAddress({ documentId, assetId }: AssetAddress): SQL | undefined {
+  return and(eq(assets.documentId, documentId), eq(assets.assetId, assetId));
+}
+
+export function getBlobName(assetId: string, variant: AssetVariant): string {
+  return `${assetId}.${variant}`;
+}
+
+export async function listLocalVariants(db: Database, assetId: string): Promise<AssetVariant[]> {
+  const rows = await db.select().from(assetFiles).where(eq(assetFiles.assetId, assetId));
+  return rows.map(({ variant }) => variant);
+}
+
+export function updateAsset(
+  tx: Transaction,
+  address: AssetAddress,
+  values: Partial<AssetRow>,
+): void {
+  tx.add(tx.db.update(assets).set(values).where(hasAddress(address)));
+  tx.markChanged("assets");
+  if (values.uploadState) tx.markChanged("sync");
+}
+
+/** Each document's unsent files, in the shape of an outbox queue. */
+export async function listUploadQueues(
+  db: Database,
+): Promise<{ id: string; length: number; attempts: number | null }[]> {
+  const queues = await db
+    .select({
+      id: assets.documentId,
+      length: count(),
+      retryableCount: count(assets.dueAt),
+      attempts: max(assets.failureCount),
+    })
+    .from(assets)
+    .where(and(isUnsent, isOnDevice, sql`(due_at is not null or ${isNamedByContent})`))
+    .groupBy(assets.documentId);
+  return queues.map(({ id, length, retryableCount, attempts }) => ({
+    id,
+    length,
+    attempts: retryableCount < length ? Infinity : attempts,
+  }));
+}

@@ -1,0 +1,9 @@
+import { insertAsset } from "../../support/assets";
+import { pickEditor } from "./selection";
+
+async function attachFile(environment, device) {
+  const editor = await pickEditor(environment, device);
+  if (editor) await insertAsset(editor, { kind: "file" });
+}
+
+export const ASSET_ACTIONS = [{ name: "attach file", weight: 3, run: attachFile }];

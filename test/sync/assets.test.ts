@@ -1,0 +1,161 @@
+import { formatAssetCover, UNREADABLE_IMAGE_MESSAGE } from "@sheaf/core/assets";
+import { createId } from "@sheaf/core/ids";
+import { insertBlocks, setPageProps } from "@sheaf/core/model";
+import { expect, test } from "vitest";
+import { insertAsset, PNG_BYTES } from "../support/assets";
+import { startCluster } from "../support/cluster";
+import { createPage, readBlockTexts } from "../support/pages";
+import { sharePage } from "../support/sharing";
+import { syncDevices } from "../support/test-device";
+
+async function startWithPage() {
+  const { server, addDevice } = await startCluster();
+  const [phone, laptop] = [await addDevice("maya"), await addDevice("maya")];
+  const documentId = await createPage(phone.client, "Lisbon", { blocks: ["Trams"] });
+  await syncDevices(phone, laptop);
+  const editor = await phone.openEditor(documentId);
+  return { server, addDevice, phone, laptop, documentId, editor };
+}
+
+async function readOriginal({ client }, { documentId, assetId }) {
+  return Buffer.from(await client.assets.readBytes({ documentId, assetId, variant: "original" }));
+}
+
+const readStatus = async ({ client }, documentId) =>
+  (await client.assets.listStatuses(documentId))[0];
+
+test("a photo added offline survives a restart, and another device keeps it without opening it", async () => {
+  const { phone, laptop } = await startWithPage();
+  await phone.setOnline(false);
+  const editor = await phone.openEditor(await createPage(phone.client, ""));
+  const asset = await insertAsset(editor);
+  await phone.restart();
+  await phone.setOnline(true);
+  await expect.poll(() => readStatus(laptop, asset.documentId)).toMatchObject({ isOnDevice: true });
+
+  await laptop.setOnline(false);
+  const bytes = await laptop.client.assets.readBytes({ ...asset, variant: "display" });
+  expect(Buffer.from(bytes).toString("latin1", 8, 12)).toBe("WEBP");
+});
+
+test("a cover downloads in the background, and an attachment only on demand", async () => {
+  const { phone, laptop, documentId, editor } = await startWithPage();
+  const attachment = await insertAsset(editor, { kind: "file", source: Buffer.from("Ticket") });
+  const assetId = createId();
+  await phone.client.assets.add({
+    documentId,
+    assetId,
+    kind: "image",
+    source: PNG_BYTES,
+    byteCount: 70,
+  });
+  await editor.edit((model) => setPageProps(model, { cover: formatAssetCover(assetId) }));
+  await syncDevices(phone, laptop);
+
+  await expect.poll(() => [...laptop.files.keys()]).toEqual([`${assetId}.display`]);
+  expect(String(await readOriginal(laptop, attachment))).toBe("Ticket");
+});
+
+test("a file over the plan's limit is refused before it is stored", async () => {
+  const { phone, editor } = await startWithPage();
+  const source = new Uint8Array(5 * 1024 * 1024 + 1);
+  await expect(insertAsset(editor, { source })).rejects.toThrow("at most 5 MB on the free plan");
+  expect(phone.files.size).toBe(0);
+});
+
+test("an interrupted upload is reported, doesn't hold up text, and finishes later", async () => {
+  const { phone, laptop, documentId, editor } = await startWithPage();
+  phone.interruptsFiles = () => true;
+  const asset = await insertAsset(editor);
+  await editor.type(" and hills");
+  await expect
+    .poll(() => readStatus(phone, documentId))
+    .toMatchObject({ uploadState: "failed", uploadError: "The upload was interrupted" });
+  await expect.poll(() => readBlockTexts(laptop.client, documentId)).toContain("Trams and hills");
+  expect((await phone.client.sync.getStatus()).state).not.toBe("synced");
+
+  phone.interruptsFiles = () => false;
+  await syncDevices(phone, laptop);
+  expect(await readOriginal(laptop, asset)).toEqual(PNG_BYTES);
+});
+
+test("a corrupt image marks its page as not synced until its block is deleted", async () => {
+  const { phone, documentId, editor } = await startWithPage();
+  await insertAsset(editor, { source: Buffer.from("Not an image") });
+  await expect
+    .poll(() => readStatus(phone, documentId))
+    .toMatchObject({ uploadState: "failed", uploadError: UNREADABLE_IMAGE_MESSAGE });
+  expect((await phone.client.sync.getStatus()).notSyncedIds).toEqual([documentId]);
+
+  await editor.edit((model) => model.deleteBlock(model.getBlockIds().at(-1)));
+  expect((await phone.client.sync.getStatus()).notSyncedIds).toEqual([]);
+});
+
+test("an image pasted into another page outlives the access to its source", async () => {
+  const { addDevice, phone, documentId, editor } = await startWithPage();
+  const friend = await addDevice("jonas");
+  const { assetId, block } = await insertAsset(editor);
+  const memberId = await sharePage(phone, friend, documentId, "commenter");
+  const friendEditor = await friend.openEditor(await createPage(friend.client, "Mine"));
+  await friendEditor.edit((model) => insertBlocks(model, [block], null));
+  await syncDevices(friend);
+
+  await phone.client.sharing.removeMember(memberId);
+  await syncDevices(phone, friend);
+  const copy = { documentId: friendEditor.documentId, assetId };
+  expect(await readOriginal(friend, copy)).toEqual(PNG_BYTES);
+});
+
+test("a page that is created from another's content shares its stored files", async () => {
+  const { server, phone, laptop, editor } = await startWithPage();
+  const { assetId, block } = await insertAsset(editor, { kind: "file" });
+  await syncDevices(phone, laptop);
+  const documentId = await createPage(laptop.client, "Copy", { blocks: [block] });
+  await syncDevices(phone, laptop);
+
+  expect(await readOriginal(laptop, { documentId, assetId })).toEqual(PNG_BYTES);
+  expect(await server.readTable("files")).toHaveLength(1);
+});
+
+test("naming a private file in a shared page doesn't make its owner's device share it", async () => {
+  const { addDevice, phone, editor } = await startWithPage();
+  const friend = await addDevice("jonas");
+  const { assetId, block } = await insertAsset(editor);
+  const documentId = await createPage(phone.client, "Shared", { blocks: ["Plan"] });
+  await sharePage(phone, friend, documentId, "editor");
+  const sharedEditor = await phone.openEditor(documentId);
+  await (await friend.openEditor(documentId)).edit((model) => insertBlocks(model, [block], null));
+  await syncDevices(phone, friend);
+  await sharedEditor.type("A caption");
+  await syncDevices(phone, friend);
+
+  await expect(readOriginal(friend, { documentId, assetId })).rejects.toThrow(
+    "hasn’t been uploaded",
+  );
+});
+
+test("an unsent file moves to a Recovered page when access is lost", async () => {
+  const { addDevice, phone, documentId } = await startWithPage();
+  const [friend, friendLaptop] = [await addDevice("jonas"), await addDevice("jonas")];
+  const memberId = await sharePage(phone, friend, documentId, "editor");
+  friend.interruptsFiles = () => true;
+  const { assetId } = await insertAsset(await friend.openEditor(documentId));
+  await expect.poll(() => readBlockTexts(phone.client, documentId)).toHaveLength(2);
+
+  await phone.client.sharing.removeMember(memberId);
+  friend.interruptsFiles = () => false;
+  await syncDevices(friend, friendLaptop);
+  const recoveredId = friend.notices.find(({ kind }) => kind === "recovered").documentId;
+  expect(await readOriginal(friendLaptop, { documentId: recoveredId, assetId })).toEqual(PNG_BYTES);
+});
+
+test("a device deletes a page's files when it loses access", async () => {
+  const { addDevice, phone, documentId, editor } = await startWithPage();
+  const friend = await addDevice("jonas");
+  await insertAsset(editor);
+  const memberId = await sharePage(phone, friend, documentId, "commenter");
+  await expect.poll(() => friend.files.size).toBe(1);
+
+  await phone.client.sharing.removeMember(memberId);
+  await expect.poll(() => friend.files.size).toBe(0);
+});
