@@ -9,6 +9,7 @@ import { createStyles } from "../../ui/theme";
 import { runCommand, showErrorToast } from "../../ui/toast";
 import { EditingEffects } from "../editing/editing-effects";
 import { KeyboardArea } from "../keyboard-bar/keyboard-area";
+import { usePageTools } from "../page-tools/use-page-tools";
 import { useEditor, useEditorMessage, useEditorState } from "./editor-context";
 import { EditorPlaceholder } from "./editor-placeholder";
 import { EditorSurface } from "./host/editor-surface";
@@ -20,8 +21,9 @@ export function EditorPane(): ReactNode {
   const { openDocument } = useAppNavigation();
   const styles = useStyles();
 
-  useEditorMessage("openDocument", ({ target }) =>
-    openDocument(target.documentId, { blockId: target.blockId }),
+  usePageTools();
+  useEditorMessage("openDocument", ({ target, isNew }) =>
+    openDocument(target.documentId, { blockId: target.blockId, isNew }),
   );
   useEditorMessage("openUrl", ({ url }) => runCommand(() => openLink(url)));
   useEditorMessage("notice", ({ message }) => showErrorToast(message));

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
 import { useClient } from "../session/client-context";
 import { useSession } from "../session/session-context";
+import { useRendersAllBlocks } from "../settings/use-renders-all-blocks";
 import { useTabs } from "../tabs/tabs-context";
 import { EditorHost } from "./host/editor-host";
 import { useDocumentZoom } from "./use-document-zoom";
@@ -27,10 +28,11 @@ export function useEditorHost({ documentId, blockId, isNew }: EditorTarget): Edi
   const origin = useSession().session.serverUrl;
   const zoom = useDocumentZoom(host, documentId) / 100;
   const bottomInset = useSafeAreaInsets().bottom;
+  const rendersAllBlocks = useRendersAllBlocks();
 
   useLayoutEffect(() => {
-    host.configureEditor({ theme, layout, zoom, origin, bottomInset, rendersAllBlocks: false });
-  }, [host, theme, layout, zoom, origin, bottomInset]);
+    host.configureEditor({ theme, layout, zoom, origin, bottomInset, rendersAllBlocks });
+  }, [host, theme, layout, zoom, origin, bottomInset, rendersAllBlocks]);
 
   useLayoutEffect(() => {
     host.openDocument(openDocumentId);

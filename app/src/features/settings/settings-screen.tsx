@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from "react";
 import { Screen } from "../../ui/screen";
+import { AccessibilitySection } from "./accessibility-section";
 import { AccountSection } from "./account-section";
 import { AppearanceSection } from "./appearance-section";
 import { DevicesSection } from "./devices-section";
@@ -9,6 +10,7 @@ import { SignOutSection } from "./sign-out-section";
 const SECTIONS: ComponentType[] = [
   AccountSection,
   AppearanceSection,
+  AccessibilitySection,
   DevicesSection,
   SignOutSection,
 ];

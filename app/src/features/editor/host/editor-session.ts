@@ -2,6 +2,7 @@ import type { Client, OpenResult } from "@sheaf/client";
 import type { ClientEvent } from "@sheaf/client/api";
 import type { EditorMessage, HostMessage } from "@sheaf/core/editor-messages";
 import { createId } from "@sheaf/core/ids";
+import { readFoldedBlockIds } from "../../page-tools/folded-blocks";
 import { EditWriter } from "./edit-writer";
 
 interface EditorSessionOptions {
@@ -63,16 +64,19 @@ export class EditorSession {
   private async loadContent(): Promise<void> {
     const { client, documentId, onOpenError } = this.options;
     try {
-      const result = await client.content.open({ sessionId: this.id, documentId });
+      const [result, foldedBlockIds] = await Promise.all([
+        client.content.open({ sessionId: this.id, documentId }),
+        readFoldedBlockIds(client, documentId),
+      ]);
       if (this.isClosed) return;
-      if (this.generation === null) this.openEditor(result);
+      if (this.generation === null) this.openEditor(result, foldedBlockIds);
       else this.mergeContent(result);
     } catch (error) {
       if (!this.isClosed) onOpenError(error);
     }
   }
 
-  private openEditor(result: OpenResult): void {
+  private openEditor(result: OpenResult, foldedBlockIds: string[]): void {
     this.options.onResult(result);
     if (result.status !== "ready") return;
     this.generation = result.generation;
@@ -82,6 +86,7 @@ export class EditorSession {
       documentId: this.options.documentId,
       updates: [...result.updates, ...this.earlyUpdates.splice(0)],
       isEditable: result.isEditable,
+      foldedBlockIds,
     });
   }
 
