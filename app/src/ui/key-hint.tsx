@@ -1,3 +1,4 @@
+import { listKeyLabels } from "@sheaf/core/shortcuts";
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
@@ -7,25 +8,15 @@ import { createStyles } from "./theme";
 const HAS_APPLE_KEYBOARD =
   Platform.OS === "ios" || (Platform.OS === "web" && /Mac|iPhone|iPad/.test(navigator.platform));
 
-const KEY_LABELS: Record<string, string> = {
-  ...(HAS_APPLE_KEYBOARD ? { Mod: "⌘", Alt: "⌥", Shift: "⇧" } : { Mod: "Ctrl" }),
-  Enter: "↵",
-  Escape: "esc",
-  ArrowUp: "↑",
-  ArrowDown: "↓",
-  ArrowLeft: "←",
-  ArrowRight: "→",
-};
-
 /** Draws a shortcut such as "Mod+Shift+M" as key caps, with this platform's modifier names. */
 export function KeyHint({ shortcut }: { shortcut: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.keys}>
-      {shortcut.split(/\b\+/).map((key) => (
+      {listKeyLabels(shortcut, HAS_APPLE_KEYBOARD).map((key) => (
         <View key={key} style={styles.key}>
           <Text variant="keyHint" color="ink3">
-            {KEY_LABELS[key] ?? key}
+            {key}
           </Text>
         </View>
       ))}

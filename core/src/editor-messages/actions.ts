@@ -27,6 +27,8 @@ export interface ActionDescription {
 export interface SelectionStatus {
   focus: "title" | "body" | null;
   isEmpty: boolean;
+  /** A menu or form of the editor is open. */
+  hasPopup: boolean;
   enabledActionIds: string[];
   activeActionIds: string[];
 }

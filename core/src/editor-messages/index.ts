@@ -35,7 +35,7 @@ export interface TextCounts {
 export type EditorCommand =
   | CollaborationCommand
   | { name: "runAction"; id: string }
-  | { name: "blur" | "closeWhiteboard" | "openFind" | "openPageStyle" | "countText" }
+  | { name: "blur" | "closePopup" | "closeWhiteboard" | "openFind" | "openPageStyle" | "countText" }
   /** "blank" is the body's first empty line, or else its end. */
   | { name: "focus"; target: "title" | "body" | "blank" }
   | { name: "watchOutline"; isWatched: boolean }

@@ -30,6 +30,7 @@ function readSelectionStatus(context: EditorContext): SelectionStatus {
   return {
     focus: getFocusedPart(context),
     isEmpty: state.selection.empty,
+    hasPopup: context.overlays.hasPopup,
     enabledActionIds: actions.map(({ id }) => id),
     activeActionIds: actions.filter((action) => action.isActive?.(state)).map(({ id }) => id),
   };

@@ -19,10 +19,10 @@ export const DRAG_STYLES = `
   inset: 0 -8px;
   border-radius: var(--radius-row);
   background: var(--page-accent);
-  opacity: 0;
+  opacity: 0.03;
   transition: opacity var(--motion-fade);
 }
-.block-hover:hover::before { opacity: 0.05; }
+.block-hover:hover::before { opacity: 0.07; }
 .block-handles {
   position: absolute;
   right: 100%;

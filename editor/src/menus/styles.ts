@@ -1,5 +1,5 @@
 export const MENU_STYLES = `
-.bubble { flex-direction: row; align-items: center; gap: 2px; max-height: none; padding: 4px; scrollbar-width: none; }
+.bubble { flex-direction: row; align-items: center; gap: 2px; max-height: none; padding: 4px; box-shadow: var(--shadow-rest), var(--shadow-paper); scrollbar-width: none; }
 .bubble hr { height: 20px; margin: 0 2px; border: 0; border-left: 1px solid var(--line); }
 .bubble .bubble-type { --overlay-icon: 14px; padding-inline: 10px 6px; color: var(--ink); font-weight: 500; }
 .color-swatch {
@@ -25,6 +25,8 @@ export const MENU_STYLES = `
 .selection-bar [role="status"] { margin-inline-end: 12px; font-weight: 600; font-variant-numeric: tabular-nums; }
 :is([data-has-popup], [data-dragging]) :is(.bubble, .selection-bar, .block-hover) { display: none; }
 
+.popup-target { background: color-mix(in srgb, var(--page-accent) 24%, transparent); }
+.editor-scroller .page .popup-target::selection { background: transparent; }
 .link-form { display: grid; gap: 10px; width: 340px; max-width: 100%; padding: 12px; }
 .link-form label { display: grid; gap: 4px; }
 .link-form label > span { color: var(--ink3); font: 600 var(--caption-type) var(--font-sans); }

@@ -17,6 +17,7 @@ export class OverlayLayer {
   readonly #nodesByKey = new Map<string, ReactNode>();
   #root: Root | null = null;
   #popupCount = 0;
+  #returnsFocus = false;
 
   constructor(context: EditorContext) {
     this.#context = context;
@@ -43,17 +44,26 @@ export class OverlayLayer {
     );
   }
 
-  /** Replaces the open menu or form. `close` returns the focus to the body if it came from there. */
+  /** Replaces the open menu or form. Plugins get an empty transaction when `hasPopup` changes. */
   showPopup(render: (close: () => void) => ReactNode): void {
+    const { binding, view } = this.#context;
     const popupId = ++this.#popupCount;
-    const hadFocus = this.#context.view.hasFocus();
+    if (!this.hasPopup) this.#returnsFocus = view.hasFocus();
     const close = () => {
-      if (popupId !== this.#popupCount || !this.hasPopup) return;
-      this.#element.querySelector("dialog")?.close(); // The body is inert while a sheet is open.
-      this.setOverlay("popup", null);
-      if (hadFocus) this.#context.focusBody();
+      if (popupId === this.#popupCount) this.closePopup();
     };
     this.setOverlay("popup", <Fragment key={popupId}>{render(close)}</Fragment>);
+    binding.dispatch(binding.state.tr);
+  }
+
+  /** Returns the focus to the body if it came from there. */
+  closePopup(): void {
+    const { binding, view } = this.#context;
+    if (!this.hasPopup || view.isDestroyed) return;
+    this.#element.querySelector("dialog")?.close(); // The body is inert while a sheet is open.
+    this.setOverlay("popup", null);
+    if (this.#returnsFocus) this.#context.focusBody();
+    binding.dispatch(binding.state.tr);
   }
 
   destroy(): void {

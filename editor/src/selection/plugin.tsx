@@ -19,6 +19,14 @@ function decorateSelectedBlocks(state: EditorState): DecorationSet | null {
   return DecorationSet.create(doc, decorations);
 }
 
+/** Stands in for the browser's highlight, which a focused field in a popup takes away. */
+function decorateSelectedText({ doc, selection }: EditorState): DecorationSet | null {
+  if (!(selection instanceof TextSelection) || selection.empty) return null;
+  return DecorationSet.create(doc, [
+    Decoration.inline(selection.from, selection.to, { class: "popup-target" }),
+  ]);
+}
+
 /** ProseMirror would read the DOM range of a block selection back as selected text. */
 function keepBlockSelection(
   { state: { selection } }: EditorView,
@@ -66,7 +74,9 @@ function selectFromMargin(context: EditorContext, event: MouseEvent): void {
 export function createBlockSelectionPlugins(context: EditorContext): Plugin[] {
   const bodySelection = new Plugin({
     props: {
-      decorations: decorateSelectedBlocks,
+      decorations: (state) =>
+        decorateSelectedBlocks(state) ??
+        (context.overlays.hasPopup ? decorateSelectedText(state) : null),
       createSelectionBetween: keepBlockSelection,
       handleDOMEvents: { mousedown: handleBodyPress },
     },

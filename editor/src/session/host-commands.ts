@@ -63,6 +63,8 @@ export function runHostCommand(
     case "focus":
       if (command.target === "blank") selectFirstBlank(view);
       return command.target === "title" ? context.focusTitle() : context.focusBody();
+    case "closePopup":
+      return context.overlays.closePopup();
     case "blur":
       return blurEditor(context);
     case "closeWhiteboard":

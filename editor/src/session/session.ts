@@ -50,7 +50,8 @@ export class Session implements EditorContext {
   readonly #title: EditorView;
   readonly #body: EditorView;
   readonly #listeners = new AbortController();
-  readonly #resizeObserver = new ResizeObserver(() => this.#revealCaret());
+  readonly #resizeObserver = new ResizeObserver(() => this.#handleResize());
+  #viewportHeight = 0;
   #compositionTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -168,6 +169,12 @@ export class Session implements EditorContext {
   #isComposing(): boolean {
     if (this.#listeners.signal.aborted) return false;
     return this.#title.composing || this.#body.composing || getLauncher(this).isComposing;
+  }
+
+  #handleResize(): void {
+    const { clientHeight } = this.frame.scroller;
+    if (clientHeight < this.#viewportHeight) this.#revealCaret();
+    this.#viewportHeight = clientHeight;
   }
 
   /** The virtual keyboard either shrinks the editor or covers part of it. */

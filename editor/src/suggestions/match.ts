@@ -5,6 +5,7 @@ import { isFromModel } from "../binding/binding";
 import { isTransfer } from "../binding/history";
 import { getInlineText } from "../document/inline-text";
 
+export const FILTER_HINT = "Type to filter";
 const MAX_QUERY_LENGTH = 100;
 
 export interface SuggestionMatch {

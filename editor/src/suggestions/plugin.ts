@@ -4,13 +4,14 @@ import type { EditorContext } from "../context";
 import {
   applySuggestionTransaction,
   closeSuggestions,
+  FILTER_HINT,
   suggestionKey,
   type SuggestionMatch,
 } from "./match";
 import { SUGGESTION_SOURCES } from "./sources";
 import { SuggestionMenu } from "./suggestion-menu";
 
-const PLACEHOLDER_ATTRIBUTES = { class: "suggestion-placeholder", "data-text": "Type to filter" };
+const PLACEHOLDER_ATTRIBUTES = { class: "suggestion-placeholder", "data-text": FILTER_HINT };
 
 function decorateTrigger(state: EditorState): DecorationSet | null {
   const match = suggestionKey.getState(state);

@@ -12,6 +12,8 @@ export interface Action extends MenuItem {
   id: string;
   /** Its heading in the shortcut sheet. */
   group: string;
+  /** `shortcut` is shown but not bound, because it applies only where its feature has the focus. */
+  handlesOwnShortcut?: boolean;
 }
 
 /** A key that its feature handles by itself, such as the editor's Mod+B. It is only listed. */

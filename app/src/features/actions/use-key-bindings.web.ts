@@ -20,6 +20,7 @@ export function useKeyBindings(): void {
       if (event.ctrlKey && event.getModifierState("AltGraph")) return;
       const action = registry
         .listActions()
+        .filter(({ handlesOwnShortcut }) => !handlesOwnShortcut)
         .find(({ shortcut }) => shortcut && matchesShortcut(event, shortcut));
       if (!action || document.querySelector('[aria-modal="true"]')) return;
       event.preventDefault();

@@ -27,15 +27,12 @@ function useRegisterEditorActions(): void {
     useEditorActions().flatMap((action): (Action | ListedShortcut)[] => {
       const { id, icon, group, shortcut, allowsReadOnly, isEnabled } = action;
       const entry = { id: `editor.${id}`, label: getPaletteLabel(action), group };
-      const listedShortcuts = shortcut ? [{ ...entry, shortcut }] : [];
-      if (!isEnabled) return listedShortcuts;
+      if (!isEnabled) return shortcut ? [{ ...entry, shortcut }] : [];
       function run(): void {
         if (!allowsReadOnly) editor.runCommand({ name: "focus", target: "body" });
         editor.runAction(id);
       }
-      return allowsReadOnly
-        ? [{ ...entry, icon, shortcut, run }]
-        : [{ ...entry, icon, run }, ...listedShortcuts];
+      return [{ ...entry, icon, shortcut, handlesOwnShortcut: !allowsReadOnly, run }];
     }),
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { BackHandler, Platform, StyleSheet } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardEvents,
   useKeyboardState,
 } from "react-native-keyboard-controller";
-import { useEditor } from "../editor/editor-context";
+import { useEditor, useEditorState } from "../editor/editor-context";
 import { KeyboardBar } from "./keyboard-bar";
 
 /** Ends above the virtual keyboard, with the keyboard bar as its last row. */
@@ -21,6 +21,16 @@ export function KeyboardArea({ children }: { children: ReactNode }): ReactNode {
     );
     return () => subscription.remove();
   }, [editor]);
+
+  const hasPopup = useEditorState().selection?.hasPopup;
+  useEffect(() => {
+    if (!hasPopup) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      editor.runCommand({ name: "closePopup" });
+      return true;
+    });
+    return () => subscription.remove();
+  }, [editor, hasPopup]);
 
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.area}>

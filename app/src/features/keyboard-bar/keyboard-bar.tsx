@@ -25,10 +25,13 @@ const MAIN_ACTION_IDS = [
 /** These take no room until they apply. */
 const OPTIONAL_ACTION_IDS = ["outdent", "redo"];
 
-function listMainActions(actions: EditorAction[]): EditorAction[] {
-  return MAIN_ACTION_IDS.flatMap((id) => actions.find((action) => action.id === id) ?? []).filter(
-    ({ id, isEnabled }) => isEnabled || !OPTIONAL_ACTION_IDS.includes(id),
-  );
+function listMainActions(actions: EditorAction[], hasSelection: boolean): EditorAction[] {
+  const mainActions = MAIN_ACTION_IDS.flatMap(
+    (id) => actions.find((action) => action.id === id) ?? [],
+  ).filter(({ id, isEnabled }) => isEnabled || !OPTIONAL_ACTION_IDS.includes(id));
+  // At a caret, an optional button takes the room of the link button, which "Style" also has.
+  const isCrowded = !hasSelection && mainActions.some(({ id }) => OPTIONAL_ACTION_IDS.includes(id));
+  return isCrowded ? mainActions.filter(({ id }) => id !== "link") : mainActions;
 }
 
 /** Marks come first for selected text, and block types for a caret. */
@@ -44,25 +47,37 @@ function listStyleActions(actions: EditorAction[], hasSelection: boolean): Edito
   );
 }
 
-/** The editing controls above the virtual keyboard, shown while the body has the focus. */
+/** The controls above the virtual keyboard, shown while the editor has the focus. */
 export function KeyboardBar({ isKeyboardVisible }: { isKeyboardVisible: boolean }): ReactNode {
   const editor = useEditor();
   const { selection, isEditable } = useEditorState();
-  const actions = useEditorActions();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const [showsStyles, setShowsStyles] = useState(false);
-  if (!isEditable || selection?.focus !== "body") return null;
-
-  const visibleActions = showsStyles
-    ? listStyleActions(actions, !selection.isEmpty)
-    : listMainActions(actions);
+  if (!isEditable || !selection?.focus) return null;
   return (
     <View
       role="toolbar"
       aria-label="Editing"
       style={[styles.bar, !isKeyboardVisible && { paddingBottom: SPACE[2] + insets.bottom }]}
     >
+      {selection.focus === "body" && <BodyControls hasSelection={!selection.isEmpty} />}
+      <BarButton
+        icon={KeyboardOff}
+        aria-label="Hide keyboard"
+        onPress={() => editor.runCommand({ name: "blur" })}
+      />
+    </View>
+  );
+}
+
+function BodyControls({ hasSelection }: { hasSelection: boolean }): ReactNode {
+  const editor = useEditor();
+  const actions = useEditorActions();
+  const styles = useStyles();
+  const [showsStyles, setShowsStyles] = useState(false);
+  const listActions = showsStyles ? listStyleActions : listMainActions;
+  return (
+    <>
       <Touchable
         aria-label="Insert block"
         feedback="opacity"
@@ -85,17 +100,12 @@ export function KeyboardBar({ isKeyboardVisible }: { isKeyboardVisible: boolean 
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
       >
-        {visibleActions.map((action) => (
+        {listActions(actions, hasSelection).map((action) => (
           <ActionButton key={action.id} action={action} />
         ))}
       </ScrollView>
       <View style={styles.divider} />
-      <BarButton
-        icon={KeyboardOff}
-        aria-label="Hide keyboard"
-        onPress={() => editor.runCommand({ name: "blur" })}
-      />
-    </View>
+    </>
   );
 }
 
@@ -153,7 +163,8 @@ const useStyles = createStyles(({ colors }) => {
     bar: {
       flexDirection: "row",
       alignItems: "center",
-      padding: SPACE[2],
+      justifyContent: "flex-end",
+      paddingVertical: SPACE[2],
       borderTopWidth: StyleSheet.hairlineWidth,
       borderColor: colors.line,
       backgroundColor: colors.raised,

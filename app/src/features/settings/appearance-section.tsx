@@ -1,3 +1,4 @@
+import { ZOOM_LEVELS } from "@sheaf/core/editor-messages";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import type { ReactNode } from "react";
@@ -7,7 +8,7 @@ import { useMenu } from "../../ui/menu";
 import { SegmentedControl } from "../../ui/segmented-control";
 import { useClient } from "../session/client-context";
 import { useThemePreference } from "./theme-preference";
-import { DEFAULT_ZOOM_KEY, useDefaultZoom, ZOOM_LEVELS } from "./use-default-zoom";
+import { DEFAULT_ZOOM_KEY, useDefaultZoom } from "./use-default-zoom";
 
 const THEME_OPTIONS = [
   { value: "system", label: "System" },

@@ -3,9 +3,6 @@ import { useLiveQuery } from "../session/use-live-query";
 /** Stored per device, since a phone and a large monitor want different sizes. */
 export const DEFAULT_ZOOM_KEY = "defaultZoom";
 
-/** In percent. */
-export const ZOOM_LEVELS = [50, 75, 90, 100, 110, 125, 150, 175, 200];
-
 /** The zoom, in percent, at which documents open. */
 export function useDefaultZoom(): number {
   const { data } = useLiveQuery(["preferences"], (client) =>
