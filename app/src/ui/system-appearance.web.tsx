@@ -18,6 +18,8 @@ export function SystemAppearance({ followsSystem }: { followsSystem: boolean }):
       [data-touchable] { user-select: none; -webkit-user-select: none; transition: background-color ${MOTION.fade}ms, opacity ${MOTION.fade}ms; }
       [data-touchable]:focus-visible { outline: 2px solid ${colors.accent}; outline-offset: -2px; }
       [data-touchable="opacity"]:focus-visible { outline-offset: 2px; }
+      [data-burnt-icon="x"] { color: ${colors.danger}; }
+      [data-burnt-icon="check"] { color: ${colors.accent}; }
       [data-no-outline] { outline: none; }
       [data-hidden="true"] { visibility: hidden; opacity: 0; }
       @media (hover: hover) {

@@ -1,4 +1,4 @@
-import { RADIUS, SPACE } from "@sheaf/core/tokens";
+import { RADIUS, SIZES, SPACE } from "@sheaf/core/tokens";
 import { Toaster as BurntToaster } from "burnt/web";
 import type { ReactNode } from "react";
 import { createPortal } from "react-dom";
@@ -18,7 +18,12 @@ export function Toaster(): ReactNode {
     gap: SPACE[12],
   };
   return createPortal(
-    <BurntToaster theme={name} position="top-center" toastOptions={{ style }} />,
+    <BurntToaster
+      theme={name}
+      position="top-center"
+      mobileOffset={{ top: SIZES.phone.toolbar + SPACE[8] }}
+      toastOptions={{ style }}
+    />,
     document.body,
   );
 }

@@ -28,7 +28,7 @@ export function SignInScreen({ onSignIn }: SignInScreenProps): ReactNode {
               <Heading level={1} variant="title">
                 Welcome to Sheaf
               </Heading>
-              <Text color="ink3">Enter your email to sign in, or to start a new account.</Text>
+              <Text color="ink3">Sign in, or start a new account.</Text>
             </View>
             <SignInForm onSignIn={onSignIn} />
           </View>
