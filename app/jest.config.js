@@ -5,6 +5,7 @@ const TRANSPILED_PACKAGES = [
   "@react-native",
   "@react-navigation",
   "burnt",
+  "entities",
   "expo",
   "fractional-indexing",
   "lib0",

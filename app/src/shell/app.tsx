@@ -7,6 +7,7 @@ import {
 } from "../features/settings/theme-preference";
 import { SignInScreen } from "../features/sign-in/sign-in-screen";
 import { subscribeToUpdate } from "../platform/app-update";
+import { cancelReminders } from "../platform/reminders";
 import { useActionToast } from "../ui/action-toast";
 import { useFontsReady } from "../ui/fonts";
 import { UiProvider } from "../ui/ui-provider";
@@ -23,6 +24,9 @@ export function App(): ReactNode {
   }, [isReady]);
   const userId = session?.user.id;
   useLayoutEffect(() => (userId ? resetLocation : undefined), [userId]);
+  useEffect(() => {
+    if (session === null) cancelReminders().catch(console.warn);
+  }, [session]);
   if (!isReady) return null;
   return (
     <ThemePreferenceContext value={themeState}>

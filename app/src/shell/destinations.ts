@@ -1,10 +1,12 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import House from "lucide-react-native/icons/house";
+import LayoutTemplate from "lucide-react-native/icons/layout-template";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Trash from "lucide-react-native/icons/trash";
 import type { IconSource } from "../ui/icon";
 
-export type DestinationName = "Home" | "Search" | "Trash" | "Settings";
+export type DestinationName = "Home" | "Daily" | "Templates" | "Search" | "Trash" | "Settings";
 
 export interface Destination {
   name: DestinationName;
@@ -31,6 +33,15 @@ export const DESTINATIONS: readonly Destination[] = [
     shortcut: "Mod+Alt+G",
   },
   {
+    name: "Daily",
+    label: "Daily",
+    path: "daily",
+    icon: CalendarDays,
+    sidebar: "main",
+    phone: "tab",
+    shortcut: "Mod+Alt+Y",
+  },
+  {
     name: "Search",
     label: "Search",
     path: "search",
@@ -38,6 +49,14 @@ export const DESTINATIONS: readonly Destination[] = [
     sidebar: "search",
     phone: "tab",
     shortcut: "Mod+Shift+F",
+  },
+  {
+    name: "Templates",
+    label: "Templates",
+    path: "templates",
+    icon: LayoutTemplate,
+    sidebar: "footer",
+    phone: "menu",
   },
   { name: "Trash", label: "Trash", path: "trash", icon: Trash, sidebar: "footer", phone: "menu" },
   {

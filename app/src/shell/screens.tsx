@@ -2,11 +2,14 @@ import { useNavigation, useRoute, type RouteProp } from "@react-navigation/nativ
 import { getDisplayTitle } from "@sheaf/core/blocks";
 import { useEffect, useState, type ComponentType, type ReactNode } from "react";
 import { useRegisterActions } from "../features/actions/action-registry";
+import { DailyScreen } from "../features/daily/daily-screen";
 import { useDocument } from "../features/documents/use-document";
 import { useDocumentActions } from "../features/documents/use-document-actions";
+import { importDocumentScreen } from "../features/editor/import-document-screen";
 import { HomeScreen } from "../features/home/home-screen";
 import { SearchScreen } from "../features/search/search-screen";
 import { SettingsScreen } from "../features/settings/settings-screen";
+import { TemplatesScreen } from "../features/templates/templates-screen";
 import { TrashScreen } from "../features/trash/trash-screen";
 import { useWorkspace } from "../features/workspace/workspace-store";
 import { useIsScreenVisible } from "../ui/screen-visibility";
@@ -15,13 +18,13 @@ import type { RouteParams } from "./navigation";
 
 export const SCREENS: Record<keyof RouteParams, ComponentType> = {
   Home: HomeScreen,
+  Daily: DailyScreen,
+  Templates: TemplatesScreen,
   Search: SearchScreen,
   Trash: TrashScreen,
   Settings: SettingsScreen,
   Document: DocumentRoute,
 };
-
-const importDocumentScreen = () => import("../features/editor/document-screen");
 
 /** Loads the editor once the first screen is drawn, so that a new document takes keys at once. */
 export function preloadDocumentScreen(): void {

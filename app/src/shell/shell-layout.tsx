@@ -4,11 +4,13 @@ import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "valtio";
 import { useKeyBindings } from "../features/actions/use-key-bindings";
+import { useCaptureEntryPoints } from "../features/daily/quick-capture";
 import { SyncNotices } from "../features/sync/sync-notices";
 import { TabsBar } from "../features/tabs/tabs-bar";
 import { useTabs } from "../features/tabs/tabs-context";
 import { useTabActions } from "../features/tabs/use-tab-actions";
 import { useTabCleanup } from "../features/tabs/use-tab-cleanup";
+import { useReminders } from "../features/tasks/use-reminders";
 import { useWorkspace } from "../features/workspace/workspace-store";
 import { OverlayProvider } from "../ui/overlay";
 import { createStyles, useTheme } from "../ui/theme";
@@ -36,7 +38,8 @@ export function ShellLayout(props: { state: NavigationState; children: ReactNode
     [isPhone, top, bottom],
   );
   // Only a document's toolbar can bring the sidebar back.
-  const hasSidebar = !isPhone && !(isSidebarHidden && route.documentId !== null);
+  const hasToolbar = route.documentId !== null || route.name === "Daily";
+  const hasSidebar = !isPhone && !(isSidebarHidden && hasToolbar);
   return (
     <CurrentRouteContext value={route}>
       <OverlayProvider>
@@ -73,6 +76,8 @@ function ShellEffects(): ReactNode {
     if (documentId) tabs.openTab(documentId);
   }, [documentId, tabs, workspace]);
   useGlobalActions();
+  useCaptureEntryPoints();
+  useReminders();
   useTabActions();
   useTabCleanup();
   useKeyBindings();

@@ -13,6 +13,7 @@ import { useUser } from "../features/session/use-user";
 import { SpaceSwitcher } from "../features/spaces/space-switcher";
 import { useSpaces } from "../features/spaces/use-spaces";
 import { SyncIndicator } from "../features/sync/sync-indicator";
+import { DueCount } from "../features/tasks/due-count";
 import { DocumentTree } from "../features/tree/document-tree";
 import { OutlineRow } from "../features/tree/outline-row";
 import { useTree } from "../features/tree/use-tree";
@@ -61,7 +62,7 @@ function DestinationLinks(props: { section: Destination["sidebar"]; trailing?: R
         key={name}
         label={label}
         leading={<Icon icon={icon} color={route.name === name ? "accent" : "ink2"} />}
-        trailing={props.trailing}
+        trailing={name === "Daily" ? <DueCount /> : props.trailing}
         isCurrent={route.name === name}
         onPress={() => navigation.goTo(name)}
       />

@@ -35,6 +35,25 @@ jest.mock("expo-sqlite/kv-store", () => ({
   setItemSync: (key, value) => void mockSettings.set(key, value),
 }));
 
+const mockNotifications = new Map();
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { UNDETERMINED: "undetermined" },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  getPermissionsAsync: async () => ({ granted: true, status: "granted" }),
+  getAllScheduledNotificationsAsync: async () => [...mockNotifications.values()],
+  scheduleNotificationAsync: async (request) => mockNotifications.set(request.identifier, request),
+  cancelScheduledNotificationAsync: async (identifier) => mockNotifications.delete(identifier),
+  cancelAllScheduledNotificationsAsync: async () => mockNotifications.clear(),
+  dismissAllNotificationsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  useLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+jest.mock("expo-share-intent", () => ({ useShareIntent: jest.fn() }));
+jest.mock("react-native-webview", () => "WebView");
+
 // `launchApp` supplies a real client on better-sqlite3 in place of the one on expo-sqlite.
 jest.mock("../../src/platform/connect-client", () => ({ connectClient: jest.fn() }));
 // The editor runs in a WebView, which the browser tests cover.
@@ -43,4 +62,7 @@ jest.mock("../../src/features/editor/host/editor-page", () => () => null);
 beforeEach(() => {
   mockSecureItems.clear();
   mockSettings.clear();
+  mockNotifications.clear();
+  jest.requireMock("expo-notifications").useLastNotificationResponse.mockReturnValue(null);
+  jest.requireMock("expo-share-intent").useShareIntent.mockReturnValue({ shareIntent: {} });
 });

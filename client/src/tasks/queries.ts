@@ -49,9 +49,9 @@ const isInSharedDocument = sql`(${documents.role} <> 'owner' or ${documents.id} 
     union select child.id from documents child join shared on child.parent_id = shared.id
   ) select id from shared))`;
 
-const isInVisibleDocument = sql`${documents.id} not in (
+export const selectHiddenPageIds = sql`
   select substr(key, ${HIDDEN_TASKS_PREFIX.length + 1}) from preferences
-  where key between ${HIDDEN_TASKS_PREFIX} and ${`${HIDDEN_TASKS_PREFIX}~`} and value is not null)`;
+  where key between ${HIDDEN_TASKS_PREFIX} and ${`${HIDDEN_TASKS_PREFIX}~`} and value is not null`;
 
 export function matchTasks(userId: string, { today, scope, isDone }: TaskFilter): SQL | undefined {
   // A daily template's task belongs to its day alone, so it never becomes overdue.
@@ -64,7 +64,7 @@ export function matchTasks(userId: string, { today, scope, isDone }: TaskFilter)
       : or(eq(documents.role, "owner"), eq(tasks.assigneeId, userId)),
     ne(documents.kind, "template"),
     isOutsideTrash(documents.id),
-    isInVisibleDocument,
+    sql`${documents.id} not in (${selectHiddenPageIds})`,
     isDone ? undefined : hasNotLapsed,
   );
 }

@@ -17,6 +17,7 @@ import {
   HIDDEN_TASKS_PREFIX,
   listTasks,
   matchTasks,
+  selectHiddenPageIds,
   type TaskFilter,
   type TaskItem,
 } from "./queries";
@@ -144,8 +145,9 @@ export class TaskService {
     });
   }
 
-  async isPageHidden(documentId: string): Promise<boolean> {
-    return (await this.#preferences.get(HIDDEN_TASKS_PREFIX + documentId)) !== null;
+  /** Topic: preferences. */
+  async listHiddenPageIds(): Promise<string[]> {
+    return (await this.#context.store.db.values<[string]>(selectHiddenPageIds)).flat();
   }
 
   /** Keeps a page's tasks out of this user's lists and reminders. */

@@ -26,9 +26,16 @@ import { useWorkspace } from "../workspace/workspace-store";
 import { useDocument } from "./use-document";
 
 const MAX_CRUMB_COUNT = 3;
+const DESTINATIONS_BY_KIND = { daily: "Daily", template: "Templates" } as const;
+
+export interface DocumentLocationProps {
+  documentId: string;
+  /** Replaces the page's own breadcrumbs. */
+  breadcrumbs?: ReactNode;
+}
 
 /** The leading half of a document's toolbar: where the page is, and the ways out of it. */
-export function DocumentLocation({ documentId }: { documentId: string }): ReactNode {
+export function DocumentLocation({ documentId, breadcrumbs }: DocumentLocationProps): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -53,7 +60,7 @@ export function DocumentLocation({ documentId }: { documentId: string }): ReactN
         <>
           <SidebarToggle />
           <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />
-          {document && <Breadcrumbs document={document} />}
+          {breadcrumbs ?? (document && <Breadcrumbs document={document} />)}
         </>
       )}
       <NotSyncedChip documentId={documentId} />
@@ -108,8 +115,12 @@ function Breadcrumbs({ document }: { document: DocumentWithPath }): ReactNode {
     navigation.goTo("Home");
   }
 
+  const { kind, role } = document.path[0] ?? document;
+  const destination = role === "owner" && kind !== "page" && DESTINATIONS_BY_KIND[kind];
   const items: MenuItem[] = [
-    { label: space?.label ?? "Home", run: showSpace },
+    destination
+      ? { label: destination, run: () => navigation.goTo(destination) }
+      : { label: space?.label ?? "Home", run: showSpace },
     ...document.path.map(({ id, title }) => ({
       label: getDisplayTitle(title),
       run: () => navigation.openDocument(id),

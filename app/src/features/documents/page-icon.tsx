@@ -7,7 +7,9 @@ import { SvgXml } from "react-native-svg";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 
-type PageAppearance = Pick<PageProps, "icon" | "style">;
+type PageAppearance = Pick<PageProps, "icon" | "style"> & { dailyDate?: string | null };
+
+const DAILY_NOTE_APPEARANCE: PageAppearance = { icon: "icon:sun", style: "wheat" };
 
 /** An emoji is drawn larger than its font size. */
 const EMOJI_SIZE_RATIO = 0.85;
@@ -23,7 +25,8 @@ export function PageIcon({
   page: PageAppearance;
   isSmall?: boolean;
 }): ReactNode {
-  const { accent } = usePageColors(page);
+  const appearance = page.dailyDate && !page.icon ? DAILY_NOTE_APPEARANCE : page;
+  const { accent } = usePageColors(appearance);
   const size = isSmall ? SIZES.desktop.smallIcon : SIZES.desktop.icon;
   return (
     <View aria-hidden style={[styles.icon, { width: size, height: size }]}>
@@ -36,7 +39,7 @@ export function PageIcon({
           {page.icon}
         </Text>
       ) : (
-        <SvgXml xml={getIconSvg(page.icon)} color={accent} width={size} height={size} />
+        <SvgXml xml={getIconSvg(appearance.icon)} color={accent} width={size} height={size} />
       )}
     </View>
   );

@@ -2,8 +2,11 @@ import type { DocumentWithPath } from "@sheaf/client";
 import { getDisplayTitle } from "@sheaf/core/blocks";
 import { isAllowed, type DocumentAction } from "@sheaf/core/permissions";
 import Copy from "lucide-react-native/icons/copy";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import FolderInput from "lucide-react-native/icons/folder-input";
+import LayoutTemplate from "lucide-react-native/icons/layout-template";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
 import Star from "lucide-react-native/icons/star";
@@ -17,6 +20,8 @@ import { runCommand } from "../../ui/toast";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import { defineActions, DOCUMENT_GROUP, type Action } from "../actions/action-registry";
 import { useClient } from "../session/client-context";
+import { useLiveQuery } from "../session/use-live-query";
+import { useTemplateCommands } from "../templates/use-template-commands";
 import { MoveDialog } from "./move-dialog";
 import { useFavourites } from "./use-document";
 import { useDocumentCommands } from "./use-document-commands";
@@ -27,11 +32,14 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
   const commands = useDocumentCommands();
   const favourites = useFavourites();
   const showOverlay = useOverlay();
+  const { saveAsTemplate } = useTemplateCommands();
+  const hiddenIds = useLiveQuery(["preferences"], () => client.tasks.listHiddenPageIds()).data;
   return (document) => {
-    const { id, role, path } = document;
+    const { id, kind, role, path } = document;
     const isSharedRoot = !isAllowed(path.at(-1)?.role ?? null, "edit");
     const may = (action: DocumentAction): boolean => isAllowed(role, action, { isSharedRoot });
     const isFavourite = favourites.some((favourite) => favourite.id === id);
+    const areTasksHidden = hiddenIds?.includes(id) ?? false;
     if (document.isInTrash) {
       return defineActions(DOCUMENT_GROUP, [
         may("trash") && {
@@ -43,13 +51,14 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
       ]);
     }
     return defineActions(DOCUMENT_GROUP, [
-      may("addSubPage") && {
-        id: "document.add-sub-page",
-        label: "Add sub-page",
-        icon: FilePlus,
-        section: "use",
-        run: () => commands.createDocument({ parentId: id }),
-      },
+      may("addSubPage") &&
+        kind !== "template" && {
+          id: "document.add-sub-page",
+          label: "Add sub-page",
+          icon: FilePlus,
+          section: "use",
+          run: () => commands.createDocument({ parentId: id }),
+        },
       {
         id: "document.favourite",
         label: isFavourite ? "Remove from favourites" : "Add to favourites",
@@ -76,12 +85,25 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
         icon: Copy,
         run: () => commands.duplicateDocument(document),
       },
-      may("move") && {
-        id: "document.move",
-        label: "Move to…",
-        icon: FolderInput,
-        run: () => showOverlay((close) => <MoveDialog page={document} onClose={() => close()} />),
+      kind !== "template" && {
+        id: "document.save-as-template",
+        label: "Save as template",
+        icon: LayoutTemplate,
+        run: () => saveAsTemplate(id),
       },
+      kind !== "template" && {
+        id: "document.hide-tasks",
+        label: areTasksHidden ? "Show tasks in Daily" : "Hide tasks from Daily",
+        icon: areTasksHidden ? Eye : EyeOff,
+        run: () => client.tasks.setPageHidden(id, !areTasksHidden),
+      },
+      may("move") &&
+        kind === "page" && {
+          id: "document.move",
+          label: "Move to…",
+          icon: FolderInput,
+          run: () => showOverlay((close) => <MoveDialog page={document} onClose={() => close()} />),
+        },
       may("trash") && {
         id: "document.trash",
         label: "Delete",

@@ -13,7 +13,14 @@ import { useSession } from "../session/session-context";
 import { useSpaces } from "../spaces/use-spaces";
 import { useWorkspace } from "../workspace/workspace-store";
 
-type Page = Pick<DocumentItem, "id" | "title">;
+type Page = Pick<DocumentItem, "id" | "title"> & Partial<Pick<DocumentItem, "kind">>;
+
+const DAILY_NOTE_QUESTION = {
+  title: "Delete this daily note?",
+  message: "The day is emptied and its version history erased. A copy of the note goes to Trash.",
+  confirmLabel: "Delete",
+  isDestructive: true,
+};
 
 interface DocumentCommands {
   /** Creates a page in the current space, or under `parentId`, and opens it. */
@@ -77,7 +84,11 @@ export function useDocumentCommands(): DocumentCommands {
       return true;
     },
 
-    async trashDocument({ id, title }) {
+    async trashDocument({ id, title, kind }) {
+      if (kind === "daily") {
+        if (await confirm(DAILY_NOTE_QUESTION)) await client.documents.trash(id);
+        return;
+      }
       await client.documents.trash(id);
       showActionToast({
         message: `Moved “${getDisplayTitle(title)}” to Trash`,

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
+import { DailyEditorEffects } from "../daily/daily-editor-effects";
 import { useLiveQuery } from "../session/use-live-query";
 import { TabsBar } from "../tabs/tabs-bar";
 import { SidePanelProvider } from "../toolbar/side-panel-context";
@@ -13,8 +14,20 @@ import { EditorContext } from "./editor-context";
 import { EditorPane } from "./editor-pane";
 import { useEditorHost, type EditorTarget } from "./use-editor-host";
 
+// It shares the editor's renderer, so it is in this bundle.
+export { PagePreview } from "../preview/page-preview";
+
+interface DocumentScreenProps extends EditorTarget {
+  breadcrumbs?: ReactNode;
+  /** Above the editor. */
+  header?: ReactNode;
+  /** Beside the editor, while no side panel is open. */
+  aside?: ReactNode;
+}
+
 /** Stays mounted between documents, with a null `documentId` before the first one. */
-export function DocumentScreen(target: EditorTarget): ReactNode {
+export function DocumentScreen(props: DocumentScreenProps): ReactNode {
+  const { breadcrumbs, header, aside, ...target } = props;
   const { documentId } = target;
   const host = useEditorHost(target);
   const { name: themeName, isPhone } = useTheme();
@@ -30,13 +43,19 @@ export function DocumentScreen(target: EditorTarget): ReactNode {
     <EditorContext value={host}>
       <SidePanelProvider>
         <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
-          {documentId !== null && <DocumentToolbar documentId={documentId} />}
+          {documentId !== null && (
+            <DocumentToolbar documentId={documentId} breadcrumbs={breadcrumbs} />
+          )}
           {isPhone && <TabsBar />}
           <View style={styles.columns}>
-            <EditorPane />
-            {documentId !== null && <SidePanelSlot documentId={documentId} />}
+            <View style={styles.screen}>
+              {header}
+              <EditorPane />
+            </View>
+            {documentId !== null && <SidePanelSlot documentId={documentId} fallback={aside} />}
           </View>
         </View>
+        {documentId !== null && <DailyEditorEffects documentId={documentId} />}
       </SidePanelProvider>
     </EditorContext>
   );

@@ -2,18 +2,18 @@ import { SPACE } from "@sheaf/core/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStyles } from "../../ui/theme";
-import { DocumentLocation } from "../documents/document-location";
+import { DocumentLocation, type DocumentLocationProps } from "../documents/document-location";
 import { DocumentMenuButton } from "../documents/document-menu-button";
+import { useDocument } from "../documents/use-document";
 import { TOOLBAR_ITEMS } from "../toolbar/toolbar-items";
-import { useEditorState } from "./editor-context";
 
-export function DocumentToolbar({ documentId }: { documentId: string }): ReactNode {
+export function DocumentToolbar({ documentId, breadcrumbs }: DocumentLocationProps): ReactNode {
   const styles = useStyles();
-  const { status } = useEditorState();
+  const hasDocument = useDocument(documentId) !== null;
   return (
     <View role="toolbar" aria-label="Document" style={styles.toolbar}>
-      <DocumentLocation documentId={documentId} />
-      {status !== "missing" &&
+      <DocumentLocation documentId={documentId} breadcrumbs={breadcrumbs} />
+      {hasDocument &&
         TOOLBAR_ITEMS.map((Item, index) => <Item key={index} documentId={documentId} />)}
       <DocumentMenuButton documentId={documentId} />
     </View>

@@ -1,13 +1,17 @@
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
+import LayoutTemplate from "lucide-react-native/icons/layout-template";
 import Plus from "lucide-react-native/icons/plus";
+import Zap from "lucide-react-native/icons/zap";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { DESTINATIONS } from "../../shell/destinations";
 import { useAppNavigation } from "../../shell/navigation";
 import { Button } from "../../ui/button";
+import { IconButton } from "../../ui/icon-button";
 import { Heading } from "../../ui/text";
 import { createStyles, useTheme } from "../../ui/theme";
 import { runCommand } from "../../ui/toast";
+import { useQuickCapture } from "../daily/quick-capture";
 import { useDocumentCommands } from "../documents/use-document-commands";
 import { getFirstName, useUser } from "../session/use-user";
 import { SpaceSwitcher } from "../spaces/space-switcher";
@@ -28,9 +32,21 @@ export function Greeting(): ReactNode {
       <Heading level={1} variant="title" numberOfLines={2} style={styles.greeting}>
         {name ? `${salutation}, ${name}` : salutation}
       </Heading>
+      {!isPhone && <FromTemplateButton />}
       {!isPhone && <NewDocumentButton />}
     </View>
   );
+}
+
+/** On the phone it is a link, whose target extends past its line. */
+export function FromTemplateButton(): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const look = isPhone
+    ? ({ variant: "link", style: styles.link } as const)
+    : { icon: LayoutTemplate };
+  return <Button {...look} label="From template" onPress={() => navigation.goTo("Templates")} />;
 }
 
 /** On the phone it floats above the bottom tabs. */
@@ -53,6 +69,7 @@ export function NewDocumentButton(): ReactNode {
 export function PhoneTopBar(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const openCapture = useQuickCapture();
   const items = DESTINATIONS.filter(({ phone }) => phone === "menu").map(
     ({ name, label, icon }) => ({
       label,
@@ -65,6 +82,7 @@ export function PhoneTopBar(): ReactNode {
     <View style={styles.topBar}>
       <SpaceSwitcher extraItems={items} />
       <View style={styles.spacer} />
+      <IconButton icon={Zap} label="Quick capture" onPress={() => openCapture()} />
       <SyncIndicator />
     </View>
   );
@@ -79,6 +97,7 @@ const useStyles = createStyles(({ sizes, shadows, isPhone }) => ({
   },
   // Newsreader sits high in its line.
   greeting: { flex: 1, paddingTop: SPACE[8], marginBottom: -SPACE[4] },
+  link: { marginVertical: -SPACE[12], marginHorizontal: -SPACE[8] },
   floatingButton: {
     position: "absolute",
     right: sizes.screenPadding,

@@ -16,7 +16,7 @@ import { useSyncStatus } from "../sync/sync-status";
 import { DocumentTree } from "../tree/document-tree";
 import { useTree, type LoadedTree } from "../tree/use-tree";
 import { CardRow, CardTreeRow } from "./card-row";
-import { Greeting, NewDocumentButton, PhoneTopBar } from "./home-header";
+import { FromTemplateButton, Greeting, NewDocumentButton, PhoneTopBar } from "./home-header";
 import { PeopleProvider } from "./people";
 import { RecentPages } from "./recent-pages";
 import { SectionTitle } from "./section-title";
@@ -43,7 +43,13 @@ export function HomeScreen(): ReactNode {
               <Greeting />
               <RecentPages />
               {isPhone && <Favourites />}
-              {hasRows && (isPhone ? <SectionTitle title="Documents" /> : <TableHeader />)}
+              {isPhone ? (
+                <SectionTitle title="Documents">
+                  <FromTemplateButton />
+                </SectionTitle>
+              ) : (
+                hasRows && <TableHeader />
+              )}
             </>
           }
           footer={!hasRows && <EmptyTree tree={tree} />}

@@ -9,10 +9,16 @@ const SIDE_PANELS: Record<string, ComponentType<DocumentPanelProps>> = {
 };
 
 /** The open panel. It stays open from one document to the next, with fresh state. */
-export function SidePanelSlot({ documentId }: { documentId: string }): ReactNode {
+export function SidePanelSlot({
+  documentId,
+  fallback,
+}: {
+  documentId: string;
+  fallback?: ReactNode;
+}): ReactNode {
   const [name, setName] = useOpenPanel();
   const isVisible = useIsScreenVisible();
   const Panel = name === null ? undefined : SIDE_PANELS[name];
-  if (!Panel || !isVisible) return null;
+  if (!Panel || !isVisible) return fallback;
   return <Panel key={documentId} documentId={documentId} onClose={() => setName(null)} />;
 }

@@ -1,0 +1,20 @@
+import { isAllowed } from "@sheaf/core/permissions";
+import History from "lucide-react-native/icons/history";
+import type { ReactNode } from "react";
+import { useOverlay } from "../../ui/overlay";
+import { useDocument } from "../documents/use-document";
+import { ToolbarButton } from "../toolbar/toolbar-button";
+import { HistoryDialog } from "./history-dialog";
+
+export function HistoryButton({ documentId }: { documentId: string }): ReactNode {
+  const showOverlay = useOverlay();
+  if (!isAllowed(useDocument(documentId)?.role ?? null, "useHistory")) return null;
+  const run = () =>
+    showOverlay((close) => <HistoryDialog documentId={documentId} onClose={() => close()} />);
+  return (
+    <ToolbarButton
+      isSecondary
+      action={{ id: "history", label: "Version history", icon: History, run }}
+    />
+  );
+}

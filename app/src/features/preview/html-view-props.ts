@@ -1,0 +1,5 @@
+export interface HtmlViewProps {
+  /** A `.page` element from `renderPageFragment`. */
+  html: string;
+  onOpenLink: (url: string) => void;
+}
