@@ -19,7 +19,7 @@ function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
     () =>
       host.attachEditor((message) => {
         // Android opens the keyboard only for a WebView that has the native focus.
-        if (message.type === "command" && message.command.name === "focus") {
+        if (message.type === "command" && ["focus", "openFind"].includes(message.command.name)) {
           pageRef.current?.requestFocus();
         }
         pageRef.current?.receiveMessage(encodeMessage(message));
