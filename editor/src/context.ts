@@ -1,6 +1,7 @@
 import type { EditorConfig, EditorMessage } from "@sheaf/core/editor-messages";
 import type { EditorView } from "prosemirror-view";
 import type { EditorAction } from "./actions/action";
+import type { AssetDirectory } from "./assets/asset-directory";
 import type { Binding } from "./binding/binding";
 import type { HistoryDirection } from "./binding/history";
 import type { OverlayLayer } from "./overlays/layer";
@@ -25,6 +26,7 @@ export interface EditorContext {
   readonly frame: PageFrame;
   readonly host: HostRequests;
   readonly pages: PageDirectory;
+  readonly assets: AssetDirectory;
   readonly initialFoldedIds: readonly string[];
   readonly actions: readonly EditorAction[];
   readonly overlays: OverlayLayer;

@@ -20,6 +20,12 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("burnt", () => ({ toast: jest.fn() }));
+jest.mock("react-native-permissions", () => jest.requireActual("react-native-permissions/mock"));
+jest.mock("react-native-image-picker", () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
 const mockSecureItems = new Map();

@@ -81,6 +81,8 @@ const BLOCK_DEFINITIONS = {
     hasText: true,
     props: {
       assetId: checkedStringProp(isAssetId),
+      /** The original's file name. */
+      name: stringProp(""),
       /** The upright image's size, which reserves its space before it loads. */
       pixelWidth: positiveCountProp,
       pixelHeight: positiveCountProp,

@@ -2,12 +2,14 @@
 // and, in fields named `updates`, bytes, which the phone's bridge carries as base64.
 import type { DocumentTarget, PageProps, ProjectionDelta } from "../blocks";
 import type { ActionDescription, SelectionStatus } from "./actions";
+import type { AssetCommand } from "./assets";
 import type { CollaborationCommand, CollaborationMessage } from "./collaboration";
 import type { PageCaption, PageReference, PageRelations } from "./pages";
 import type { RequestMessage, ResponseMessage } from "./requests";
 import type { BlockMove, OutlinePatch } from "./view";
 
 export * from "./actions";
+export * from "./assets";
 export * from "./collaboration";
 export * from "./pages";
 export * from "./requests";
@@ -33,6 +35,7 @@ export interface TextCounts {
 }
 
 export type EditorCommand =
+  | AssetCommand
   | CollaborationCommand
   | { name: "runAction"; id: string }
   | { name: "blur" | "closePopup" | "closeWhiteboard" | "openFind" | "openPageStyle" | "countText" }

@@ -1,5 +1,6 @@
 // What the editor can ask its host. Parameters and results hold only JSON values.
 import type { Block, DocumentSummary } from "../blocks";
+import type { AssetRequests } from "./assets";
 import type { TaskRequests } from "./tasks";
 
 export interface PageSuggestion {
@@ -9,7 +10,7 @@ export interface PageSuggestion {
   location: string;
 }
 
-export interface EditorRequests extends TaskRequests {
+export interface EditorRequests extends AssetRequests, TaskRequests {
   /** An empty query gives recent pages. */
   searchPages: { params: { query: string }; result: PageSuggestion[] };
   /** Lets the user choose another page for some blocks. The result is its id. */

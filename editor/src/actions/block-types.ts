@@ -13,13 +13,13 @@ import type { BlockType, JsonObject } from "@sheaf/core/blocks";
 import type { Node } from "prosemirror-model";
 import type { EditorState } from "prosemirror-state";
 import { setBlockType } from "../commands/block-type";
-import { findBlockAfter, getBlockEnd } from "../document/block-queries";
+import { findBlockAfter, getBlockEnd, isPlainTextblock } from "../document/block-queries";
 import { wrapCommand, type EditorAction } from "./action";
 
 function findFirstSelectedTextblock({ doc, selection }: EditorState): Node | null {
   let block = findBlockAfter(doc, selection.from);
   while (block && block.pos < selection.to) {
-    if (block.node.isTextblock) return block.node;
+    if (isPlainTextblock(block.node)) return block.node;
     block = findBlockAfter(doc, getBlockEnd(block));
   }
   return null;

@@ -1,3 +1,4 @@
+import { ASSET_ACTIONS } from "../assets/actions";
 import { COLLABORATION_ACTIONS } from "../collaboration/actions";
 import { PAGE_LINK_ACTIONS } from "../page-links/actions";
 import { TABLE_ACTIONS } from "../tables/actions";
@@ -16,6 +17,7 @@ import { ZOOM_ACTIONS } from "./zoom";
 export const EDITOR_ACTIONS: readonly EditorAction[] = [
   ...BLOCK_TYPE_ACTIONS,
   ...PAGE_LINK_ACTIONS,
+  ...ASSET_ACTIONS,
   ...INSERTION_ACTIONS,
   ...WHITEBOARD_ACTIONS,
   ...TABLE_ACTIONS,

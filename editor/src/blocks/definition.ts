@@ -14,7 +14,10 @@ import {
 
 /** Everything that the editor knows about one block type. */
 export interface BlockDefinition {
-  /** With `isListItem`, Enter continues with a block of the same type. */
+  /**
+   * With `isListItem`, Enter continues with a block of the same type. With `hasCaption`, its text
+   * only accompanies other content.
+   */
   spec: NodeSpec;
   /** Shown while the block is empty and has the caret. */
   getPlaceholder?(node: Node): string;

@@ -2,7 +2,7 @@ import { isTextBlockType, readProps, type BlockType, type JsonObject } from "@sh
 import type { NodeType } from "prosemirror-model";
 import type { Command } from "prosemirror-state";
 import type { Transform } from "prosemirror-transform";
-import { getBlockId, getIndent } from "../document/block-queries";
+import { getBlockId, getIndent, isPlainTextblock } from "../document/block-queries";
 import { replaceBlocks } from "../document/patch";
 import { listChosenBlocks } from "../selection/block-selection";
 
@@ -34,7 +34,7 @@ export function convertInlineContent(
 export function setBlockType(typeName: BlockType, props: JsonObject = {}): Command {
   return (state, dispatch) => {
     const type = state.schema.nodes[typeName]!;
-    const blocks = listChosenBlocks(state.selection).filter(({ node }) => node.isTextblock);
+    const blocks = listChosenBlocks(state.selection).filter(({ node }) => isPlainTextblock(node));
     if (!isTextBlockType(typeName) || !blocks.length) return false;
     const { tr } = state;
     const replacements = blocks.map(({ node, pos }) => {

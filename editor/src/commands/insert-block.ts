@@ -15,9 +15,14 @@ export function insertBlock(block: Block): Command {
     const isEmptyParagraph = current?.node.type.name === "paragraph" && !current.node.content.size;
     const end = current ? getBlockEnd(current) : Math.min(selection.to, tr.doc.content.size - 1);
     const pos = isEmptyParagraph ? current.pos : end;
-    const needsParagraph = node.isLeaf && !isEmptyParagraph;
+    const skipsCaret = node.isLeaf || node.type.spec.hasCaption;
+    const needsParagraph = skipsCaret && !isEmptyParagraph;
     tr.insert(pos, needsParagraph ? [node, schema.node("paragraph", { indent })] : node);
-    const caret = Selection.findFrom(tr.doc.resolve(pos), 1, true);
+    const caret = Selection.findFrom(
+      tr.doc.resolve(skipsCaret ? pos + node.nodeSize : pos),
+      1,
+      true,
+    );
     dispatch?.(tr.setSelection(caret ?? tr.selection).scrollIntoView());
     return true;
   };

@@ -8,6 +8,7 @@ import {
   findBlockBefore,
   getBlockEnd,
   type BlockEntry,
+  isPlainTextblock,
 } from "../document/block-queries";
 import { convertInlineContent, setBlockType } from "./block-type";
 import { outdentBlocks } from "./indent";
@@ -40,9 +41,11 @@ function joinTextblocks(tr: Transaction, first: BlockEntry, second: BlockEntry):
   tr.setSelection(TextSelection.create(tr.doc, joinPos));
 }
 
-/** Joins two text blocks. A neighbour without text is selected, so that the next key deletes it. */
+/** Joins two text blocks. Any other block is selected, so that the next key deletes it. */
 function joinNeighbour(tr: Transaction, block: BlockEntry, neighbour: BlockEntry): Transaction {
-  if (!neighbour.node.isTextblock) {
+  if (!isPlainTextblock(block.node)) {
+    tr.setSelection(NodeSelection.create(tr.doc, block.pos));
+  } else if (!isPlainTextblock(neighbour.node)) {
     if (isEmptyParagraph(block)) tr.delete(block.pos, getBlockEnd(block));
     tr.setSelection(NodeSelection.create(tr.doc, tr.mapping.map(neighbour.pos)));
   } else if (neighbour.pos < block.pos) {

@@ -13,6 +13,7 @@ import {
   findBlockBefore,
   getBlockEnd,
   getIndent,
+  isPlainTextblock,
 } from "../document/block-queries";
 import { isBlockHidden } from "../folding/fold-state";
 import { setBlockType } from "./block-type";
@@ -36,7 +37,12 @@ export const insertParagraphBelow: Command = (state, dispatch) => {
 export const selectDocumentEnd: Command = (state, dispatch) => {
   const { doc, tr } = state;
   const last = findBlockBefore(doc, doc.content.size);
-  if (last?.node.isTextblock && !last.node.type.spec.code && !isBlockHidden(state, last.pos))
+  if (
+    last &&
+    isPlainTextblock(last.node) &&
+    !last.node.type.spec.code &&
+    !isBlockHidden(state, last.pos)
+  )
     dispatch?.(tr.setSelection(Selection.atEnd(doc)).scrollIntoView());
   else dispatch?.(insertParagraph(tr, doc.content.size - 1));
   return true;

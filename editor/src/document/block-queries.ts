@@ -20,6 +20,11 @@ export function getIndent(node: Node): number {
   return node.attrs.indent;
 }
 
+/** False for a caption, since joining it or changing its type would drop the image. */
+export function isPlainTextblock(node: Node): boolean {
+  return node.isTextblock && !node.type.spec.hasCaption;
+}
+
 export function getBlockEnd({ node, pos }: BlockEntry): number {
   return pos + node.nodeSize;
 }

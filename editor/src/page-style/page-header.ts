@@ -1,6 +1,7 @@
 import Image from "@lucide/icons/icons/image";
 import Palette from "@lucide/icons/icons/palette";
 import Shapes from "@lucide/icons/icons/shapes";
+import { getCoverAssetId } from "@sheaf/core/assets";
 import type { PageProps } from "@sheaf/core/blocks";
 import { readPageProps } from "@sheaf/core/model";
 import { getCoverSvg } from "@sheaf/formats/covers";
@@ -13,7 +14,11 @@ import { buildIconSvg, type IconData } from "../overlays/icon";
 import { createButton, createElement } from "../session/elements";
 import { openStylePanel, type StyleTab } from "./style-panel";
 
-function createHeaderParts(context: EditorContext, { icon, cover }: PageProps): HTMLElement[] {
+function createHeaderParts(
+  context: EditorContext,
+  { icon, cover }: PageProps,
+  coverImage: HTMLImageElement | null,
+): HTMLElement[] {
   function createPart(tab: StyleTab, className: string, label: string, html: string): HTMLElement {
     // A fixed anchor, because each choice replaces the button and can move the title.
     const openPanel = (button: Element) =>
@@ -32,8 +37,13 @@ function createHeaderParts(context: EditorContext, { icon, cover }: PageProps): 
   const parts: HTMLElement[] = [];
   const buttons = createElement("div", "page-header-buttons");
   const coverSvg = getCoverSvg(cover);
-  if (coverSvg) parts.push(createPart("cover", "page-cover", "Change cover", coverSvg));
-  else buttons.append(createTextButton("cover", Image, "Add cover"));
+  if (coverSvg || coverImage) {
+    const coverPart = createPart("cover", "page-cover", "Change cover", coverSvg ?? "");
+    if (coverImage) coverPart.append(coverImage);
+    parts.push(coverPart);
+  } else {
+    buttons.append(createTextButton("cover", Image, "Add cover"));
+  }
   if (icon) {
     const iconPart = createPart("icon", "page-icon", "Change icon", renderIcon(icon));
     iconPart.toggleAttribute("data-emoji", isEmojiIcon(icon));
@@ -49,11 +59,16 @@ function createHeaderParts(context: EditorContext, { icon, cover }: PageProps): 
 export function createPageHeaderPlugin(context: EditorContext): Plugin {
   const { frame, binding } = context;
   const header = createElement("div", "page-header");
+  let stopLoadingCover: (() => void) | undefined;
 
   function renderHeader(): void {
     const page = readPageProps(binding.model);
     frame.page.dataset.style = page.style;
-    header.replaceChildren(...createHeaderParts(context, page));
+    const assetId = getCoverAssetId(page.cover);
+    const image = Object.assign(createElement("img", ""), { alt: "", draggable: false });
+    stopLoadingCover?.();
+    if (assetId) stopLoadingCover = context.assets.showImage(assetId, image);
+    header.replaceChildren(...createHeaderParts(context, page, assetId ? image : null));
   }
 
   return new Plugin({
@@ -64,6 +79,7 @@ export function createPageHeaderPlugin(context: EditorContext): Plugin {
       return {
         destroy() {
           binding.model.page.unobserve(renderHeader);
+          stopLoadingCover?.();
           header.remove();
         },
       };

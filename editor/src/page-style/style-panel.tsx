@@ -1,10 +1,14 @@
+import ImagePlus from "@lucide/icons/icons/image-plus";
+import { getCoverAssetId } from "@sheaf/core/assets";
 import { PAGE_STYLES, type PageProps } from "@sheaf/core/blocks";
 import { readPageProps, setPageProps } from "@sheaf/core/model";
 import { PAGE_STYLE_TOKENS } from "@sheaf/core/tokens";
 import { COVER_NAMES, getCoverSvg } from "@sheaf/formats/covers";
 import { useEffect, useState, type ReactNode } from "react";
+import { pickCover } from "../assets/requests";
 import type { EditorContext } from "../context";
 import type { Anchor } from "../overlays/anchors";
+import { Icon } from "../overlays/icon";
 import { useEditorContext } from "../overlays/layer";
 import { Popup } from "../overlays/popup";
 import { BUNDLED_ICON_GROUP } from "./icon-choices";
@@ -70,6 +74,7 @@ function StyleTiles({ page, onChange }: TabProps): ReactNode {
 }
 
 function CoverTiles({ page, onChange }: TabProps): ReactNode {
+  const context = useEditorContext();
   return (
     <div className="style-tiles">
       {[null, ...COVER_NAMES].map((cover) => (
@@ -82,6 +87,13 @@ function CoverTiles({ page, onChange }: TabProps): ReactNode {
           <span dangerouslySetInnerHTML={{ __html: getCoverSvg(cover) ?? "" }} />
         </Tile>
       ))}
+      <Tile
+        name="your image"
+        isChosen={getCoverAssetId(page.cover) !== null}
+        onChoose={() => void pickCover(context)}
+      >
+        <Icon icon={ImagePlus} />
+      </Tile>
     </div>
   );
 }

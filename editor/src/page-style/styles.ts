@@ -1,6 +1,6 @@
 export const PAGE_STYLE_STYLES = `
 .page-header { position: relative; }
-button.page-cover { display: block; width: calc(100% + 2 * var(--paper-padding)); padding: 0; border: 0; }
+button.page-cover { display: block; width: calc(100% + 2 * var(--paper-padding)); padding: 0; border: 0; background: var(--page-tint); }
 .page-header > button { cursor: pointer; }
 .page-header-buttons {
   position: absolute;
@@ -34,6 +34,7 @@ button.page-cover { display: block; width: calc(100% + 2 * var(--paper-padding))
   overflow: hidden;
 }
 .style-preview > * { position: absolute; inset: 0; }
+.style-preview > .overlay-icon { --overlay-icon: 22px; margin: auto; }
 .style-tile[aria-pressed="true"] > .style-preview { outline: 2px solid var(--accent); outline-offset: 2px; }
 .style-paper {
   inset: 12px 16px 0;

@@ -1,3 +1,5 @@
+import { getImageDisplaySize } from "@sheaf/core/assets";
+import { readProps } from "@sheaf/core/blocks";
 import type { Node } from "prosemirror-model";
 import { getBlockId } from "../document/block-queries";
 
@@ -14,12 +16,18 @@ const PADDING_BY_TYPE: Record<string, number> = {
   callout: 40,
   code_block: 46,
   table: 26,
+  image: 40,
+  file: 48,
   whiteboard: 360,
 };
 
 function estimateBlockHeight(node: Node, width: number): number {
   const padding = PADDING_BY_TYPE[node.type.name] ?? DEFAULT_PADDING;
   if (node.type.name === "table") return padding + node.childCount * TABLE_ROW_HEIGHT;
+  if (node.type.name === "image") {
+    const size = getImageDisplaySize(readProps("image", node.attrs));
+    return padding + size.height * Math.min(width / size.width, 1);
+  }
   if (node.type.spec.code) return padding + node.textContent.split("\n").length * CODE_LINE_HEIGHT;
   const lineCount = Math.max(Math.ceil((node.content.size * CHARACTER_WIDTH) / width), 1);
   return padding + lineCount * LINE_HEIGHT;

@@ -79,6 +79,8 @@ export function runHostCommand(
       return sendTextCounts(context);
     case "revealBlock":
       return revealBlock(context, view, command.blockId);
+    case "setAssetStatuses":
+      return context.assets.setStatuses(command.statuses);
     case "setThreads":
     case "activateThread":
     case "setPresence":

@@ -8,6 +8,7 @@ import { openDocumentModel } from "@sheaf/core/model";
 import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import { EDITOR_ACTIONS } from "../actions";
+import { AssetDirectory } from "../assets/asset-directory";
 import { Binding } from "../binding/binding";
 import type { HistoryDirection } from "../binding/history";
 import { selectDocumentEnd } from "../commands/split";
@@ -39,6 +40,7 @@ export class Session implements EditorContext {
   readonly frame: PageFrame;
   readonly host = new HostRequests((message) => this.send(message));
   readonly pages = new PageDirectory();
+  readonly assets = new AssetDirectory(this.host);
   readonly initialFoldedIds: readonly string[];
   readonly actions = EDITOR_ACTIONS;
   readonly overlays: OverlayLayer;

@@ -1,3 +1,4 @@
+import { ASSET_STYLES } from "../assets/styles";
 import { BLOCK_CONTROL_STYLES } from "../blocks/styles";
 import { FIND_STYLES } from "../find/styles";
 import { PAGE_LINK_STYLES } from "../page-links/styles";
@@ -62,6 +63,7 @@ img.ProseMirror-separator { display: inline; margin: 0; border: 0; }
 .ProseMirror .block-checkbox, .ProseMirror .callout-icon { -webkit-user-select: none; user-select: none; }
 ${BLOCK_CONTROL_STYLES}
 ${TABLE_CONTROL_STYLES}
+${ASSET_STYLES}
 ${PAGE_LINK_STYLES}
 ${PAGE_STYLE_STYLES}
 ${PAGE_CAPTION_STYLES}

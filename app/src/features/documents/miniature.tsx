@@ -1,3 +1,4 @@
+import { getCoverAssetId } from "@sheaf/core/assets";
 import { getDisplayTitle, type DocumentSummary } from "@sheaf/core/blocks";
 import { PAGE_STYLE_TOKENS, RADIUS, SPACE } from "@sheaf/core/tokens";
 import { getCoverSvg } from "@sheaf/formats/covers";
@@ -6,10 +7,11 @@ import { View } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { Text, type TextProps } from "../../ui/text";
 import { createStyles } from "../../ui/theme";
+import { CoverImage } from "../assets/cover-image";
 import { usePageColors } from "./page-icon";
 
 interface MiniatureProps {
-  page: DocumentSummary;
+  page: DocumentSummary & { id?: string };
   /** Draws the leaves that mark a page with sub-pages. */
   hasLeaves?: boolean;
 }
@@ -20,6 +22,7 @@ export const Miniature = memo(function Miniature({ page, hasLeaves }: MiniatureP
   const { backdrop, paper } = usePageColors(page);
   const paperStyle = [styles.paper, { backgroundColor: paper }];
   const coverSvg = page.cover && getCoverSvg(page.cover);
+  const coverAssetId = getCoverAssetId(page.cover);
   return (
     <View aria-hidden style={[styles.backdrop, { backgroundColor: backdrop }]}>
       {hasLeaves && <View style={[paperStyle, styles.backLeaf]} />}
@@ -28,6 +31,11 @@ export const Miniature = memo(function Miniature({ page, hasLeaves }: MiniatureP
         {!!coverSvg && (
           <View style={styles.cover}>
             <SvgXml xml={coverSvg} width="100%" height="100%" />
+          </View>
+        )}
+        {!!coverAssetId && !!page.id && (
+          <View style={[styles.cover, { backgroundColor: backdrop }]}>
+            <CoverImage documentId={page.id} assetId={coverAssetId} />
           </View>
         )}
         <View style={styles.content}>

@@ -7,6 +7,7 @@ import { ErrorBoundary } from "../../ui/error-boundary";
 import { Text } from "../../ui/text";
 import { createStyles } from "../../ui/theme";
 import { runCommand, showErrorToast } from "../../ui/toast";
+import { AssetEffects } from "../assets/asset-effects";
 import { EditingEffects } from "../editing/editing-effects";
 import { KeyboardArea } from "../keyboard-bar/keyboard-area";
 import { usePageTools } from "../page-tools/use-page-tools";
@@ -31,6 +32,7 @@ export function EditorPane(): ReactNode {
   return (
     <KeyboardArea>
       <EditingEffects />
+      <AssetEffects />
       <ErrorBoundary>
         {saveError !== null && (
           <View role="alert" style={styles.saveError}>

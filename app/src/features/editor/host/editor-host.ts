@@ -63,6 +63,11 @@ export class EditorHost {
     private readonly viewStates?: ViewStateStore,
   ) {}
 
+  /** Changes whenever a document opens, reopens or closes. */
+  get sessionId(): string | null {
+    return this.session?.id ?? null;
+  }
+
   /** Replaces the open document. Null closes it. */
   openDocument(documentId: string | null): void {
     this.state.documentId = documentId;

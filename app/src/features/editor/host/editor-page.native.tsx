@@ -6,6 +6,7 @@ import { createEditor } from "@sheaf/editor";
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from "expo/dom";
 import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from "react";
 import { decodeMessage, encodeMessage } from "./bridge-codec";
+import { sendWithFiles } from "./inline-files";
 
 export interface EditorPageHandle extends DOMImperativeFactory {
   /** Takes a HostMessage from `encodeMessage`. */
@@ -40,7 +41,7 @@ export default function EditorPage({ ref, onMessage }: EditorPageProps): ReactNo
     if (!elementRef.current) return;
     const editor = createEditor(
       elementRef.current,
-      (message) => void sendMessage(encodeMessage(message)),
+      (message) => void sendWithFiles(message, (each) => void sendMessage(encodeMessage(each))),
     );
     editorRef.current = editor;
     return () => editor.destroy();
