@@ -16,8 +16,8 @@ afterEach(async () => {
 });
 
 /** A phone with a real client that has never reached a server. Add its pages, then `launchApp`. */
-export async function createPhone({ isSignedIn = true } = {}) {
-  const { client, user } = await createOfflineClient();
+export async function createPhone({ isSignedIn = true, ...clientOptions } = {}) {
+  const { client, user } = await createOfflineClient(clientOptions);
   openClients.push(client);
   const connection = { client, close: jest.fn(), erase: jest.fn() };
   jest.mocked(connectClient).mockResolvedValue(connection);
