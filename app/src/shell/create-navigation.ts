@@ -9,8 +9,13 @@ export function createAppNavigation(
 ): AppNavigation {
   const navigation: AppNavigation = {
     goTo: (name) => container.navigate(name),
-    openDocument(documentId, { blockId, isNew } = {}) {
-      container.navigate("Document", { documentId, block: blockId ?? undefined, isNew });
+    openDocument(documentId, { blockId, threadId, isNew } = {}) {
+      container.navigate("Document", {
+        documentId,
+        block: blockId ?? undefined,
+        thread: threadId ?? undefined,
+        isNew,
+      });
     },
     closeDocuments(documentIds) {
       tabs.closeTabs(documentIds);

@@ -1,12 +1,15 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import House from "lucide-react-native/icons/house";
+import Inbox from "lucide-react-native/icons/inbox";
 import LayoutTemplate from "lucide-react-native/icons/layout-template";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Trash from "lucide-react-native/icons/trash";
+import Users from "lucide-react-native/icons/users-round";
 import type { IconSource } from "../ui/icon";
 
-export type DestinationName = "Home" | "Daily" | "Templates" | "Search" | "Trash" | "Settings";
+export type DestinationName =
+  "Home" | "Daily" | "Templates" | "Search" | "Inbox" | "Shared" | "Trash" | "Settings";
 
 export interface Destination {
   name: DestinationName;
@@ -55,6 +58,15 @@ export const DESTINATIONS: readonly Destination[] = [
     label: "Templates",
     path: "templates",
     icon: LayoutTemplate,
+    sidebar: "footer",
+    phone: "menu",
+  },
+  { name: "Inbox", label: "Inbox", path: "inbox", icon: Inbox, sidebar: "main", phone: "menu" },
+  {
+    name: "Shared",
+    label: "Shared with me",
+    path: "shared",
+    icon: Users,
     sidebar: "footer",
     phone: "menu",
   },

@@ -3,12 +3,14 @@ import type { DestinationName } from "./destinations";
 
 export type RouteParams = Record<DestinationName, undefined> & {
   /** Undefined until the first document is opened. */
-  Document: { documentId: string; block?: string; isNew?: boolean } | undefined;
+  Document: { documentId: string; block?: string; thread?: string; isNew?: boolean } | undefined;
 };
 
 export interface OpenDocumentOptions {
   /** The block to scroll to. */
   blockId?: string | null;
+  /** The comment thread to open. */
+  threadId?: string | null;
   /** Focuses the title. */
   isNew?: boolean;
 }

@@ -6,6 +6,7 @@ import {
   type TabNavigationState,
 } from "@react-navigation/native";
 import { formatDocumentPath } from "@sheaf/core/blocks";
+import { getLinkingURL } from "expo-linking";
 import { DESTINATIONS } from "./destinations";
 import type { RouteParams, RouteSummary } from "./navigation";
 
@@ -43,6 +44,8 @@ export function createLinking(serverUrl: string): LinkingOptions<RouteParams> {
   const paths = Object.fromEntries(DESTINATIONS.map(({ name, path }) => [name, path]));
   return {
     prefixes: ["sheaf://", serverUrl],
+    // The latest link, so that one opened on the sign-in screen survives signing in.
+    getInitialURL: getLinkingURL,
     config: { screens: { ...paths, Document: "doc/:documentId" } },
     // Keeps `isNew` out of the address.
     getPathFromState(state, config) {

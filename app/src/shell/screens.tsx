@@ -7,8 +7,10 @@ import { useDocument } from "../features/documents/use-document";
 import { useDocumentActions } from "../features/documents/use-document-actions";
 import { importDocumentScreen } from "../features/editor/import-document-screen";
 import { HomeScreen } from "../features/home/home-screen";
+import { InboxScreen } from "../features/inbox/inbox-screen";
 import { SearchScreen } from "../features/search/search-screen";
 import { SettingsScreen } from "../features/settings/settings-screen";
+import { SharedScreen } from "../features/sharing/shared-screen";
 import { TemplatesScreen } from "../features/templates/templates-screen";
 import { TrashScreen } from "../features/trash/trash-screen";
 import { useWorkspace } from "../features/workspace/workspace-store";
@@ -21,6 +23,8 @@ export const SCREENS: Record<keyof RouteParams, ComponentType> = {
   Daily: DailyScreen,
   Templates: TemplatesScreen,
   Search: SearchScreen,
+  Inbox: InboxScreen,
+  Shared: SharedScreen,
   Trash: TrashScreen,
   Settings: SettingsScreen,
   Document: DocumentRoute,

@@ -8,8 +8,10 @@ import { PageIcon } from "../features/documents/page-icon";
 import { useDocumentMenu } from "../features/documents/use-document-actions";
 import { useDocumentCommands } from "../features/documents/use-document-commands";
 import { useFavourites } from "../features/documents/use-document";
+import { UnreadBadge } from "../features/inbox/unread-badge";
 import { PALETTE_SHORTCUT } from "../features/palette/use-palette-action";
 import { useUser } from "../features/session/use-user";
+import { SharedBadge } from "../features/sharing/shared-screen";
 import { SpaceSwitcher } from "../features/spaces/space-switcher";
 import { useSpaces } from "../features/spaces/use-spaces";
 import { SyncIndicator } from "../features/sync/sync-indicator";
@@ -28,6 +30,12 @@ import { useTheme } from "../ui/theme";
 import { runCommand } from "../ui/toast";
 import { DESTINATIONS, type Destination } from "./destinations";
 import { useAppNavigation, useCurrentRoute } from "./navigation";
+
+const BADGES: Partial<Record<Destination["name"], ReactNode>> = {
+  Daily: <DueCount />,
+  Inbox: <UnreadBadge />,
+  Shared: <SharedBadge />,
+};
 
 export const Sidebar = memo(function Sidebar() {
   const user = useUser();
@@ -62,7 +70,7 @@ function DestinationLinks(props: { section: Destination["sidebar"]; trailing?: R
         key={name}
         label={label}
         leading={<Icon icon={icon} color={route.name === name ? "accent" : "ink2"} />}
-        trailing={name === "Daily" ? <DueCount /> : props.trailing}
+        trailing={BADGES[name] ?? props.trailing}
         isCurrent={route.name === name}
         onPress={() => navigation.goTo(name)}
       />

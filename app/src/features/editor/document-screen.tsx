@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
+import { CommentsProvider } from "../comments/comments-context";
 import { DailyEditorEffects } from "../daily/daily-editor-effects";
 import { useLiveQuery } from "../session/use-live-query";
 import { TabsBar } from "../tabs/tabs-bar";
@@ -42,20 +43,22 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
   return (
     <EditorContext value={host}>
       <SidePanelProvider>
-        <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
-          {documentId !== null && (
-            <DocumentToolbar documentId={documentId} breadcrumbs={breadcrumbs} />
-          )}
-          {isPhone && <TabsBar />}
-          <View style={styles.columns}>
-            <View style={styles.screen}>
-              {header}
-              <EditorPane />
+        <CommentsProvider documentId={documentId}>
+          <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
+            {documentId !== null && (
+              <DocumentToolbar documentId={documentId} breadcrumbs={breadcrumbs} />
+            )}
+            {isPhone && <TabsBar />}
+            <View style={styles.columns}>
+              <View style={styles.screen}>
+                {header}
+                <EditorPane />
+              </View>
+              {documentId !== null && <SidePanelSlot documentId={documentId} fallback={aside} />}
             </View>
-            {documentId !== null && <SidePanelSlot documentId={documentId} fallback={aside} />}
           </View>
-        </View>
-        {documentId !== null && <DailyEditorEffects documentId={documentId} />}
+          {documentId !== null && <DailyEditorEffects documentId={documentId} />}
+        </CommentsProvider>
       </SidePanelProvider>
     </EditorContext>
   );

@@ -5,13 +5,23 @@ import { useAppNavigation } from "../../shell/navigation";
 import { Button } from "../../ui/button";
 import { EmptyState, ErrorState, LoadingState } from "../../ui/states";
 import { useLiveQuery } from "../session/use-live-query";
+import { useUser } from "../session/use-user";
+import { InvitationPage } from "../sharing/invitation-page";
 import { useEditor, useEditorState } from "./editor-context";
 
 /** For a document whose content is not on this device. It opens by itself if sync brings it. */
 function UnavailableDocument({ isKnown }: { isKnown: boolean }): ReactNode {
   const { goTo } = useAppNavigation();
   const { data: sync } = useLiveQuery(["sync"], (client) => client.sync.getStatus());
-  if (!sync) return null;
+  const { documentId } = useEditorState();
+  const { email } = useUser();
+  const { data: invitations } = useLiveQuery(["invitations"], ({ sharing }) =>
+    sharing.listInvitations(),
+  );
+  if (!sync || !invitations) return null;
+
+  const invitation = invitations.find((candidate) => candidate.documentId === documentId);
+  if (invitation) return <InvitationPage invitation={invitation} />;
 
   const homeButton = <Button label="Go to Home" onPress={() => goTo("Home")} />;
   if (["offline", "unreachable", "expired"].includes(sync.state)) {
@@ -30,7 +40,7 @@ function UnavailableDocument({ isKnown }: { isKnown: boolean }): ReactNode {
     <EmptyState
       icon={FileX}
       title="This document isn’t available"
-      message="It was deleted, or it isn’t shared with this account."
+      message={`It was deleted, or it isn’t shared with ${email}.`}
     >
       {homeButton}
     </EmptyState>

@@ -13,6 +13,7 @@ import { createStyles, useTheme } from "../../ui/theme";
 import { runCommand } from "../../ui/toast";
 import { useQuickCapture } from "../daily/quick-capture";
 import { useDocumentCommands } from "../documents/use-document-commands";
+import { InboxButton } from "../inbox/unread-badge";
 import { getFirstName, useUser } from "../session/use-user";
 import { SpaceSwitcher } from "../spaces/space-switcher";
 import { SyncIndicator } from "../sync/sync-indicator";
@@ -84,6 +85,7 @@ export function PhoneTopBar(): ReactNode {
       <View style={styles.spacer} />
       <IconButton icon={Zap} label="Quick capture" onPress={() => openCapture()} />
       <SyncIndicator />
+      <InboxButton />
     </View>
   );
 }

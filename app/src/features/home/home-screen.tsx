@@ -11,6 +11,7 @@ import { runCommand } from "../../ui/toast";
 import { useFavourites } from "../documents/use-document";
 import { useDocumentMenu } from "../documents/use-document-actions";
 import { useDocumentCommands } from "../documents/use-document-commands";
+import { SharedLink } from "../sharing/shared-screen";
 import { useSpaces } from "../spaces/use-spaces";
 import { useSyncStatus } from "../sync/sync-status";
 import { DocumentTree } from "../tree/document-tree";
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactNode {
               <Greeting />
               <RecentPages />
               {isPhone && <Favourites />}
+              {isPhone && <SharedLink />}
               {isPhone ? (
                 <SectionTitle title="Documents">
                   <FromTemplateButton />

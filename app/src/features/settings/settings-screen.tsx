@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from "react";
 import { Screen } from "../../ui/screen";
+import { NotificationsSection } from "../inbox/notifications-section";
 import { AccessibilitySection } from "./accessibility-section";
 import { AccountSection } from "./account-section";
 import { AppearanceSection } from "./appearance-section";
@@ -10,6 +11,7 @@ import { SignOutSection } from "./sign-out-section";
 const SECTIONS: ComponentType[] = [
   AccountSection,
   AppearanceSection,
+  NotificationsSection,
   AccessibilitySection,
   DevicesSection,
   SignOutSection,

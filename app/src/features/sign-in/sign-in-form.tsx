@@ -1,7 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { codeSchema, emailSchema, loginRequestSchema } from "@sheaf/core/accounts";
 import { SPACE } from "@sheaf/core/tokens";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { object, string } from "yup";
@@ -13,6 +13,7 @@ import { getErrorMessage } from "../../ui/error-message";
 import { FormField } from "../../ui/form-field";
 import { Text } from "../../ui/text";
 import { runCommand, showToast } from "../../ui/toast";
+import { useInvitedEmail } from "../sharing/use-invited-email";
 import { requestCode, requestSession } from "./auth-api";
 import { serverUrlSchema } from "./server-url-schema";
 
@@ -55,6 +56,11 @@ export function SignInForm({ expiredSession, onSignIn }: SignInFormProps): React
     },
     resolver: yupResolver(STEP_SCHEMAS[step]),
   });
+
+  const invitedEmail = useInvitedEmail();
+  useEffect(() => {
+    if (invitedEmail && !expiredSession) setValue("email", invitedEmail);
+  }, [invitedEmail, expiredSession, setValue]);
 
   function showStep(nextStep: Step): void {
     clearErrors();

@@ -1,10 +1,12 @@
 import type { ComponentType, ReactNode } from "react";
 import { useIsScreenVisible } from "../../ui/screen-visibility";
+import { CommentsPanel } from "../comments/comments-panel";
 import { OutlinePanel } from "../outline/outline-panel";
 import { useOpenPanel, type DocumentPanelProps } from "./side-panel-context";
 
 /** Each renders a `SidePanel`. */
 const SIDE_PANELS: Record<string, ComponentType<DocumentPanelProps>> = {
+  comments: CommentsPanel,
   outline: OutlinePanel,
 };
 

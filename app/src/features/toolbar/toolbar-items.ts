@@ -1,13 +1,20 @@
 import type { ComponentType } from "react";
+import { CommenterChip, CommentsButton } from "../comments/comments-button";
 import { HistoryButton } from "../history/history-button";
 import { OutlineButton } from "../outline/outline-button";
+import { PresenceAvatars } from "../presence/presence-avatars";
+import { ShareButton } from "../sharing/share-button";
 import { ToolbarDivider } from "./toolbar-button";
 import { ZoomControl } from "./zoom-control";
 
 /** What the document toolbar shows between the breadcrumbs and the overflow menu, in order. */
 export const TOOLBAR_ITEMS: readonly ComponentType<{ documentId: string }>[] = [
+  CommenterChip,
+  PresenceAvatars,
+  CommentsButton,
   HistoryButton,
   OutlineButton,
   ToolbarDivider,
   ZoomControl,
+  ShareButton,
 ];
