@@ -88,6 +88,7 @@ test.describe("signed in", () => {
     await pressKeys(page, "ControlOrMeta+Alt+n");
     await expect(getTitle(page)).toBeFocused();
     await page.keyboard.type("Ideas");
+    await expect(page).toHaveTitle("Ideas · Sheaf");
     await pressKeys(page, "ControlOrMeta+k");
     await page.keyboard.type("delete");
     await pressKeys(page, "Enter");

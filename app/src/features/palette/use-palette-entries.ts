@@ -59,7 +59,9 @@ export function usePaletteEntries(query: string): PaletteContent {
     })),
   };
 
-  const matchingActions: PaletteEntry[] = actions.filter(({ label }) => matchesLabel(label, query));
+  const matchingActions = actions.filter(({ label }) => matchesLabel(label, query));
+  // The shortest matching label is the closest to what was typed.
+  if (query) matchingActions.sort((first, second) => first.label.length - second.label.length);
   const createAction = {
     id: "document.new-titled",
     label: `New document “${query}”`,
