@@ -1,4 +1,4 @@
-import CircleAlert from "@lucide/icons/icons/circle-alert";
+import CircleX from "@lucide/icons/icons/circle-x";
 import CloudUpload from "@lucide/icons/icons/cloud-upload";
 import type { AssetStatus } from "@sheaf/core/assets";
 import type { EditorContext } from "../context";
@@ -35,7 +35,7 @@ export function createUploadBadge(
     if (!status || element.hidden) return element.replaceChildren();
     const hasFailed = status.uploadState === "failed" && status.uploadPercent === null;
     element.role = hasFailed ? "alert" : null;
-    element.innerHTML = buildIconSvg(hasFailed ? CircleAlert : CloudUpload);
+    element.innerHTML = buildIconSvg(hasFailed ? CircleX : CloudUpload);
     element.append(...describeUpload(context, status));
   });
   return { element, destroy };
