@@ -39,6 +39,7 @@ test("a mention of a page that the host refuses to create turns back into text",
   const notices = [];
   const context = {
     binding: replica,
+    pages: replica.pages,
     host: { sendRequest: () => Promise.reject(new Error("Too deep")) },
     send: ({ message }) => notices.push(message),
   };

@@ -169,3 +169,27 @@ test("a block of unknown type shows a placeholder and survives typing around it"
   await expect(page.getByText("Update Sheaf to see this block.")).toBeVisible();
   expect(await host.readStoredText()).toEqual(["", "one", "more", "Lunch?", "two"]);
 });
+
+test.describe("while no page matches", () => {
+  async function answerRequests(host) {
+    for (const { requestId } of await host.listMessages("request")) {
+      await host.sendMessage({ type: "response", requestId, outcome: { result: [] } });
+    }
+  }
+
+  test.beforeEach(({ host }) => host.openDocument([]));
+
+  test("text typed after Enter stays out of the new page's title", async ({ host, body }) => {
+    await body.pressSequentially("[[Porto\nsoon");
+    await answerRequests(host);
+    await expect(body.getByRole("link")).toHaveText("Porto");
+    await expect(body).toHaveText("Porto soon");
+  });
+
+  test("Enter after a sentence with an @ starts a paragraph", async ({ host, page, body }) => {
+    await body.pressSequentially("ask @sam about lunch");
+    await answerRequests(host);
+    await page.keyboard.type("\nnext");
+    expect(await host.readStoredText()).toEqual(["", "ask @sam about lunch", "next"]);
+  });
+});

@@ -42,6 +42,7 @@ export async function createLinkedPage(
 ): Promise<string | null> {
   const id = createId();
   const creation = context.host.sendRequest("createPage", { id, title });
+  context.pages.addPendingPage(id, title);
   insertLink(context, id);
   try {
     await creation;

@@ -5,17 +5,30 @@ import { PageIcon } from "../page-style/page-icon";
 import type { Suggestion, SuggestionSource } from "../suggestions/source";
 import { createLinkedPage, insertMention, insertPageLink, type LinkInserter } from "./insert-links";
 
-/** Only "Link to page" opens this menu: text outside code never holds a line feed. */
+/** Cannot be typed, because text outside code holds no line feed. Only "Link to page" opens it. */
 export const PAGE_LINK_TRIGGER = "\npage";
 
-type ItemLister = (
-  title: string,
-  context: EditorContext,
-  insertLink: LinkInserter,
-) => Suggestion[] | Promise<Suggestion[]>;
+interface PageMenu extends Pick<SuggestionSource, "trigger" | "label"> {
+  insertLink: LinkInserter;
+}
 
-const listPages: ItemLister = async (query, context, insertLink) => {
-  const pages = await context.host.sendRequest("searchPages", { query });
+const PAGE_MENUS: PageMenu[] = [
+  { trigger: "[[", label: "Pages", insertLink: insertMention },
+  { trigger: "@", label: "Mentions", insertLink: insertMention },
+  { trigger: PAGE_LINK_TRIGGER, label: "Pages", insertLink: insertPageLink },
+];
+
+/** People who know wiki links also type the closing brackets. */
+function parseTitle(query: string): string {
+  return query.replace(/\]{1,2}$/, "").trim();
+}
+
+async function listPages(
+  menu: PageMenu,
+  query: string,
+  context: EditorContext,
+): Promise<Suggestion[]> {
+  const pages = await context.host.sendRequest("searchPages", { query: parseTitle(query) });
   return pages.map(({ id, summary, location }) => ({
     label: getDisplayTitle(summary.title),
     group: query ? "Pages" : "Recent pages",
@@ -23,31 +36,27 @@ const listPages: ItemLister = async (query, context, insertLink) => {
     detail: location,
     run() {
       context.pages.addReferences([{ id, status: "available", summary }]);
-      insertLink(context, id);
+      menu.insertLink(context, id);
     },
-  }));
-};
-
-const listNewPage: ItemLister = (title, context, insertLink) => {
-  const run = () => void createLinkedPage(context, title, insertLink);
-  return title ? [{ label: `Create “${title}”`, group: "New sub-page", icon: FilePlus, run }] : [];
-};
-
-function defineSources(listItems: ItemLister): SuggestionSource[] {
-  const menus: [trigger: string, label: string, insertLink: LinkInserter][] = [
-    ["[[", "Pages", insertMention],
-    ["@", "Mentions", insertMention],
-    [PAGE_LINK_TRIGGER, "Pages", insertPageLink],
-  ];
-  return menus.map(([trigger, label, insertLink]) => ({
-    trigger,
-    label,
-    // People who know wiki links also type the closing brackets.
-    getItems: (query, context) =>
-      listItems(query.replace(/\]{1,2}$/, "").trim(), context, insertLink),
   }));
 }
 
-export const PAGE_SOURCES = defineSources(listPages);
+function listNewPage(menu: PageMenu, query: string, context: EditorContext): Suggestion[] {
+  const title = parseTitle(query);
+  // Enter after "ask @sam about lunch" must start a paragraph.
+  const isProse = menu.trigger === "@" && /\s/.test(query);
+  if (!title || isProse) return [];
+  const run = () => void createLinkedPage(context, title, menu.insertLink);
+  return [{ label: `Create “${title}”`, group: "New sub-page", icon: FilePlus, run }];
+}
+
+export const PAGE_SOURCES = PAGE_MENUS.map((menu): SuggestionSource => ({
+  ...menu,
+  getItems: (query, context) => listPages(menu, query, context),
+}));
+
 /** Listed last, so that Enter never creates a page while something else matches. */
-export const NEW_PAGE_SOURCES = defineSources(listNewPage);
+export const NEW_PAGE_SOURCES = PAGE_MENUS.map((menu): SuggestionSource => ({
+  ...menu,
+  getItems: (query, context) => listNewPage(menu, query, context),
+}));

@@ -17,8 +17,8 @@ export class SuggestionMenu {
   #items: Suggestion[] = [];
   #activeIndex = 0;
   #pendingLoad: Promise<unknown> | null = null;
-  /** Enter was pressed before the items for the current query arrived. */
-  #isChoiceQueued = false;
+  /** The query at which Enter was pressed before its items arrived. */
+  #chosenQuery: string | null = null;
 
   constructor(context: EditorContext, sources: readonly SuggestionSource[]) {
     this.#context = context;
@@ -29,6 +29,8 @@ export class SuggestionMenu {
     const previous = this.#match;
     if (match === previous) return;
     this.#match = match;
+    if (this.#chosenQuery !== null && match?.query.startsWith(this.#chosenQuery)) return;
+    this.#chosenQuery = null;
     if (match?.trigger !== previous?.trigger) this.#setItems([]);
     if (match && (match.trigger !== previous?.trigger || match.query !== previous.query)) {
       void this.#loadItems(match.query);
@@ -44,7 +46,10 @@ export class SuggestionMenu {
       return true;
     }
     const isChoice = key === "Enter" || key === "Tab";
-    if (isChoice && this.#pendingLoad && !this.#isProse) return (this.#isChoiceQueued = true);
+    if (isChoice && this.#pendingLoad && !this.#isProse) {
+      this.#chosenQuery ??= this.#match.query;
+      return true;
+    }
     const item = this.#items[this.#activeIndex];
     if (!item) return false;
     const { length } = this.#items;
@@ -77,17 +82,21 @@ export class SuggestionMenu {
     this.#pendingLoad = load;
     const results = await load;
     if (load !== this.#pendingLoad) return;
-    const isChoiceQueued = this.#isChoiceQueued;
+    const isChoiceQueued = this.#chosenQuery !== null;
     this.#setItems(results.flatMap((each) => (each.status === "fulfilled" ? each.value : [])));
     this.#render();
-    if (isChoiceQueued && this.#items[0]) this.#chooseItem(this.#items[0]);
+    if (!isChoiceQueued || !this.#items[0]) return;
+    const textAfterEnter = this.#match?.query.slice(query.length);
+    this.#chooseItem(this.#items[0]);
+    const { state, dispatch } = this.#context.binding;
+    if (textAfterEnter) dispatch(state.tr.insertText(textAfterEnter));
   }
 
   #setItems(items: Suggestion[]): void {
     this.#items = groupSuggestions(items).flat();
     this.#activeIndex = 0;
     this.#pendingLoad = null;
-    this.#isChoiceQueued = false;
+    this.#chosenQuery = null;
   }
 
   #activateItem(index: number): void {
@@ -119,7 +128,7 @@ export class SuggestionMenu {
       view.dom.removeAttribute("aria-controls");
       view.dom.removeAttribute("aria-activedescendant");
     }
-    const isFirstLoad = this.#pendingLoad !== null && !this.#items.length && !this.#match?.query;
+    const isFirstLoad = this.#pendingLoad !== null && !this.#items.length;
     overlays.setOverlay(
       "suggestions",
       this.#match && !isFirstLoad && !this.#isProse && (
