@@ -9,7 +9,7 @@ import { ClientError } from "../api";
 import { enqueueCopiedAssets } from "../assets/references";
 import type { Transaction } from "../database/store";
 import { captureBeforeEdit } from "../history/capture";
-import { replaceProjection } from "./projection";
+import { replaceProjections } from "./projection";
 import { enqueueUpdate, readDocumentModel, updateDocumentRow } from "./storage";
 
 /** Edits a document without an editor, once per transaction. Open editors receive the update. */
@@ -39,6 +39,6 @@ export async function editDocument(
   enqueueUpdate(tx, { documentId, update }, now);
   updateDocumentRow(tx, documentId, { updatedAt: now });
   enqueueCopiedAssets(tx, documentId, delta);
-  await replaceProjection(tx, documentId, projection);
+  await replaceProjections(tx, [{ documentId, ...projection }]);
   tx.emit({ type: "updates", documentId, updates: [update], sourceSessionId: null });
 }

@@ -64,19 +64,31 @@ function serializeRow({ type, sortKey, text, props, linkedDocumentIds }: BlockRo
   return JSON.stringify([type, sortKey, text, props, linkedDocumentIds]);
 }
 
-/** Makes the stored projection equal a fresh one, writing only the rows that differ. */
-export async function replaceProjection(
+/** Makes each document's stored projection equal a fresh one, writing only the rows that differ. */
+export async function replaceProjections(
   tx: Transaction,
-  documentId: string,
-  { summary, rows }: { summary: DocumentSummary; rows: BlockRow[] },
+  projections: { documentId: string; summary: DocumentSummary; rows: BlockRow[] }[],
 ): Promise<void> {
-  const storedRows = await tx.db.select().from(blocks).where(eq(blocks.documentId, documentId));
-  const stored = new Map(storedRows.map((row) => [row.id, serializeRow(row)]));
-  const currentIds = new Set(rows.map((row) => row.id));
-  writeProjection(tx, documentId, {
-    summary,
-    changedRows: rows.filter((row) => stored.get(row.id) !== serializeRow(row)),
-    removedBlockIds: [...stored.keys()].filter((id) => !currentIds.has(id)),
-  });
+  const storedByDocument = new Map(
+    projections.map(({ documentId }) => [documentId, new Map<string, string>()]),
+  );
+  const storedRows = await tx.db
+    .select()
+    .from(blocks)
+    .where(isInList(blocks.documentId, [...storedByDocument.keys()]));
+  for (const row of storedRows)
+    storedByDocument.get(row.documentId)?.set(row.id, serializeRow(row));
+
+  for (const { documentId, summary, rows } of projections) {
+    const stored = storedByDocument.get(documentId) ?? new Map<string, string>();
+    const currentIds = new Set(rows.map((row) => row.id));
+    writeProjection(tx, documentId, {
+      summary,
+      changedRows: rows.filter(
+        (row) => !stored.has(row.id) || stored.get(row.id) !== serializeRow(row),
+      ),
+      removedBlockIds: [...stored.keys()].filter((id) => !currentIds.has(id)),
+    });
+  }
   tx.markChanged("documents");
 }

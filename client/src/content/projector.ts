@@ -4,31 +4,51 @@ import { encodeStateAsUpdate } from "yjs";
 import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
 import { contentUpdates, documents } from "../database/schema";
-import type { Transaction } from "../database/store";
+import type { Database, Transaction } from "../database/store";
 import { BackgroundJob } from "../scheduler";
-import { replaceProjection } from "./projection";
-import { appendConfirmedUpdate, readModel, readStoredContent, updateDocumentRow } from "./storage";
+import { takeWithinSize } from "../size-limit";
+import { replaceProjections } from "./projection";
+import {
+  appendConfirmedUpdate,
+  readModel,
+  readStoredContents,
+  updateDocumentRow,
+  type StoredContent,
+} from "./storage";
 
 const IDLE_DELAY_MS = 100;
 /** Edits wait while a transaction runs, so these keep it short. */
-const DOCUMENTS_PER_TRANSACTION = 40;
-const BLOCKS_PER_TRANSACTION = 1000;
+const DOCUMENTS_PER_TRANSACTION = 100;
+const BYTES_PER_TRANSACTION = 200_000;
 
-/** Rebuilds the projection and replaces the confirmed log by a snapshot. Returns the block count. */
-async function rebuildDocument(tx: Transaction, documentId: string): Promise<number> {
-  const { document, confirmedUpdates, pendingUpdates } = await readStoredContent(tx.db, documentId);
-  if (!document?.isProjectionStale) return 0;
-  const projection = readModel([...confirmedUpdates, ...pendingUpdates], (model) => {
+/** Projects a document, and replaces its confirmed log by a snapshot. */
+function projectAndCompact(
+  tx: Transaction,
+  documentId: string,
+  { confirmedUpdates, pendingUpdates }: StoredContent,
+) {
+  return readModel([...confirmedUpdates, ...pendingUpdates], (model) => {
     // Recovery compares confirmed with unsent content, so a snapshot must hold nothing unsent.
     if (pendingUpdates.length === 0 && confirmedUpdates.length > 1) {
       tx.add(tx.db.delete(contentUpdates).where(eq(contentUpdates.documentId, documentId)));
       appendConfirmedUpdate(tx, documentId, encodeStateAsUpdate(model.doc));
     }
-    return projectDocument(model);
+    return { documentId, ...projectDocument(model) };
   });
-  await replaceProjection(tx, documentId, projection);
-  updateDocumentRow(tx, documentId, { isProjectionStale: false });
-  return projection.rows.length;
+}
+
+/** The most recently edited stale documents that fit one transaction. */
+async function selectStaleIds(db: Database, skippedIds: string[]): Promise<string[]> {
+  const candidates = await db
+    .select({
+      id: documents.id,
+      size: sql<number>`(select total(length(bytes)) from content_updates where document_id = documents.id)`,
+    })
+    .from(documents)
+    .where(and(sql`is_projection_stale`, not(isInList(documents.id, skippedIds))))
+    .orderBy(desc(documents.updatedAt))
+    .limit(DOCUMENTS_PER_TRANSACTION);
+  return takeWithinSize(candidates, BYTES_PER_TRANSACTION).map(({ id }) => id);
 }
 
 /** Decodes documents whose projection is marked stale, one at a time, when the device is idle. */
@@ -69,21 +89,21 @@ export class Projector {
     const skippedIds = [...this.#isKeptCurrentByEditor]
       .filter(([, isCurrent]) => isCurrent)
       .map(([id]) => id);
-    const staleDocuments = await store.db
-      .select({ id: documents.id })
-      .from(documents)
-      .where(and(sql`is_projection_stale`, not(isInList(documents.id, skippedIds))))
-      .orderBy(desc(documents.updatedAt))
-      .limit(DOCUMENTS_PER_TRANSACTION);
-    if (staleDocuments.length === 0) return;
+    const ids = await selectStaleIds(store.db, skippedIds);
+    if (ids.length === 0) return;
 
     await store.write(async (tx) => {
-      let blockCount = 0;
-      for (const { id } of staleDocuments) {
-        if (blockCount >= BLOCKS_PER_TRANSACTION) break;
-        blockCount += await rebuildDocument(tx, id);
+      const contents = await readStoredContents(tx.db, ids);
+      const stale = [...contents].filter(([, { document }]) => document?.isProjectionStale);
+      await replaceProjections(
+        tx,
+        stale.map(([id, content]) => projectAndCompact(tx, id, content)),
+      );
+      for (const [id] of stale) {
+        updateDocumentRow(tx, id, { isProjectionStale: false });
         if (this.#isKeptCurrentByEditor.has(id)) this.#isKeptCurrentByEditor.set(id, true);
       }
+      tx.markChanged("sync");
     });
     // A timer lets queued messages and rendering run between transactions.
     this.#job.requestAfter(0);

@@ -4,6 +4,7 @@ import { openDocumentModel, type DocumentModel } from "@sheaf/core/model";
 import { and, eq } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 import { ClientError } from "../api";
+import { isInList } from "../database/expressions";
 import { contentUpdates, documents, pendingChanges, type DocumentRow } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
 
@@ -14,25 +15,41 @@ export interface StoredContent {
 }
 
 /** One transaction, since an acknowledgement moves an update from one list to the other. */
-export async function readStoredContent(db: Database, documentId: string): Promise<StoredContent> {
-  const [[document], confirmedRows, pendingRows] = await db.batch([
-    db.select().from(documents).where(eq(documents.id, documentId)),
+export async function readStoredContents(
+  db: Database,
+  documentIds: string[],
+): Promise<Map<string, StoredContent>> {
+  const [documentRows, confirmedRows, pendingRows] = await db.batch([
+    db.select().from(documents).where(isInList(documents.id, documentIds)),
     db
-      .select({ bytes: contentUpdates.bytes })
+      .select({ id: contentUpdates.documentId, bytes: contentUpdates.bytes })
       .from(contentUpdates)
-      .where(eq(contentUpdates.documentId, documentId))
+      .where(isInList(contentUpdates.documentId, documentIds))
       .orderBy(contentUpdates.sequence),
     db
-      .select({ bytes: pendingChanges.bytes })
+      .select({ id: pendingChanges.entityId, bytes: pendingChanges.bytes })
       .from(pendingChanges)
-      .where(and(eq(pendingChanges.entityId, documentId), eq(pendingChanges.entity, "content")))
+      .where(
+        and(isInList(pendingChanges.entityId, documentIds), eq(pendingChanges.entity, "content")),
+      )
       .orderBy(pendingChanges.sequence),
   ]);
-  return {
-    document,
-    confirmedUpdates: confirmedRows.map(({ bytes }) => bytes),
-    pendingUpdates: pendingRows.map(({ bytes }) => bytes).filter((bytes) => bytes !== null),
-  };
+  const contents = new Map<string, StoredContent>(
+    documentRows.map((document) => [
+      document.id,
+      { document, confirmedUpdates: [], pendingUpdates: [] },
+    ]),
+  );
+  for (const { id, bytes } of confirmedRows) contents.get(id)?.confirmedUpdates.push(bytes);
+  for (const { id, bytes } of pendingRows) if (bytes) contents.get(id)?.pendingUpdates.push(bytes);
+  return contents;
+}
+
+export async function readStoredContent(db: Database, documentId: string): Promise<StoredContent> {
+  const contents = await readStoredContents(db, [documentId]);
+  return (
+    contents.get(documentId) ?? { document: undefined, confirmedUpdates: [], pendingUpdates: [] }
+  );
 }
 
 /** Decodes the updates into a temporary model. */
@@ -67,7 +84,9 @@ export function updateDocumentRow(
   documentId: string,
   values: SQLiteUpdateSetSource<typeof documents>,
 ): void {
-  tx.add(tx.db.update(documents).set(values).where(eq(documents.id, documentId)));
+  tx.addCached("update document", { ...values, id: documentId }, ({ id, ...columns }) =>
+    tx.db.update(documents).set(columns).where(eq(documents.id, id)),
+  );
 }
 
 /** Stores a local edit. Its pending change is its only copy until the server has it. */
@@ -100,5 +119,7 @@ export function appendConfirmedUpdate(
   documentId: string,
   bytes: Uint8Array,
 ): void {
-  tx.add(tx.db.insert(contentUpdates).values({ documentId, bytes }));
+  tx.addCached("append update", { documentId, bytes }, (row) =>
+    tx.db.insert(contentUpdates).values(row),
+  );
 }

@@ -1,5 +1,3 @@
-import type { Query, SQL } from "drizzle-orm";
-import { SQLiteAsyncDialect } from "drizzle-orm/sqlite-core";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import {
   ClientError,
@@ -9,11 +7,9 @@ import {
   type SqlValue,
   type Topic,
 } from "../api";
+import { CASING, StatementCache, type WriteQuery } from "./statement-cache";
 
 export type Database = SqliteRemoteDatabase;
-
-const CASING = { casing: "snake_case" } as const;
-const dialect = new SQLiteAsyncDialect(CASING);
 
 /** Collects writes and events. Reads through `db` see the state before the transaction. */
 export class Transaction {
@@ -21,16 +17,24 @@ export class Transaction {
   readonly statements: SqlStatement[] = [];
   readonly events: ClientEvent[] = [];
   readonly topics = new Set<Topic>();
+  readonly #cache: StatementCache;
 
-  constructor(db: Database) {
+  constructor(db: Database, cache: StatementCache) {
     this.db = db;
+    this.#cache = cache;
   }
 
-  add(...queries: (SQL | { toSQL(): Query })[]): void {
-    for (const query of queries) {
-      const { sql, params } = "toSQL" in query ? query.toSQL() : dialect.sqlToQuery(query);
-      this.statements.push({ sql, params: params as SqlValue[] });
-    }
+  add(...queries: WriteQuery[]): void {
+    for (const query of queries) this.statements.push(this.#cache.compile(query));
+  }
+
+  /** For a statement that runs once per document in bulk work. See `compileOnce`. */
+  addCached<Values extends object>(
+    name: string,
+    values: Values,
+    build: (values: Values) => WriteQuery,
+  ): void {
+    this.statements.push(this.#cache.compileOnce(name, values, build));
   }
 
   markChanged(...topics: Topic[]): void {
@@ -47,6 +51,7 @@ export class Store {
   readonly db: Database;
   readonly #adapter: SqliteAdapter;
   readonly #listeners = new Set<(event: ClientEvent) => void>();
+  readonly #statementCache = new StatementCache();
   #lastWrite: Promise<unknown> = Promise.resolve();
   #isClosed = false;
 
@@ -71,7 +76,7 @@ export class Store {
    */
   write<Result>(build: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
     const write = this.#lastWrite.then(async () => {
-      const tx = new Transaction(this.db);
+      const tx = new Transaction(this.db, this.#statementCache);
       const result = await build(tx);
       if (tx.statements.length > 0) await this.#executeBatch(tx.statements);
       for (const event of tx.events) this.emit(event);

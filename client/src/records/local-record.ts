@@ -124,15 +124,23 @@ export class LocalRecord<Entity extends RecordEntity> {
   #writeBase(record: Records[Entity] | null): void {
     const { db } = this.#tx;
     this.#base = record;
-    this.#tx.add(
-      record
-        ? db
-            .insert(baseRecords)
-            .values({ id: this.#id, entity: this.#entity, queueId: getQueueId(record), record })
-            .onConflictDoUpdate({ target: [baseRecords.id, baseRecords.entity], set: { record } })
-        : db
-            .delete(baseRecords)
-            .where(and(eq(baseRecords.id, this.#id), eq(baseRecords.entity, this.#entity))),
+    const key = { id: this.#id, entity: this.#entity };
+    if (!record) {
+      this.#tx.add(
+        db
+          .delete(baseRecords)
+          .where(and(eq(baseRecords.id, key.id), eq(baseRecords.entity, key.entity))),
+      );
+      return;
+    }
+    this.#tx.addCached("upsert base", { ...key, queueId: getQueueId(record), record }, (row) =>
+      db
+        .insert(baseRecords)
+        .values(row)
+        .onConflictDoUpdate({
+          target: [baseRecords.id, baseRecords.entity],
+          set: { record: row.record },
+        }),
     );
   }
 
@@ -140,11 +148,13 @@ export class LocalRecord<Entity extends RecordEntity> {
     const { db } = this.#tx;
     const { table, topic } = ENTITIES[this.#entity];
     const record: object | null = this.current;
-    this.#tx.add(
-      record
-        ? db.insert(table).values(record).onConflictDoUpdate({ target: table.id, set: record })
-        : db.delete(table).where(eq(table.id, this.#id)),
-    );
+    if (record) {
+      this.#tx.addCached(`upsert ${this.#entity}`, record, (row) =>
+        db.insert(table).values(row).onConflictDoUpdate({ target: table.id, set: row }),
+      );
+    } else {
+      this.#tx.add(db.delete(table).where(eq(table.id, this.#id)));
+    }
     this.#tx.markChanged(topic);
   }
 }

@@ -7,6 +7,7 @@ import { mergeUpdates } from "yjs";
 import { isInList } from "../database/expressions";
 import { baseRecords, pendingChanges, type PendingChange } from "../database/schema";
 import type { Database } from "../database/store";
+import { takeWithinSize } from "../size-limit";
 
 /** Below the 1 MB body limit that reverse proxies commonly default to, after base64. */
 const TARGET_BATCH_BYTES = 512 * 1024;
@@ -34,13 +35,7 @@ async function readRows(
     .where(condition)
     .orderBy(pendingChanges.sequence)
     .limit(maxRows);
-  const sequences: number[] = [];
-  let totalSize = 0;
-  for (const { sequence, size } of candidates) {
-    totalSize += size;
-    if (sequences.length > 0 && totalSize > TARGET_BATCH_BYTES) break;
-    sequences.push(sequence);
-  }
+  const sequences = takeWithinSize(candidates, TARGET_BATCH_BYTES).map((row) => row.sequence);
   if (sequences.length === 0) return [];
   return db
     .select({

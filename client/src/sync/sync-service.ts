@@ -69,7 +69,14 @@ export class SyncService {
       (!server.state.isReachable && failing.length > 0);
     const downloadCount = downloads?.count ?? 0;
     const syncedAt = await readSyncedAt(db);
-    const isBusy = queues.length > 0 || downloadCount > 0 || syncedAt === null;
+    // Until a downloaded document is projected, search misses it and its title may be missing.
+    const unprojected = await db
+      .select({ id: documents.id })
+      .from(documents)
+      .where(sql`is_projection_stale and opened_at = 0`)
+      .limit(1);
+    const isBusy =
+      unprojected.length > 0 || queues.length > 0 || downloadCount > 0 || syncedAt === null;
     return {
       state: this.#getState(failing.length > 0, isBusy),
       pendingChangeCount: queues.reduce((total, { length }) => total + length, 0),
