@@ -37,6 +37,8 @@ export function PanelBody({ footer, hasOwnScrolling, children }: PanelBodyProps)
 export interface DialogProps extends SheetProps, PanelBodyProps {
   /** The width on the desktop. */
   width?: number;
+  /** The height on the desktop if `isTall`. */
+  height?: number;
 }
 
 /** A centred dialog on the desktop and a bottom sheet on the phone. It is open while mounted. */
@@ -56,8 +58,15 @@ export function Dialog(props: DialogProps): ReactNode {
   );
 }
 
-function CenteredDialog(props: SheetProps & { width: number }): ReactNode {
-  const { width, isTall, hasUnsavedInput, children, ...headerProps } = props;
+function CenteredDialog(props: SheetProps & { width: number; height?: number }): ReactNode {
+  const {
+    width,
+    height = TALL_DIALOG_HEIGHT,
+    isTall,
+    hasUnsavedInput,
+    children,
+    ...headerProps
+  } = props;
   const styles = useStyles();
   const { progress, getOffset } = useTransition(true, { from: 0, duration: MOTION.menu });
   const entrance = { opacity: progress, transform: [{ translateY: getOffset(SPACE[6]) }] };
@@ -68,7 +77,7 @@ function CenteredDialog(props: SheetProps & { width: number }): ReactNode {
     <ModalLayer label={props.title} onRequestClose={props.onClose}>
       <View tabIndex={-1} dataSet={{ noOutline: true }} style={styles.layer}>
         <Scrim color="scrim" opacity={progress} onPress={handleScrimPress} />
-        <Animated.View style={[styles.dialog, isTall && styles.tall, { width }, entrance]}>
+        <Animated.View style={[styles.dialog, isTall && { height }, { width }, entrance]}>
           <PanelHeader {...headerProps} />
           {children}
         </Animated.View>
@@ -89,7 +98,6 @@ const useStyles = createStyles(({ colors, shadows, isPhone }) => {
       backgroundColor: colors.raised,
       boxShadow: shadows.float,
     },
-    tall: { height: TALL_DIALOG_HEIGHT },
     content: { gap: SPACE[16], padding, paddingTop: SPACE[4] },
     footer: {
       flexDirection: isPhone ? "column-reverse" : "row",

@@ -7,6 +7,7 @@ import { applyDraftEdit, findLatestDraft } from "../daily/drafts";
 import { findDocumentRow } from "../documents/queries";
 import { captureBeforeEdit } from "../history/capture";
 import type { VersionRecorder } from "../history/version-recorder";
+import { BackgroundJob } from "../scheduler";
 import { recoverOrphanedEdit } from "../sync/recovery";
 import type { SyncEngine } from "../sync/sync-engine";
 import { changesTasks } from "../tasks/changes";
@@ -14,6 +15,9 @@ import { appendBlocks, type BlockAppend } from "./append-blocks";
 import { changesAppearance, writeProjection } from "./projection";
 import type { Projector } from "./projector";
 import { enqueueUpdate, readDocumentModel, readStoredContent, updateDocumentRow } from "./storage";
+
+/** Task lists can be long, so typing in a task reruns their queries only this often. */
+const TASK_ANNOUNCEMENT_DELAY_MS = 250;
 
 export type OpenResult =
   | { status: "ready"; updates: Uint8Array[]; isEditable: boolean; generation: string }
@@ -37,6 +41,7 @@ export class ContentService {
   readonly #sync: SyncEngine;
   readonly #projector: Projector;
   readonly #recorder: VersionRecorder;
+  readonly #taskAnnouncement: BackgroundJob;
   readonly #documentIdsBySession = new Map<string, string>();
 
   constructor(
@@ -49,6 +54,9 @@ export class ContentService {
     this.#sync = sync;
     this.#projector = projector;
     this.#recorder = recorder;
+    this.#taskAnnouncement = new BackgroundJob(context.scheduler, () =>
+      context.store.write((tx) => tx.markChanged("tasks")),
+    );
   }
 
   /**
@@ -110,7 +118,7 @@ export class ContentService {
       if (projection && updates.length > 0) enqueueCopiedAssets(tx, documentId, projection);
       if (projection) writeProjection(tx, documentId, projection);
       if (projection && (await changesTasks(tx.db, documentId, projection)))
-        tx.markChanged("tasks");
+        this.#taskAnnouncement.requestAfter(TASK_ANNOUNCEMENT_DELAY_MS);
       // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
       updateDocumentRow(tx, documentId, {
         isProjectionStale: true,

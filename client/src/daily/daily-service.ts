@@ -5,14 +5,14 @@ import { readContent } from "@sheaf/core/model";
 import { and, between, eq, gt } from "drizzle-orm";
 import { ClientError } from "../api";
 import { appendBlocks } from "../content/append-blocks";
-import { enqueueUpdate, readDocumentModel, readModel, updateDocumentRow } from "../content/storage";
+import { readDocumentModel, readModel } from "../content/storage";
 import type { ClientContext } from "../context";
 import { documents } from "../database/schema";
 import type { Transaction } from "../database/store";
 import { findDocumentRow } from "../documents/queries";
 import type { PreferenceService } from "../preferences/preference-service";
 import { DAILY_TEMPLATE_KEY, findDailyTemplateId } from "../templates/template-content";
-import { buildDraft, insertDailyNote, saveDraft, type DailyDraft } from "./drafts";
+import { buildDraft, insertDailyNote, saveDraft, seedBlankNote, type DailyDraft } from "./drafts";
 
 /** Dates come from the app, whose clock and zone are the ones that the user sees. */
 export class DailyService {
@@ -26,7 +26,11 @@ export class DailyService {
 
   /** Creates the note from the daily template, unless it exists. Returns its id. */
   async createNote(date: CalendarDate): Promise<string> {
-    return this.#ensureNote(date, (tx, draft) => insertDailyNote(tx, this.#context, draft));
+    const noteId = await this.#ensureNote(date, (tx, draft) =>
+      insertDailyNote(tx, this.#context, draft),
+    );
+    await this.#context.store.write((tx) => seedBlankNote(tx, this.#context, date));
+    return noteId;
   }
 
   /** Returns an id that `content.open` accepts. A missing note is created by its first edit. */
@@ -86,17 +90,8 @@ export class DailyService {
 
   /** Null clears the choice. Today's note also gets the template, if it is still blank. */
   async setTemplate(templateId: string | null, today: CalendarDate): Promise<void> {
-    const { store, userId, clock } = this.#context;
     await this.#preferences.set(DAILY_TEMPLATE_KEY, templateId);
-    const documentId = getDailyNoteId(userId, today);
-    await store.write(async (tx) => {
-      const note = await findDocumentRow(tx.db, documentId);
-      if (templateId === null || !note?.isUntouched || note.blockCount > 0) return;
-      const { seed } = await buildDraft(tx.db, userId, today);
-      enqueueUpdate(tx, { documentId, update: seed }, clock.now());
-      updateDocumentRow(tx, documentId, { isProjectionStale: true });
-      tx.emit({ type: "updates", documentId, updates: [seed], sourceSessionId: null });
-    });
+    await this.#context.store.write((tx) => seedBlankNote(tx, this.#context, today));
   }
 
   async #ensureNote(

@@ -5,7 +5,7 @@ import { encodeBase64 } from "@sheaf/core/encoding";
 import { deriveId, getDailyNoteId } from "@sheaf/core/ids";
 import { desc, eq, sql } from "drizzle-orm";
 import { mergeUpdates } from "yjs";
-import { enqueueUpdate, updateDocumentRow } from "../content/storage";
+import { enqueueUpdate, readModel, updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
 import type { Database, Transaction } from "../database/store";
 import { getPositionOutsideTree, insertDocument, writeInitialContent } from "../documents/create";
@@ -64,6 +64,22 @@ export function insertDailyNote(
   insertDocument(tx, { id, kind: "daily", dailyDate: date, position }, clock.now());
   updateDocumentRow(tx, id, { generation });
   writeInitialContent(tx, id, mergeUpdates([seed, ...updates]), clock.now());
+}
+
+/** Adds the template to a note that was created before it was chosen or synced, and is still blank. */
+export async function seedBlankNote(
+  tx: Transaction,
+  { userId, clock }: ClientContext,
+  date: CalendarDate,
+): Promise<void> {
+  const note = await findDocumentRow(tx.db, getDailyNoteId(userId, date));
+  if (!note?.isDownloaded || !note.isUntouched || note.blockCount > 0) return;
+  const { seed } = await buildDraft(tx.db, userId, date);
+  if (readModel([seed], (model) => model.getBlockCount()) === 0) return;
+  writeInitialContent(tx, note.id, seed, clock.now());
+  updateDocumentRow(tx, note.id, { isProjectionStale: true });
+  tx.markChanged("documents");
+  tx.emit({ type: "updates", documentId: note.id, updates: [seed], sourceSessionId: null });
 }
 
 /** Stores an edit that was made in a draft. Returns false if `generation` names none. */

@@ -1,9 +1,7 @@
-import type { DocumentContent, DocumentSummary } from "@sheaf/core/blocks";
+import { getBlockText, type DocumentContent, type DocumentSummary } from "@sheaf/core/blocks";
 import type { CalendarDate } from "@sheaf/core/dates";
-import { encodeContent, projectSummary } from "@sheaf/core/model";
 import { BUILT_IN_TEMPLATES, fillPlaceholders } from "@sheaf/core/templates";
 import { and, desc, eq, isNull } from "drizzle-orm";
-import { readModel } from "../content/storage";
 import type { ClientContext } from "../context";
 import { documents } from "../database/schema";
 import { getPositionOutsideTree, insertDocument } from "../documents/create";
@@ -30,8 +28,11 @@ export class TemplateService {
   /** Their previews are filled in for `today`. */
   async listBuiltIn(today: CalendarDate): Promise<BuiltInTemplateItem[]> {
     return BUILT_IN_TEMPLATES.map(({ id, name, description, page, blocks }) => {
-      const update = encodeContent(fillPlaceholders({ title: name, page, blocks }, today));
-      return { id, description, ...readModel([update], projectSummary) };
+      // Unlike a document's preview, it keeps the empty list items, which show the template's form.
+      const preview = fillPlaceholders({ title: name, page, blocks }, today)
+        .blocks.filter(({ runs }) => runs)
+        .map((block) => ({ type: block.type, text: getBlockText(block) || " " }));
+      return { ...page, id, title: name, description, blockCount: blocks.length, preview };
     });
   }
 

@@ -12,7 +12,7 @@ export const BUILT_IN_TEMPLATES: readonly BuiltInTemplate[] = [
     id: "daily-planner",
     name: "Daily planner",
     description: "Three priorities and a schedule",
-    title: "Plan for {{weekday}}, {{date}}",
+    title: "Plan for {{date}}",
     page: { icon: "icon:sun", cover: null, style: "wheat" },
     blocks: [
       createTextBlock("callout", "**{{weekday}} is a good day if** ", { icon: "🎯" }),

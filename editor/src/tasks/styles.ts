@@ -12,7 +12,7 @@ export const TASK_STYLES = `
   -webkit-user-select: none;
   user-select: none;
 }
-.page[data-layout="phone"] .ProseMirror .task-chips { justify-content: flex-end; }
+.page[data-layout="phone"] .ProseMirror .block-text:has(+ .task-chips) { flex-grow: 1000; }
 .ProseMirror .task-chips > .task-chip { margin: 0; }
 .ProseMirror .task-chip:enabled { cursor: pointer; }
 .ProseMirror .task-chip:enabled:active { opacity: 0.75; }

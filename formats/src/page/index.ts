@@ -15,7 +15,7 @@
 //   paragraph, bullet, quote   inline content
 //   heading      [data-level=1|2|3], inline content
 //   numbered     [data-number=<formatListNumber>], inline content
-//   checklist    [data-checked?] > .block-checkbox + .block-text + .task-chips?
+//   checklist    [data-checked?][data-chips?] > .block-checkbox + .block-text + .task-chips?
 //                  > .task-chip[data-tone=today|overdue?] > (svg | .task-avatar) + label
 //   toggle       [data-open?] > .block-toggle + .block-text; or the summary of a details element
 //   callout      > .callout > .callout-icon + .block-text

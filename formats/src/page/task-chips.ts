@@ -49,13 +49,13 @@ export function listTaskChips(
 }
 
 export const TASK_CHIP_STYLES = `
-.task-chips { display: inline; }
+.block[data-chips] > .block-text { display: inline; margin-inline-end: 8px; }
 .task-chip {
   display: inline-flex;
   align-items: center;
   gap: 4px;
   height: 22px;
-  margin-inline-start: 8px;
+  margin-inline-end: 4px;
   padding: 0 8px;
   border: 0;
   border-radius: 11px;
@@ -67,7 +67,6 @@ export const TASK_CHIP_STYLES = `
   position: relative;
   top: calc((var(--body-line) - 22px) / 2 - var(--text-drop));
 }
-.task-chip + .task-chip { margin-inline-start: 4px; }
 .task-chip[data-tone="today"] { background: var(--mark); color: var(--gold); }
 .task-chip[data-tone="overdue"] { background: var(--danger-soft); color: var(--danger); }
 .task-chip svg { width: 12px; height: 12px; }

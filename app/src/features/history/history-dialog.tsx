@@ -71,6 +71,7 @@ export function HistoryDialog({ documentId, onClose }: HistoryDialogProps): Reac
         {selected && (
           <View style={styles.preview}>
             <PagePreview
+              sourceId={documentId}
               keys={[selected.id, comparedId]}
               readContent={({ history }) =>
                 comparedId
@@ -97,6 +98,7 @@ export function HistoryDialog({ documentId, onClose }: HistoryDialogProps): Reac
         )
       }
       width={WIDTHS.menu + WIDTHS.page}
+      height={WIDTHS.page}
       onClose={onClose}
       footer={
         selected && (

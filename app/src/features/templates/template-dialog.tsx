@@ -27,6 +27,7 @@ export function TemplateDialog({ template, onClose }: TemplateDialogProps): Reac
       title={getDisplayTitle(template.title)}
       subtitle={template.description}
       width={WIDTHS.page}
+      height={WIDTHS.page}
       onClose={() => onClose()}
       footer={
         <>
@@ -47,6 +48,7 @@ export function TemplateDialog({ template, onClose }: TemplateDialogProps): Reac
       <View style={styles.preview}>
         {module ? (
           <module.PagePreview
+            sourceId={template.id}
             readContent={(client) => client.templates.readFilled(template.id, getToday())}
           />
         ) : (

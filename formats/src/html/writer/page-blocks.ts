@@ -61,14 +61,15 @@ const RENDERERS: Record<BlockType, BlockRenderer> = {
   }),
   checklist: (node, options) => {
     const { checked } = readProps("checklist", node.block.props);
+    const chips = renderTaskChips(node);
     const checkbox = renderElement("span", {
       class: "block-checkbox",
       role: "img",
       "aria-label": checked ? "Done" : "Not done",
     });
     return {
-      attributes: { "data-checked": checked },
-      html: checkbox + renderWrappedText(node, options) + renderTaskChips(node),
+      attributes: { "data-checked": checked, "data-chips": chips !== "" },
+      html: checkbox + renderWrappedText(node, options) + chips,
     };
   },
   toggle: (node, options) => ({
