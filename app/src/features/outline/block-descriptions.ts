@@ -13,6 +13,7 @@ import ListCollapse from "lucide-react-native/icons/list-collapse";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Minus from "lucide-react-native/icons/minus";
 import Paperclip from "lucide-react-native/icons/paperclip";
+import Shapes from "lucide-react-native/icons/shapes";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import Table from "lucide-react-native/icons/table";
 import TextQuote from "lucide-react-native/icons/text-quote";
@@ -41,6 +42,7 @@ const DESCRIPTIONS: Record<BlockType, BlockDescription> = {
   page_link: { label: "Link to page", icon: FileText },
   image: { label: "Image", icon: Image },
   file: { label: "File", icon: Paperclip },
+  whiteboard: { label: "Whiteboard", icon: Shapes },
 };
 
 export function describeRow({ type, level }: OutlineRow): BlockDescription {
