@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useIsFullScreen } from "../features/whiteboard/full-screen";
 import { DESTINATIONS } from "./destinations";
 import { useAppNavigation, useCurrentRoute } from "./navigation";
 
@@ -15,10 +16,11 @@ export function BackGesture({ children }: { children: ReactNode }): ReactNode {
   const isBottomTab = DESTINATIONS.some(
     ({ name, phone }) => name === route.name && phone === "tab",
   );
+  const isFullScreen = useIsFullScreen();
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .enabled(Platform.OS === "ios" && !isBottomTab)
+        .enabled(Platform.OS === "ios" && !isBottomTab && !isFullScreen)
         .runOnJS(true)
         .hitSlop({ left: 0, width: EDGE_WIDTH })
         .activeOffsetX(ACTIVATION_DISTANCE)
@@ -26,7 +28,7 @@ export function BackGesture({ children }: { children: ReactNode }): ReactNode {
         .onEnd(({ translationX }, isComplete) => {
           if (isComplete && translationX > COMPLETION_DISTANCE) navigation.goBack();
         }),
-    [isBottomTab, navigation],
+    [isBottomTab, isFullScreen, navigation],
   );
   return (
     <GestureDetector gesture={gesture}>

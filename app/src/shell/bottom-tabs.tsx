@@ -2,6 +2,7 @@ import { RADIUS, SPACE } from "@sheaf/core/tokens";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsFullScreen } from "../features/whiteboard/full-screen";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
 import { createStyles, useTheme } from "../ui/theme";
@@ -17,7 +18,8 @@ export function BottomTabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const route = useCurrentRoute();
-  if (!isPhone || route.name === "Document") return null;
+  const isFullScreen = useIsFullScreen();
+  if (!isPhone || isFullScreen || route.name === "Document") return null;
   return (
     <View
       role="navigation"

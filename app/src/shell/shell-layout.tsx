@@ -11,6 +11,7 @@ import { useTabs } from "../features/tabs/tabs-context";
 import { useTabActions } from "../features/tabs/use-tab-actions";
 import { useTabCleanup } from "../features/tabs/use-tab-cleanup";
 import { useReminders } from "../features/tasks/use-reminders";
+import { FullScreenProvider, HiddenInFullScreen } from "../features/whiteboard/full-screen";
 import { useWorkspace } from "../features/workspace/workspace-store";
 import { OverlayProvider } from "../ui/overlay";
 import { createStyles, useTheme } from "../ui/theme";
@@ -43,23 +44,27 @@ export function ShellLayout(props: { state: NavigationState; children: ReactNode
   return (
     <CurrentRouteContext value={route}>
       <OverlayProvider>
-        <View
-          style={[
-            styles.shell,
-            { marginLeft: left, marginRight: right },
-            !isPhone && { marginTop: top, marginBottom: bottom },
-          ]}
-        >
-          {hasSidebar && <Sidebar />}
-          <View style={[styles.column, !isPhone && !hasSidebar && styles.columnAlone]}>
-            {!isPhone && <TabsBar leading={<DestinationTab />} />}
-            <View role="main" style={styles.main}>
-              <SafeAreaInsetsContext value={screenInsets}>
-                <BackGesture>{children}</BackGesture>
-              </SafeAreaInsetsContext>
+        <FullScreenProvider>
+          <View
+            style={[
+              styles.shell,
+              { marginLeft: left, marginRight: right },
+              !isPhone && { marginTop: top, marginBottom: bottom },
+            ]}
+          >
+            <HiddenInFullScreen>{hasSidebar && <Sidebar />}</HiddenInFullScreen>
+            <View style={[styles.column, !isPhone && !hasSidebar && styles.columnAlone]}>
+              <HiddenInFullScreen>
+                {!isPhone && <TabsBar leading={<DestinationTab />} />}
+              </HiddenInFullScreen>
+              <View role="main" style={styles.main}>
+                <SafeAreaInsetsContext value={screenInsets}>
+                  <BackGesture>{children}</BackGesture>
+                </SafeAreaInsetsContext>
+              </View>
             </View>
           </View>
-        </View>
+        </FullScreenProvider>
         <ShellEffects />
         <SyncNotices />
       </OverlayProvider>

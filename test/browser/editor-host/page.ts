@@ -2,6 +2,7 @@
 import { DEFAULT_PAGE_PROPS, getBlockText } from "@sheaf/core/blocks";
 import { captureUpdate, encodeContent, openDocumentModel, readContent } from "@sheaf/core/model";
 import { createEditor } from "@sheaf/editor";
+import { getFirstBoard } from "../../support/whiteboards";
 
 const CONFIG = {
   theme: "light",
@@ -67,10 +68,17 @@ class EditorHost {
 
   /** Inserts `text` at the start of a block, as another device. */
   typeRemotely(blockIndex, text) {
+    this.#editRemotely((model) => model.insertText(model.getBlockIds()[blockIndex], 0, text));
+  }
+
+  /** Calls a method of the whiteboard that is the first block, as another device. */
+  editBoardRemotely(method, ...args) {
+    this.#editRemotely((model) => getFirstBoard(model)[method](...args));
+  }
+
+  #editRemotely(write) {
     const model = openDocumentModel(this.#updates);
-    const update = captureUpdate(model, () =>
-      model.insertText(model.getBlockIds()[blockIndex], 0, text),
-    );
+    const update = captureUpdate(model, () => write(model));
     this.#updates.push(update);
     this.sendMessage({ type: "remoteUpdates", updates: [update] });
   }

@@ -5,6 +5,7 @@ import { OUTAGE_ACTIONS } from "./outages";
 import { PAGE_ACTIONS } from "./pages";
 import { SHARING_ACTIONS } from "./sharing";
 import { TEXT_ACTIONS } from "./text";
+import { WHITEBOARD_ACTIONS } from "./whiteboard";
 
 /** Each is `{name, weight, run(environment, device)}`. */
 export const ACTIONS = [
@@ -14,5 +15,6 @@ export const ACTIONS = [
   ...COMMENT_ACTIONS,
   ...ASSET_ACTIONS,
   ...DAILY_ACTIONS,
+  ...WHITEBOARD_ACTIONS,
   ...OUTAGE_ACTIONS,
 ];

@@ -10,6 +10,7 @@ import { useLiveQuery } from "../session/use-live-query";
 import { TabsBar } from "../tabs/tabs-bar";
 import { SidePanelProvider } from "../toolbar/side-panel-context";
 import { SidePanelSlot } from "../toolbar/side-panel-slot";
+import { HiddenInFullScreen, useIsFullScreen } from "../whiteboard/full-screen";
 import { DocumentToolbar } from "./document-toolbar";
 import { EditorContext } from "./editor-context";
 import { EditorPane } from "./editor-pane";
@@ -31,30 +32,35 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
   const { breadcrumbs, header, aside, ...target } = props;
   const { documentId } = target;
   const host = useEditorHost(target);
-  const { name: themeName, isPhone } = useTheme();
+  const { name: themeName, isPhone, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { data: pageStyle = DEFAULT_PAGE_PROPS.style } = useLiveQuery(
     ["documents"],
     async (client) => (documentId ? (await client.documents.get(documentId))?.style : undefined),
     [documentId],
   );
-  const backgroundColor = PAGE_STYLE_TOKENS[pageStyle][themeName].backdrop;
+  const { backdrop } = PAGE_STYLE_TOKENS[pageStyle][themeName];
+  const backgroundColor = useIsFullScreen() ? colors.surface : backdrop;
 
   return (
     <EditorContext value={host}>
       <SidePanelProvider>
         <CommentsProvider documentId={documentId}>
           <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
-            {documentId !== null && (
-              <DocumentToolbar documentId={documentId} breadcrumbs={breadcrumbs} />
-            )}
-            {isPhone && <TabsBar />}
+            <HiddenInFullScreen>
+              {documentId !== null && (
+                <DocumentToolbar documentId={documentId} breadcrumbs={breadcrumbs} />
+              )}
+              {isPhone && <TabsBar />}
+            </HiddenInFullScreen>
             <View style={styles.columns}>
               <View style={styles.screen}>
-                {header}
+                <HiddenInFullScreen>{header}</HiddenInFullScreen>
                 <EditorPane />
               </View>
-              {documentId !== null && <SidePanelSlot documentId={documentId} fallback={aside} />}
+              <HiddenInFullScreen>
+                {documentId !== null && <SidePanelSlot documentId={documentId} fallback={aside} />}
+              </HiddenInFullScreen>
             </View>
           </View>
           {documentId !== null && <DailyEditorEffects documentId={documentId} />}

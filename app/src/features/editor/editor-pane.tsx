@@ -11,6 +11,7 @@ import { AssetEffects } from "../assets/asset-effects";
 import { EditingEffects } from "../editing/editing-effects";
 import { KeyboardArea } from "../keyboard-bar/keyboard-area";
 import { usePageTools } from "../page-tools/use-page-tools";
+import { useWhiteboardScreen } from "../whiteboard/use-whiteboard-screen";
 import { useEditor, useEditorMessage, useEditorState } from "./editor-context";
 import { EditorPlaceholder } from "./editor-placeholder";
 import { EditorSurface } from "./host/editor-surface";
@@ -23,6 +24,7 @@ export function EditorPane(): ReactNode {
   const styles = useStyles();
 
   usePageTools();
+  useWhiteboardScreen();
   useEditorMessage("openDocument", ({ target, isNew }) =>
     openDocument(target.documentId, { blockId: target.blockId, isNew }),
   );
