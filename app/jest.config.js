@@ -27,7 +27,11 @@ function createProject(platform) {
     transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join("|")})`],
     // The build of lib0 that metro.config.js selects.
-    moduleNameMapper: { "^lib0/webcrypto$": "<rootDir>/../node_modules/lib0/webcrypto.js" },
+    moduleNameMapper: {
+      "^lib0/webcrypto$": "<rootDir>/../node_modules/lib0/webcrypto.js",
+      // Jest misreads the two wildcard patterns of this package's exports.
+      "^chrono-node/en$": require.resolve("chrono-node/en"),
+    },
     setupFiles: ["react-native-gesture-handler/jestSetup.js"],
     setupFilesAfterEnv: ["<rootDir>/test/support/native-modules.tsx"],
     clearMocks: true,
