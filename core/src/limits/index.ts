@@ -10,6 +10,9 @@ export const LIMITS = {
   tableRows: 50,
   tableColumns: 50,
   commentLength: 10_000,
+  importFiles: 50_000,
+  /** Of one import, unpacked. */
+  importBytes: 2048 * MEGABYTE,
   trashRetentionDays: 30,
   /** How long a file is kept after the last content or version that named it. */
   unusedAssetDays: 30,
@@ -64,4 +67,6 @@ export const LIMIT_MESSAGES = {
   tableRows: `A table can have at most ${LIMITS.tableRows} rows`,
   tableColumns: `A table can have at most ${LIMITS.tableColumns} columns`,
   commentLength: "A comment can have at most 10,000 characters",
+  importFiles: "An import can have at most 50,000 files",
+  importBytes: "An import can be at most 2 GB unpacked",
 } as const;

@@ -28,3 +28,13 @@ export function readFileBlock(anchor: Element, indent: number, options: ReadOpti
   const asset = href && text.trim() ? options.resolveFile?.(href, text) : null;
   return asset ? createBlock("file", { ...asset, indent }, null) : null;
 }
+
+/** An image that pages can't show, such as an SVG, is attached as a file. */
+export function readUnsupportedImage(
+  image: Element,
+  indent: number,
+  options: ReadOptions,
+): Block | null {
+  const asset = image.attribs.src ? options.resolveFile?.(image.attribs.src, "") : null;
+  return asset ? createBlock("file", { ...asset, indent }, null) : null;
+}

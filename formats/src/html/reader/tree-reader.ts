@@ -15,7 +15,7 @@ import {
 } from "./elements";
 import { readCodeBlock, readFormula, readImage, readPageLink } from "./leaf-elements";
 import { isList, isWordListMarker, readListItem, readWordListItem } from "./lists";
-import { readFileBlock, readImageBlock } from "./media";
+import { readFileBlock, readImageBlock, readUnsupportedImage } from "./media";
 import { BLOCK_TAGS, IGNORED_TAGS } from "./tags";
 import { convertTable, splitTable } from "./tables";
 
@@ -90,6 +90,8 @@ export class TreeReader {
   private visitImage(image: Element, context: Context): void {
     this.figureImage = readImageBlock(image, context.indent, this.options);
     if (this.figureImage) return this.builder.addBlock(this.figureImage);
+    const file = readUnsupportedImage(image, context.indent, this.options);
+    if (file) return this.builder.addBlock(file);
     const { text, marks } = readImage(image, context.marks);
     this.builder.addText(text, { ...context, marks });
   }
@@ -107,15 +109,26 @@ export class TreeReader {
 
   private visitAnchor(anchor: Element, context: Context): void {
     const { href } = anchor.attribs;
-    const target = href ? this.options.resolveLink?.(href, extractText(anchor)) : null;
-    if (!target) {
+    const resolvedLink = href ? this.options.resolveLink?.(href, extractText(anchor)) : null;
+    if (!resolvedLink) {
       const file = readFileBlock(anchor, context.indent, this.options);
-      return file ? this.builder.addBlock(file) : this.visitNodes(anchor.children, context);
+      const isFileName = file !== null && file.props.name === extractText(anchor);
+      if (!isFileName) this.visitNodes(anchor.children, context);
+      if (file) this.builder.addBlock(file);
+      return;
     }
-    const pageLink = this.builder.hasPendingItem() ? null : readPageLink(anchor, target, context);
+    const { keepsText, ...target } = resolvedLink;
+    const isInline = keepsText || this.builder.hasPendingItem();
+    const pageLink = isInline ? null : readPageLink(anchor, target, context);
     if (pageLink) return this.builder.addBlock(pageLink);
     const { link, ...marks } = context.marks;
-    this.builder.getLine(context).addAtom({ inline: "page_mention", attrs: { ...target } }, marks);
+    const textContext = { ...context, marks };
+    if (keepsText) {
+      this.visitNodes(anchor.children, textContext);
+      this.builder.addText(" (", textContext);
+    }
+    this.builder.getLine(context).addAtom({ inline: "page_mention", attrs: target }, marks);
+    if (keepsText) this.builder.addText(")", textContext);
   }
 
   private visitBlock(element: Element, style: Style, context: Context): void {

@@ -6,20 +6,21 @@ import type { ReadOptions } from "../../content/options";
 import { normalizeSource } from "../../content/source";
 import { parseHtml } from "../../html/reader/parse-html";
 import { extractTaskFields } from "../task-fields";
+import { dialectPlugin, type MarkdownDialect } from "./dialect-plugin";
 import { renderPlugin } from "./render-plugin";
 import { syntaxPlugin } from "./syntax-plugin";
 
-export interface MarkdownReadOptions extends ReadOptions {
-  /** Reads a newline inside a paragraph as a line break, as Obsidian and Bear do, not a space. */
-  preserveLineBreaks?: boolean;
-}
+export type MarkdownReadOptions = ReadOptions & MarkdownDialect;
+
+// Building a parser takes longer than reading a typical note.
+const PARSER = new MarkdownIt({ html: true, linkify: true })
+  .use(markPlugin)
+  .use(syntaxPlugin)
+  .use(dialectPlugin)
+  .use(renderPlugin);
 
 /** Reads GFM by way of HTML, so that Markdown and the HTML inside it follow one set of rules. */
 export function parseMarkdown(text: string, options: MarkdownReadOptions = {}): Block[] {
-  const breaks = options.preserveLineBreaks ?? false;
-  const parser = new MarkdownIt({ html: true, linkify: true, breaks })
-    .use(markPlugin)
-    .use(syntaxPlugin)
-    .use(renderPlugin);
-  return parseHtml(parser.render(normalizeSource(text)), options).map(extractTaskFields);
+  const html = PARSER.render(normalizeSource(text), { dialect: options });
+  return parseHtml(html, options).map(extractTaskFields);
 }

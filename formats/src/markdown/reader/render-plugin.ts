@@ -40,7 +40,6 @@ export function renderPlugin(parser: MarkdownIt): void {
   rules.html_block = renderHtmlBlock;
   rules.html_inline = renderInlineHtml;
   rules.hardbreak = () => "<br>";
-  rules.softbreak = (_tokens, _index, { breaks }) => (breaks ? "<br>" : " ");
   // The HTML reader checks each target, and keeps the text of an unsafe link.
   parser.validateLink = () => true;
   parser.normalizeLink = (href) => href;

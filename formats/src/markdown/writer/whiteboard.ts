@@ -7,6 +7,6 @@ import { createText } from "./nodes";
 
 export function convertWhiteboard(block: Block, options: WriteOptions): BlockContent {
   const alt = describeWhiteboard(block);
-  const url = options.storeWhiteboard?.(renderWhiteboardFile(block.elements));
+  const url = options.storeWhiteboard?.(renderWhiteboardFile(block.elements), block);
   return { type: "paragraph", children: url ? [{ type: "image", url, alt }] : createText(alt) };
 }

@@ -1,0 +1,179 @@
+// Pages as Markdown: "Trips.md" beside a directory "Trips" of its sub-pages, and one of assets.
+import { type AssetReference, getCoverAssetId, listAssetReferences } from "@sheaf/core/assets";
+import {
+  DEFAULT_PAGE_PROPS,
+  type DocumentContent,
+  getDisplayTitle,
+  type PageProps,
+  readProps,
+} from "@sheaf/core/blocks";
+import { stringify } from "yaml";
+import { createBlock } from "../content/blocks";
+import { readImageHeader } from "../content/image-header";
+import {
+  ASSET_DIRECTORY,
+  compareNames,
+  getDirectory,
+  removeExtension,
+  WHITEBOARD_SUFFIX,
+} from "../content/paths";
+import { type Checkpoint, forEachWithProgress } from "../content/progress";
+import { embedWhiteboard } from "../content/whiteboard-file";
+import { getFileName } from "../html/writer/media";
+import { serializeMarkdown } from "../markdown/writer/serialize-markdown";
+import { formatRelativeUrl, PathAllocator } from "./file-names";
+import type { ExportPage, ExportSource, WriteFile } from "./types";
+
+export interface MarkdownFilesOptions {
+  /** Writes each page's dates, appearance and position as front matter. */
+  hasFrontMatter: boolean;
+  writeFile: WriteFile;
+  checkpoint: Checkpoint;
+}
+
+/** Each page's path without ".md", by id. */
+function allocateStems(
+  pages: readonly ExportPage[],
+  allocator: PathAllocator,
+): Map<string, string> {
+  const directoryNames = new Set(pages.flatMap(({ directoryName }) => directoryName ?? []));
+  const directories = new Map(
+    [...directoryNames].map((name) => [name, allocator.allocatePath("", name)]),
+  );
+  const stems = new Map<string, string>();
+  for (const { id, parentId, name, directoryName = "" } of pages) {
+    const directory = stems.get(parentId ?? "") ?? directories.get(directoryName) ?? "";
+    stems.set(id, allocator.allocatePath(directory, name));
+  }
+  return stems;
+}
+
+/** The position from 1 of each stem whose siblings are not in the order of their names. */
+function findPositions(stems: Iterable<string>): Map<string, number> {
+  const stemsByDirectory = new Map<string, string[]>();
+  for (const stem of stems) {
+    const siblings = stemsByDirectory.get(getDirectory(stem)) ?? [];
+    stemsByDirectory.set(getDirectory(stem), siblings);
+    siblings.push(stem);
+  }
+  const unsortedGroups = [...stemsByDirectory.values()].filter((siblings) =>
+    siblings.some((stem, index) => compareNames(siblings[index - 1] ?? "", stem) > 0),
+  );
+  return new Map(
+    unsortedGroups.flatMap((siblings) => siblings.map((stem, index) => [stem, index + 1])),
+  );
+}
+
+function formatFrontMatter(
+  page: ExportPage,
+  props: PageProps,
+  position: number | undefined,
+): string {
+  const formatTime = (time?: number) => (time ? new Date(time).toISOString() : undefined);
+  const ownFields = {
+    icon: props.icon ?? undefined,
+    cover: props.cover ?? undefined,
+    style: props.style === DEFAULT_PAGE_PROPS.style ? undefined : props.style,
+    position,
+  };
+  const fields = {
+    created: formatTime(page.createdAt),
+    updated: formatTime(page.updatedAt),
+    sheaf: Object.values(ownFields).some(Boolean) ? ownFields : undefined,
+  };
+  return Object.values(fields).some(Boolean) ? `---\n${stringify(fields)}---\n\n` : "";
+}
+
+class MarkdownWriter {
+  readonly #allocator = new PathAllocator();
+  readonly #assetPaths = new Map<string, string>();
+  readonly #stems: Map<string, string>;
+  readonly #positions: Map<string, number>;
+  readonly #source: ExportSource;
+  readonly #options: MarkdownFilesOptions;
+
+  constructor(source: ExportSource, options: MarkdownFilesOptions) {
+    this.#source = source;
+    this.#options = options;
+    this.#stems = allocateStems(source.pages, this.#allocator);
+    this.#positions = findPositions(this.#stems.values());
+  }
+
+  async writePage(page: ExportPage): Promise<void> {
+    const { hasFrontMatter, writeFile } = this.#options;
+    const stem = this.#stems.get(page.id) ?? "";
+    const path = `${stem}.md`;
+    const content = await this.#source.readContent(page.id);
+    const linkedPages = await this.#source.findLinkedPages(content);
+    const cover = hasFrontMatter ? content.page.cover : null;
+    await this.#writeAssets(page.id, content, listAssetReferences(content.blocks, cover));
+
+    const getAssetUrl = (assetId: string): string | null => {
+      const assetPath = this.#assetPaths.get(assetId);
+      return assetPath ? formatRelativeUrl(path, assetPath) : null;
+    };
+    const whiteboards = new Map<string, string>();
+    const heading = createBlock("heading", { level: 1 }, [
+      { insert: getDisplayTitle(content.title) },
+    ]);
+    const markdown = serializeMarkdown([heading, ...content.blocks], {
+      resolveAsset: ({ assetId }) => getAssetUrl(assetId),
+      resolvePage: ({ documentId }) => {
+        const linkedPage = linkedPages.get(documentId) ?? null;
+        const linkedStem = this.#stems.get(documentId);
+        if (!linkedPage || !linkedStem) return linkedPage;
+        return { ...linkedPage, href: formatRelativeUrl(path, `${linkedStem}.md`) };
+      },
+      storeWhiteboard: (svg, block) => {
+        const svgPath = this.#allocator.allocatePath(
+          ASSET_DIRECTORY,
+          content.title,
+          WHITEBOARD_SUFFIX,
+        );
+        whiteboards.set(svgPath, embedWhiteboard(svg, block));
+        return formatRelativeUrl(path, svgPath);
+      },
+    });
+    for (const [svgPath, svg] of whiteboards) await writeFile(svgPath, svg);
+
+    const coverAssetId = getCoverAssetId(cover);
+    const props = { ...content.page, cover: coverAssetId ? getAssetUrl(coverAssetId) : cover };
+    const frontMatter = hasFrontMatter
+      ? formatFrontMatter(page, props, this.#positions.get(stem))
+      : "";
+    await writeFile(path, frontMatter + markdown);
+  }
+
+  /** An image has no name of its own, so it takes its page's. */
+  async #writeAssets(
+    documentId: string,
+    content: DocumentContent,
+    references: AssetReference[],
+  ): Promise<void> {
+    const files = content.blocks
+      .filter(({ type }) => type === "file")
+      .map(({ props }) => readProps("file", props));
+    const fileNames = new Map(files.map((props) => [props.assetId, getFileName(props)]));
+    for (const { assetId } of references) {
+      if (this.#assetPaths.has(assetId)) continue;
+      const bytes = await this.#source.readAsset({ documentId, assetId }, "original");
+      if (!bytes) continue;
+      const name =
+        fileNames.get(assetId) ?? `${content.title}.${readImageHeader(bytes)?.extension ?? "bin"}`;
+      const stem = removeExtension(name);
+      const path = this.#allocator.allocatePath(ASSET_DIRECTORY, stem, name.slice(stem.length));
+      this.#assetPaths.set(assetId, path);
+      await this.#options.writeFile(path, bytes);
+    }
+  }
+}
+
+export function writeMarkdownFiles(
+  source: ExportSource,
+  options: MarkdownFilesOptions,
+): Promise<void> {
+  const writer = new MarkdownWriter(source, options);
+  return forEachWithProgress(source.pages, "writing", options.checkpoint, (page) =>
+    writer.writePage(page),
+  );
+}

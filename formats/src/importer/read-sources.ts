@@ -1,0 +1,83 @@
+// The first pass of an import: finds every note and attachment.
+import { createId } from "@sheaf/core/ids";
+import { compareNames, foldName } from "../content/paths";
+import { type Checkpoint, forEachWithProgress } from "../content/progress";
+import { type Attachment, readAttachment } from "./attachments";
+import { toSkippedIssue } from "./errors";
+import { isAttachmentPath } from "./file-kinds";
+import { createCsvReader } from "./readers/csv";
+import { createEvernoteReader } from "./readers/evernote";
+import { createHtmlReader } from "./readers/html";
+import { createMarkdownReader } from "./readers/markdown";
+import { createNotionReader } from "./readers/notion";
+import { createObsidianReader } from "./readers/obsidian";
+import { createTextReader } from "./readers/text";
+import { createTextBundleReader } from "./readers/text-bundle";
+import type { ImportIssue, InputFile, Note, Reader, ReaderContext } from "./types";
+import { unpackFiles } from "./unpack";
+
+/** The first reader that accepts a file reads it. */
+const READER_FACTORIES: ((context: ReaderContext) => Reader)[] = [
+  createTextBundleReader,
+  createEvernoteReader,
+  createObsidianReader,
+  createNotionReader,
+  createMarkdownReader,
+  createHtmlReader,
+  createCsvReader,
+  createTextReader,
+];
+
+export interface ImportSources {
+  /** Page ids derive from it, so they are the same in every conversion of these sources. */
+  id: string;
+  notes: Note[];
+  attachments: Attachment[];
+  issues: ImportIssue[];
+}
+
+/** Throws `ImportLimitError`. A file that can't be read is an issue, not an error. */
+export async function readSources(
+  inputs: readonly InputFile[],
+  checkpoint: Checkpoint,
+): Promise<ImportSources> {
+  const { files, hiddenDirectories, issues } = await unpackFiles(inputs, checkpoint);
+  files.sort((left, right) => compareNames(left.path, right.path));
+  for (const path of hiddenDirectories) {
+    issues.push({ kind: "skipped", path, message: "It is a hidden folder" });
+  }
+  const filesByPath = new Map(files.map((file) => [foldName(file.path), file]));
+  const otherFiles = new Map<string, InputFile>();
+  const context: ReaderContext = {
+    files,
+    hiddenDirectories,
+    checkpoint,
+    findFile: (path) => filesByPath.get(foldName(path)),
+    addAttachment: (file) => otherFiles.set(file.path, file),
+    reportIssue: (issue) => issues.push(issue),
+  };
+  const readers = READER_FACTORIES.map((createReader) => createReader(context));
+
+  function readEach(items: InputFile[], read: (file: InputFile) => Promise<void>): Promise<void> {
+    return forEachWithProgress(items, "reading", checkpoint, (file) =>
+      read(file).catch((error: unknown) => issues.push(toSkippedIssue(file.path, error))),
+    );
+  }
+
+  const notes: Note[] = [];
+  await readEach(files, async (file) => {
+    const { path } = file;
+    if (path.includes("\ufffd")) {
+      issues.push({ kind: "changed", path, message: "Some letters of its name couldn’t be read" });
+    }
+    const reader = readers.find(({ acceptsFile }) => acceptsFile(file));
+    if (!reader || isAttachmentPath(path)) return context.addAttachment(file);
+    for (const note of await reader.readNotes(file)) notes.push(note);
+  });
+
+  const attachments: Attachment[] = [];
+  await readEach([...otherFiles.values()], async (file) => {
+    attachments.push(await readAttachment(file));
+  });
+  return { id: createId(), notes, attachments, issues };
+}

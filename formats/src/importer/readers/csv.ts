@@ -1,0 +1,56 @@
+import type { Block, Run } from "@sheaf/core/blocks";
+import { LIMITS } from "@sheaf/core/limits";
+import Papa from "papaparse";
+import { createBlock, createTableBlocks } from "../../content/blocks";
+import { UnreadableFileError } from "../errors";
+import { hasFormat } from "../file-kinds";
+import { readText } from "../input-files";
+import { describeFile } from "../names";
+import { readPlainRuns } from "../plain-runs";
+import type { Reader } from "../types";
+
+/** Excel's way of naming the delimiter. */
+const DELIMITER_LINE = /^sep=(.)\n/i;
+
+/** Without `delimiter`, it is detected. */
+export function parseCsv(text: string, delimiter?: string): string[][] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, skipEmptyLines: "greedy" });
+  const error = errors.find(({ type }) => type === "Quotes");
+  if (error) {
+    throw new UnreadableFileError(`Row ${(error.row ?? 0) + 1} has an unmatched quotation mark`);
+  }
+  return data.map((row) => row.map((cell) => cell.trim()));
+}
+
+/** As many tables as the row limit requires, each with the header row. */
+export function createHeadedTables([header, ...rows]: Run[][][]): Block[] {
+  if (!header) return [];
+  const rowsPerTable = LIMITS.tableRows - 1;
+  const tableCount = Math.max(Math.ceil(rows.length / rowsPerTable), 1);
+  return Array.from({ length: tableCount }).flatMap((_value, index) => {
+    const tableRows = rows.slice(index * rowsPerTable, (index + 1) * rowsPerTable);
+    return createTableBlocks({ rows: [header, ...tableRows], hasHeader: true }, 0);
+  });
+}
+
+/** Rows of one cell above the header are a caption, and become paragraphs. */
+function convertRows(rows: string[][]): Block[] {
+  const isHeader = (row: string[]) => row.slice(1).some(Boolean);
+  const headerIndex = Math.max(rows.findIndex(isHeader), 0);
+  const cells = rows.map((row) => row.map((cell) => readPlainRuns(cell)));
+  return [
+    ...cells.slice(0, headerIndex).map(([runs = []]) => createBlock("paragraph", {}, runs)),
+    ...createHeadedTables(cells.slice(headerIndex)),
+  ];
+}
+
+export function createCsvReader(): Reader {
+  return {
+    acceptsFile: ({ path }) => hasFormat(path, "csv"),
+    async readNotes(file) {
+      const text = await readText(file);
+      const rows = parseCsv(text.replace(DELIMITER_LINE, ""), DELIMITER_LINE.exec(text)?.[1]);
+      return [{ ...describeFile(file), source: "CSV", readBlocks: () => convertRows(rows) }];
+    },
+  };
+}

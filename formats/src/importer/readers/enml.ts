@@ -1,0 +1,88 @@
+// ENML is the XHTML of an Evernote note. Its own elements and styles are rewritten as plain HTML.
+import type { Block } from "@sheaf/core/blocks";
+import { Element, Text } from "domhandler";
+import { DomUtils, parseDocument } from "htmlparser2";
+import type { ReadOptions } from "../../content/options";
+import { getParentElement, parseStyle } from "../../html/reader/elements";
+import { readHtmlNodes } from "../../html/reader/parse-html";
+import { extractTaskFields } from "../../markdown/task-fields";
+
+export interface EnmlResource {
+  href: string;
+  name: string;
+}
+
+export interface EnmlTask {
+  groupId: string;
+  /** May end with a due date, as in Markdown. */
+  text: string;
+  isDone: boolean;
+}
+
+export interface EnmlNote {
+  enml: string;
+  /** By the MD5 hash of their content. */
+  resources: ReadonlyMap<string, EnmlResource>;
+  tasks: readonly EnmlTask[];
+}
+
+function replaceChildren(element: Element, children: (Element | Text)[]): void {
+  element.children = [];
+  for (const child of children) DomUtils.appendChild(element, child);
+}
+
+function rewriteMedia(media: Element, { resources }: EnmlNote): void {
+  const { hash = "", type = "" } = media.attribs;
+  const { href, name } = resources.get(hash.toLowerCase()) ?? { href: hash, name: "Missing file" };
+  const isImage = type.startsWith("image/");
+  media.name = isImage ? "img" : "a";
+  media.attribs[isImage ? "src" : "href"] = href;
+  if (!isImage) replaceChildren(media, [new Text(name)]);
+}
+
+/** An older checkbox is inline, at the start of a list item or of a line. */
+function rewriteCheckbox(checkbox: Element): void {
+  const isChecked = checkbox.attribs.checked === "true";
+  let line = getParentElement(checkbox);
+  while (line && !/^(div|p|li)$/.test(line.name)) line = getParentElement(line);
+  if (!line || "aria-checked" in line.attribs) {
+    return replaceChildren(checkbox, [new Text(isChecked ? "☑ " : "☐ ")]);
+  }
+  const parent = getParentElement(line);
+  const item = parent?.name === "li" ? parent : line;
+  item.name = "li";
+  item.attribs["aria-checked"] = String(isChecked);
+}
+
+function createTaskItem({ text, isDone }: EnmlTask): Element {
+  return new Element("li", { "aria-checked": String(isDone) }, [new Text(text)]);
+}
+
+function rewriteElement(element: Element, note: EnmlNote): void {
+  const style = parseStyle(element);
+  if (element.name === "en-media") {
+    rewriteMedia(element, note);
+  } else if (element.name === "en-todo") {
+    rewriteCheckbox(element);
+  } else if (element.name === "en-crypt") {
+    replaceChildren(element, [new Text("[Encrypted in Evernote]")]);
+  } else if (style.has("--en-checked")) {
+    element.attribs["aria-checked"] = String(style.get("--en-checked"));
+  } else if (style.has("--en-codeblock") || style.has("-en-codeblock")) {
+    const language = style.get("--en-codeblocklanguage") ?? style.get("--en-syntaxlanguage") ?? "";
+    element.name = "pre";
+    element.attribs = { class: `language-${language.replace(/ |^plaintext$/g, "")}` };
+  } else if (style.has("--en-task-group")) {
+    const tasks = note.tasks.filter(
+      ({ groupId }) => groupId.toLowerCase() === style.get("--en-id"),
+    );
+    element.attribs = {};
+    replaceChildren(element, tasks.map(createTaskItem));
+  }
+}
+
+export function parseEnml(note: EnmlNote, options: ReadOptions): Block[] {
+  const { children } = parseDocument(note.enml, { recognizeSelfClosing: true });
+  for (const element of DomUtils.findAll(() => true, children)) rewriteElement(element, note);
+  return readHtmlNodes(children, options).map(extractTaskFields);
+}

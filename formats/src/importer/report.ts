@@ -1,0 +1,41 @@
+import { listAssetReferences } from "@sheaf/core/assets";
+import type { DocumentContent } from "@sheaf/core/blocks";
+import { hasFormat } from "./file-kinds";
+import type { PageNode } from "./hierarchy";
+import type { ImportIssue, SourceName } from "./types";
+
+export interface ImportReport {
+  sources: SourceName[];
+  /** Includes `dailyNoteCount` and `databaseCount`. */
+  noteCount: number;
+  dailyNoteCount: number;
+  /** CSV files, each of which became a page of tables. */
+  databaseCount: number;
+  /** Directories and notebooks, each of which became an empty page. */
+  directoryCount: number;
+  imageCount: number;
+  fileCount: number;
+  issues: ImportIssue[];
+}
+
+export function createReport(
+  nodes: readonly PageNode[],
+  pages: readonly { content: DocumentContent }[],
+  issues: ImportIssue[],
+): ImportReport {
+  const notes = nodes.flatMap(({ note }) => note ?? []);
+  const references = pages.flatMap(({ content }) =>
+    listAssetReferences(content.blocks, content.page.cover),
+  );
+  const assetKinds = [...new Map(references.map(({ assetId, kind }) => [assetId, kind])).values()];
+  return {
+    sources: [...new Set(notes.map(({ source }) => source))],
+    noteCount: notes.length,
+    dailyNoteCount: nodes.filter(({ isDaily }) => isDaily).length,
+    databaseCount: notes.filter(({ path }) => hasFormat(path, "csv")).length,
+    directoryCount: nodes.length - notes.length,
+    imageCount: assetKinds.filter((kind) => kind === "image").length,
+    fileCount: assetKinds.filter((kind) => kind === "file").length,
+    issues,
+  };
+}

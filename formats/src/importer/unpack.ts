@@ -1,0 +1,99 @@
+// Turns what the user chose into one flat list of files, within the import limits.
+import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
+import { getDirectory, getExtension, joinPaths } from "../content/paths";
+import type { Checkpoint } from "../content/progress";
+import { ImportLimitError, toSkippedIssue } from "./errors";
+import { isAttachmentPath, isNotePath } from "./file-kinds";
+import { readBytes } from "./input-files";
+import type { ImportIssue, InputFile } from "./types";
+import { findZipDirectory, listZipRecords, readZipRange } from "./zip";
+
+const MAX_ARCHIVE_DEPTH = 3;
+/** A zip also has a record for each directory. */
+const MAX_ZIP_RECORDS = 3 * LIMITS.importFiles;
+const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
+const HIDDEN_DIRECTORY = /^(?:.*?\/)??\.\w[^/]*(?=\/)/;
+/** The parts of a large Notion export share one tree. */
+const ARCHIVE_PART = /part[-_ ]?\d+\.zip$/i;
+
+export interface UnpackedFiles {
+  files: InputFile[];
+  hiddenDirectories: string[];
+  issues: ImportIssue[];
+}
+
+/** Inflating can't seek, so an inner archive is inflated once, when its content is first read. */
+function cacheContent(file: InputFile): InputFile {
+  let content: Promise<Uint8Array> | undefined;
+  return {
+    ...file,
+    readRange: async (start, end) => (await (content ??= readBytes(file))).subarray(start, end),
+  };
+}
+
+/** A zip that lies among notes is an attachment. */
+function shouldUnpack(path: string, isAmongNotes: boolean): boolean {
+  const extension = getExtension(path);
+  if (isAttachmentPath(path)) return false;
+  if (extension === "zip") return !path.includes("/") || !isAmongNotes || ARCHIVE_PART.test(path);
+  return extension === "textpack" || extension === "bear2bk";
+}
+
+async function listArchive(archive: InputFile, isInner: boolean): Promise<InputFile[]> {
+  const directory = await findZipDirectory(archive);
+  if (directory.recordCount > MAX_ZIP_RECORDS)
+    throw new ImportLimitError(LIMIT_MESSAGES.importFiles);
+  const content = isInner ? cacheContent(archive) : archive;
+  const root = ARCHIVE_PART.test(archive.path) ? getDirectory(archive.path) : archive.path;
+  return (await listZipRecords(archive, directory)).map((record) => ({
+    path: joinPaths(root, joinPaths(record.name)).normalize("NFC"),
+    byteCount: record.byteCount,
+    readRange: (start, end) => readZipRange(content, record, start, end),
+  }));
+}
+
+/** Reads only archives' directories, so an import past the limits is refused before any content. */
+export async function unpackFiles(
+  inputs: readonly InputFile[],
+  checkpoint: Checkpoint,
+): Promise<UnpackedFiles> {
+  const files: InputFile[] = [];
+  const issues: ImportIssue[] = [];
+  const hiddenDirectories = new Set<string>();
+  let byteCount = 0;
+
+  async function addFiles(siblings: InputFile[], depth: number): Promise<void> {
+    const candidates = siblings.filter(({ path }) => !SYSTEM_FILE.test(path));
+    const hasNotes = candidates.some(({ path }) => isNotePath(path));
+    for (const [index, file] of candidates.entries()) {
+      const hiddenDirectory = HIDDEN_DIRECTORY.exec(file.path)?.[0];
+      if (hiddenDirectory) {
+        hiddenDirectories.add(hiddenDirectory);
+      } else if (byteCount + file.byteCount > LIMITS.importBytes) {
+        throw new ImportLimitError(LIMIT_MESSAGES.importBytes);
+      } else if (depth < MAX_ARCHIVE_DEPTH && shouldUnpack(file.path, hasNotes)) {
+        await checkpoint({
+          stage: "unpacking",
+          completedCount: index,
+          totalCount: candidates.length,
+        });
+        try {
+          await addFiles(await listArchive(file, depth > 0), depth + 1);
+        } catch (error) {
+          issues.push(toSkippedIssue(file.path, error));
+        }
+      } else {
+        files.push(file);
+        byteCount += file.byteCount;
+        if (files.length > LIMITS.importFiles)
+          throw new ImportLimitError(LIMIT_MESSAGES.importFiles);
+      }
+    }
+  }
+
+  await addFiles(
+    inputs.map((file) => ({ ...file, path: joinPaths(file.path).normalize("NFC") })),
+    0,
+  );
+  return { files, hiddenDirectories: [...hiddenDirectories], issues };
+}
