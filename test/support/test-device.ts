@@ -98,7 +98,8 @@ function assertOutboxesEmpty(devices) {
     );
     assert.deepEqual(
       device.query(
-        "select * from assets natural join asset_files where upload_state <> 'uploaded'",
+        `select * from assets where upload_state <> 'uploaded'
+          and (failure_count = 0 or asset_id in (select asset_id from asset_files))`,
       ),
       [],
     );

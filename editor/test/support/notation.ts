@@ -17,6 +17,7 @@ const PREFIXES = [
   ["quote:", "quote", {}],
   ["callout:", "callout", {}],
   ["code:", "code_block", {}],
+  ["image:", "image", {}],
   ["divider:", "divider", {}],
   ["page:", "page_link", {}],
   ["table:", "table", {}], // Cells are separated by "," and rows by ";".
