@@ -11,10 +11,15 @@ import { copyWasmFiles, getWorkerBuildOptions } from "./workers.mts";
 /** Addresses that the server answers itself. Every other navigation opens the app. */
 const SERVER_PATHS = /^\/(account|assets|auth|billing|dev|healthz|metrics|p|sync)([/?]|$)/;
 
-async function writeBuildNumber(buildNumber: number): Promise<void> {
+/** Metro puts what lazy bundles share in one script. `loadSharedChunk` loads it after sign-in. */
+const SHARED_CHUNK_SCRIPT = /<script src="([^"]+\/__common-[^"]+)" defer><\/script>/;
+
+async function rewriteIndexPage(buildNumber: number): Promise<void> {
   const indexPath = path.join(WEB_BUILD_DIRECTORY, "index.html");
-  const html = await readFile(indexPath, "utf8");
-  await writeFile(indexPath, html.replace(/(?<="build-number" content=")0/, String(buildNumber)));
+  const html = (await readFile(indexPath, "utf8"))
+    .replace(/(?<="build-number" content=")0/, String(buildNumber))
+    .replace(SHARED_CHUNK_SCRIPT, '<meta name="shared-chunk" content="$1" />');
+  await writeFile(indexPath, html);
 }
 
 async function writeServiceWorker(): Promise<void> {
@@ -42,7 +47,7 @@ await Promise.all([
   build({ ...getWorkerBuildOptions(WEB_BUILD_DIRECTORY, buildNumber), minify: true }),
   copyWasmFiles(WEB_BUILD_DIRECTORY),
   writeWebFonts(WEB_BUILD_DIRECTORY),
-  writeBuildNumber(buildNumber),
+  rewriteIndexPage(buildNumber),
 ]);
 await writeServiceWorker();
 checkSizeBudget(WEB_BUILD_DIRECTORY);

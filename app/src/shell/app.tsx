@@ -8,6 +8,7 @@ import {
 import { SignInScreen } from "../features/sign-in/sign-in-screen";
 import { subscribeToUpdate } from "../platform/app-update";
 import { cancelReminders } from "../platform/reminders";
+import { loadSharedChunk } from "../platform/shared-chunk";
 import { useActionToast } from "../ui/action-toast";
 import { useFontsReady } from "../ui/fonts";
 import { UiProvider } from "../ui/ui-provider";
@@ -43,7 +44,7 @@ export function App(): ReactNode {
   );
 }
 
-const importSignedInApp = () => import("./signed-in-app");
+const importSignedInApp = () => loadSharedChunk().then(() => import("./signed-in-app"));
 
 function LazySignedInApp(props: SessionProps): ReactNode {
   const { module, fallback } = useLazyModule(importSignedInApp);
