@@ -53,7 +53,7 @@ describe("output", () => {
     const storeWhiteboard = vi.fn(() => "files/board.svg");
     const markdown = serializeMarkdown([BOARD], { storeWhiteboard });
     expect(markdown).toBe("![Whiteboard: tram](files/board.svg)\n");
-    expect(storeWhiteboard.mock.calls).toEqual([[renderWhiteboardFile(BOARD.elements)]]);
+    expect(storeWhiteboard.mock.calls).toEqual([[renderWhiteboardFile(BOARD.elements), BOARD]]);
   });
 
   test("Markdown without a file keeps the words", () => {
