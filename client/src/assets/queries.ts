@@ -1,11 +1,13 @@
 import { formatAssetCover, type AssetAddress, type AssetVariant } from "@sheaf/core/assets";
-import { and, count, eq, max, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, isNotNull, max, not, or, sql, type SQL } from "drizzle-orm";
 import type { Database, Transaction } from "../database/store";
 import { assetFiles, assets, type AssetRow } from "./schema";
 
 export const isUnsent = sql`upload_state <> 'uploaded'`;
 
 export const isOnDevice = sql`exists (select 1 from asset_files where asset_id = assets.asset_id)`;
+
+const awaitsAnotherDevice = sql`(failure_count > 0 and not ${isOnDevice})`;
 
 export const isNamedByContent = sql`(
   exists (select 1 from blocks where document_id = assets.document_id
@@ -48,7 +50,7 @@ export async function listUploadQueues(
       attempts: max(assets.failureCount),
     })
     .from(assets)
-    .where(and(isUnsent, isOnDevice, sql`(due_at is not null or ${isNamedByContent})`))
+    .where(and(isUnsent, not(awaitsAnotherDevice), or(isNotNull(assets.dueAt), isNamedByContent)))
     .groupBy(assets.documentId);
   return queues.map(({ id, length, retryableCount, attempts }) => ({
     id,

@@ -1,6 +1,6 @@
-import AlignCenter from "@lucide/icons/icons/align-center-vertical";
-import AlignRight from "@lucide/icons/icons/align-end-vertical";
-import AlignLeft from "@lucide/icons/icons/align-start-vertical";
+import AlignCenter from "@lucide/icons/icons/text-align-center";
+import AlignRight from "@lucide/icons/icons/text-align-end";
+import AlignLeft from "@lucide/icons/icons/text-align-start";
 import Maximize from "@lucide/icons/icons/maximize-2";
 import ScanText from "@lucide/icons/icons/scan-text";
 import type { Node } from "prosemirror-model";

@@ -112,8 +112,8 @@ ${IMAGE_CONTROLS} { position: absolute; visibility: hidden; opacity: 0; transiti
   white-space: normal;
 }
 .upload-badge > svg { flex: none; width: 14px; height: 14px; }
-.upload-badge > span { padding-block: 4px; }
-.upload-badge progress { width: 56px; height: 4px; border: 0; border-radius: var(--radius-full); background: var(--line); overflow: hidden; appearance: none; }
+.upload-badge > span { flex: 1; padding-block: 4px; }
+.upload-badge progress { width: 56px; height: 4px; border: 0; border-radius: var(--radius-full); background: color-mix(in srgb, var(--ink) 16%, transparent); overflow: hidden; appearance: none; }
 .upload-badge progress::-webkit-progress-bar { background: none; }
 .upload-badge progress::-webkit-progress-value { background: var(--page-accent); }
 .upload-badge progress::-moz-progress-bar { background: var(--page-accent); }
@@ -132,6 +132,7 @@ ${IMAGE_CONTROLS} { position: absolute; visibility: hidden; opacity: 0; transiti
 
 .editor-scroller .file-card { flex-wrap: wrap; -webkit-user-select: none; user-select: none; }
 .file-controls { display: contents; }
-.page[data-layout="phone"] .file-card .upload-badge { order: 1; width: 100%; }
+.page[data-layout="phone"] .file-card .upload-badge[role="alert"] { order: 1; width: 100%; }
+.page[data-layout="phone"] .file-card .upload-badge:not([role="alert"]) > span { position: absolute; width: 1px; height: 1px; clip-path: inset(50%); overflow: hidden; }
 .file-download:disabled { animation: overlay-fade 0.6s infinite alternate; }
 @media print { ${IMAGE_CONTROLS}, .upload-badge, .file-download { display: none; } }`;

@@ -13,7 +13,7 @@ export const IMAGE_STYLES = `
 .block figcaption {
   padding-top: 8px;
   color: var(--ink2);
-  font: 400 var(--interface-type) var(--font-sans);
+  font: 400 0.85em/1.45 var(--font-sans);
 }
 .page-cover img { display: block; width: 100%; height: 100%; object-fit: cover; }`;
 

@@ -6,6 +6,8 @@ export interface IncomingFile {
   mediaType: string;
   byteCount: number;
   source: LocalFile;
+  /** Deletes `source`, where that is a temporary copy. */
+  dispose?(): void;
 }
 
 /** At this size and quality even a JPEG of pure noise fits the free plan's limit. */

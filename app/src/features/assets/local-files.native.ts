@@ -1,6 +1,6 @@
 import type { LocalFile } from "@sheaf/client";
 import type { PixelSize } from "@sheaf/core/assets";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { shareAsync } from "expo-sharing";
 
@@ -55,7 +55,8 @@ export function getUrlDisposer(_url: string): () => void {
 
 /** Opens the system's share sheet, which previews, saves or sends the file as `name`. */
 export async function saveFile(file: LocalFile, name: string): Promise<void> {
-  const directory = new Directory(Paths.cache, "shared-file");
+  // Beside the account's files, so that signing out erases it too.
+  const directory = new Directory(openFile(file).parentDirectory, "shared-file");
   if (directory.exists) directory.delete();
   directory.create();
   // A collaborator chose the name, so it must not be able to leave the directory.

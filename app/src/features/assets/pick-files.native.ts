@@ -11,8 +11,10 @@ import {
 import { PERMISSIONS, request, RESULTS } from "react-native-permissions";
 import { CAMERA_PHOTO, PermissionDeniedError, type IncomingFile } from "./incoming-file";
 
+/** `uri` names a copy in the app's cache, as the pickers return it. */
 function describeFile(uri: string, name: string, mediaType = ""): IncomingFile {
-  return { name, mediaType, byteCount: new File(uri).size, source: { uri } };
+  const copy = new File(uri);
+  return { name, mediaType, byteCount: copy.size, source: { uri }, dispose: () => copy.delete() };
 }
 
 function readPhotos({ errorCode, assets = [] }: ImagePickerResponse): IncomingFile[] {
@@ -59,8 +61,12 @@ export async function pickFiles(
   return (assets ?? []).map(({ uri, name, mimeType }) => describeFile(uri, name, mimeType));
 }
 
-export async function receiveFile({ url, ...file }: TransferredFile): Promise<IncomingFile> {
+export async function receiveFile({
+  url,
+  name,
+  mediaType,
+}: TransferredFile): Promise<IncomingFile> {
   const copy = new File(Paths.cache, createId());
   copy.write(url.slice(url.indexOf(",") + 1), { encoding: "base64" });
-  return { ...file, source: { uri: copy.uri } };
+  return describeFile(copy.uri, name, mediaType);
 }

@@ -46,6 +46,7 @@ export function useFileInsertion(): void {
     for (const file of await pendingFiles) {
       try {
         blocks.push(await storeFile(client, documentId, file));
+        file.dispose?.();
       } catch (error) {
         showErrorToast(`“${file.name}” wasn’t added. ${getErrorMessage(error)}`);
       }
@@ -64,6 +65,7 @@ export function useFileInsertion(): void {
     if (!file) return null;
     if (!IMAGE_MEDIA_TYPES.includes(file.mediaType)) throw new Error(UNREADABLE_IMAGE_MESSAGE);
     const { props } = await storeFile(client, documentId, file);
+    file.dispose?.();
     return formatAssetCover(String(props.assetId));
   });
 }

@@ -6,7 +6,8 @@ import { getCoverSvg } from "../../covers";
 import { getIconSvg } from "../../icons";
 import { renderElement, renderStartTag, renderTextElement } from "./markup";
 
-export const UNAVAILABLE_IMAGE_LABEL = "Unavailable image";
+/** Stands in for an image that doesn't resolve and has no text. */
+export const UNAVAILABLE_IMAGE_LABEL = "Image";
 
 export function resolveBlockAsset({ type, props }: Block, options: WriteOptions): string | null {
   const kind = type === "image" ? "image" : "file";
