@@ -44,7 +44,8 @@ export async function waitUntilSynced(page: Page) {
   await expect(page.getByRole("button", { name: /^Sync status: Synced/ })).toBeVisible();
 }
 
-/** Waits until the service worker has cached the app, so that it can load offline. */
+/** Lets the service worker cache the app and waits for it, so that it can load offline. */
 export async function waitUntilCached(page: Page) {
+  await page.evaluate(() => dispatchEvent(new Event("test.cacheApp")));
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
 }

@@ -20,6 +20,15 @@ function storeSessionOnce(session) {
   localStorage.setItem("sheaf.session", JSON.stringify(session));
 }
 
+/** Caching the app takes 40 % of a short test's CPU time, so it waits for `waitUntilCached`. */
+function deferServiceWorker() {
+  if (window.origin === "null" || !navigator.serviceWorker || navigator.serviceWorker.controller)
+    return;
+  const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+  const request = new Promise((resolve) => addEventListener("test.cacheApp", resolve));
+  navigator.serviceWorker.register = (...parameters) => request.then(() => register(...parameters));
+}
+
 export const test = base.extend<Fixtures>({
   createAccount: ({ baseURL }, use) => use((displayName) => Account.create(baseURL, displayName)),
 
@@ -36,6 +45,7 @@ export const test = base.extend<Fixtures>({
         proxy: { server: proxy.url, bypass: "<-loopback>" },
         ...options,
       });
+      await context.addInitScript(deferServiceWorker);
       if (account) {
         await context.addInitScript(
           storeSessionOnce,
