@@ -6,7 +6,7 @@ export const COLLABORATION_STYLES = `
 .commented-block { border-radius: var(--radius-small); outline: 3px solid var(--mark); }
 .commented-block.active-thread { outline: 2px solid var(--gold); }
 
-.presence-selection { background: color-mix(in srgb, var(--presence-color) 22%, transparent); }
+.presence-selection { background-image: linear-gradient(color-mix(in srgb, var(--presence-color) 22%, transparent) 0 0); }
 .presence-layer { position: absolute; inset: 0 0 auto; z-index: 1; pointer-events: none; -webkit-user-select: none; user-select: none; }
 .presence-caret { position: absolute; width: 2px; }
 .presence-caret > span {

@@ -6,7 +6,7 @@ import {
   type Block,
   type DocumentContent,
 } from "@sheaf/core/blocks";
-import { openDocumentModel, projectDocument, readContent } from "@sheaf/core/model";
+import { findLinkedDocumentIds, openDocumentModel, readContent } from "@sheaf/core/model";
 import { getPublicPath } from "@sheaf/core/protocol";
 import { renderPageHtml } from "@sheaf/formats/html";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
@@ -114,9 +114,8 @@ export class PublicPageRenderer {
       .where("documentId", "=", documentId)
       .unionAll(queries.selectFrom("updates").select("data").where("documentId", "=", documentId))
       .execute();
-    const model = openDocumentModel(rows.map(({ data }) => data));
-    const linkedIds = new Set(projectDocument(model).rows.flatMap((row) => row.linkedDocumentIds));
-    return { content: readContent(model), linkedIds };
+    const content = readContent(openDocumentModel(rows.map(({ data }) => data)));
+    return { content, linkedIds: new Set(content.blocks.flatMap(findLinkedDocumentIds)) };
   }
 
   /** The children and link targets of `page` that its token opens too. */

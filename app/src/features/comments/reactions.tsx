@@ -108,6 +108,7 @@ export function Reactions({ comment, people }: { comment: Comment; people: Menti
         icon={SmilePlus}
         label={PICKER_TITLE}
         aria-haspopup="dialog"
+        style={comment.reactions.length === 0 && styles.soleButton}
         onPress={(event) => runCommand(() => pickReaction(getAnchor(event)))}
       />
     </View>
@@ -136,6 +137,7 @@ const useStyles = createStyles(({ colors, sizes, isPhone }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.fill,
   },
+  soleButton: { marginLeft: isPhone ? -SPACE[12] : -SPACE[4] },
   ownChip: { backgroundColor: colors.accentSoft },
   grid: { flexDirection: "row", flexWrap: "wrap", padding: isPhone ? 0 : SPACE[6] },
   choice: {

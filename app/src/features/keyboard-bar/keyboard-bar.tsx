@@ -22,13 +22,15 @@ const MAIN_ACTION_IDS = [
   "redo",
   "blockMenu",
 ];
+/** For selected text, "Comment" takes the room of the checklist button. */
+const SELECTION_ACTION_IDS = MAIN_ACTION_IDS.map((id) => (id === "checklist" ? "comment" : id));
 /** These take no room until they apply. */
 const OPTIONAL_ACTION_IDS = ["outdent", "redo"];
 
 function listMainActions(actions: EditorAction[], hasSelection: boolean): EditorAction[] {
-  const mainActions = MAIN_ACTION_IDS.flatMap(
-    (id) => actions.find((action) => action.id === id) ?? [],
-  ).filter(({ id, isEnabled }) => isEnabled || !OPTIONAL_ACTION_IDS.includes(id));
+  const mainActions = (hasSelection ? SELECTION_ACTION_IDS : MAIN_ACTION_IDS)
+    .flatMap((id) => actions.find((action) => action.id === id) ?? [])
+    .filter(({ id, isEnabled }) => isEnabled || !OPTIONAL_ACTION_IDS.includes(id));
   // At a caret, an optional button takes the room of the link button, which "Style" also has.
   const isCrowded = !hasSelection && mainActions.some(({ id }) => OPTIONAL_ACTION_IDS.includes(id));
   return isCrowded ? mainActions.filter(({ id }) => id !== "link") : mainActions;

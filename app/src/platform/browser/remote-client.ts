@@ -87,6 +87,7 @@ export class RemoteClient {
   }
 
   private emitEvent(event: ClientEvent): void {
-    for (const listener of this.listeners) listener(event);
+    // A copy: a listener that subscribes again on this event would receive it without end.
+    for (const listener of [...this.listeners]) listener(event);
   }
 }
