@@ -7,7 +7,6 @@ import { applyDraftEdit, findLatestDraft } from "../daily/drafts";
 import { findDocumentRow } from "../documents/queries";
 import { captureBeforeEdit } from "../history/capture";
 import type { VersionRecorder } from "../history/version-recorder";
-import { BackgroundJob } from "../scheduler";
 import { recoverOrphanedEdit } from "../sync/recovery";
 import type { SyncEngine } from "../sync/sync-engine";
 import { changesTasks } from "../tasks/changes";
@@ -16,8 +15,8 @@ import { changesAppearance, writeProjection } from "./projection";
 import type { Projector } from "./projector";
 import { enqueueUpdate, readDocumentModel, readStoredContent, updateDocumentRow } from "./storage";
 
-/** Task lists can be long, so typing in a task reruns their queries only this often. */
-const TASK_ANNOUNCEMENT_DELAY_MS = 250;
+/** Task lists can be long, so typing in a task reruns their queries only after this pause. */
+const TASK_ANNOUNCEMENT_DELAY_MS = 400;
 
 export type OpenResult =
   | { status: "ready"; updates: Uint8Array[]; isEditable: boolean; generation: string }
@@ -41,7 +40,7 @@ export class ContentService {
   readonly #sync: SyncEngine;
   readonly #projector: Projector;
   readonly #recorder: VersionRecorder;
-  readonly #taskAnnouncement: BackgroundJob;
+  #cancelTaskAnnouncement: (() => void) | null = null;
   readonly #documentIdsBySession = new Map<string, string>();
 
   constructor(
@@ -54,9 +53,6 @@ export class ContentService {
     this.#sync = sync;
     this.#projector = projector;
     this.#recorder = recorder;
-    this.#taskAnnouncement = new BackgroundJob(context.scheduler, () =>
-      context.store.write((tx) => tx.markChanged("tasks")),
-    );
   }
 
   /**
@@ -118,7 +114,7 @@ export class ContentService {
       if (projection && updates.length > 0) enqueueCopiedAssets(tx, documentId, projection);
       if (projection) writeProjection(tx, documentId, projection);
       if (projection && (await changesTasks(tx.db, documentId, projection)))
-        this.#taskAnnouncement.requestAfter(TASK_ANNOUNCEMENT_DELAY_MS);
+        this.#announceTasksAfterPause();
       // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
       updateDocumentRow(tx, documentId, {
         isProjectionStale: true,
@@ -151,6 +147,15 @@ export class ContentService {
 
   async read(documentId: string): Promise<DocumentContent> {
     return readDocumentModel(this.#context.store.db, documentId, readContent);
+  }
+
+  #announceTasksAfterPause(): void {
+    const { store, scheduler } = this.#context;
+    this.#cancelTaskAnnouncement?.();
+    this.#cancelTaskAnnouncement = scheduler.setTimeout(
+      () => store.emit({ type: "changed", topics: ["tasks"] }),
+      TASK_ANNOUNCEMENT_DELAY_MS,
+    );
   }
 
   #isOpen(documentId: string): boolean {

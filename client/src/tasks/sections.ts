@@ -16,7 +16,7 @@ import {
 import { tasks } from "./schema";
 
 const SECTION_ORDER: TaskSectionName[] = ["overdue", "today", "upcoming", "undated", "done"];
-const DEFAULT_ROW_LIMIT = 20;
+const DEFAULT_ROW_LIMIT = 10;
 
 export interface TaskQuery extends TaskFilter {
   /** The most rows of each section. "undated" counts pages. */

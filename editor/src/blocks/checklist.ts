@@ -8,6 +8,7 @@ import {
   type BlockEntry,
 } from "../document/block-queries";
 import { replaceBlocks } from "../document/patch";
+import { createTaskArrowKeys } from "../tasks/arrow-keys";
 import { TaskChipsView } from "../tasks/chips-view";
 import { tickTask } from "../tasks/commands";
 import { createBlockView } from "./block-view";
@@ -102,4 +103,5 @@ export const checklist: BlockDefinition = {
     })),
   ],
   createView,
+  createPlugins: () => [createTaskArrowKeys()],
 };
