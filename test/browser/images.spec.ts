@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { getBody, openDocument, waitUntilCached } from "./support/app";
+import { getBody, openDocument, waitUntilCached, waitUntilSynced } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 /** Stored sideways, as cameras do, so it shows as 300 by 200. */
@@ -150,4 +150,16 @@ test("an image cover shows on the page and in Home's miniature", async ({ page, 
 
   await page.goto("/");
   await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty("naturalWidth", 300);
+});
+
+test("a refused upload says why, and Retry sends it", async ({ page, account, context }) => {
+  await openDocument(page, await account.createDocument("Lisbon"));
+  const json = { code: "too_large", message: "A file can be at most 5 MB on the free plan" };
+  await context.route(/\/assets\?/, (route) => route.fulfill({ status: 413, json }), { times: 1 });
+  await chooseFiles(page, "Image", [await createPhoto()]);
+  await expect(getBody(page).getByRole("alert")).toContainText(json.message);
+
+  await page.getByRole("button", { name: "Retry upload" }).click();
+  await waitUntilSynced(page);
+  await expect(getBody(page).getByRole("alert")).toBeHidden();
 });

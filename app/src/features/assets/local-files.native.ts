@@ -49,9 +49,7 @@ export async function createEditorImageUrl(file: LocalFile): Promise<string> {
 }
 
 /** File and data URLs hold nothing that has to be freed. */
-export function getUrlDisposer(_url: string): () => void {
-  return () => undefined;
-}
+export const getUrlDisposer: (url: string) => () => void = () => () => undefined;
 
 /** Opens the system's share sheet, which previews, saves or sends the file as `name`. */
 export async function saveFile(file: LocalFile, name: string): Promise<void> {
