@@ -1,7 +1,9 @@
+import { GapCursor } from "prosemirror-gapcursor";
 import {
   NodeSelection,
   Plugin,
   PluginKey,
+  Selection,
   type Command,
   type EditorState,
 } from "prosemirror-state";
@@ -44,6 +46,7 @@ export class CanvasLauncher {
     if (!dialog) return;
     this.#dialog = null;
     dialog.destroy();
+    if (!this.#isDestroyed) this.#deselectBlock();
     this.#context.send({ type: "whiteboardToggled", isOpen: false });
     this.#deferredCallbacks.forEach((callback) => callback());
     this.#deferredCallbacks.clear();
@@ -63,6 +66,15 @@ export class CanvasLauncher {
     this.#isDestroyed = true;
     this.#deferredCallbacks.clear();
     this.closeCanvas();
+  }
+
+  /** Opening the block selected it, and the next typed character would replace it. */
+  #deselectBlock(): void {
+    const { state, dispatch } = this.#context.binding;
+    if (!findSelectedBoardId(state)) return;
+    const { $from, $to } = state.selection;
+    const caret = Selection.findFrom($to, 1, true) ?? Selection.findFrom($from, -1, true);
+    dispatch(state.tr.setSelection(caret ?? new GapCursor($to)));
   }
 }
 

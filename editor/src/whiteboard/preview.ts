@@ -10,7 +10,7 @@ import { buildIconSvg } from "../overlays/icon";
 import { createButton, createElement } from "../session/elements";
 import { getLauncher } from "./launcher";
 import { Scene } from "./scene";
-import { SceneRenderer } from "./scene-renderer";
+import { SceneRenderer, setAttributes } from "./scene-renderer";
 
 /** A live picture of one whiteboard, fitted into `frame`. */
 class Preview {
@@ -49,8 +49,7 @@ class Preview {
     const { svg } = this.#renderer;
     const attributes = frameDrawing(this.#scene.measureContent());
     // Setting even an equal viewBox lays out every element again.
-    if (attributes.viewBox === svg.getAttribute("viewBox")) return;
-    for (const [name, value] of Object.entries(attributes)) svg.setAttribute(name, String(value));
+    if (attributes.viewBox !== svg.getAttribute("viewBox")) setAttributes(svg, attributes);
   };
 }
 

@@ -1,18 +1,24 @@
 import { compareOrder } from "@sheaf/core/model";
 import { findPartitionIndex } from "@sheaf/core/sequences";
-import type { WhiteboardElement } from "@sheaf/core/whiteboard";
+import type { Point, WhiteboardElement } from "@sheaf/core/whiteboard";
 import { formatPoint, renderElementContent, SVG_NAMESPACE } from "@sheaf/formats/whiteboard";
+import { containsBounds, expandBounds, uniteBounds, type Bounds } from "@sheaf/formats/whiteboard";
+import { subtractPoints } from "./canvas/camera";
 import type { Scene, SceneItem } from "./scene";
+
+/** Room for outlines, arrowheads and text whose width the layout underestimates. */
+const INK_MARGIN = 100;
+const BACKDROP_GROWTH = 500;
 
 interface DrawnItem {
   item: SceneItem;
   group: SVGGElement;
+  /** Where the item was when the group's content was rendered. */
+  origin: Point;
 }
 
-function createDrawingElement(): SVGSVGElement {
-  const svg = document.createElementNS(SVG_NAMESPACE, "svg");
-  svg.classList.add("whiteboard-drawing");
-  return svg;
+export function setAttributes(element: Element, attributes: object): void {
+  for (const [name, value] of Object.entries(attributes)) element.setAttribute(name, String(value));
 }
 
 /** Each stored change gives an element a new `size` object, and a draft that moves it doesn't. */
@@ -22,16 +28,23 @@ function isOnlyMoved(before: WhiteboardElement, after: WhiteboardElement): boole
 
 /** Keeps one SVG group for each item, in order, and touches only those that change. */
 export class SceneRenderer {
-  readonly svg = createDrawingElement();
+  readonly svg = document.createElementNS(SVG_NAMESPACE, "svg");
+  /**
+   * Under any blocking touch or wheel listener, Chromium merges all shapes' rectangles into a region
+   * in each frame. An invisible first shape that covers the others keeps that region trivial.
+   */
+  readonly #backdrop = this.svg.appendChild(document.createElementNS(SVG_NAMESPACE, "rect"));
+  #backdropBounds: Bounds | null = null;
   readonly #drawnById = new Map<string, DrawnItem>();
   readonly #drawnInOrder: DrawnItem[] = [];
 
-  drawChanges(scene: Scene): void {
-    for (const id of scene.takeChangedIds()) this.drawItem(id, scene.findItem(id));
+  constructor() {
+    this.svg.classList.add("whiteboard-drawing");
+    this.#backdrop.setAttribute("fill", "none");
   }
 
-  findGroup(id: string): SVGGElement | null {
-    return this.#drawnById.get(id)?.group ?? null;
+  drawChanges(scene: Scene): void {
+    for (const id of scene.takeChangedIds()) this.drawItem(id, scene.findItem(id));
   }
 
   /** A null `item` removes the group. */
@@ -42,13 +55,26 @@ export class SceneRenderer {
     if (!item) return;
     const drawn = isInOrder ? previous : this.#insertGroup(item);
     const { group } = drawn;
-    if (!isInOrder || !isOnlyMoved(drawn.item.element, item.element)) {
+    if (isInOrder && item.isDrafted && isOnlyMoved(drawn.item.element, item.element)) {
+      const offset = subtractPoints(item.bounds, drawn.origin);
+      group.setAttribute("transform", `translate(${formatPoint(offset)})`);
+    } else {
       group.innerHTML = renderElementContent(item.element);
       group.dataset.elementColor = item.element.color;
+      group.removeAttribute("transform");
+      drawn.origin = item.bounds;
     }
-    group.setAttribute("transform", `translate(${formatPoint(item.bounds)})`);
     group.toggleAttribute("data-erased", item.isErased);
     drawn.item = item;
+    this.#extendBackdrop(expandBounds(item.bounds, INK_MARGIN));
+  }
+
+  #extendBackdrop(bounds: Bounds): void {
+    const current = this.#backdropBounds;
+    if (current && containsBounds(current, bounds)) return;
+    const added = expandBounds(bounds, BACKDROP_GROWTH);
+    this.#backdropBounds = uniteBounds([current ?? added, added])!;
+    setAttributes(this.#backdrop, this.#backdropBounds);
   }
 
   #findIndex(item: SceneItem): number {
@@ -56,7 +82,11 @@ export class SceneRenderer {
   }
 
   #insertGroup(item: SceneItem): DrawnItem {
-    const drawn = { item, group: document.createElementNS(SVG_NAMESPACE, "g") };
+    const drawn = {
+      item,
+      origin: item.bounds,
+      group: document.createElementNS(SVG_NAMESPACE, "g"),
+    };
     const index = this.#findIndex(item);
     this.svg.insertBefore(drawn.group, this.#drawnInOrder[index]?.group ?? null);
     this.#drawnInOrder.splice(index, 0, drawn);
@@ -68,5 +98,6 @@ export class SceneRenderer {
     group.remove();
     this.#drawnInOrder.splice(this.#findIndex(item), 1);
     this.#drawnById.delete(item.id);
+    if (this.#drawnById.size === 0) this.#backdropBounds = null;
   }
 }

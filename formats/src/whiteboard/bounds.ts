@@ -30,6 +30,23 @@ export function getCenter({ x, y, width, height }: Bounds): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+export function containsPoint({ x, y, width, height }: Bounds, point: Point): boolean {
+  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
+}
+
+export function areOverlapping(left: Bounds, right: Bounds): boolean {
+  return (
+    left.x <= right.x + right.width &&
+    right.x <= left.x + left.width &&
+    left.y <= right.y + right.height &&
+    right.y <= left.y + left.height
+  );
+}
+
+export function containsBounds(outer: Bounds, { x, y, width, height }: Bounds): boolean {
+  return containsPoint(outer, { x, y }) && containsPoint(outer, { x: x + width, y: y + height });
+}
+
 /** An arrow must have been through `resolveArrow`. */
 export function measureElement(element: WhiteboardElement): Bounds {
   if (element.kind === "arrow") return enclosePoints([element.start, element.end]);

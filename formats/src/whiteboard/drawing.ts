@@ -47,11 +47,9 @@ function renderSvg(
   renderContent: (element: WhiteboardElement) => string,
   attributes: Attributes,
 ): string {
-  const groups = elements.map((element) => {
-    const transform = `translate(${formatPoint(measureElement(element))})`;
-    const groupAttributes = { transform, "data-element-color": element.color };
-    return renderElement("g", groupAttributes, renderContent(element));
-  });
+  const groups = elements.map((element) =>
+    renderElement("g", { "data-element-color": element.color }, renderContent(element)),
+  );
   return renderElement(
     "svg",
     { xmlns: SVG_NAMESPACE, "font-family": FONT_FAMILY, ...frameDrawing(bounds), ...attributes },

@@ -4,7 +4,6 @@ import { isBoxElement } from "@sheaf/core/whiteboard";
 import type { ArrowElement, BoxElement, Point } from "@sheaf/core/whiteboard";
 import type { StrokeElement, WhiteboardElement } from "@sheaf/core/whiteboard";
 import { type Attributes, renderElement, renderTextElement } from "../html/writer/markup";
-import { enclosePoints } from "./bounds";
 import { layOutBox } from "./box-layout";
 import { getLightColors } from "./palette";
 import { traceStrokeOutline } from "./strokes";
@@ -12,7 +11,8 @@ import { traceStrokeOutline } from "./strokes";
 const LINE_WIDTH = 2;
 const SHAPE_FILL_OPACITY = 0.55;
 const STICKY_RADIUS = 4;
-const STICKY_SHADOW = { y: 3, fill: "#000000", "fill-opacity": 0.1 };
+const STICKY_SHADOW = { fill: "#000000", "fill-opacity": 0.1 };
+const STICKY_SHADOW_OFFSET = 3;
 const ARROWHEAD_LENGTH = 12;
 const ARROWHEAD_ANGLE = Math.PI / 6;
 /** From the middle of a line of Inter down to its baseline, as a fraction of the font size. */
@@ -41,10 +41,7 @@ function renderStroke(stroke: StrokeElement): string {
   });
 }
 
-function renderArrow({ color, start, end }: ArrowElement): string {
-  const origin = enclosePoints([start, end]);
-  const tail = { x: start.x - origin.x, y: start.y - origin.y };
-  const tip = { x: end.x - origin.x, y: end.y - origin.y };
+function renderArrow({ color, start: tail, end: tip }: ArrowElement): string {
   const direction = Math.atan2(tip.y - tail.y, tip.x - tail.x);
   const [leftBarb, rightBarb] = [-ARROWHEAD_ANGLE, ARROWHEAD_ANGLE].map((angle) =>
     formatPoint({
@@ -66,12 +63,18 @@ function renderArrow({ color, start, end }: ArrowElement): string {
 function renderBoxShape(box: BoxElement): string {
   if (box.kind === "text") return "";
   const layout = layOutBox(box);
+  const x = roundCoordinate(box.position.x);
+  const y = roundCoordinate(box.position.y);
   const width = roundCoordinate(layout.width);
   const height = roundCoordinate(layout.height);
   const { line, fill } = getLightColors(box.color);
   if (box.kind === "sticky") {
-    const outline = { width, height, rx: STICKY_RADIUS };
-    const shadow = renderElement("rect", { ...outline, ...STICKY_SHADOW });
+    const outline = { x, y, width, height, rx: STICKY_RADIUS };
+    const shadow = renderElement("rect", {
+      ...outline,
+      ...STICKY_SHADOW,
+      y: y + STICKY_SHADOW_OFFSET,
+    });
     return shadow + renderElement("rect", { ...outline, class: "element-fill", fill });
   }
   const paint: Attributes = {
@@ -83,8 +86,8 @@ function renderBoxShape(box: BoxElement): string {
   };
   const [rx, ry] = [width / 2, height / 2];
   return box.kind === "ellipse"
-    ? renderElement("ellipse", { ...paint, cx: rx, cy: ry, rx, ry })
-    : renderElement("rect", { ...paint, width, height, rx: RADIUS.card });
+    ? renderElement("ellipse", { ...paint, cx: x + rx, cy: y + ry, rx, ry })
+    : renderElement("rect", { ...paint, x, y, width, height, rx: RADIUS.card });
 }
 
 /** Free text has the element's colour. A shape's text is ink, which is readable on every fill. */
@@ -99,11 +102,13 @@ function renderBoxText(box: BoxElement): string {
   const attributes: Attributes = {
     ...getTextPaint(box),
     "font-size": roundCoordinate(fontSize),
-    ...(align === "center" && { "text-anchor": "middle", x: roundCoordinate(width / 2) }),
+    ...(align === "center" && { "text-anchor": "middle" }),
+    x: roundCoordinate(box.position.x + (align === "center" ? width / 2 : 0)),
     "xml:space": "preserve",
   };
+  const firstBaseline = box.position.y + textTop + lineHeight / 2 + BASELINE_OFFSET * fontSize;
   const elements = lines.map((line, index) => {
-    const y = roundCoordinate(textTop + (index + 0.5) * lineHeight + BASELINE_OFFSET * fontSize);
+    const y = roundCoordinate(firstBaseline + index * lineHeight);
     return line && renderTextElement("text", { ...attributes, y }, line);
   });
   return elements.join("");
@@ -115,7 +120,7 @@ export function renderElementShape(element: WhiteboardElement): string {
   return element.kind === "stroke" ? renderStroke(element) : renderBoxShape(element);
 }
 
-/** Relative to the top left of the element's bounds, so that moving it changes only a transform. */
+/** In board coordinates: a transform on each element would cost Chromium time in every frame. */
 export function renderElementContent(element: WhiteboardElement): string {
   return renderElementShape(element) + (isBoxElement(element) ? renderBoxText(element) : "");
 }

@@ -31,16 +31,15 @@ export function encodeStroke(points: readonly PenPoint[]): StrokeGeometry {
   return { position: { x: bounds.x, y: bounds.y }, size, samples };
 }
 
-/** The points are relative to the stroke's position. */
-export function decodeStroke({ size, samples }: StrokeGeometry): PenPoint[] {
+export function decodeStroke({ position, size, samples }: StrokeGeometry): PenPoint[] {
   return Array.from({ length: samples.length / 3 }, (_value, index) => ({
-    x: (samples[3 * index]! / SAMPLE_SCALE) * size.width,
-    y: (samples[3 * index + 1]! / SAMPLE_SCALE) * size.height,
+    x: position.x + (samples[3 * index]! / SAMPLE_SCALE) * size.width,
+    y: position.y + (samples[3 * index + 1]! / SAMPLE_SCALE) * size.height,
     pressure: samples[3 * index + 2]! / SAMPLE_SCALE,
   }));
 }
 
-/** The polygon that the pen's ink covers, relative to the stroke's position. */
+/** The polygon that the pen's ink covers. */
 export function traceStrokeOutline(stroke: StrokeGeometry): Point[] {
   return getStroke(decodeStroke(stroke), PEN_OPTIONS).map(([x, y]) => ({ x, y }));
 }

@@ -1,24 +1,11 @@
 import { compareOrder } from "@sheaf/core/model";
 import type { Point } from "@sheaf/core/whiteboard";
 import { decodeStroke, enclosePoints, expandBounds } from "@sheaf/formats/whiteboard";
-import { getCenter, type Bounds } from "@sheaf/formats/whiteboard";
+import { areOverlapping, containsPoint, getCenter, type Bounds } from "@sheaf/formats/whiteboard";
 import type { SceneItem } from "../scene";
-import { addPoints, subtractPoints } from "./camera";
+import { subtractPoints } from "./camera";
 
 type Segment = [from: Point, to: Point];
-
-export function containsPoint({ x, y, width, height }: Bounds, point: Point): boolean {
-  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
-}
-
-export function areOverlapping(left: Bounds, right: Bounds): boolean {
-  return (
-    left.x <= right.x + right.width &&
-    right.x <= left.x + left.width &&
-    left.y <= right.y + right.height &&
-    right.y <= left.y + left.height
-  );
-}
 
 function getSegmentDistance([from, to]: Segment, point: Point): number {
   const line = subtractPoints(to, from);
@@ -32,7 +19,7 @@ function getSegmentDistance([from, to]: Segment, point: Point): number {
 function listSegments({ element }: SceneItem): Segment[] | null {
   if (element.kind === "arrow") return [[element.start, element.end]];
   if (element.kind !== "stroke") return null;
-  const points = decodeStroke(element).map((point) => addPoints(point, element.position));
+  const points = decodeStroke(element);
   return points.map((point, index) => [points[index - 1] ?? point, point]);
 }
 

@@ -1,5 +1,11 @@
 import { isBoxElement, type BoxElement } from "@sheaf/core/whiteboard";
+import { getCenter, layOutBox, measureElement } from "@sheaf/formats/whiteboard";
+import { toScreenPoint, zoomCamera, type Camera } from "./camera";
 import type { Canvas } from "./canvas";
+
+/** In screen pixels. */
+const MIN_READABLE_FONT_SIZE = 10;
+const TYPING_FONT_SIZE = 16;
 
 /** Null unless the selection is exactly one element that can hold text. */
 export function findSelectedBox({ state, scene }: Canvas): BoxElement | null {
@@ -8,11 +14,18 @@ export function findSelectedBox({ state, scene }: Canvas): BoxElement | null {
   return element && isBoxElement(element) ? element : null;
 }
 
+function zoomToReadableText(camera: Camera, box: BoxElement): Camera {
+  const { fontSize } = layOutBox(box);
+  if (fontSize * camera.zoom >= MIN_READABLE_FONT_SIZE) return camera;
+  const screenCenter = toScreenPoint(camera, getCenter(measureElement(box)));
+  return zoomCamera(camera, screenCenter, TYPING_FONT_SIZE / fontSize);
+}
+
 /** `box` need not be stored yet: free text is stored with its first character. */
 export function startTextEditing(canvas: Canvas, box: BoxElement): void {
   canvas.history.closeStep();
   canvas.selectElements([box.id]);
-  canvas.setState({ editedBox: box });
+  canvas.setState({ editedBox: box, camera: zoomToReadableText(canvas.state.camera, box) });
 }
 
 export function editSelectedText(canvas: Canvas): void {

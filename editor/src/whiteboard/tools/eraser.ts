@@ -1,9 +1,9 @@
 import type { Point } from "@sheaf/core/whiteboard";
-import { enclosePoints, expandBounds } from "@sheaf/formats/whiteboard";
+import { areOverlapping, enclosePoints, expandBounds } from "@sheaf/formats/whiteboard";
 import { getDistance } from "../../drag/pointer-drag";
 import type { Canvas } from "../canvas/canvas";
 import { writeChanges } from "../canvas/edits";
-import { areOverlapping, findItemAt, isItemAt } from "../canvas/hit-testing";
+import { findItemAt, isItemAt } from "../canvas/hit-testing";
 import type { SceneItem } from "../scene";
 import { createDraftGesture, createPressGesture, type Gesture, type PointerInput } from "./gesture";
 

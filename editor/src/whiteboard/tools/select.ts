@@ -1,10 +1,10 @@
 // A press on a handle resizes, on an element moves, and on the empty board draws a marquee.
-import { enclosePoints, getCenter, uniteBounds } from "@sheaf/formats/whiteboard";
+import { containsPoint, enclosePoints, getCenter, uniteBounds } from "@sheaf/formats/whiteboard";
 import { getDistance } from "../../drag/pointer-drag";
 import { subtractPoints } from "../canvas/camera";
 import type { Canvas } from "../canvas/canvas";
 import { listSelectedElements } from "../canvas/edits";
-import { containsPoint, findItemAt, isItemInArea } from "../canvas/hit-testing";
+import { findItemAt, isItemInArea } from "../canvas/hit-testing";
 import { editSelectedText } from "../canvas/text-editing";
 import { moveElements } from "../canvas/transforms";
 import { createDraftGesture, createPressGesture, type Gesture, type PointerInput } from "./gesture";

@@ -1,6 +1,6 @@
 // The entry point of the code that loads on demand.
 import { memo } from "react";
-import { createRoot, type Root } from "react-dom/client";
+import { createRoot } from "react-dom/client";
 import { presenceKey } from "../../collaboration/presence-plugin";
 import type { EditorContext } from "../../context";
 import { createElement } from "../../session/elements";
@@ -30,7 +30,8 @@ export class CanvasDialog {
   readonly #cursorReporter: CursorReporter;
   /** The class "page" gives it the theme's variables. */
   readonly #dialog = createElement("dialog", "page canvas-dialog");
-  readonly #reactRoot: Root;
+  readonly #controls = createElement("div", "overlay-layer");
+  readonly #reactRoot = createRoot(this.#controls);
   readonly #listeners = new AbortController();
 
   constructor(context: EditorContext, boardId: string, onClose: () => void) {
@@ -39,13 +40,11 @@ export class CanvasDialog {
     this.#canvas = new Canvas(context.binding, boardId, context.isEditable);
     this.#surface = new Surface(this.#canvas);
     this.#cursorReporter = new CursorReporter(context, boardId);
-    const controls = createElement("div", "overlay-layer");
-    this.#reactRoot = createRoot(controls);
 
     const dialog = this.#dialog;
     dialog.setAttribute("aria-label", "Whiteboard");
     dialog.setAttribute("aria-modal", "true");
-    dialog.append(createElement("style", "", CANVAS_STYLES), this.#surface.element, controls);
+    dialog.append(createElement("style", "", CANVAS_STYLES), this.#surface.element, this.#controls);
     document.body.append(dialog);
     this.#render();
     dialog.showModal();
@@ -79,8 +78,8 @@ export class CanvasDialog {
     const { signal } = this.#listeners;
     addCanvasListeners({
       canvas: this.#canvas,
-      dialog: this.#dialog,
-      surface: this.#surface.element,
+      controls: this.#controls,
+      surface: this.#surface.pointerTarget,
       signal,
       onPointerMove: (point) => this.#cursorReporter.reportPoint(point),
       onClose: this.#onClose,

@@ -12,7 +12,7 @@ import { stopTextEditing } from "../canvas/text-editing";
 
 export interface ListenerOptions {
   canvas: Canvas;
-  dialog: HTMLDialogElement;
+  controls: HTMLElement;
   surface: HTMLElement;
   signal: AbortSignal;
   onPointerMove(boardPoint: Point): void;
@@ -134,14 +134,14 @@ function handleClipboardEvent(canvas: Canvas, event: ClipboardEvent): void {
 }
 
 export function addCanvasListeners(options: ListenerOptions): void {
-  const { canvas, dialog, signal } = options;
+  const { canvas, surface, controls, signal } = options;
   const router = new PointerRouter(canvas);
   addPointerListeners(options, router);
   addKeyListeners(options, router);
-  dialog.addEventListener("wheel", (event) => handleWheel(canvas, event), {
-    signal,
-    passive: false,
-  });
+  for (const element of [surface, controls]) {
+    const listener = (event: WheelEvent) => handleWheel(canvas, event);
+    element.addEventListener("wheel", listener, { signal, passive: false });
+  }
   for (const type of ["copy", "cut", "paste"] as const) {
     const listener = (event: ClipboardEvent) => handleClipboardEvent(canvas, event);
     document.addEventListener(type, listener, { signal, capture: true });

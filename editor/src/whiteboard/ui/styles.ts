@@ -17,7 +17,6 @@ dialog.page.canvas-dialog {
   background: var(--surface);
   color: var(--ink);
   overflow: clip;
-  touch-action: none;
   -webkit-user-select: none;
   user-select: none;
   -webkit-touch-callout: none;
@@ -27,23 +26,24 @@ dialog.page.canvas-dialog {
 dialog.page${PHONE} { --canvas-margin: 8px; }
 .canvas-dialog::backdrop { background: none; }
 
-.canvas-surface, .canvas-overlay { position: absolute; inset: 0; width: 100%; height: 100%; outline: none; }
+.canvas-surface, .canvas-overlay { position: absolute; inset: 0; width: 100%; height: 100%; }
 .canvas-grid {
   position: absolute;
   inset: calc(-1 * var(--grid-spacing));
   background: radial-gradient(circle at 2px 2px, var(--line) 1.1px, transparent 1.6px) 0 0 / var(--grid-spacing) var(--grid-spacing);
-  cursor: crosshair;
   will-change: transform;
 }
-.canvas-grid[data-tool="select"] { cursor: default; }
-.canvas-grid[data-tool="hand"] { cursor: grab; }
-.canvas-grid[data-tool="text"] { cursor: text; }
+.canvas-dialog > .overlay-layer > *, .canvas-pointer-target { touch-action: none; }
+.canvas-pointer-target { position: absolute; inset: 0; outline: none; cursor: crosshair; }
+.canvas-pointer-target[data-tool="select"] { cursor: default; }
+.canvas-pointer-target[data-tool="hand"] { cursor: grab; }
+.canvas-pointer-target[data-tool="text"] { cursor: text; }
 /* Both values give the element a layer. Only "transform" reuses its pixels at another scale. */
 .canvas-layer { position: absolute; top: 0; left: 0; transform-origin: 0 0; pointer-events: none; will-change: opacity; }
 [data-moving] > .canvas-layer { will-change: transform; }
 .canvas-layer > svg { display: block; width: 1px; height: 1px; overflow: visible; }
 .canvas-layer [data-erased] { opacity: 0.25; }
-.canvas-layer [data-edited] > text { visibility: hidden; }
+.canvas-layer [data-hides-text] text { visibility: hidden; }
 
 .canvas-overlay { fill: none; stroke: var(--accent); stroke-width: 1.5; pointer-events: none; will-change: opacity; }
 .canvas-outline { stroke-width: 1; stroke-opacity: 0.4; }
@@ -145,7 +145,7 @@ ${DESKTOP} .canvas-done { padding-inline-start: 6px; }
 
 .canvas-empty { position: absolute; inset: 0; display: grid; place-content: center; gap: 6px; padding: 44px; text-align: center; pointer-events: none; }
 .canvas-empty h2 { margin: 0; color: var(--ink2); font: 500 var(--heading1-type) var(--font-serif); }
-.canvas-empty p { margin: 0; color: var(--ink3); }
+.canvas-empty p { margin: 0; text-wrap: balance; color: var(--ink3); }
 .canvas-announcer { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
 @media (prefers-reduced-motion: reduce) {
   .canvas-toolbar { animation: overlay-fade var(--motion-fade); }

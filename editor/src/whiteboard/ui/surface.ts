@@ -8,29 +8,37 @@ const GRID_SPACING = 24;
 const CAMERA_REST_MS = 150;
 
 /**
- * Draws the scene once per frame. Drafted elements have a layer of their own, so a drag repaints
- * only them, however many other elements there are.
+ * Draws the scene once per frame. Drafted and edited elements have a layer of their own, so a drag
+ * or a key repaints only them, however many other elements there are.
  */
 export class Surface {
   readonly element: HTMLElement;
   readonly #canvas: Canvas;
-  readonly #storedLayer = new SceneRenderer();
-  readonly #draftLayer = new SceneRenderer();
+  readonly #restingLayer = new SceneRenderer();
+  readonly #activeLayer = new SceneRenderer();
   readonly #grid = createElement("div", "canvas-grid");
-  readonly #layerElements = [this.#storedLayer, this.#draftLayer].map(({ svg }) =>
+  readonly #layerElements = [this.#restingLayer, this.#activeLayer].map(({ svg }) =>
     createElement("div", "canvas-layer", svg),
   );
+  /** It covers the elements, so the browser neither hit-tests them nor restyles their cursor. */
+  readonly pointerTarget = createElement("div", "canvas-pointer-target");
   #drawnCamera: Camera | null = null;
-  #editedGroup: SVGGElement | null = null;
+  #editedId: string | undefined;
   #animationFrameId = 0;
   #restTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(canvas: Canvas) {
     this.#canvas = canvas;
-    this.element = createElement("div", "canvas-surface", this.#grid, ...this.#layerElements);
-    this.element.tabIndex = 0;
-    this.element.setAttribute("role", "application");
-    this.element.setAttribute("aria-label", "Canvas");
+    this.element = createElement(
+      "div",
+      "canvas-surface",
+      this.#grid,
+      ...this.#layerElements,
+      this.pointerTarget,
+    );
+    this.pointerTarget.tabIndex = 0;
+    this.pointerTarget.setAttribute("role", "application");
+    this.pointerTarget.setAttribute("aria-label", "Canvas");
     canvas.subscribe(() => {
       this.#animationFrameId ||= requestAnimationFrame(() => this.#draw());
     });
@@ -44,23 +52,20 @@ export class Surface {
   #draw(): void {
     this.#animationFrameId = 0;
     const { scene, state } = this.#canvas;
-    for (const id of scene.takeChangedIds()) {
+    const changedIds = scene.takeChangedIds();
+    const editedId = state.editedBox?.id;
+    for (const id of [this.#editedId, editedId]) if (id) changedIds.add(id);
+    this.#editedId = editedId;
+    for (const id of changedIds) {
       const item = scene.findItem(id);
-      this.#storedLayer.drawItem(id, item?.isDrafted ? null : item);
-      this.#draftLayer.drawItem(id, item?.isDrafted ? item : null);
+      const isActive = item?.isDrafted || id === editedId;
+      this.#restingLayer.drawItem(id, isActive ? null : item);
+      this.#activeLayer.drawItem(id, isActive ? item : null);
     }
-    this.#markEditedGroup();
-    // The cursor is inherited, so setting it on an ancestor would restyle every element.
-    this.#grid.dataset.tool = state.tool;
+    // The text field takes the place of the edited element's text.
+    this.#activeLayer.svg.toggleAttribute("data-hides-text", editedId !== undefined);
+    this.pointerTarget.dataset.tool = state.tool;
     if (state.camera !== this.#drawnCamera) this.#drawCamera(state.camera);
-  }
-
-  /** The text field takes the place of this group's text. */
-  #markEditedGroup(): void {
-    const { editedBox } = this.#canvas.state;
-    this.#editedGroup?.removeAttribute("data-edited");
-    this.#editedGroup = editedBox && this.#storedLayer.findGroup(editedBox.id);
-    this.#editedGroup?.setAttribute("data-edited", "");
   }
 
   #drawCamera(camera: Camera): void {
