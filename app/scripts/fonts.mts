@@ -16,9 +16,9 @@ export interface FontFace {
 }
 
 /** Reads Fontsource's @font-face rules, naming the families "Inter" and "Newsreader". */
-export async function readFontFaces(): Promise<FontFace[]> {
+export async function readFontFaces(stylesheets = STYLESHEETS): Promise<FontFace[]> {
   const faces: FontFace[] = [];
-  for (const stylesheetPath of STYLESHEETS.map(resolvePackageFile)) {
+  for (const stylesheetPath of stylesheets.map(resolvePackageFile)) {
     const css = await readFile(stylesheetPath, "utf8");
     for (const [rule, relativePath = ""] of css.matchAll(/@font-face {[^}]*url\((.+?)\)[^}]*}/g)) {
       faces.push({
