@@ -3,9 +3,10 @@ import { SPACE } from "@sheaf/core/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import ReorderableList from "react-native-reorderable-list";
+import ReorderableList, { type ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { useTheme } from "../../ui/theme";
 import { OutlineItem, type OutlineItemProps } from "./outline-item";
+import { useDragDistance } from "./use-drag-distance";
 
 const INITIAL_ROW_COUNT = 30;
 /** In multiples of the list's height. */
@@ -17,9 +18,21 @@ interface OutlineListProps extends Pick<OutlineItemProps, "onPress" | "onMove"> 
 
 export function OutlineList({ rows, onPress, onMove }: OutlineListProps): ReactNode {
   const length = useTheme().sizes.navigationRow;
+  const { listProps, getDistance } = useDragDistance();
+
+  function handleReorder({ from, to }: ReorderableListReorderEvent): void {
+    // The list advances `to` by one row per pointer event, so it falls behind a fast drag.
+    const dropIndex = Math.min(
+      Math.max(from + Math.round(getDistance() / length), 0),
+      rows.length - 1,
+    );
+    onMove?.(from, Math.abs(dropIndex - to) > 1 ? dropIndex : to);
+  }
+
   return (
     <GestureHandlerRootView>
       <ReorderableList
+        {...listProps}
         data={rows}
         keyExtractor={({ id }) => id}
         getItemLayout={(_rows, index) => ({ index, length, offset: index * length })}
@@ -30,7 +43,7 @@ export function OutlineList({ rows, onPress, onMove }: OutlineListProps): ReactN
         renderItem={({ item, index }) => (
           <OutlineItem row={item} index={index} onPress={onPress} onMove={onMove} />
         )}
-        onReorder={({ from, to }) => onMove?.(from, to)}
+        onReorder={handleReorder}
       />
     </GestureHandlerRootView>
   );
