@@ -27,6 +27,7 @@
 //                  > .page-link-icon + .page-link-text
 //                    > .page-link-title + .page-link-preview? + .page-link-caption?
 //                data-pair sets two adjacent cards side by side on a desktop
+//   whiteboard   > .whiteboard > svg.whiteboard-drawing > g[data-element-color=<ElementColor>]
 //   (unknown)    > .block-placeholder
 //
 // Inline content: strong, em, u, s, code, a, br, mark[data-color=<HighlightColor>], .commented,
