@@ -29,6 +29,8 @@ import type { Transport } from "./sync/transport";
 import { TabService } from "./tabs/tab-service";
 import { TaskService } from "./tasks/task-service";
 import { TemplateService } from "./templates/template-service";
+import { ExportService } from "./transfer/export-service";
+import { ImportService } from "./transfer/import-service";
 
 export interface ClientOptions {
   /** One database per server and user. */
@@ -50,7 +52,9 @@ export interface ClientServices {
   content: ContentService;
   daily: DailyService;
   documents: DocumentService;
+  exports: ExportService;
   history: HistoryService;
+  imports: ImportService;
   inbox: InboxService;
   lists: ListService;
   preferences: PreferenceService;
@@ -105,7 +109,9 @@ export async function createClient(options: ClientOptions): Promise<Client> {
     content: new ContentService(context, sync, projector, recorder),
     daily: new DailyService(context, preferences),
     documents,
+    exports: new ExportService(context, assets),
     history: new HistoryService(context, recorder),
+    imports: new ImportService(context, options.blobStore, assets, account),
     inbox: new InboxService(context),
     lists: new ListService(context),
     preferences,

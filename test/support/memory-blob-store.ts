@@ -4,6 +4,8 @@ export function createMemoryBlobStore(files = new Map(), sendRequest?) {
     write: async (name, bytes) => void files.set(name, bytes),
     open: async (name) => new Blob([files.get(name)]),
     readBytes: async (name) => files.get(name),
+    readRange: async (source, start, end) =>
+      (source.uri ? files.get(source.uri) : source).slice(start, end),
     delete: async (name) => void files.delete(name),
     async upload(name, { path, headers, signal }) {
       const init = { method: "POST", headers, signal, body: files.get(name) };

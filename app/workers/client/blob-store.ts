@@ -67,6 +67,8 @@ export function createBlobStore(databaseName: string, serverUrl: string): BlobSt
     write: async (name, source) => writeFile(name, openSource(source)),
     open: openFile,
     readBytes: async (name) => new Uint8Array(await (await openFile(name)).arrayBuffer()),
+    readRange: async (source, start, end) =>
+      new Uint8Array(await (source as Blob).slice(start, end).arrayBuffer()),
     delete: deleteFile,
     upload: async (name, request) =>
       postFile(serverUrl + request.path, await openFile(name), request),

@@ -1,4 +1,5 @@
 import type { Presence } from "@sheaf/core/protocol";
+import type { Progress } from "@sheaf/formats/importer";
 
 /** Names what a query depends on. A screen runs its query again when one of its topics changes. */
 export const TOPICS = [
@@ -46,5 +47,7 @@ export type ClientEvent =
   | { type: "reset"; documentId: string }
   /** The other people who are in an open document now. */
   | { type: "presence"; documentId: string; people: Presence[] }
+  /** How far an import or export has come. */
+  | { type: "progress"; jobId: string; progress: Progress }
   /** Browser only: another tab's worker took over. Call `content.open` again for each session. */
   | { type: "reconnected" };

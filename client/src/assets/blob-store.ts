@@ -9,6 +9,8 @@ export interface BlobStore {
   write(name: string, source: LocalFile | Uint8Array): Promise<void>;
   open(name: string): Promise<LocalFile>;
   readBytes(name: string): Promise<Uint8Array>;
+  /** Reads part of a file that the user chose. `end` is exclusive. */
+  readRange(source: LocalFile, start: number, end: number): Promise<Uint8Array>;
   /** Succeeds if there is no such file. */
   delete(name: string): Promise<void>;
   /** POSTs the file as the body. Rejects only if no response arrived. */

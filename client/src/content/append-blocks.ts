@@ -1,6 +1,6 @@
 import type { Block } from "@sheaf/core/blocks";
 import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
-import { insertBlocks } from "@sheaf/core/model";
+import { insertBlocks, type DocumentModel } from "@sheaf/core/model";
 import { ClientError } from "../api";
 import { readDeviceValue, writeDeviceValue } from "../database/device-values";
 import type { Transaction } from "../database/store";
@@ -22,10 +22,13 @@ export async function appendBlocks(
 ): Promise<void> {
   if ((await readDeviceValue(tx.db, LAST_APPEND_KEY)) === id) return;
   writeDeviceValue(tx, LAST_APPEND_KEY, id);
-  await editDocument(tx, documentId, now, (model) => {
-    if (model.getBlockCount() + blocks.length > LIMITS.blocksPerDocument) {
-      throw new ClientError("too_large", LIMIT_MESSAGES.blocksPerDocument);
-    }
-    insertBlocks(model, blocks, model.getBlockIds().at(-1) ?? null);
-  });
+  await editDocument(tx, documentId, now, (model) => appendToModel(model, blocks));
+}
+
+/** Returns the new blocks' ids. */
+export function appendToModel(model: DocumentModel, blocks: readonly Block[]): string[] {
+  if (model.getBlockCount() + blocks.length > LIMITS.blocksPerDocument) {
+    throw new ClientError("too_large", LIMIT_MESSAGES.blocksPerDocument);
+  }
+  return insertBlocks(model, blocks, model.getBlockIds().at(-1) ?? null);
 }

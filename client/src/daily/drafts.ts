@@ -1,4 +1,5 @@
 // A day without a note opens as a draft, which becomes a note with its first edit.
+import type { DocumentContent } from "@sheaf/core/blocks";
 import { encodeDailySeeds } from "@sheaf/core/daily";
 import type { CalendarDate } from "@sheaf/core/dates";
 import { encodeBase64 } from "@sheaf/core/encoding";
@@ -23,9 +24,17 @@ export async function buildDraft(
   userId: string,
   date: CalendarDate,
 ): Promise<DailyDraft> {
-  const noteId = getDailyNoteId(userId, date);
   const templateId = await findDailyTemplateId(db);
   const template = templateId === null ? null : await readTemplateContent(db, templateId);
+  return createDraft(userId, date, template);
+}
+
+export function createDraft(
+  userId: string,
+  date: CalendarDate,
+  template: DocumentContent | null,
+): DailyDraft {
+  const noteId = getDailyNoteId(userId, date);
   const seed = mergeUpdates(encodeDailySeeds(noteId, date, template));
   return { noteId, date, seed, generation: deriveId(noteId, encodeBase64(seed)) };
 }

@@ -37,6 +37,13 @@ export class Transaction {
     this.statements.push(this.#cache.compileOnce(name, values, build));
   }
 
+  /** Takes over the writes of a transaction from `Store.createTransaction`. */
+  include({ statements, events, topics }: Transaction): void {
+    for (const statement of statements) this.statements.push(statement);
+    for (const event of events) this.emit(event);
+    this.markChanged(...topics);
+  }
+
   markChanged(...topics: Topic[]): void {
     for (const topic of topics) this.topics.add(topic);
   }
@@ -76,7 +83,7 @@ export class Store {
    */
   write<Result>(build: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
     const write = this.#lastWrite.then(async () => {
-      const tx = new Transaction(this.db, this.#statementCache);
+      const tx = this.createTransaction();
       const result = await build(tx);
       if (tx.statements.length > 0) await this.#executeBatch(tx.statements);
       for (const event of tx.events) this.emit(event);
@@ -85,6 +92,11 @@ export class Store {
     });
     this.#lastWrite = write.catch(() => undefined);
     return write;
+  }
+
+  /** Collects writes that depend on no stored state, without holding up other writes meanwhile. */
+  createTransaction(): Transaction {
+    return new Transaction(this.db, this.#statementCache);
   }
 
   subscribe(listener: (event: ClientEvent) => void): () => void {

@@ -16,6 +16,8 @@ export interface NewDocument {
   dailyDate?: string;
   position: Omit<Position, "ancestorIds">;
   content?: DocumentContent;
+  /** Of an imported note. */
+  originalTimes?: { createdAt: number; editedAt: number };
 }
 
 /** For daily notes and templates, which the tree doesn't list. */
@@ -26,7 +28,7 @@ export function getPositionOutsideTree(userId: string): NewDocument["position"] 
 
 export function insertDocument(
   tx: Transaction,
-  { id, kind = "page", dailyDate, position, content }: NewDocument,
+  { id, kind = "page", dailyDate, position, content, originalTimes }: NewDocument,
   now: number,
 ): LocalRecord<"document"> {
   const { spaceId, parentId, sortKey, ownerId, role } = position;
@@ -42,10 +44,14 @@ export function insertDocument(
       deletedAt: null,
       createdAt: now,
     },
-    fields,
+    { ...fields, ...originalTimes },
     now,
   );
-  updateDocumentRow(tx, id, { role, updatedAt: now, isDownloaded: true });
+  updateDocumentRow(tx, id, {
+    role,
+    updatedAt: originalTimes?.editedAt ?? now,
+    isDownloaded: true,
+  });
   if (content) writeInitialContent(tx, id, encodeContent(content), now);
   return record;
 }

@@ -24,7 +24,7 @@ export const ENTITIES: { [Entity in RecordEntity]: EntityDefinition<Records[Enti
     table: documents,
     topic: "documents",
     belongsToDocument: true,
-    toRecordFields: ({ isTrashed, ...fields }, changedAt) =>
+    toRecordFields: ({ isTrashed, editedAt, ...fields }, changedAt) =>
       isTrashed === undefined ? fields : { ...fields, deletedAt: isTrashed ? changedAt : null },
   },
   preference: { table: preferences, topic: "preferences" },

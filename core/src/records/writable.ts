@@ -1,5 +1,5 @@
 // The fields that a device may write. A change holds only those that changed.
-import { boolean, mixed, object, string, type InferType } from "yup";
+import { boolean, mixed, number, object, string, type InferType } from "yup";
 import type { Json } from "../blocks";
 import { isCalendarDate } from "../dates/validation";
 import { LIMITS } from "../limits";
@@ -9,6 +9,8 @@ import { DOCUMENT_KINDS } from "./records";
 import { versionFieldsSchema } from "./versions";
 
 const MAX_PREFERENCE_LENGTH = 2000;
+
+const timeSchema = number().strict().integer().positive();
 
 export const nameSchema = string()
   .trim()
@@ -23,7 +25,9 @@ export const WRITABLE_FIELD_SCHEMAS = {
     parentId: idSchema.optional().nullable(),
     sortKey: sortKeySchema,
     isTrashed: boolean().strict(),
-    /** `kind` and `dailyDate` are read only when the document is created. */
+    /** The fields from here on are read only when the document is created. An import sets the times. */
+    createdAt: timeSchema,
+    editedAt: timeSchema,
     kind: string().strict().oneOf(DOCUMENT_KINDS),
     dailyDate: string()
       .strict()

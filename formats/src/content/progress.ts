@@ -1,5 +1,13 @@
 export interface Progress {
-  stage: "unpacking" | "reading" | "converting" | "downloading" | "saving" | "writing";
+  stage:
+    | "unpacking"
+    | "reading"
+    | "converting"
+    | "downloading"
+    | "copying"
+    | "saving"
+    | "committing"
+    | "writing";
   completedCount: number;
   totalCount: number;
 }

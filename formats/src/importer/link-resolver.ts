@@ -65,7 +65,10 @@ export class LinkResolver {
       resolveLink: (href, text) => {
         if (href.startsWith("#")) return null;
         const target = this.#index.findTarget(href, text, path);
-        if (!target && !isSafeHref(href)) this.#reportUnresolved(path, "Link", href);
+        if (!target && !isSafeHref(href)) {
+          // An app's own URL is only an id, which tells the user nothing.
+          this.#reportUnresolved(path, "Link", href.includes("://") ? text || href : href);
+        }
         if (!target?.page) return null;
         const keepsText = text !== href && !namesPage(text, target.page);
         return { documentId: target.page.id, blockId: null, keepsText };

@@ -1,7 +1,7 @@
 import type { Block, DocumentTarget, Run } from "@sheaf/core/blocks";
 import { createTableBlocks } from "../content/blocks";
 import { appendText } from "../content/runs";
-import type { MarkdownReadOptions } from "../markdown";
+import { type MarkdownReadOptions, parseMarkdown } from "../markdown";
 
 const LINK = /(\[\[[^[\]|\n]+\]\]|https?:\/\/[^\s<>]*[^\s<>.,;:!?)])/;
 
@@ -27,5 +27,10 @@ export function readPlainRuns(text: string, options: MarkdownReadOptions = {}): 
 /** Shows metadata that pages have no field for. Each property is a name and a value. */
 export function createPropertyTable(properties: string[][], options: MarkdownReadOptions): Block[] {
   const rows = properties.map((cells) => cells.map((cell) => readPlainRuns(cell, options)));
-  return createTableBlocks({ rows, hasHeader: false }, 0);
+  // A cell holds only text, so a file that a property links to follows the table.
+  const attachments = properties
+    .flatMap(([, value = ""]) => value.match(/\[\[[^[\]\n]+\.\w+\]\]/g) ?? [])
+    .flatMap((link) => parseMarkdown(`!${link}`, options))
+    .filter(({ type }) => type === "image" || type === "file");
+  return [...createTableBlocks({ rows, hasHeader: false }, 0), ...attachments];
 }

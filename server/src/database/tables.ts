@@ -94,6 +94,8 @@ export interface Tables {
     /** No process starts a background compaction before this time. */
     leaseExpiresAt: Generated<number>;
     updatedAt: number;
+    /** When an imported note was last edited in the app that it came from. */
+    originallyEditedAt: number | null;
   };
   updates: { documentId: string; revision: number; data: Buffer };
   /** Updates that compaction could not apply. They are kept, but never served. */

@@ -45,11 +45,15 @@ async function createDocument(
     sortKey,
     deletedAt: fields.isTrashed ? now : null,
     isInTrash: fields.isTrashed || isParentInTrash ? 1 : 0,
-    createdAt: now,
+    createdAt: Math.min(fields.createdAt ?? now, now),
     summary: null,
   };
   await queries.insertInto("documents").values(document).execute();
-  await queries.insertInto("documentHeads").values({ documentId: id, updatedAt: now }).execute();
+  const originallyEditedAt = fields.editedAt ? Math.min(fields.editedAt, now) : null;
+  await queries
+    .insertInto("documentHeads")
+    .values({ documentId: id, updatedAt: now, originallyEditedAt })
+    .execute();
   await grantInitialAccess(transaction, document);
   if (isParentInTrash) await restartTrashRetention(transaction, id);
   return { record: presentDocument(document), isInTrash: isParentInTrash };

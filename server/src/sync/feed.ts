@@ -89,7 +89,7 @@ async function loadFeedDocuments(
         .selectFrom("documents")
         .innerJoin("documentHeads", "documentId", "id")
         .selectAll("documents")
-        .select(["revision", "snapshotRevision", "updatedAt"])
+        .select(["revision", "snapshotRevision", "updatedAt", "originallyEditedAt"])
         .where("id", "in", ids),
   );
   const rowsById = new Map(rows.map((row) => [row.id, row]));
@@ -107,7 +107,8 @@ async function loadFeedDocuments(
       record: presentDocument(row),
       role,
       revision: row.revision,
-      updatedAt: row.updatedAt,
+      // The first revision of an imported note is its content, not an edit.
+      updatedAt: (row.revision <= 1 ? row.originallyEditedAt : null) ?? row.updatedAt,
       summary,
     });
   }

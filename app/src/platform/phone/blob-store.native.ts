@@ -1,5 +1,5 @@
 import type { BlobStore } from "@sheaf/client";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 /** expo-file-system reports a refused download as an error whose message holds the status. */
 const STATUS_PATTERN = /status:? (\d{3})\b/;
@@ -38,6 +38,15 @@ export function createBlobStore(databaseName: string, serverUrl: string): PhoneB
       }),
     open: async (name) => ({ uri: getFile(name).uri }),
     readBytes: (name) => getFile(name).bytes(),
+    async readRange(source, start, end) {
+      const handle = new File((source as { uri: string }).uri).open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
     delete: async (name) => deleteEntry(getFile(name)),
     upload: (name, { path, headers, signal, onProgress }) =>
       getFile(name).upload(serverUrl + path, {

@@ -88,11 +88,16 @@ function renderSiblings(siblings: BlockNode[], options: WriteOptions): string {
     .join("");
 }
 
-/** Semantic HTML for other apps. `parseHtml` reads it back exactly, without ids. */
+/** Semantic HTML for other apps. */
+export function serializePortableHtml(blocks: readonly Block[], options: WriteOptions): string {
+  return renderSiblings(buildBlockTree(blocks), options);
+}
+
+/** Portable HTML that `parseHtml` reads back exactly, without ids. */
 export function serializeClipboardHtml(
   blocks: readonly Block[],
   options: WriteOptions = {},
 ): string {
-  const html = renderSiblings(buildBlockTree(blocks), options);
+  const html = serializePortableHtml(blocks, options);
   return renderElement("div", { [PAYLOAD_ATTRIBUTE]: encodePayload(blocks) }, html);
 }

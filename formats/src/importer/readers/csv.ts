@@ -12,8 +12,20 @@ import type { Reader } from "../types";
 /** Excel's way of naming the delimiter. */
 const DELIMITER_LINE = /^sep=(.)\n/i;
 
-/** Without `delimiter`, it is detected. */
-export function parseCsv(text: string, delimiter?: string): string[][] {
+const DELIMITERS = ["\t", ";", ",", "|"];
+const SAMPLE_ROW_COUNT = 50;
+
+/** The one that gives the most rows of equal width. Papa's own guess fails below a caption. */
+function detectDelimiter(text: string): string {
+  const scores = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROW_COUNT });
+    const widths = data.map((row) => row.length).filter((width) => width > 1);
+    return Math.max(0, ...widths.map((width) => widths.filter((other) => other === width).length));
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
+}
+
+export function parseCsv(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, skipEmptyLines: "greedy" });
   const error = errors.find(({ type }) => type === "Quotes");
   if (error) {
@@ -49,7 +61,8 @@ export function createCsvReader(): Reader {
     acceptsFile: ({ path }) => hasFormat(path, "csv"),
     async readNotes(file) {
       const text = await readText(file);
-      const rows = parseCsv(text.replace(DELIMITER_LINE, ""), DELIMITER_LINE.exec(text)?.[1]);
+      const delimiter = DELIMITER_LINE.exec(text)?.[1] ?? detectDelimiter(text);
+      const rows = parseCsv(text.replace(DELIMITER_LINE, ""), delimiter);
       return [{ ...describeFile(file), source: "CSV", readBlocks: () => convertRows(rows) }];
     },
   };

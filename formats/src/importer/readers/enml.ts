@@ -10,6 +10,7 @@ import { extractTaskFields } from "../../markdown/task-fields";
 export interface EnmlResource {
   href: string;
   name: string;
+  isImage: boolean;
 }
 
 export interface EnmlTask {
@@ -32,9 +33,11 @@ function replaceChildren(element: Element, children: (Element | Text)[]): void {
 }
 
 function rewriteMedia(media: Element, { resources }: EnmlNote): void {
-  const { hash = "", type = "" } = media.attribs;
-  const { href, name } = resources.get(hash.toLowerCase()) ?? { href: hash, name: "Missing file" };
-  const isImage = type.startsWith("image/");
+  const { hash = "" } = media.attribs;
+  const { href, name, isImage } = resources.get(hash.toLowerCase()) ?? {
+    href: hash,
+    name: "Missing file",
+  };
   media.name = isImage ? "img" : "a";
   media.attribs[isImage ? "src" : "href"] = href;
   if (!isImage) replaceChildren(media, [new Text(name)]);
@@ -82,7 +85,12 @@ function rewriteElement(element: Element, note: EnmlNote): void {
 }
 
 export function parseEnml(note: EnmlNote, options: ReadOptions): Block[] {
-  const { children } = parseDocument(note.enml, { recognizeSelfClosing: true });
+  const unplacedMedia = [...note.resources.keys()]
+    .filter((hash) => !note.enml.includes(hash))
+    .map((hash) => `<div><en-media hash="${hash}"/></div>`);
+  const { children } = parseDocument(note.enml + unplacedMedia.join(""), {
+    recognizeSelfClosing: true,
+  });
   for (const element of DomUtils.findAll(() => true, children)) rewriteElement(element, note);
   return readHtmlNodes(children, options).map(extractTaskFields);
 }

@@ -48,7 +48,8 @@ function readResources(
 ): Map<string, EnmlResource> {
   const resources = new Map<string, EnmlResource>();
   for (const resource of listElements(note, "resource")) {
-    const extension = mime.getExtension(readField(resource, "mime")) ?? "bin";
+    const mediaType = readField(resource, "mime");
+    const extension = mime.getExtension(mediaType) ?? "bin";
     const fileName = readField(resource, "resource-attributes", "file-name");
     const name = toPathSegment(fileName) || `Attachment.${extension}`;
     const bytes = decodeEmbeddedFile(readField(resource, "data"));
@@ -63,7 +64,11 @@ function readResources(
     const hash = bytesToHex(md5(bytes));
     const path = joinPaths(getDirectory(notePath), hash, name);
     context.addAttachment(createMemoryFile(path, bytes));
-    resources.set(hash, { href: `${hash}/${encodeURIComponent(name)}`, name });
+    resources.set(hash, {
+      href: `${hash}/${encodeURIComponent(name)}`,
+      name,
+      isImage: mediaType.startsWith("image/"),
+    });
   }
   return resources;
 }

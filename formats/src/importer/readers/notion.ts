@@ -76,13 +76,21 @@ export function createNotionReader({ files, findFile }: ReaderContext): Reader {
     };
   }
 
+  /** The index is the entry page of an HTML export. A Markdown export has no use for it. */
+  async function readIndex(file: InputFile): Promise<Note> {
+    if (!files.some((page) => hasFormat(page.path, "html") && findPageId(page))) {
+      throw new UnreadableFileError("It is only Notion’s list of the exported pages");
+    }
+    return { ...readHtmlNote(file, await readText(file)), source: "Notion", title: "Notion index" };
+  }
+
   return {
     acceptsFile: (file) =>
       findPageId(file) !== undefined ||
       (getBaseName(file.path) === "index.html" && pageDirectories.has(getDirectory(file.path))),
     async readNotes(file) {
       const id = findPageId(file);
-      if (!id) throw new UnreadableFileError("It is only Notion’s list of the exported pages");
+      if (!id) return [await readIndex(file)];
       const isDatabase = hasFormat(file.path, "csv");
       // The other file has the same rows and more: this one is only the database's current view.
       if (isDatabase && findFile(`${removeExtension(file.path)}_all.csv`)) return [];

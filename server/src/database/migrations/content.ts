@@ -14,6 +14,7 @@ export async function createContentTables({ schema }: Queries): Promise<void> {
     .addColumn("logBytes", "integer", zeroByDefault)
     .addColumn("leaseExpiresAt", "bigint", zeroByDefault)
     .addColumn("updatedAt", "bigint", required)
+    .addColumn("originallyEditedAt", "bigint")
     .addPrimaryKeyConstraint("documentHeadsKey", ["documentId"])
     .execute();
   await schema

@@ -1,0 +1,138 @@
+import type { AssetAddress, AssetVariant } from "@sheaf/core/assets";
+import { type DocumentContent, formatDocumentPath } from "@sheaf/core/blocks";
+import { findLinkedDocumentIds, readContent } from "@sheaf/core/model";
+import type {
+  ExportedFile,
+  ExportSource,
+  MailBody,
+  PrintableDocument,
+} from "@sheaf/formats/exporter";
+import type { ResolvedPage } from "@sheaf/formats/html";
+import type { Checkpoint } from "@sheaf/formats/importer";
+import { ClientError } from "../api";
+import type { AssetService } from "../assets/asset-service";
+import { readDocumentModel } from "../content/storage";
+import type { ClientContext } from "../context";
+import type { Database } from "../database/store";
+import { readDocumentsWithPaths } from "../documents/queries";
+import { listAllPages, listDocumentPages } from "./export-pages";
+import { JobRunner } from "./jobs";
+
+const loadExporter = () => import("@sheaf/formats/exporter");
+
+export interface ExportRequest {
+  jobId: string;
+  /** Links to pages outside the export lead to this server. */
+  serverUrl: string;
+}
+
+export interface DocumentExportRequest extends ExportRequest {
+  documentId: string;
+  includesSubPages?: boolean;
+}
+
+export interface ExportResult<Output> {
+  output: Output;
+  /** Images and files that were left out, because they aren't on the device and didn't download. */
+  missingAssetCount: number;
+}
+
+async function findLinkedPages(
+  db: Database,
+  { blocks }: DocumentContent,
+  serverUrl: string,
+): Promise<Map<string, ResolvedPage>> {
+  const ids = [...new Set(blocks.flatMap(findLinkedDocumentIds))];
+  const pages = ids.length > 0 ? await readDocumentsWithPaths(db, ids) : [];
+  const getHref = (documentId: string) =>
+    serverUrl + formatDocumentPath({ documentId, blockId: null });
+  return new Map(pages.map((page) => [page.id, { ...page, href: getHref(page.id) }]));
+}
+
+/** Each export emits "progress" events for its job id. */
+export class ExportService {
+  readonly #db: Database;
+  readonly #assets: AssetService;
+  readonly #jobs: JobRunner;
+
+  constructor(context: ClientContext, assets: AssetService) {
+    this.#db = context.store.db;
+    this.#assets = assets;
+    this.#jobs = new JobRunner(context);
+  }
+
+  /** One Markdown file, or a zip if there are files or sub-pages. */
+  async createMarkdown(request: DocumentExportRequest): Promise<ExportResult<ExportedFile>> {
+    return this.#runExport(request, async (source, checkpoint) => {
+      const options = { name: source.pages[0]?.name ?? "", hasFrontMatter: false, checkpoint };
+      return (await loadExporter()).createMarkdownExport(source, options);
+    });
+  }
+
+  /** A zip of every page. `name` is without its extension. */
+  async createArchive(
+    request: ExportRequest & { name: string },
+  ): Promise<ExportResult<ExportedFile>> {
+    return this.#runExport(request, async (source, checkpoint) => {
+      if (source.pages.length === 0)
+        throw new ClientError("invalid", "There are no pages to export yet");
+      const options = { name: request.name, hasFrontMatter: true, checkpoint };
+      return (await loadExporter()).createMarkdownExport(source, options);
+    });
+  }
+
+  /** The HTML for printing and for a PDF. */
+  async renderPrintable(request: DocumentExportRequest): Promise<ExportResult<PrintableDocument>> {
+    return this.#runExport(request, async (source, checkpoint) =>
+      (await loadExporter()).renderPrintableDocument(source, checkpoint),
+    );
+  }
+
+  async renderMailBody(request: DocumentExportRequest): Promise<ExportResult<MailBody>> {
+    return this.#runExport(request, async (source, checkpoint) =>
+      (await loadExporter()).renderMailBody(source, checkpoint),
+    );
+  }
+
+  async cancel(jobId: string): Promise<void> {
+    this.#jobs.cancelJob(jobId);
+  }
+
+  #runExport<Output>(
+    {
+      jobId,
+      serverUrl,
+      documentId,
+      includesSubPages = false,
+    }: ExportRequest & Partial<DocumentExportRequest>,
+    createOutput: (source: ExportSource, checkpoint: Checkpoint) => Promise<Output>,
+  ): Promise<ExportResult<Output>> {
+    const db = this.#db;
+    return this.#jobs.runJob(jobId, async ({ checkpoint }) => {
+      const missingAssetIds = new Set<string>();
+      const source: ExportSource = {
+        pages: await (documentId
+          ? listDocumentPages(db, documentId, includesSubPages)
+          : listAllPages(db)),
+        readContent: (pageId) => readDocumentModel(db, pageId, readContent),
+        findLinkedPages: (content) => findLinkedPages(db, content, serverUrl),
+        readAsset: async (address, variant) => {
+          const bytes = await this.#readAsset(address, variant);
+          if (!bytes) missingAssetIds.add(address.assetId);
+          return bytes;
+        },
+      };
+      const output = await createOutput(source, checkpoint);
+      return { output, missingAssetCount: missingAssetIds.size };
+    });
+  }
+
+  /** Offline, the device may have only an image's display copy. */
+  async #readAsset(address: AssetAddress, variant: AssetVariant): Promise<Uint8Array | null> {
+    try {
+      return await this.#assets.readBytes({ ...address, variant });
+    } catch {
+      return variant === "original" ? this.#readAsset(address, "display") : null;
+    }
+  }
+}

@@ -1,0 +1,119 @@
+import { formatAssetCover } from "@sheaf/core/assets";
+import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
+import { createId } from "@sheaf/core/ids";
+import { strToU8, unzipSync } from "fflate";
+import { expect, test } from "vitest";
+import { createMarkdownExport } from "../src/exporter";
+import { readBytes } from "../src/importer";
+import { ignoreProgress, importFiles, PNG } from "./import-fixtures";
+import { block } from "./notation";
+import { generateBlocks, toVisibleForm } from "./random-document";
+
+/** A page's id defaults to its index. */
+async function exportZip(pages, assets = {}) {
+  const contents = new Map(
+    pages.map((page, index) => [
+      page.id ?? String(index),
+      { page: DEFAULT_PAGE_PROPS, blocks: [], ...page },
+    ]),
+  );
+  const source = {
+    pages: [...contents].map(([id, page]) => ({ parentId: null, ...page, id, name: page.title })),
+    readContent: async (id) => contents.get(id),
+    readAsset: async ({ assetId }) => assets[assetId],
+    findLinkedPages: async () => contents,
+  };
+  const options = { name: "Export", hasFrontMatter: true, checkpoint: ignoreProgress };
+  return Buffer.concat((await createMarkdownExport(source, options)).chunks);
+}
+
+const exportAndImport = async (pages, assets?) =>
+  importFiles({ "Export.zip": await exportZip(pages, assets) });
+
+test("any document survives export and import", async () => {
+  const pages = Array.from({ length: 150 }, (_value, seed) => ({
+    title: `Seed ${seed}`,
+    blocks: generateBlocks(seed),
+  }));
+  const { getBlocks, getPage } = await exportAndImport([
+    ...pages,
+    { id: "target", title: "A [b] #1 (c) & 100%" },
+  ]);
+  // A link to a block comes back as a link to its page.
+  const replacements = { documentId: getPage("A [b] #1 (c) & 100%").id, blockId: null };
+  for (const { title, blocks } of pages) {
+    const expected = JSON.parse(JSON.stringify(blocks), (key, value) =>
+      key in replacements ? replacements[key] : value,
+    );
+    expect(toVisibleForm(getBlocks(title)), title).toEqual(toVisibleForm(expected));
+  }
+});
+
+const AWKWARD_TITLES = [
+  "a/b",
+  "a\\b",
+  "Plan",
+  "plan",
+  "Plan 2",
+  "../up",
+  "CON",
+  "_files",
+  "x.zip",
+  "<b>*x*</b>",
+];
+
+test("titles give safe, distinct file names", async () => {
+  const zip = await exportZip([...AWKWARD_TITLES, ""].map((title) => ({ title })));
+  expect(Object.keys(unzipSync(zip)).join("|").replaceAll(".md", "")).toBe(
+    "a-b|a-b 2|Plan|plan 2|Plan 2 2|-up|CON-|_files-|x-zip|-b--x---b-|Untitled",
+  );
+});
+
+test("the tree comes back in its order, with its exact titles", async () => {
+  const pages = AWKWARD_TITLES.flatMap((title) => [
+    { id: title, title },
+    { parentId: title, title: "Child" },
+  ]);
+  expect((await exportAndImport(pages)).paths).toEqual(
+    AWKWARD_TITLES.flatMap((title) => [title, `${title} > Child`]),
+  );
+});
+
+test("a page's dates, appearance and cover image come back", async () => {
+  const assetId = createId();
+  const page = { icon: "🚋", style: "tide", cover: formatAssetCover(assetId) };
+  const { pages, attachments } = await exportAndImport([{ title: "A", page, createdAt: 1e12 }], {
+    [assetId]: PNG,
+  });
+  const cover = formatAssetCover([...attachments.keys()][0]);
+  expect(pages).toMatchObject([{ createdAt: 1e12, content: { page: { ...page, cover } } }]);
+});
+
+test.each(["notes.md", "photos.zip"])(
+  "the attachment %s comes back as an attachment",
+  async (name) => {
+    const assetId = createId();
+    const blocks = [{ type: "file", props: { assetId, name }, runs: null }];
+    const { pages, attachments } = await exportAndImport([{ title: "A", blocks }], {
+      [assetId]: strToU8("data"),
+    });
+    expect(pages).toMatchObject([{ content: { blocks: [{ type: "file", props: { name } }] } }]);
+    expect(String(await readBytes([...attachments.values()][0].file))).toBe("data");
+  },
+);
+
+test("a whiteboard and a scheduled task come back editable", async () => {
+  const sticky = {
+    id: "note",
+    kind: "sticky",
+    color: "yellow",
+    text: '"$&" <tram>',
+    position: { x: 0, y: 0 },
+    size: { width: 100, height: 100 },
+  };
+  const blocks = [
+    { type: "whiteboard", props: {}, runs: null, elements: [sticky] },
+    block("checklist", { dueDate: "2027-02-01", repeat: "month" }, "Pay"),
+  ];
+  expect((await exportAndImport([{ title: "A", blocks }])).getBlocks("A")).toMatchObject(blocks);
+});
