@@ -14,7 +14,7 @@ export const PRINT_STYLES = `
   .page-paper[data-leaves]::before, .page-paper[data-leaves]::after { content: none; }
   .page-cover { margin: 0 0 24px; border-radius: var(--radius-card); }
   .block[data-type="heading"], .code-header { break-after: avoid; }
-  .block[data-type="checklist"], .block tr, .callout, .page-link { break-inside: avoid; }
+  .block[data-type="checklist"], .block tr, .callout, .page-link, .file-card { break-inside: avoid; }
   .page details::details-content { content-visibility: visible; }
   .block .block-toggle { --chevron-angle: 135deg; }
   .code pre { display: block; padding-inline: 16px; }
@@ -23,6 +23,8 @@ export const PRINT_STYLES = `
   .table-scroll { min-width: min-content; border-radius: 0; overflow: visible; }
   .block col { width: auto; }
   .block td, .block th { min-width: 0; padding-inline: 6px; overflow-wrap: anywhere; }
-  .block tr:has(> :nth-child(13)) { font-size: 9px; line-height: 12px; }
-  .block tr:has(> :nth-child(13)) > * { padding-inline: 2px; }
+  .block table[data-density="1"] { font-size: 11px; line-height: 15px; }
+  .block table[data-density="2"] { font-size: 7.5px; line-height: 11px; }
+  .block table[data-density="2"] tr > * { padding: 4px 1.5px; }
+  .page-link-title, .file-text > .file-name { white-space: normal; }
 }`;

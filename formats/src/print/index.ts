@@ -14,6 +14,8 @@ export type PaperSize = keyof typeof PAPER_SIZES;
 export const PRINT_MARGIN = 64;
 /** In CSS pixels. It fits between the margins of either paper. */
 export const PRINT_CONTENT_WIDTH = 660;
+/** In CSS pixels. A taller image is scaled down, so that it fits a page with its caption. */
+export const PRINT_IMAGE_HEIGHT = 720;
 export const PAGE_NUMBER_STYLE = `font-family: Inter, sans-serif; font-size: 11px; color: ${COLORS.light.ink3};`;
 
 export interface PrintableDocument {
@@ -24,7 +26,8 @@ export interface PrintableDocument {
 
 export const PRINT_STYLESHEET = `${PAGE_STYLESHEET}
 .printed-page + .printed-page { break-before: page; }
-.printed-page .page-paper { padding: 0; }`;
+.printed-page .page-paper { padding: 0; }
+.printed-page figure img { max-height: ${PRINT_IMAGE_HEIGHT}px; object-fit: contain; }`;
 
 /** A complete document for a browser engine. `headHtml` is trusted, and loads the fonts. */
 export function renderPrintHtml(

@@ -8,6 +8,8 @@ import { renderTableSections } from "./table";
 
 /** The width of a column that was never resized, beside one that was. */
 const DEFAULT_COLUMN_WIDTH = 140;
+/** From each of these column counts, a table prints in smaller type. */
+const DENSE_COLUMN_COUNTS = [8, 13];
 
 function renderTokens(code: string, tokens: CodeToken[]): string {
   let html = "";
@@ -41,6 +43,8 @@ export function renderTableFrame(block: Block, options: InlineOptions): string {
   const sections = renderTableSections(block, (tag, runs, align) =>
     renderElement(tag, { "data-align": align }, renderRuns(runs, options)),
   );
-  const table = renderElement("table", { "data-fixed": isFixed }, colgroup + sections);
+  const density = DENSE_COLUMN_COUNTS.filter((count) => columns.length >= count).length;
+  const attributes = { "data-fixed": isFixed, "data-density": density > 0 && density };
+  const table = renderElement("table", attributes, colgroup + sections);
   return renderElement("div", { class: "table-scroll" }, table);
 }
