@@ -10,7 +10,11 @@ const { dependencies } = JSON.parse(await readFile(join(directory, "package.json
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
   absWorkingDir: directory,
-  entryPoints: { main: "src/main.ts", "compaction-worker": "src/compaction/worker.ts" },
+  entryPoints: {
+    main: "src/main.ts",
+    admin: "src/admin/main.ts",
+    "compaction-worker": "src/compaction/worker.ts",
+  },
   outdir: outputDirectory,
   bundle: true,
   platform: "node",

@@ -3,7 +3,7 @@ import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import { createWebAppRoutes } from "@sheaf/server";
+import { createWebAppRoutes, parseProviderSettings } from "@sheaf/server";
 import type { Hono } from "hono";
 import { buildFirstBundle, startBundlers, waitForMetro } from "./bundlers";
 import { startDevServer, type DevServer } from "./dev-server";
@@ -46,6 +46,7 @@ async function startServer(webRoutes: Hono): Promise<DevServer> {
     dataDirectory: path.resolve(process.env.DATA_DIR || "data"),
     databaseUrl: process.env.DATABASE_URL || undefined,
     mailbox: new Mailbox(console.log),
+    providers: parseProviderSettings(process.env),
     webRoutes,
   }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== "EADDRINUSE") throw error;

@@ -2,9 +2,11 @@
 import { existsSync } from "node:fs";
 import { join, resolve } from "node:path";
 import {
+  createAiProvider,
   createLogger,
   createServer,
   createSmtpSender,
+  createStripeProvider,
   createWebAppRoutes,
   openDatabase,
   openFileStore,
@@ -28,7 +30,9 @@ async function startServer(): Promise<void> {
   const database = openDatabase({ databaseUrl: settings.databaseUrl, dataDirectory });
   const fileStore = openFileStore({ s3Url: settings.s3Url, dataDirectory });
   const mail = createSmtpSender(settings.smtpUrl, settings.mailFrom);
-  const server = await createServer({ database, fileStore, mail, settings, logger });
+  const ai = settings.ai && createAiProvider(settings.ai);
+  const payments = settings.stripe && createStripeProvider(settings.stripe);
+  const server = await createServer({ database, fileStore, mail, ai, payments, settings, logger });
   server.app.route("/", createWebAppRoutes(webDirectory));
   const { url } = await server.listen(settings);
 

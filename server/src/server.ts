@@ -2,6 +2,8 @@ import type { Hono } from "hono";
 import type { Logger } from "pino";
 import { loadSigningKey } from "./accounts/signing-key";
 import type { FileStore } from "./assets/file-store";
+import type { AiProvider } from "./assistant/ai-provider";
+import type { PaymentProvider } from "./billing/payment-provider";
 import { Compactor } from "./compaction/compactor";
 import type { SnapshotBuilder } from "./compaction/snapshot";
 import { WorkerSnapshotBuilder } from "./compaction/worker-snapshot-builder";
@@ -14,6 +16,7 @@ import { RateLimiter } from "./http/rate-limiter";
 import { flushFeeds, runMaintenance, startBackgroundJobs } from "./jobs/background-jobs";
 import { createLogger } from "./logger";
 import { MailQueue, type MailSender } from "./mail/mail-queue";
+import { setDefaultPlan } from "./plans/plans";
 import { PresenceRegistry } from "./presence/presence-registry";
 import type { Services } from "./services";
 import type { ServerSettings } from "./settings/environment";
@@ -34,6 +37,10 @@ export interface ServerOptions {
   database: Database;
   fileStore: FileStore;
   mail: MailSender;
+  /** Without it, the assistant says that it is not set up. */
+  ai?: AiProvider;
+  /** Without it, nobody can subscribe. */
+  payments?: PaymentProvider;
   settings: ServerSettings;
   clock?: Clock;
   logger?: Logger;
@@ -72,6 +79,8 @@ async function createServices(options: ServerOptions): Promise<Services> {
   return {
     ...base,
     fileStore: options.fileStore,
+    ai: options.ai,
+    payments: options.payments,
     signingKey: await loadSigningKey(database.queries),
     rateLimiter: new RateLimiter(database, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits }),
     mailQueue: new MailQueue(options.mail, timings.mailRetryDelayMs, logger),
@@ -87,6 +96,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const services = await createServices(options);
   const { store, timings, limits } = services;
   await store.start(timings.pollIntervalMs);
+  await setDefaultPlan(services, options.settings.defaultPlan ?? "free");
   const sockets = new SocketRegistry(timings.heartbeatIntervalMs, limits.sockets);
   store.subscribe((event) => sockets.deliverEvent(event));
   const stopBackgroundJobs = startBackgroundJobs(services);

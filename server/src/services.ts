@@ -1,6 +1,8 @@
 import type { Logger } from "pino";
 import type { SigningKey } from "./accounts/signing-key";
 import type { FileStore } from "./assets/file-store";
+import type { AiProvider } from "./assistant/ai-provider";
+import type { PaymentProvider } from "./billing/payment-provider";
 import type { Compactor } from "./compaction/compactor";
 import type { Database } from "./database/database";
 import type { Store } from "./database/store";
@@ -16,6 +18,8 @@ export interface Services {
   database: Database;
   store: Store;
   fileStore: FileStore;
+  ai?: AiProvider;
+  payments?: PaymentProvider;
   clock: Clock;
   logger: Logger;
   settings: ServerSettings;

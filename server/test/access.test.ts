@@ -1,15 +1,19 @@
 import { describe, expect, test } from "vitest";
 import { CLIENT_MESSAGE_TYPES } from "../src/sockets/messages";
 import { ACCESS_TABLE, EVERYONE } from "./support/access-table";
+import { createEchoAi } from "./support/ai";
 import { DIALECTS } from "./support/databases";
 import { startServer } from "./support/server";
+import { startStripeServer } from "./support/stripe";
 
 /** One account of each kind, around a page that the owner has shared. */
 async function createFixture(dialect) {
-  const server = await startServer(dialect);
+  const { payments } = await startStripeServer();
+  const server = await startServer(dialect, { ai: createEchoAi(), payments });
   const accounts = {};
   for (const kind of EVERYONE) accounts[kind] = await server.signIn(kind);
   const { owner, editor, commenter, invited, removed, signedOut, anonymous } = accounts;
+  await server.runAdmin("set-plan", owner.user.email, "pro");
   const pageId = await owner.createPage();
   const childId = await owner.createPage({ parentId: pageId });
   const trashedId = await owner.createPage({ parentId: pageId, isTrashed: true });

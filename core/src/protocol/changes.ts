@@ -36,6 +36,8 @@ export const RETRY_CODES = [
   "blocked",
   /** The write queue is full, or the database could not commit. */
   "unavailable",
+  /** The owner of a new document is past twice the blocks of their plan. */
+  "block_limit",
 ] as const;
 export type RetryCode = (typeof RETRY_CODES)[number];
 
@@ -48,6 +50,8 @@ export const REFUSAL_CODES = [
   "cycle",
   "too_deep",
   "too_large",
+  /** A move would give a page more collaborators than its owner's plan allows. */
+  "collaborator_limit",
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

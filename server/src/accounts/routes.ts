@@ -6,6 +6,7 @@ import {
   verifyRequestSchema,
 } from "@sheaf/core/accounts";
 import { Hono, type Context } from "hono";
+import { deleteCustomer } from "../billing/subscriptions";
 import { requireSession, type SessionEnv } from "../http/authentication";
 import { getClientAddress } from "../http/client-address";
 import { parseBody, parseIdParameter } from "../http/validation";
@@ -71,6 +72,7 @@ export function createAccountRoutes(services: Services): Hono<SessionEnv> {
 
   routes.delete("/", async (context) => {
     const { user } = context.var;
+    await deleteCustomer(services, user.id);
     await store.write(async (transaction) => {
       await revokeUserSessions(transaction, user.id);
       await deleteUser(transaction, user);

@@ -4,6 +4,7 @@ import type { User } from "@sheaf/core/records";
 import type { Store, WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
 import { purgeOwnedDocuments } from "../documents/trash";
+import { readDefaultPlan } from "../plans/plans";
 import { announceWaitingInvitations } from "../sharing/invitations";
 import { announceMemberships, removeMemberships } from "../sharing/members";
 import { createPersonalSpace } from "../spaces/space-entity";
@@ -30,7 +31,7 @@ export async function createUser(transaction: WriteTransaction, email: string): 
     id: createId(),
     email,
     displayName: "",
-    plan: "free",
+    plan: await readDefaultPlan(transaction.queries),
     passwordHash: null,
     createdAt: transaction.now,
   };

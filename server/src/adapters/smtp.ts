@@ -12,8 +12,14 @@ export function createSmtpSender(url: string, from: string): MailSender {
     socketTimeout: TIMEOUT_MS,
   });
   return {
-    async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+    async send({ to, replyTo, subject, text }) {
+      await transport.sendMail({
+        from,
+        to: { name: "", address: to },
+        replyTo: replyTo && { name: "", address: replyTo },
+        subject,
+        text,
+      });
     },
   };
 }

@@ -4,6 +4,7 @@ import { executeInChunks } from "../database/chunks";
 import { groupBy } from "../database/grouping";
 import type { WriteTransaction } from "../database/store";
 import type { Queries } from "../database/tables";
+import { saveBlockCount } from "../plans/block-limit";
 import { MEGABYTE, MINUTE_MS } from "../settings/tuning";
 import { notifyAssignees } from "../tasks/notify-assignees";
 import type { Snapshot, SnapshotInput } from "./snapshot";
@@ -143,6 +144,7 @@ export async function saveSnapshot(
     .set({ summary: JSON.stringify(snapshot.summary) })
     .where("id", "=", documentId)
     .execute();
+  await saveBlockCount(queries, documentId, snapshot.summary);
   await notifyAssignees(transaction, documentId, snapshot.assignments);
   await replaceContentAssetUses(transaction, documentId, snapshot.assetIds);
   const columns = ["documentId", "revision", "data"] as const;

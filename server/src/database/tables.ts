@@ -1,5 +1,6 @@
 // The rows of every table. Times are milliseconds since the Unix epoch.
 import type { Role } from "@sheaf/core/permissions";
+import type { BillingInterval, Plan } from "@sheaf/core/plans";
 import type {
   CommentRecord,
   DocumentKind,
@@ -13,6 +14,7 @@ import type {
   UserScopedRecords,
   VersionRecord,
 } from "@sheaf/core/records";
+import type { SupportRequest } from "@sheaf/core/support";
 import type { Generated, Kysely } from "kysely";
 
 /** SQLite has no boolean type. */
@@ -33,7 +35,12 @@ type Columns<Record> = {
 export interface Tables {
   migrations: { name: string };
   /** One row. Every write transaction locks it, so `commitNumber` order is commit order. */
-  serverState: { commitNumber: number; epoch: string; signingSecret: string };
+  serverState: {
+    commitNumber: number;
+    epoch: string;
+    signingSecret: string;
+    defaultPlan: Generated<Plan>;
+  };
   /** The events of recent commits, for the other server processes. */
   commitLog: { commitNumber: number; events: string; createdAt: number };
   /** Written by rate-limiter-flexible, on PostgreSQL only. `expire` is system time. */
@@ -148,6 +155,24 @@ export interface Tables {
     inviterName: string;
     createdAt: number;
   };
+  /** Users to whom the operator has given Pro. */
+  proGrants: { userId: string };
+  customers: {
+    userId: string;
+    customerId: string;
+    /** Null, like `periodEnd`, without a subscription. */
+    interval: BillingInterval | null;
+    periodEnd: number | null;
+    isCancelled: SqlBoolean;
+    /** The commit number taken just before this state was read from the provider. */
+    readNumber: number;
+  };
+  /** The documents that have blocks which count against a plan, as of their last snapshot. */
+  blockCounts: { documentId: string; ownerId: string; blockCount: number };
+  /** `month` is "YYYY-MM", in UTC. */
+  aiUsage: { userId: string; month: string; count: number };
+  aiReservations: { id: string; userId: string; month: string; expiresAt: number };
+  supportMessages: SupportRequest & { userId: string; createdAt: number };
 }
 
 export type Queries = Kysely<Tables>;

@@ -1,6 +1,8 @@
 import { isAllowed } from "@sheaf/core/permissions";
 import type { WriteTransaction } from "../database/store";
 import type { Queries } from "../database/tables";
+import { requireRoomForDocument } from "../plans/block-limit";
+import { enforceCollaboratorLimit } from "../plans/collaborator-limit";
 import {
   requireField,
   type RecordWrite,
@@ -48,6 +50,7 @@ async function createDocument(
     createdAt: Math.min(fields.createdAt ?? now, now),
     summary: null,
   };
+  await requireRoomForDocument(queries, document);
   await queries.insertInto("documents").values(document).execute();
   const originallyEditedAt = fields.editedAt ? Math.min(fields.editedAt, now) : null;
   await queries
@@ -93,7 +96,9 @@ async function updateDocument(
   const deletedAt = isTrashed ? (document.deletedAt ?? now) : null;
   const hasNewParent = placement.parentId !== document.parentId;
   if (hasNewParent || placement.spaceId !== document.spaceId || deletedAt !== document.deletedAt) {
-    await placeSubtree(transaction, document, placement, deletedAt);
+    await enforceCollaboratorLimit(queries, document.ownerId, () =>
+      placeSubtree(transaction, document, placement, deletedAt),
+    );
   }
   if (hasNewParent) {
     requireAllowed(document.role, "move", { changesAccess: await rewriteAccess(transaction, id) });

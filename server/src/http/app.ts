@@ -5,6 +5,8 @@ import { secureHeaders } from "hono/secure-headers";
 import type { Logger } from "pino";
 import { createAccountRoutes, createAuthRoutes } from "../accounts/routes";
 import { createAssetRoutes } from "../assets/routes";
+import { createAssistantRoutes } from "../assistant/routes";
+import { createBillingRoutes } from "../billing/routes";
 import { createDocumentRoutes } from "../documents/routes";
 import { createHistoryRoutes } from "../history/routes";
 import { createPublicLinkRoutes, createPublicPageRoutes } from "../public-links/routes";
@@ -12,6 +14,7 @@ import type { Services } from "../services";
 import { createSharingRoutes } from "../sharing/routes";
 import type { SocketRegistry } from "../sockets/registry";
 import { createSocketRoutes } from "../sockets/routes";
+import { createSupportRoutes } from "../support/routes";
 import { createSyncRoutes } from "../sync/routes";
 import { createErrorHandler } from "./errors";
 
@@ -41,6 +44,9 @@ export function createApp(services: Services, sockets: SocketRegistry): Hono {
   app.route("/auth", createAuthRoutes(services));
   app.route("/account", createAccountRoutes(services));
   app.route("/sync", createSyncRoutes(services));
+  app.route("/ai", createAssistantRoutes(services));
+  app.route("/billing", createBillingRoutes(services));
+  app.route("/", createSupportRoutes(services));
   app.route("/", createDocumentRoutes(services));
   app.route("/", createAssetRoutes(services));
   app.route("/", createHistoryRoutes(services));

@@ -6,6 +6,9 @@ import type { Logger } from "pino";
 export const ERROR_STATUSES = {
   invalid: 400,
   unauthenticated: 401,
+  ai_limit: 402,
+  block_limit: 402,
+  collaborator_limit: 402,
   forbidden: 403,
   missing: 404,
   conflict: 409,
@@ -14,7 +17,9 @@ export const ERROR_STATUSES = {
   too_large: 413,
   cycle: 422,
   too_deep: 422,
+  provider_failed: 424,
   rate_limited: 429,
+  not_configured: 501,
   unavailable: 503,
 } as const satisfies Record<RefusalCode | RetryCode, number> & Record<string, ContentfulStatusCode>;
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -34,8 +34,7 @@ function rejectNullCharacters(fields: object): void {
   }
 }
 
-/** Reads a JSON body of at most `maxBytes`. */
-async function readJson(context: Context, maxBytes: number): Promise<unknown> {
+async function limitBodySize(context: Context, maxBytes: number): Promise<void> {
   const limitBody = bodyLimit({
     maxSize: maxBytes,
     onError() {
@@ -43,6 +42,16 @@ async function readJson(context: Context, maxBytes: number): Promise<unknown> {
     },
   });
   await limitBody(context, () => Promise.resolve());
+}
+
+/** Reads a body of at most `maxBytes`. */
+export async function readText(context: Context, maxBytes: number): Promise<string> {
+  await limitBodySize(context, maxBytes);
+  return context.req.text();
+}
+
+async function readJson(context: Context, maxBytes: number): Promise<unknown> {
+  await limitBodySize(context, maxBytes);
   try {
     return await context.req.json();
   } catch {

@@ -9,6 +9,7 @@ const MAX_ATTEMPTS = 8;
 /** A plain-text mail to one address. */
 export interface Mail {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
 }

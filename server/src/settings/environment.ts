@@ -1,14 +1,16 @@
-import { number, object, string, ValidationError } from "yup";
+import { number, object, string, ValidationError, type AnyObjectSchema, type InferType } from "yup";
+import { providerSchema, readProviderSettings, type ProviderSettings } from "./providers";
+import { createUrlSchema, MISSING_MESSAGE } from "./schemas";
 
 /** The settings that the server itself reads. */
-export interface ServerSettings {
+export interface ServerSettings extends Pick<ProviderSettings, "defaultPlan" | "supportEmail"> {
   /** The origin at which users reach the app, for links in mail. */
   publicUrl: string;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. Default: 0. */
   trustedProxyCount?: number;
 }
 
-export interface Settings extends ServerSettings {
+export interface Settings extends ServerSettings, ProviderSettings {
   host: string;
   port: number;
   dataDirectory: string;
@@ -18,19 +20,6 @@ export interface Settings extends ServerSettings {
   smtpUrl: string;
   mailFrom: string;
   logLevel: string;
-}
-
-const MISSING_MESSAGE = "${path} is not set";
-
-// The messages never repeat a value, since a URL may hold a password.
-function createUrlSchema(...schemes: string[]) {
-  return string().test(
-    "url",
-    `\${path} must be a URL that starts with ${schemes.map((scheme) => `${scheme}://`).join(" or ")}`,
-    (value) =>
-      value === undefined ||
-      (URL.canParse(value) && schemes.includes(new URL(value).protocol.slice(0, -1))),
-  );
 }
 
 const countSchema = number().typeError("${path} must be a number").integer().min(0);
@@ -59,31 +48,54 @@ const environmentSchema = object({
 
 export class SettingsError extends Error {}
 
+type Environment = Record<string, string | undefined>;
+
 /** Throws a `SettingsError` that names every missing or invalid variable. Blank means unset. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const entries = Object.keys(environmentSchema.fields).map((name) => [
+function validateEnvironment<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  environment: Environment,
+): InferType<Schema> {
+  const entries = Object.keys(schema.fields).map((name) => [
     name,
     environment[name]?.trim() || undefined,
   ]);
   try {
-    const values = environmentSchema.validateSync(Object.fromEntries(entries), {
-      abortEarly: false,
-    });
-    return {
-      publicUrl: new URL(values.PUBLIC_URL).origin,
-      smtpUrl: values.SMTP_URL,
-      mailFrom: values.MAIL_FROM,
-      databaseUrl: values.DATABASE_URL,
-      s3Url: values.S3_URL,
-      dataDirectory: values.DATA_DIR,
-      webDirectory: values.WEB_DIR,
-      host: values.HOST,
-      port: values.PORT,
-      trustedProxyCount: values.TRUSTED_PROXY_COUNT,
-      logLevel: values.LOG_LEVEL,
-    };
+    return schema.validateSync(Object.fromEntries(entries), { abortEarly: false });
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     throw new SettingsError(["Invalid settings:", ...error.errors].join("\n  "));
   }
+}
+
+export function parseProviderSettings(environment: Environment): ProviderSettings {
+  return readProviderSettings(validateEnvironment(providerSchema, environment));
+}
+
+export function parseStorageSettings(
+  environment: Environment,
+): Pick<Settings, "databaseUrl" | "dataDirectory"> {
+  const values = validateEnvironment(
+    environmentSchema.pick(["DATABASE_URL", "DATA_DIR"]),
+    environment,
+  );
+  return { databaseUrl: values.DATABASE_URL, dataDirectory: values.DATA_DIR };
+}
+
+export function parseSettings(environment: Environment): Settings {
+  const values = validateEnvironment(environmentSchema.concat(providerSchema), environment);
+  return {
+    ...readProviderSettings(values),
+    supportEmail: values.SUPPORT_EMAIL ?? values.MAIL_FROM.replace(/^.*<(.+)>$/, "$1"),
+    publicUrl: new URL(values.PUBLIC_URL).origin,
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM,
+    databaseUrl: values.DATABASE_URL,
+    s3Url: values.S3_URL,
+    dataDirectory: values.DATA_DIR,
+    webDirectory: values.WEB_DIR,
+    host: values.HOST,
+    port: values.PORT,
+    trustedProxyCount: values.TRUSTED_PROXY_COUNT,
+    logLevel: values.LOG_LEVEL,
+  };
 }

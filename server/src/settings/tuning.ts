@@ -28,6 +28,8 @@ export const DEFAULT_TIMINGS = {
   authenticationTimeoutMs: 10 * SECOND_MS,
   /** Before the first retry of a mail. It doubles with each further retry. */
   mailRetryDelayMs: 5 * SECOND_MS,
+  /** How long one call to the AI provider may take. */
+  aiTimeoutMs: 30 * SECOND_MS,
   /** How long `close()` waits for connections to end before it destroys them. */
   drainTimeoutMs: 5 * SECOND_MS,
 };
@@ -59,6 +61,9 @@ export const DEFAULT_RATE_LIMITS = {
   signInsPerIp: { points: 100, duration: 15 * 60 },
   passwordChangesPerUser: { points: 10, duration: 60 * 60 },
   invitationsPerUser: { points: 100, duration: 60 * 60 },
+  aiRequestsPerUser: { points: 120, duration: 60 * 60 },
+  billingRequestsPerUser: { points: 30, duration: 60 * 60 },
+  supportMessagesPerUser: { points: 10, duration: 60 * 60 },
   requestsPerSession: { points: 6000, duration: 60 },
 };
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;

@@ -3,6 +3,7 @@ import { Hono } from "hono";
 import { authorizeDocument, createForbiddenError } from "../documents/authorization";
 import { requireSession } from "../http/authentication";
 import { parseBody, parseIdParameter } from "../http/validation";
+import { enforceCollaboratorLimit } from "../plans/collaborator-limit";
 import type { Services } from "../services";
 import { acceptInvitation, composeInvitationMail, inviteMembers } from "./invitations";
 import { changeMemberRole, getChangeableMember, removeMember } from "./members";
@@ -22,7 +23,9 @@ export function createSharingRoutes(services: Services): Hono {
     await compactor.compactDocuments([documentId]);
     const invitations = await store.write(async (transaction) => {
       const document = await authorizeDocument(transaction.queries, user.id, documentId, "share");
-      return inviteMembers(transaction, user, document, request);
+      return enforceCollaboratorLimit(transaction.queries, user.id, () =>
+        inviteMembers(transaction, user, document, request),
+      );
     });
     for (const invitation of invitations) {
       mailQueue.enqueue(composeInvitationMail(invitation, settings.publicUrl));

@@ -266,8 +266,38 @@ export const ACCESS_TABLE = [
     "forged plan",
     NOBODY,
     () => ({ body: { displayName: "Name", plan: "pro" } }),
-    ({ body }) => body.user?.plan === "pro",
+    ({ body }, { owner }) => body.user?.plan === "pro" && body.user.id !== owner.user.id,
   ),
+  createRouteRow("POST /ai/generate", "own request", SIGNED_IN, () => ({
+    body: { action: "summarise", text: "Text" },
+  })),
+  createRouteRow("GET /billing/entitlement", "own plan", SIGNED_IN),
+  createRouteRow("GET /billing/prices", "prices", SIGNED_IN),
+  createRouteRow("POST /billing/subscribe", "own checkout", SIGNED_IN, () => ({
+    body: { plan: "monthly" },
+  })),
+  ...["PATCH /billing/subscription", "POST /billing/portal"].map((route) =>
+    createRouteRow(
+      route,
+      "the owner's subscription",
+      OWNER,
+      async ({ owner }) => {
+        await owner.requestOk("POST", "/billing/subscribe", { plan: "monthly" });
+        return { body: { isCancelled: true, userId: owner.user.id } };
+      },
+      (response) => isSuccess(response, [401, 404]),
+    ),
+  ),
+  createRouteRow(
+    "POST /billing/webhook",
+    "an unsigned event",
+    NOBODY,
+    () => ({ body: { type: "customer.subscription.created" } }),
+    (response) => isSuccess(response, [400]),
+  ),
+  createRouteRow("POST /support", "own message", SIGNED_IN, () => ({
+    body: { id: createId(), message: "Help", appVersion: "1.0.0" },
+  })),
   createRouteRow("DELETE /account", "own account", SIGNED_IN),
   createRouteRow("PUT /account/password", "own password", SIGNED_IN, () => ({
     body: { password: "long enough" },

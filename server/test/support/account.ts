@@ -6,7 +6,7 @@ import { openSocket } from "./socket";
 export async function sendRequest(serverUrl, method, path, body, headers = {}) {
   const text = typeof body === "string" ? body : JSON.stringify(body);
   const response = await fetch(serverUrl + path, { method, headers, body: text });
-  const isJson = response.headers.get("Content-Type")?.includes("json");
+  const isJson = response.headers.get("Content-Type")?.includes("application/json");
   return {
     status: response.status,
     headers: response.headers,

@@ -9,6 +9,8 @@ import {
   openFileStore,
   scaleRateLimits,
 } from "../../src";
+import { runAdminCommand } from "../../src/admin/commands";
+import { Store } from "../../src/database/store";
 import { DAY_MS } from "../../src/settings/tuning";
 import { Account, sendRequest } from "./account";
 import { createStorage, createTemporaryDirectory } from "./databases";
@@ -66,6 +68,7 @@ export async function startServer(dialect, { storage, expectsErrors, ...options 
     return new Account(url, body);
   }
 
+  const adminContext = { database, store: new Store(database, clock, createLogger("silent")) };
   const readTable = (table) => database.queries.selectFrom(table).selectAll().execute();
   return {
     ...server,
@@ -80,6 +83,7 @@ export async function startServer(dialect, { storage, expectsErrors, ...options 
     requestCode,
     signIn,
     readTable,
+    runAdmin: (...args) => runAdminCommand(adminContext, args),
   };
 }
 

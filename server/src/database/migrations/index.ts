@@ -6,6 +6,7 @@ import { createCommentTables, createInboxTables, createPublicLinkTables } from "
 import { createContentTables } from "./content";
 import { createDocumentTables } from "./documents";
 import { createHistoryTables } from "./history";
+import { createAssistantTables, createPlanTables, createSupportTables } from "./plans";
 import { createPreferenceTables } from "./preferences";
 import { createRecordTables } from "./records";
 import { createServerTables } from "./server";
@@ -27,6 +28,9 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   history: createHistoryTables,
   tasks: createTaskTables,
   assets: createAssetTables,
+  plans: createPlanTables,
+  assistant: createAssistantTables,
+  support: createSupportTables,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */

@@ -1,0 +1,27 @@
+// The entry point of `npm run admin`. It works beside a running server.
+import { migrateDatabase } from "../database/migrations";
+import { openDatabase } from "../database/open";
+import { Store } from "../database/store";
+import { createLogger } from "../logger";
+import { parseStorageSettings, SettingsError } from "../settings/environment";
+import { UsageError } from "./command";
+import { runAdminCommand } from "./commands";
+
+async function runAdmin(args: string[]): Promise<string> {
+  const database = openDatabase(parseStorageSettings(process.env));
+  try {
+    await migrateDatabase(database);
+    const store = new Store(database, Date, createLogger("warn"));
+    return await runAdminCommand({ database, store }, args);
+  } finally {
+    await database.close();
+  }
+}
+
+try {
+  console.log(await runAdmin(process.argv.slice(2)));
+} catch (error) {
+  const isExpected = error instanceof UsageError || error instanceof SettingsError;
+  console.error(isExpected ? error.message : error);
+  process.exitCode = 1;
+}

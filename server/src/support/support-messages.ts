@@ -1,0 +1,32 @@
+import type { User } from "@sheaf/core/records";
+import type { SupportRequest } from "@sheaf/core/support";
+import type { Mail } from "../mail/mail-queue";
+import type { Services } from "../services";
+
+function composeSupportMail(to: string, user: User, request: SupportRequest): Mail {
+  return {
+    to,
+    replyTo: user.email,
+    subject: `Sheaf support: ${user.email}`,
+    text: `${request.message}\n\n-- \nUser: ${user.email}\nPlan: ${user.plan}\nApp version: ${request.appVersion}\n`,
+  };
+}
+
+/** Stores the message and mails it, unless its id is already stored. */
+export async function submitSupportMessage(
+  { store, mailQueue, settings: { supportEmail } }: Services,
+  user: User,
+  request: SupportRequest,
+): Promise<void> {
+  const insertedRow = await store.write(({ queries, now }) =>
+    queries
+      .insertInto("supportMessages")
+      .values({ ...request, userId: user.id, createdAt: now })
+      .onConflict((conflict) => conflict.column("id").doNothing())
+      .returning("id")
+      .executeTakeFirst(),
+  );
+  if (insertedRow && supportEmail) {
+    mailQueue.enqueue(composeSupportMail(supportEmail, user, request));
+  }
+}
