@@ -53,11 +53,13 @@ test("a typed date shows its result first, reminds at its time, and can be moved
   await expect(page.getByRole("option", { selected: true })).toHaveText("Fri 8 Jan 2027, 09:00");
   await page.keyboard.press("Enter");
   await expect(getButton(page, "Due: Tomorrow, 09:00")).toBeVisible();
+  // The caret crosses the next checkbox and the chip.
+  for (const key of ["Enter", "ArrowLeft", "2"]) await page.keyboard.press(key);
 
   await goTo(page, "Daily");
   await expect(getSection(page, "Upcoming")).toContainText("Pay");
   await page.clock.fastForward("25:00:00");
-  await expect.poll(() => page.evaluate(() => window.shownTitles)).toEqual(["Pay"]);
+  await expect.poll(() => page.evaluate(() => window.shownTitles)).toEqual(["Pay 2"]);
 
   await getSection(page, "Today").getByRole("button", { name: "Options for Pay" }).click();
   await chooseMenuItem(page, "Due date…");
@@ -112,6 +114,32 @@ test("another day gets a note only once one writes in it", async ({ page }) => {
   await expect(getSection(page, "Upcoming")).toContainText("Dentist");
   await expect(getDay(page, "Monday, 11 January 2027, has a note")).toBeVisible();
   await expect(getDay(page, "Sunday, 10 January 2027")).toBeVisible();
+});
+
+test("assigning in a private note offers to move the task to a shared page", async ({
+  page,
+  account,
+  createAccount,
+}) => {
+  const rita = await createAccount("Rita");
+  const launchId = await account.createDocument("Launch");
+  const { invitations } = await account.sendRequest("POST", `/documents/${launchId}/members`, {
+    emails: [rita.user.email],
+    role: "editor",
+  });
+  await rita.sendRequest("POST", `/members/${invitations[0].id}/accept`);
+  await page.goto("/daily");
+  await expect(getBody(page)).toBeFocused();
+  await waitUntilSynced(page);
+
+  await page.keyboard.type("[] Book @Ri");
+  await page.getByRole("option", { name: "Rita" }).click();
+  await expect(getButton(page, "Invite Rita to this page")).toBeVisible();
+  await page.getByRole("dialog").getByRole("button", { name: "Launch" }).click();
+  await expect(getBody(page)).toHaveText("");
+  await getSection(page, "No date").getByRole("link", { name: "Book" }).click();
+  await expect(getTitle(page)).toHaveText("Launch");
+  await expect(getButton(page, "Assigned to: Rita")).toBeVisible();
 });
 
 test("text shared to the installed app is added to today, offline", async ({ page, device }) => {
