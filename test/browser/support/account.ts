@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import { DEFAULT_PAGE_PROPS, type Block, type PageProps } from "@sheaf/core/blocks";
 import { encodeBase64 } from "@sheaf/core/encoding";
 import { createId, getPersonalSpaceId } from "@sheaf/core/ids";
+import { PLAN_LIMITS } from "@sheaf/core/limits";
 import { encodeContent } from "@sheaf/core/model";
 import type { User } from "@sheaf/core/records";
 import { generateKeyBetween } from "fractional-indexing";
@@ -54,6 +55,7 @@ export async function createSession(serverUrl: string, email: string) {
 /** A user who prepares data through the HTTP API. */
 export class Account {
   private lastSortKey: string | null = null;
+  private blockCount = 0;
 
   constructor(
     readonly serverUrl: string,
@@ -73,7 +75,15 @@ export class Account {
     return fetchJson(this.serverUrl + path, method, body, this.token);
   }
 
-  /** Adds a document after the ones created before. Resolves with its id. */
+  async subscribe() {
+    await this.sendRequest("POST", "/billing/subscribe", { plan: "monthly" });
+    this.user.plan = "pro";
+  }
+
+  /**
+   * Adds a document after the ones created before, and subscribes if the free plan can't hold it.
+   * Resolves with its id.
+   */
   async createDocument(
     title: string,
     { blocks = [""], parentId = null, page }: DocumentOptions = {},
@@ -85,6 +95,8 @@ export class Account {
       parentId,
       sortKey: this.lastSortKey,
     };
+    this.blockCount += blocks.length;
+    if (this.blockCount > PLAN_LIMITS[this.user.plan].blocks) await this.subscribe();
     const update = encodeContent({
       title,
       page: { ...DEFAULT_PAGE_PROPS, ...page },
