@@ -229,3 +229,19 @@ test.each([
   await syncDevices(owner, member);
   expect(await member.client.sharing.listChangedIds()).toHaveLength(expectedCount);
 });
+
+test("a listener that subscribes during a reset, as a reopened editor does, does not receive it", async () => {
+  const { owner, member, pageId, memberId } = await startSharedPage();
+  await member.openEditor(pageId);
+  const laterEvents = [];
+  let resetEvent;
+  member.client.subscribe((event) => {
+    if (event.type !== "reset" || resetEvent) return;
+    resetEvent = event;
+    member.client.subscribe((laterEvent) => laterEvents.push(laterEvent));
+  });
+  await owner.client.sharing.setRole(memberId, "commenter");
+  await syncDevices(member);
+  expect(resetEvent).toBeDefined();
+  expect(laterEvents).not.toContain(resetEvent);
+});

@@ -105,7 +105,8 @@ export class Store {
   }
 
   emit(event: ClientEvent): void {
-    for (const listener of this.#listeners) listener(event);
+    // A copy: a listener that subscribes again on this event would receive it without end.
+    for (const listener of [...this.#listeners]) listener(event);
   }
 
   /** Finishes the writes that have been requested. Later reads and writes fail. */
