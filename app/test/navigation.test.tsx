@@ -1,11 +1,17 @@
 import { createPage } from "@sheaf/test/support/pages";
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler, Linking } from "react-native";
+import { getLinkingURL } from "expo-linking";
+import { BackHandler } from "react-native";
 import { createPhone, launchApp, listNames, pressControl } from "./support/launch-app";
 
 const TITLES = ["Trips", "Recipes", "Reading"];
 
-afterEach(() => jest.mocked(Linking.getInitialURL).mockResolvedValue(null));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: jest.fn(),
+}));
+
+afterEach(() => jest.mocked(getLinkingURL).mockReturnValue(null));
 
 async function openThreeTabs() {
   const { client } = await createPhone();
@@ -33,7 +39,7 @@ test("a link that launches the app wins over the restored tab", async () => {
   const client = await openThreeTabs();
   screen.unmount();
   const id = await createPage(client, "Linked");
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(`sheaf://doc/${id}`);
+  jest.mocked(getLinkingURL).mockReturnValue(`sheaf://doc/${id}`);
 
   await launchApp();
 
