@@ -20,7 +20,7 @@ export const DAILY_ACTIONS = [
       const { random, ledger } = environment;
       const date = random.pickItem(DATES);
       const word = ledger.createWord(session.user.id, getDailyNoteId(session.user.id, date));
-      const blocks = [createTask(word, random.getBoolean() ? { repeat: "day" } : {})];
+      const blocks = [createTask(`${word} `, random.getBoolean() ? { repeat: "day" } : {})];
       try {
         await client.daily.capture({ id: environment.createId(), date, blocks });
       } catch (error) {
