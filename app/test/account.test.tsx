@@ -23,7 +23,7 @@ test("a self-hoster signs in at their own server, and the token goes to secure s
   jest
     .mocked(fetch)
     .mockResolvedValueOnce(createResponse({}))
-    .mockResolvedValueOnce(createResponse({ token: "new-token", user }));
+    .mockResolvedValueOnce(createResponse({ token: "new-token", user, epoch: "epoch" }));
   await requestCode();
 
   await fillField("Code", "123 456");
@@ -31,7 +31,12 @@ test("a self-hoster signs in at their own server, and the token goes to secure s
 
   await screen.findByRole("button", { name: "New document" });
   expect(fetch).toHaveBeenLastCalledWith(`${SERVER_URL}/auth/verify`, expect.anything());
-  expect(await loadSession()).toEqual({ serverUrl: SERVER_URL, token: "new-token", user });
+  expect(await loadSession()).toEqual({
+    serverUrl: SERVER_URL,
+    token: "new-token",
+    user,
+    epoch: "epoch",
+  });
 });
 
 test("an unreachable server is reported beside the form", async () => {

@@ -22,6 +22,7 @@ import { Scheduler } from "./scheduler";
 import { SearchService } from "./search/search-service";
 import { SharingService } from "./sharing/sharing-service";
 import { ensurePersonalSpace, SpaceService } from "./spaces/space-service";
+import { adoptEpoch } from "./sync/epoch";
 import { RequestError, ServerConnection } from "./sync/server-connection";
 import { SyncEngine } from "./sync/sync-engine";
 import { SyncService } from "./sync/sync-service";
@@ -91,6 +92,7 @@ export async function createClient(options: ClientOptions): Promise<Client> {
   });
   const server = new ServerConnection(transport, session.token, scheduler, isOnline);
   const context: ClientContext = { userId: session.user.id, store, clock, scheduler, server };
+  await adoptEpoch(context, session.epoch);
   await ensurePersonalSpace(context);
 
   const projector = new Projector(context);

@@ -5,6 +5,7 @@ export { createStripeProvider } from "./adapters/stripe";
 export type { FileStore } from "./assets/file-store";
 export type { AiProvider } from "./assistant/ai-provider";
 export type { PaymentProvider } from "./billing/payment-provider";
+export { createBackup, restoreBackup } from "./backup/backup";
 export { createInlineSnapshotBuilder, type SnapshotBuilder } from "./compaction/snapshot";
 export type { Database } from "./database/database";
 export { openDatabase } from "./database/open";

@@ -33,7 +33,9 @@ function assertTasksEqualBlocks({ devices }) {
 async function assertEditorsHaveVersionList({ server, devices }) {
   const versions = await server.readTable("versions");
   for (const device of devices) {
-    for (const { id } of device.query("select id from documents where role <> 'commenter'")) {
+    for (const { id } of device.query(
+      "select id from documents where role <> 'commenter' and version > 0",
+    )) {
       assert.deepEqual(
         device
           .query("select id from versions where document_id = ? order by id", id)

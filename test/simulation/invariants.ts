@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { openDocumentModel, projectDocument, readContent } from "@sheaf/core/model";
 import { getStrongestRole } from "@sheaf/core/permissions";
 import { DAILY_INVARIANTS } from "./daily-invariants";
+import { listDocuments, openStoredModel } from "./device-contents";
 import { findWords } from "./word-ledger";
 
 /** Rows that are equal on all devices of one user. */
@@ -14,18 +15,20 @@ const USER_QUERIES = ["spaces", "preferences", "invitations", "notifications"].m
 const DOCUMENT_QUERIES = [
   "select version, space_id, owner_id, parent_id, sort_key, deleted_at from documents where id = ?",
   "select * from members where document_id = ? order by id",
-  "select * from comments where document_id = ? order by id",
-  "select * from reactions where document_id = ? order by id",
+  ...["comments", "reactions"].map(
+    (table) => `select ${table}.* from ${table} join base_records using (id)
+      where document_id = ? and record ->> 'version' > 0 order by id`,
+  ),
 ];
 
-function openStoredModel(device, documentId) {
-  const rows = device.query("select bytes from content_updates where document_id = ?", documentId);
-  return openDocumentModel(rows.map(({ bytes }) => bytes));
-}
+/** Without those that a restore from a backup lost, and that the device may not send again. */
+const listSyncedDocuments = (device) => listDocuments(device).filter(({ version }) => version > 0);
 
-const listDocuments = (device) => device.query("select * from documents order by id");
-
-function assertDevicesAgree({ devices }) {
+async function assertDevicesAgree({ server, devices }) {
+  const serverRows = [
+    ...(await server.readTable("updates")),
+    ...(await server.readTable("snapshots")),
+  ];
   const firstStates = new Map();
   function assertSameState(id, state) {
     if (!firstStates.has(id)) firstStates.set(id, state);
@@ -36,9 +39,17 @@ function assertDevicesAgree({ devices }) {
       device.session.user.id,
       USER_QUERIES.map((query) => device.query(query)),
     );
-    for (const { id } of listDocuments(device)) {
-      const rows = DOCUMENT_QUERIES.map((query) => device.query(query, id));
-      assertSameState(id, [readContent(openStoredModel(device, id)), ...rows]);
+    for (const { id, needs_resend: needsResend } of listSyncedDocuments(device)) {
+      assertSameState(
+        id,
+        DOCUMENT_QUERIES.map((query) => device.query(query, id)),
+      );
+      if (needsResend) continue;
+      const updates = serverRows.filter((row) => row.documentId === id).map((row) => row.data);
+      assert.deepEqual(
+        readContent(openStoredModel(device, id)),
+        readContent(openDocumentModel(updates)),
+      );
     }
   }
 }
@@ -54,8 +65,10 @@ async function assertNoWordIsLost(environment) {
         locations.add(`${id}/${body}`);
     }
   }
+  const foundWords = new Set(findWords([...locations].join()));
   const lostWords = environment.ledger
     .listSurvivingWords(await environment.listPurgedIds())
+    .filter(({ word, predatesRestore }) => !(predatesRestore && foundWords.has(word)))
     .filter(
       ({ word, documentId, userId }) =>
         ![documentId, userId].some((id) => locations.has(`${id}/${word}`)),
@@ -64,12 +77,13 @@ async function assertNoWordIsLost(environment) {
 }
 
 /** A file whose page refused it is on the server under its Recovered page. */
-async function assertNoFileIsLost({ server, devices }) {
+async function assertNoFileIsLost({ server, devices, expectedAssetIds }) {
   const storedIds = new Set((await server.readTable("assets")).map(({ assetId }) => assetId));
   for (const device of devices) {
-    const rows = device.query("select props ->> 'assetId' as id from blocks where type = 'file'");
+    const rows = device.query(`select props ->> 'assetId' as id from blocks
+      where type = 'file' and document_id in (select id from documents where version > 0)`);
     assert.deepEqual(
-      rows.filter(({ id }) => !storedIds.has(id)),
+      rows.filter(({ id }) => expectedAssetIds.has(id) && !storedIds.has(id)),
       [],
     );
   }
@@ -107,7 +121,7 @@ async function assertDevicesHoldWhatTheyMayRead({ server, devices }) {
       if (roles.length > 0) expected[document.id] = roles.reduce(getStrongestRole);
     }
     assert.deepEqual(
-      Object.fromEntries(listDocuments(device).map(({ id, role }) => [id, role])),
+      Object.fromEntries(listSyncedDocuments(device).map(({ id, role }) => [id, role])),
       expected,
     );
 
@@ -152,8 +166,14 @@ function assertProjectionsEqualRebuild({ devices }) {
   }
 }
 
-function assertNoErrorWasLogged({ server, devices }) {
-  assert.deepEqual([...server.loggedErrors, ...devices.flatMap((device) => device.errors)], []);
+function assertNoErrorWasLogged({ servers, devices }) {
+  assert.deepEqual(
+    [
+      ...servers.flatMap((server) => server.loggedErrors),
+      ...devices.flatMap((device) => device.errors),
+    ],
+    [],
+  );
 }
 
 export const INVARIANTS = {

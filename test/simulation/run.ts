@@ -9,14 +9,19 @@ if (!Number.isInteger(seedCount) || !Number.isInteger(firstSeed)) {
 
 let failureCount = 0;
 let recoveryCount = 0;
+let restoreCount = 0;
 for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
   try {
-    recoveryCount += (await simulateSeed(seed)).recoveryCount;
+    const outcome = await simulateSeed(seed);
+    recoveryCount += outcome.recoveryCount;
+    restoreCount += outcome.restoreCount;
   } catch (error) {
     failureCount += 1;
     console.error(`${error.message}\n${error.cause.stack}\n`);
   }
 }
-console.log(`Unsent work was recovered ${recoveryCount} times.`);
+const { user, system } = process.cpuUsage();
+console.log(`${restoreCount} restores from a backup, ${recoveryCount} recoveries of unsent work`);
+console.log(`${((user + system) / 1e6 / seedCount).toFixed(2)} s of CPU a seed`);
 console.log(`${seedCount - failureCount} passed, ${failureCount} failed`);
 process.exit(failureCount > 0 ? 1 : 0);

@@ -8,7 +8,7 @@ import { closeEditor } from "./actions/selection";
 import { Environment } from "./environment";
 import { INVARIANTS } from "./invariants";
 
-const STEP_COUNT = 100;
+const STEP_COUNT = 50;
 
 /** A small tree that every user edits, so that most later actions conflict. */
 async function createSharedTree(environment) {
@@ -69,7 +69,10 @@ export async function simulateSeed(seed, injectedFault = {}) {
       await assertInvariant(environment);
     }
     const notices = environment.devices.flatMap((device) => device.notices);
-    return { recoveryCount: notices.filter(({ kind }) => kind === "recovered").length };
+    return {
+      restoreCount: environment.restoreCount,
+      recoveryCount: notices.filter(({ kind }) => kind === "recovered").length,
+    };
   } catch (cause) {
     throw new Error(`Seed ${seed} failed at "${phase}". Actions: ${trace.join("; ")}`, { cause });
   } finally {

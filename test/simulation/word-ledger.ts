@@ -33,6 +33,18 @@ export class WordLedger {
     }
   }
 
+  /**
+   * A restore from a backup has to keep the words in `resendableText`. They may end up in the
+   * Recovered page of anyone who had them.
+   */
+  recordRestore(resendableText) {
+    const resendableWords = new Set(findWords(resendableText));
+    for (const entry of this.#entries.values()) {
+      entry.predatesRestore = true;
+      if (!resendableWords.has(entry.word)) entry.isDeleted = true;
+    }
+  }
+
   /** A purge deletes the words that the server may have had, but never unsent ones. */
   listSurvivingWords(purgedIds) {
     return [...this.#entries.values()].filter(

@@ -26,7 +26,7 @@ export async function createOfflineClient({
     database,
     blobStore: createMemoryBlobStore(),
     transport: offlineTransport,
-    session: { token: "unused", user },
+    session: { token: "unused", user, epoch: "unused" },
     isOnline: false,
     ...options,
   });

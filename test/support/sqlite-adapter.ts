@@ -4,13 +4,16 @@ import Database from "better-sqlite3";
 export function createSqliteAdapter(filename = ":memory:") {
   const sqlite = new Database(filename);
   const statements = new Map();
-  const execute = ({ sql, params }) => {
+  const prepareStatement = (sql) => {
     if (!statements.has(sql)) statements.set(sql, sqlite.prepare(sql));
-    const statement = statements.get(sql);
+    return statements.get(sql);
+  };
+  const execute = ({ sql, params }) => {
+    const statement = prepareStatement(sql);
     if (statement.reader) return statement.raw().all(params);
     statement.run(params);
     return [];
   };
   const executeInTransaction = sqlite.transaction((batch) => batch.map(execute));
-  return { sqlite, executeBatch: async (batch) => executeInTransaction(batch) };
+  return { sqlite, prepareStatement, executeBatch: async (batch) => executeInTransaction(batch) };
 }

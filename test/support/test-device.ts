@@ -21,6 +21,8 @@ export class TestDevice {
   refusesSockets = false;
   interruptsFiles = () => false;
   clockOffsetMs = 0;
+  /** The documents whose changes `syncDevices` does not wait for. */
+  listWaitingIds = async () => [];
   /** Lets a test put faults between the device and the server. */
   wrapTransport = (transport) => transport;
 
@@ -58,6 +60,11 @@ export class TestDevice {
     await this.start();
   }
 
+  async signInAgain() {
+    this.session = await this.server.signIn(this.session.user.email.split("@")[0]);
+    await this.restart();
+  }
+
   async setOnline(isOnline) {
     this.isOnline = isOnline;
     await this.client.sync.setOnline(isOnline);
@@ -69,7 +76,10 @@ export class TestDevice {
   }
 
   query(sql, ...parameters) {
-    return this.database.sqlite.prepare(sql).all(...parameters);
+    return this.database
+      .prepareStatement(sql)
+      .raw(false)
+      .all(...parameters);
   }
 
   #createTransport() {
@@ -90,16 +100,23 @@ export class TestDevice {
   }
 }
 
-function assertOutboxesEmpty(devices) {
+async function assertOutboxesEmpty(devices) {
   for (const device of devices) {
+    const waitingIds = JSON.stringify(await device.listWaitingIds());
     assert.deepEqual(
-      device.query("select entity, entity_id, fields, attempts from pending_changes"),
+      device.query(
+        `select entity, op, entity_id, fields, attempts from pending_changes
+          where queue_id not in (select value from json_each(?))`,
+        waitingIds,
+      ),
       [],
     );
     assert.deepEqual(
       device.query(
         `select * from assets where upload_state <> 'uploaded'
-          and (failure_count = 0 or asset_id in (select asset_id from asset_files))`,
+          and (failure_count = 0 or asset_id in (select asset_id from asset_files))
+          and document_id not in (select value from json_each(?))`,
+        waitingIds,
       ),
       [],
     );
@@ -124,12 +141,13 @@ export function syncDevices(...devices) {
   const readOutboxCounters = () =>
     devices.map((device) => device.query("select * from sqlite_sequence"));
   return waitUntilPasses(async () => {
-    assertOutboxesEmpty(devices);
     const counters = readOutboxCounters();
+    await assertOutboxesEmpty(devices);
     for (const server of new Set(devices.map((device) => device.server)))
       await server.instance.flushFeeds();
     await Promise.all(devices.map((device) => device.client.sync.refresh()));
     await waitUntilPasses(() => assertProjectionsCurrent(devices));
+    await assertOutboxesEmpty(devices);
     assert.deepEqual(readOutboxCounters(), counters);
   });
 }

@@ -16,9 +16,13 @@ export class TestServer {
   mails = [];
   loggedErrors = [];
   clockOffsetMs = 0;
-  dataDirectory = mkdtempSync(join(tmpdir(), "sheaf-files-"));
 
-  constructor({ database = openSqliteDatabase(":memory:"), ...options } = {}) {
+  constructor({
+    database = openSqliteDatabase(":memory:"),
+    dataDirectory = mkdtempSync(join(tmpdir(), "sheaf-files-")),
+    ...options
+  } = {}) {
+    this.dataDirectory = dataDirectory;
     this.database = database;
     this.options = options;
   }
@@ -52,7 +56,7 @@ export class TestServer {
     rmSync(this.dataDirectory, { recursive: true, force: true });
   }
 
-  /** Returns a new session, `{token, user}`, of <name>@example.com. */
+  /** Returns a new session, `{token, user, epoch}`, of <name>@example.com. */
   async signIn(name) {
     const email = `${name}@example.com`;
     const mailCount = this.mails.length;

@@ -21,7 +21,7 @@ export async function connectClient(session: Session): Promise<ClientConnection>
     database,
     blobStore,
     transport: createFetchTransport(session.serverUrl),
-    session: { token: session.token, user: session.user },
+    session,
     isOnline,
   }).catch(async (error: unknown) => {
     await database.close();

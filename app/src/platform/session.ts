@@ -1,11 +1,9 @@
+import type { SignInResponse } from "@sheaf/core/accounts";
 import { deriveId } from "@sheaf/core/ids";
-import type { User } from "@sheaf/core/records";
 
-export interface Session {
+export interface Session extends SignInResponse {
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
-  token: string;
-  user: User;
 }
 
 export type SessionListener = (session: Session | null) => void;

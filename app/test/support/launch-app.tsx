@@ -21,7 +21,8 @@ export async function createPhone({ isSignedIn = true, ...clientOptions } = {}) 
   openClients.push(client);
   const connection = { client, close: jest.fn(), erase: jest.fn() };
   jest.mocked(connectClient).mockResolvedValue(connection);
-  if (isSignedIn) await saveSession({ serverUrl: SERVER_URL, token: "token", user });
+  if (isSignedIn)
+    await saveSession({ serverUrl: SERVER_URL, token: "token", user, epoch: "epoch" });
   return { client, user, connection };
 }
 

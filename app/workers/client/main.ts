@@ -28,7 +28,7 @@ async function runClient({ session, isOnline, tabId: ownerTabId }: StartRequest)
     database,
     blobStore: createBlobStore(databaseName, session.serverUrl),
     transport: createFetchTransport(session.serverUrl),
-    session: { token: session.token, user: session.user },
+    session,
     isOnline,
   });
 

@@ -16,6 +16,8 @@ export const assets = sqliteTable(
     failureCount: integer().notNull().default(0),
     /** When the user added the file on this device. */
     addedAt: integer().notNull().default(0),
+    /** This device uploaded or shared the file, and does so again in a new epoch. */
+    wasSent: integer({ mode: "boolean" }).notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.documentId, table.assetId] }),

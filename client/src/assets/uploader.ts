@@ -47,6 +47,7 @@ export class Uploader {
       updateAsset(tx, asset, {
         uploadState: isUploaded ? "uploaded" : "pending",
         uploadError: null,
+        wasSent: true,
         failureCount,
         dueAt: isUploaded ? 0 : clock.now() + getMissingFileDelayMs(failureCount),
       }),

@@ -36,6 +36,12 @@ export interface NewComment extends CommentText {
 async function requireComment(tx: Transaction, id: string) {
   const record = await loadRecord(tx, "comment", id);
   if (!record.current) throw new ClientError("gone", "That comment is no longer available");
+  if (record.isLost) {
+    throw new ClientError(
+      "missing",
+      "That comment isn't back on the server until its author signs in",
+    );
+  }
   return { record, comment: record.current };
 }
 

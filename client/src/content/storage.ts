@@ -1,7 +1,7 @@
 // A document's bytes on the device: the updates that the server has, then the unsent ones.
 import { createId } from "@sheaf/core/ids";
 import { openDocumentModel, type DocumentModel } from "@sheaf/core/model";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
 import { ClientError } from "../api";
 import { isInList } from "../database/expressions";
@@ -110,6 +110,19 @@ export function enqueueUpdate(
       bytes: update,
       createdAt: now,
     }),
+  );
+  tx.markChanged("sync");
+}
+
+/** Moves the confirmed updates back to the outbox, so that a refusal recovers them too. */
+export function requeueContent(tx: Transaction, documentIds: string[], now: number): void {
+  const isRequeued = isInList(contentUpdates.documentId, documentIds);
+  tx.add(
+    sql`insert into pending_changes (id, queue_id, entity, entity_id, op, is_create, bytes, created_at)
+      select hex(randomblob(16)), document_id, 'content', document_id, 'restore', true, bytes, ${now}
+      from content_updates where ${isRequeued} order by document_id, sequence`,
+    tx.db.delete(contentUpdates).where(isRequeued),
+    tx.db.update(documents).set({ needsResend: false }).where(isInList(documents.id, documentIds)),
   );
   tx.markChanged("sync");
 }

@@ -52,6 +52,8 @@ export const pendingChanges = sqliteTable(
     op: text().$type<Change["op"]>().notNull(),
     /** Creates the record, or holds a new document's initial content. */
     isCreate: flag(),
+    /** For a "restore": the record's version in the earlier epoch. */
+    restoredVersion: integer(),
     fields: text({ mode: "json" }).$type<JsonObject>(),
     bytes: bytes(),
     createdAt: integer().notNull(),
@@ -99,6 +101,8 @@ export const documents = sqliteTable(
       .notNull()
       .default(sql`(hex(randomblob(8)))`),
     wasRefused: flag(),
+    /** `content_updates` is from an earlier epoch. It is sent again once the role allows that. */
+    needsResend: flag(),
     /** The time of this device's first edit that no version holds yet. */
     editedSince: integer(),
     /** A version is due before the next updates from the server are merged. */

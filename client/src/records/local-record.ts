@@ -55,6 +55,11 @@ export class LocalRecord<Entity extends RecordEntity> {
     return (this.#base?.version ?? 0) > 0;
   }
 
+  /** The server lost it in a restore from a backup, and this device cannot send it again. */
+  get isLost(): boolean {
+    return this.#base?.version === 0 && !this.#pending.some((change) => change.isCreate);
+  }
+
   /** `draft` stands in for the server's record until that arrives. */
   create(draft: Records[Entity], fields: Fields<Entity>, now: number): void {
     this.#writeBase(draft);

@@ -1,8 +1,9 @@
 // Reads the feed: which documents and records this user has, and each document's revision.
+import { isAllowed } from "@sheaf/core/permissions";
 import type { FeedDocument, FeedPage } from "@sheaf/core/protocol";
 import { sendPendingDisplayName, writeUser } from "../account/user";
 import { writeSummary } from "../content/projection";
-import { updateDocumentRow } from "../content/storage";
+import { requeueContent, updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
 import { readDeviceValue, writeDeviceValue } from "../database/device-values";
 import { isInList } from "../database/expressions";
@@ -19,10 +20,15 @@ export async function readSyncedAt(db: Database): Promise<number | null> {
   return readDeviceValue<number>(db, SYNCED_AT_KEY);
 }
 
+export function resetFeedCursor(tx: Transaction): void {
+  writeDeviceValue(tx, CURSOR_KEY, null);
+}
+
 function applyFeedDocument(
   tx: Transaction,
   entry: FeedDocument,
   stored: DocumentRow | undefined,
+  now: number,
 ): void {
   const { record, role, revision, updatedAt, summary } = entry;
   const isDownloaded = stored?.isDownloaded ?? revision === 0;
@@ -30,6 +36,7 @@ function applyFeedDocument(
   updateDocumentRow(tx, record.id, { role, updatedAt, isDownloaded, serverRevision });
   // The server's summary lags behind, so it only stands in until the content is here.
   if (!isDownloaded && summary) writeSummary(tx, record.id, summary);
+  if (stored?.needsResend && isAllowed(role, "edit")) requeueContent(tx, [record.id], now);
   if (stored?.role !== role) tx.emit({ type: "reset", documentId: record.id });
 }
 
@@ -45,7 +52,7 @@ async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Prom
   for (const { entity, id, record } of page.records) getRecord(entity, id).receiveState(record);
   for (const entry of page.documents) {
     getRecord("document", entry.record.id).receiveState(entry.record);
-    applyFeedDocument(tx, entry, storedById.get(entry.record.id));
+    applyFeedDocument(tx, entry, storedById.get(entry.record.id), now);
   }
   await writeUser(tx, page.user);
   writeDeviceValue(tx, CURSOR_KEY, page.cursor);

@@ -1,7 +1,7 @@
 // Turns pending changes into the changes of one request.
 import { encodeBase64 } from "@sheaf/core/encoding";
 import { SYNC_LIMITS } from "@sheaf/core/limits";
-import type { Change, RecordChange } from "@sheaf/core/protocol";
+import type { Change, ContentChange, RecordChange } from "@sheaf/core/protocol";
 import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { mergeUpdates } from "yjs";
 import { isInList } from "../database/expressions";
@@ -60,7 +60,11 @@ function groupRows(rows: OutboxRow[]): [OutboxRow, ...OutboxRow[]][] {
   const lastGroups = new Map<string, [OutboxRow, ...OutboxRow[]]>();
   for (const row of rows) {
     const lastGroup = lastGroups.get(row.queueId);
-    if (row.entity === "content" && lastGroup?.[0].entity === "content") {
+    if (
+      row.entity === "content" &&
+      lastGroup?.[0].entity === "content" &&
+      lastGroup[0].op === row.op
+    ) {
       lastGroup.push(row);
     } else {
       const group: [OutboxRow] = [row];
@@ -89,16 +93,17 @@ export async function readOutgoingChanges(
       isCreate,
       fields,
       baseVersion,
+      restoredVersion,
     } = rows[0];
     if (entity === "content") {
       const update = encodeBase64(
         mergeUpdates(rows.map(({ bytes }) => bytes).filter((bytes) => bytes !== null)),
       );
-      return { queueId, rows, change: { entity, op: "upsert", id, changeId, update } };
+      return { queueId, rows, change: { entity, op, id, changeId, update } as ContentChange };
     }
     const key = `${entity}/${id}`;
-    const version = isCreate ? 0 : (nextVersions.get(key) ?? baseVersion ?? 0);
-    nextVersions.set(key, version + 1);
+    const version = restoredVersion ?? (isCreate ? 0 : (nextVersions.get(key) ?? baseVersion ?? 0));
+    nextVersions.set(key, restoredVersion ?? version + 1);
     return { queueId, rows, change: { entity, op, id, changeId, version, fields } as RecordChange };
   });
 }

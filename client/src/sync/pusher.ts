@@ -64,7 +64,7 @@ export class Pusher {
         this.#context.store.db,
         eq(pendingChanges.queueId, documentId),
       );
-      if (next?.change.entity !== "content") continue;
+      if (next?.change.entity !== "content" || next.change.op === "restore") continue;
       const { change } = next;
       if (change.update.length > SYNC_LIMITS.socketUpdateBytes || !room.socket.isReady) continue;
       this.#send([next], async () => {

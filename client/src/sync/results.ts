@@ -47,7 +47,9 @@ async function evictIfRequired(
   context: ClientContext,
   answer: Answer,
 ): Promise<void> {
-  const { change, rows } = answer;
+  const { change, rows, result } = answer;
+  // Only a page that the server already has can be refused as a cycle.
+  if (result?.status === "refused" && result.code === "cycle") return;
   if ((await filterStillPending(tx.db, [answer])).length === 0) return;
   if (change.entity === "content") {
     await evictDocuments(tx, context, [change.id], "refresh");
@@ -99,8 +101,8 @@ function applyAnswer(tx: Transaction, getRecord: RecordLookup, answer: Answer): 
   }
   if (result?.status === "refused" && isFinalRefusal(answer)) {
     record.settleChange(change.changeId, record.isConfirmed ? undefined : null);
-    // The user didn't ask for the version, and has lost no work with it.
-    if (change.entity === "version") return false;
+    // The user didn't ask for these changes, and has lost no work with them.
+    if (change.entity === "version" || change.op === "restore") return false;
     updateDocumentRow(tx, queueId, { wasRefused: true });
     tx.emit({ type: "notice", notice: { kind: "refused", message: result.message } });
     return false;

@@ -54,6 +54,8 @@ export const profileRequestSchema = object({ displayName: nameSchema });
 export interface SignInResponse {
   token: string;
   user: User;
+  /** Changes when the server is restored from a backup. */
+  epoch: string;
 }
 
 /** An element of GET /account/sessions. */

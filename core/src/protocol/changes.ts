@@ -1,10 +1,13 @@
 // What a device sends: PUT and DELETE /sync/{entity}/{id} carry one change, POST /sync many.
 import type { Records, WritableEntity, WritableFields } from "../records";
 
-/** A Yjs update of the document `id`, in base64. Applying it twice is harmless. */
+/**
+ * A Yjs update of the document `id`, in base64. Applying it twice is harmless.
+ * A "restore" is content that is sent again in a new epoch, and does not count as an edit.
+ */
 export interface ContentChange {
   entity: "content";
-  op: "upsert";
+  op: "upsert" | "restore";
   id: string;
   changeId: string;
   update: string;
@@ -13,11 +16,13 @@ export interface ContentChange {
 /**
  * `version` is the record version that the change is based on; 0 creates the record.
  * The `changeId` of the last accepted change is answered "done" again without effect.
+ * A "restore" holds all fields and the version that the record had in an earlier epoch. It applies
+ * if the server lacks the record or has a lower version.
  */
 export type RecordChange<Entity extends WritableEntity = WritableEntity> = {
   [Each in Entity]: {
     entity: Each;
-    op: "upsert" | "delete";
+    op: "upsert" | "delete" | "restore";
     id: string;
     changeId: string;
     version: number;

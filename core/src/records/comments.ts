@@ -1,4 +1,4 @@
-import { array, boolean, object, string } from "yup";
+import { array, boolean, number, object, string } from "yup";
 import { deriveId } from "../ids";
 import { LIMIT_MESSAGES, LIMITS } from "../limits";
 import { idSchema } from "./fields";
@@ -79,6 +79,8 @@ export const commentFieldsSchema = object({
   ).max(MAX_MENTION_COUNT, `A comment can mention at most ${MAX_MENTION_COUNT} people`),
   resolved: boolean().strict(),
   isDeleted: boolean().strict(),
+  /** Read only by a "restore". */
+  createdAt: number().strict().integer().min(0),
 });
 
 export const reactionFieldsSchema = object({

@@ -7,6 +7,7 @@ import {
   type verifyRequestSchema,
 } from "@sheaf/core/accounts";
 import type { InferType } from "yup";
+import { readEpoch } from "../backup/epoch";
 import { RequestError } from "../http/errors";
 import type { Services } from "../services";
 import { redeemCode } from "./codes";
@@ -15,7 +16,7 @@ import { createUser, findUserByEmail, presentUser } from "./users";
 
 /** The first sign-in of an address creates its account. */
 export async function signInWithCode(
-  { store, signingKey }: Services,
+  { database, store, signingKey }: Services,
   { email, code, deviceName }: InferType<typeof verifyRequestSchema>,
 ): Promise<SignInResponse> {
   // A wrong code must not throw in the transaction: the rollback would undo its attempt count.
@@ -29,6 +30,7 @@ export async function signInWithCode(
   return {
     token: await signingKey.signToken(session.user.id, session.id),
     user: presentUser(session.user),
+    epoch: await readEpoch(database.queries),
   };
 }
 
@@ -42,7 +44,11 @@ export async function signInWithPassword(
   const sessionId = await store.write((transaction) =>
     createSession(transaction, user.id, deviceName),
   );
-  return { token: await signingKey.signToken(user.id, sessionId), user: presentUser(user) };
+  return {
+    token: await signingKey.signToken(user.id, sessionId),
+    user: presentUser(user),
+    epoch: await readEpoch(database.queries),
+  };
 }
 
 async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {

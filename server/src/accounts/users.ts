@@ -1,5 +1,4 @@
 import { hash } from "@node-rs/argon2";
-import { createId } from "@sheaf/core/ids";
 import type { User } from "@sheaf/core/records";
 import type { Store, WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
@@ -8,6 +7,7 @@ import { readDefaultPlan } from "../plans/plans";
 import { announceWaitingInvitations } from "../sharing/invitations";
 import { announceMemberships, removeMemberships } from "../sharing/members";
 import { createPersonalSpace } from "../spaces/space-entity";
+import { deriveUserId, retireUserId } from "./user-ids";
 
 type UserRow = Tables["users"];
 
@@ -28,7 +28,7 @@ export function findUserByEmail(queries: Queries, email: string): Promise<UserRo
 
 export async function createUser(transaction: WriteTransaction, email: string): Promise<UserRow> {
   const user: UserRow = {
-    id: createId(),
+    id: await deriveUserId(transaction.queries, email),
     email,
     displayName: "",
     plan: await readDefaultPlan(transaction.queries),
@@ -75,5 +75,6 @@ export async function setPassword(store: Store, userId: string, password: string
 export async function deleteUser(transaction: WriteTransaction, user: User): Promise<void> {
   await purgeOwnedDocuments(transaction, user.id);
   await removeMemberships(transaction, user.email);
+  await retireUserId(transaction.queries, user.id);
   await transaction.queries.deleteFrom("users").where("id", "=", user.id).execute();
 }

@@ -21,6 +21,7 @@ import {
   notifyOfEdit,
   withdrawCommentNotifications,
 } from "./comment-notifications";
+import { deletePlaceholder, insertPlaceholder, PLACEHOLDER_AUTHOR_ID } from "./placeholders";
 
 const DELETED_AUTHOR_NAME = "Deleted account";
 
@@ -101,6 +102,7 @@ async function getReplyTime(
 async function createComment(
   transaction: WriteTransaction,
   { userId, id, fields, versionColumns }: RecordWrite<"comment">,
+  restored?: Pick<CommentRecord, "createdAt" | "isDeleted">,
 ): Promise<WriteOutcome<"comment">> {
   const { queries, now } = transaction;
   const {
@@ -127,22 +129,39 @@ async function createComment(
       blockId,
       range,
       quote,
-      body: requireField("body", fields.body),
+      body: restored?.isDeleted ? "" : requireField("body", fields.body),
       mentions: JSON.stringify(mentions),
       resolved: fields.resolved ? 1 : 0,
       isEdited: 0,
-      isDeleted: 0,
-      createdAt: parentCommentId
-        ? await getReplyTime(transaction, documentId, parentCommentId)
-        : now,
+      isDeleted: restored?.isDeleted ? 1 : 0,
+      createdAt:
+        restored?.createdAt ??
+        (parentCommentId ? await getReplyTime(transaction, documentId, parentCommentId) : now),
     })
     .execute();
   await announceDocumentRecord(transaction, documentId, "comment", id, "comment_added");
   if (isInTrash) await restartTrashRetention(transaction, documentId);
 
   const record = await requireComment(queries, documentId, id);
-  await notifyOfComment(transaction, record);
+  if (!restored) await notifyOfComment(transaction, record);
   return { record, isInTrash: isInTrash === 1 };
+}
+
+/** The comment keeps its time, and so its position among the other authors' replies. */
+async function recreateComment(
+  transaction: WriteTransaction,
+  write: RecordWrite<"comment">,
+): Promise<WriteOutcome<"comment">> {
+  const { queries, now } = transaction;
+  const { parentCommentId, createdAt, isDeleted = false } = write.fields;
+  const documentId = requireField("documentId", write.fields.documentId);
+  await deletePlaceholder(queries, { documentId, id: write.id });
+  if (parentCommentId) {
+    await insertPlaceholder(transaction, write.userId, { documentId, id: parentCommentId });
+  }
+  // Without a time, it was written offline and has never reached a server.
+  if (createdAt === undefined) return createComment(transaction, write);
+  return createComment(transaction, write, { createdAt: Math.min(createdAt, now), isDeleted });
 }
 
 async function updateComment(
@@ -193,8 +212,10 @@ export const commentWriter: RecordWriter<"comment"> = {
       record: presentComment(row),
       lastChangeId: row.lastChangeId,
       isReadable: isAllowed(document?.role ?? null, "read"),
+      isPlaceholder: row.authorId === PLACEHOLDER_AUTHOR_ID,
     };
   },
   create: createComment,
+  recreate: recreateComment,
   update: updateComment,
 };

@@ -14,6 +14,7 @@ import {
   type WriteOutcome,
 } from "../records/entity";
 import { requireComment } from "./comment-entity";
+import { insertPlaceholder } from "./placeholders";
 
 function presentReaction(row: Tables["reactions"]): ReactionRecord {
   const { id, version, documentId, commentId, userId, emoji } = row;
@@ -79,6 +80,14 @@ export const reactionWriter: RecordWriter<"reaction"> = {
       commentId: requireField("commentId", write.fields.commentId),
       emoji: requireField("emoji", write.fields.emoji),
     }),
+
+  async recreate(transaction, write) {
+    await insertPlaceholder(transaction, write.userId, {
+      documentId: requireField("documentId", write.fields.documentId),
+      id: requireField("commentId", write.fields.commentId),
+    });
+    return reactionWriter.create(transaction, write);
+  },
 
   update: saveReaction,
 };

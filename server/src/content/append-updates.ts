@@ -28,6 +28,7 @@ interface Head {
   revision: number;
   snapshotBytes: number;
   logBytes: number;
+  updatedAt: number;
   isInTrash: SqlBoolean;
   roles: Map<string, Role | null>;
 }
@@ -62,11 +63,13 @@ export async function appendUpdates(
     for (const write of acceptedWrites) rows.push(assignRevision(head, write));
     changedHeads.push(head);
     transaction.events.push(createEvent(head, acceptedWrites));
+    if (acceptedWrites.every(({ change }) => change.op === "restore")) continue;
+    head.updatedAt = transaction.now;
     if (head.isInTrash) await restartTrashRetention(transaction, documentId);
   }
 
   await executeInChunks(rows, (chunk) => queries.insertInto("updates").values(chunk));
-  await saveHeads(transaction, changedHeads);
+  await saveHeads(queries, changedHeads);
 }
 
 async function loadHeads(queries: Queries, documentIds: string[]): Promise<Map<string, Head>> {
@@ -74,7 +77,7 @@ async function loadHeads(queries: Queries, documentIds: string[]): Promise<Map<s
     queries
       .selectFrom("documentHeads")
       .innerJoin("documents", "documents.id", "documentId")
-      .select(["documentId", "revision", "snapshotBytes", "logBytes", "isInTrash"])
+      .select(["documentId", "revision", "snapshotBytes", "logBytes", "updatedAt", "isInTrash"])
       .where("documentId", "in", ids),
   );
   const heads = new Map<string, Head>(
@@ -102,12 +105,12 @@ function checkWrite(
 
 /** Advances `head` by one update, and returns the update's log row. */
 function assignRevision(head: Head, write: ContentWrite): Tables["updates"] {
-  const { changeId, data } = write.change;
+  const { changeId, data, op } = write.change;
   head.revision += 1;
   head.logBytes += data.length;
   const { documentId, revision } = head;
   const result: ChangeResult = { changeId, status: "done", revision };
-  if (head.isInTrash) result.isInTrash = true;
+  if (head.isInTrash && op === "upsert") result.isInTrash = true;
   write.setResult(result);
   return { documentId, revision, data };
 }
@@ -127,12 +130,12 @@ function createEvent({ documentId, revision }: Head, writes: ContentWrite[]): Co
 }
 
 // An upsert is the one statement that sets different values in many rows on both databases.
-async function saveHeads({ queries, now }: WriteTransaction, heads: Head[]): Promise<void> {
-  const rows = heads.map(({ documentId, revision, logBytes }) => ({
+async function saveHeads(queries: Queries, heads: Head[]): Promise<void> {
+  const rows = heads.map(({ documentId, revision, logBytes, updatedAt }) => ({
     documentId,
     revision,
     logBytes,
-    updatedAt: now,
+    updatedAt,
   }));
   await executeInChunks(rows, (chunk) =>
     queries

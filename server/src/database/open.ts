@@ -4,6 +4,8 @@ import type { Database } from "./database";
 import { openPostgresDatabase } from "./postgres";
 import { openSqliteDatabase } from "./sqlite";
 
+export const SQLITE_FILE_NAME = "sheaf.sqlite";
+
 /** PostgreSQL when `databaseUrl` is set, and otherwise SQLite in `dataDirectory`. */
 export function openDatabase({
   databaseUrl,
@@ -11,5 +13,5 @@ export function openDatabase({
 }: Pick<Settings, "databaseUrl" | "dataDirectory">): Database {
   return databaseUrl
     ? openPostgresDatabase(databaseUrl)
-    : openSqliteDatabase(join(dataDirectory, "sheaf.sqlite"));
+    : openSqliteDatabase(join(dataDirectory, SQLITE_FILE_NAME));
 }

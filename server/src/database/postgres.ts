@@ -1,6 +1,7 @@
 import { createId } from "@sheaf/core/ids";
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
+import Cursor from "pg-cursor";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
 import { Mutex } from "../jobs/mutex";
 import type { BroadcastChannel, Database, NotificationChannel } from "./database";
@@ -29,7 +30,7 @@ export function openPostgresDatabase(url: string): Database {
   const ignoreError = () => {};
   pool.on("error", ignoreError).on("connect", (client) => client.on("error", ignoreError));
 
-  const queries = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const queries = new Kysely<Tables>({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
   return {
     queries,
     channel: createChannel(config),

@@ -3,12 +3,14 @@ import type { WriteTransaction } from "../database/store";
 import type { Queries } from "../database/tables";
 import { requireRoomForDocument } from "../plans/block-limit";
 import { enforceCollaboratorLimit } from "../plans/collaborator-limit";
+import { RequestError } from "../http/errors";
 import {
   requireField,
   type RecordWrite,
   type RecordWriter,
   type WriteOutcome,
 } from "../records/entity";
+import { createAbsenceError } from "../records/tombstones";
 import { announceDocuments, grantInitialAccess, rewriteAccess } from "./access";
 import { authorizeDocument, requireAllowed } from "./authorization";
 import { requireKindAllowsUpdate, resolveKind } from "./kinds";
@@ -60,6 +62,19 @@ async function createDocument(
   await grantInitialAccess(transaction, document);
   if (isParentInTrash) await restartTrashRetention(transaction, id);
   return { record: presentDocument(document), isInTrash: isParentInTrash };
+}
+
+/** A page that this user may not create is "missing", since its owner's device may yet resend it. */
+async function recreateDocument(
+  transaction: WriteTransaction,
+  write: DocumentWrite,
+): Promise<WriteOutcome<"document">> {
+  try {
+    return await createDocument(transaction, write);
+  } catch (error) {
+    const isForbidden = error instanceof RequestError && error.code === "forbidden";
+    throw isForbidden ? createAbsenceError(undefined) : error;
+  }
 }
 
 /** Where `document`, now under `parent`, is after the write. */
@@ -126,6 +141,13 @@ export const documentWriter: RecordWriter<"document"> = {
       isReadable: isAllowed(row.role, "read"),
     };
   },
+  toFields: ({ spaceId, parentId, sortKey, deletedAt }) => ({
+    spaceId,
+    parentId,
+    sortKey,
+    isTrashed: deletedAt !== null,
+  }),
   create: createDocument,
+  recreate: recreateDocument,
   update: updateDocument,
 };

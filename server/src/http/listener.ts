@@ -33,6 +33,7 @@ export interface ListeningAddress {
 export class Listener {
   private readonly httpServer: HttpServer;
   private readonly sockets = new Set<Socket>();
+  private readonly pendingResponses = new Set<Response | Promise<Response>>();
 
   constructor(private fetch: Hono["fetch"]) {
     const server = new WebSocketServer({
@@ -41,7 +42,7 @@ export class Listener {
       maxPayload: MAX_SOCKET_MESSAGE_BYTES,
     });
     this.httpServer = createAdaptorServer({
-      fetch: (request, env) => this.fetch(request, env),
+      fetch: (request, env) => this.handleRequest(request, env),
       websocket: { server },
     }) as HttpServer;
     this.httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
@@ -75,6 +76,18 @@ export class Listener {
     await new Promise((resolve) => this.httpServer.close(resolve));
     clearInterval(idleTimer);
     clearTimeout(deadlineTimer);
+    // A handler outlives its connection, and must not outlive the database.
+    await Promise.allSettled(this.pendingResponses);
+  }
+
+  private async handleRequest(request: Request, env: object): Promise<Response> {
+    const response = this.fetch(request, env);
+    this.pendingResponses.add(response);
+    try {
+      return await response;
+    } finally {
+      this.pendingResponses.delete(response);
+    }
   }
 
   private closeIdleSockets(): void {

@@ -6,6 +6,7 @@ import { createForbiddenError } from "../documents/authorization";
 import { RequestError } from "../http/errors";
 import type { RecordWriter, WriteOutcome } from "./entity";
 import { RECORD_WRITERS } from "./registry";
+import { restoreRecord } from "./restore-record";
 import { createAbsenceError, findTombstone } from "./tombstones";
 
 export async function applyRecordChange<Entity extends WritableEntity>(
@@ -14,6 +15,9 @@ export async function applyRecordChange<Entity extends WritableEntity>(
   change: RecordChange<Entity>,
 ): Promise<ChangeResult> {
   const { entity, op, id, changeId, version, fields } = change;
+  if (op === "restore") {
+    return { changeId, status: "done", record: await restoreRecord(transaction, userId, change) };
+  }
   const writer: RecordWriter<Entity> = RECORD_WRITERS[entity];
   const changeRecord = op === "delete" ? writer.delete : writer.update;
   if (!changeRecord) throw new RequestError("invalid", `op must be "upsert" for a ${entity}`);
@@ -36,6 +40,8 @@ export async function applyRecordChange<Entity extends WritableEntity>(
   if (!stored) {
     const tombstone = await findTombstone(transaction.queries, entity, id);
     if (op === "delete" && tombstone?.ownerId === userId) return presentOutcome({ record: null });
+    // A version can also expire, or be lost in a restore, and neither leaves a tombstone.
+    if (op === "delete" && entity === "version") return presentOutcome({ record: null });
     if (tombstone || !isCreate) throw createAbsenceError(tombstone);
     return presentOutcome(await writer.create(transaction, write));
   }

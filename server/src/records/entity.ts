@@ -24,6 +24,14 @@ export interface WriteOutcome<Entity extends WritableEntity> {
   isInTrash?: boolean;
 }
 
+interface StoredRecord<Entity extends WritableEntity> {
+  record: Records[Entity];
+  lastChangeId: string | null;
+  isReadable: boolean;
+  /** It only holds the id of a lost record, and `recreate` replaces it. */
+  isPlaceholder?: boolean;
+}
+
 /**
  * The rules of one entity. Versions, repeated changes and tombstones are checked before a
  * command runs. A command refuses by throwing a `RequestError`, which undoes its statements.
@@ -31,14 +39,15 @@ export interface WriteOutcome<Entity extends WritableEntity> {
 export interface RecordWriter<Entity extends WritableEntity> {
   /** A create of an existing record is answered "conflict", so the device resends it on top. */
   isCreateConflict?: true;
-  find(
-    queries: Queries,
-    userId: string,
-    id: string,
-  ): Promise<
-    { record: Records[Entity]; lastChangeId: string | null; isReadable: boolean } | undefined
-  >;
+  find(queries: Queries, userId: string, id: string): Promise<StoredRecord<Entity> | undefined>;
+  /** The record's writable fields, where their names differ from the record's. */
+  toFields?(record: Records[Entity]): WritableFields<Entity>;
   create(transaction: WriteTransaction, write: RecordWrite<Entity>): Promise<WriteOutcome<Entity>>;
+  /** Creates a record that a restore from a backup lost. Default: `create`. */
+  recreate?(
+    transaction: WriteTransaction,
+    write: RecordWrite<Entity>,
+  ): Promise<WriteOutcome<Entity>>;
   update(
     transaction: WriteTransaction,
     write: RecordWrite<Entity>,

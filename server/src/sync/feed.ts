@@ -1,6 +1,7 @@
 // A user's feed is their `access` and `userRecords` rows, ordered by commit number and then id.
 import type { FeedPage } from "@sheaf/core/protocol";
 import type { User } from "@sheaf/core/records";
+import { readEpoch } from "../backup/epoch";
 import { executeInChunks } from "../database/chunks";
 import type { Queries, Tables } from "../database/tables";
 import { parseSummary, presentDocument } from "../documents/tree";
@@ -33,10 +34,7 @@ export async function readFeedPage(
   cursor: string,
   pageSize: number,
 ): Promise<FeedPage> {
-  const { epoch } = await queries
-    .selectFrom("serverState")
-    .select("epoch")
-    .executeTakeFirstOrThrow();
+  const epoch = await readEpoch(queries);
   const start = parseCursor(cursor, epoch);
   const accessEntries = await queries
     .selectFrom("access")

@@ -23,13 +23,15 @@ const envelopeSchema = object({
   op: string()
     .strict()
     .required()
-    .oneOf(["upsert", "delete"] as const),
+    .oneOf(["upsert", "delete", "restore"] as const),
   id: idSchema,
   changeId: string().strict().required().max(MAX_CHANGE_ID_LENGTH),
 }).label("change");
 
 const contentSchema = object({
-  op: string().oneOf(["upsert"]),
+  op: string()
+    .required()
+    .oneOf(["upsert", "restore"] as const),
   update: string().strict().required(),
 });
 
@@ -38,8 +40,10 @@ const recordSchema = object({ version: counterSchema, fields: mixed().default({}
 /** Throws a `RequestError` unless `input` is a well-formed change. */
 export function parseChange(input: unknown): ParsedChange {
   const { entity, op, id, changeId } = parseInput(envelopeSchema, input);
-  if (entity === "content")
-    return parseContentChange(id, changeId, parseInput(contentSchema, input).update);
+  if (entity === "content") {
+    const content = parseInput(contentSchema, input);
+    return { ...parseContentChange(id, changeId, content.update), op: content.op };
+  }
   const { version, fields } = parseInput(recordSchema, input);
   return {
     entity,

@@ -48,8 +48,11 @@ export async function readSignInCode(serverUrl: string, email: string): Promise<
 export async function createSession(serverUrl: string, email: string) {
   await fetchJson(`${serverUrl}/auth/otp`, "POST", { email });
   const code = await readSignInCode(serverUrl, email);
-  const { token, user } = await fetchJson(`${serverUrl}/auth/verify`, "POST", { email, code });
-  return { serverUrl, token, user };
+  const { token, user, epoch } = await fetchJson(`${serverUrl}/auth/verify`, "POST", {
+    email,
+    code,
+  });
+  return { serverUrl, token, user, epoch };
 }
 
 /** A user who prepares data through the HTTP API. */

@@ -15,7 +15,7 @@ export const OUTAGE_ACTIONS = [
   {
     name: "restart server",
     weight: 1,
-    async run({ server }) {
+    async run(_environment, { server }) {
       await server.stop();
       await server.start();
     },

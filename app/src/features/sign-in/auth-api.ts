@@ -37,6 +37,6 @@ export async function requestSession(
 ): Promise<Session> {
   const path = "code" in credentials ? "/auth/verify" : "/auth/login";
   const body = { ...credentials, deviceName: getDeviceName() };
-  const { token, user } = await postJson<SignInResponse>(serverUrl + path, body);
-  return { serverUrl, token, user };
+  const { token, user, epoch } = await postJson<SignInResponse>(serverUrl + path, body);
+  return { serverUrl, token, user, epoch };
 }
