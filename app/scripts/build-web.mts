@@ -5,6 +5,7 @@ import { generateSW } from "workbox-build";
 import { runExpoExport } from "./expo-export.mts";
 import { writeWebFonts } from "./fonts.mts";
 import { WEB_BUILD_DIRECTORY } from "./paths.mts";
+import { PDF_DIRECTORY, writePdfFiles } from "./pdf-files.mts";
 import { checkSizeBudget } from "./size-budget.mts";
 import { copyWasmFiles, getWorkerBuildOptions } from "./workers.mts";
 
@@ -27,7 +28,8 @@ async function writeServiceWorker(): Promise<void> {
     globDirectory: WEB_BUILD_DIRECTORY,
     globPatterns: ["**/*"],
     // The default would skip the images of packages, which Metro puts in assets/**/node_modules.
-    globIgnores: ["metadata.json"],
+    // The PDF worker caches its own files.
+    globIgnores: ["metadata.json", `${PDF_DIRECTORY}/*`],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /^_expo\/static\//,
     swDest: path.join(WEB_BUILD_DIRECTORY, "sw.js"),
@@ -47,6 +49,7 @@ await Promise.all([
   build({ ...getWorkerBuildOptions(WEB_BUILD_DIRECTORY, buildNumber), minify: true }),
   copyWasmFiles(WEB_BUILD_DIRECTORY),
   writeWebFonts(WEB_BUILD_DIRECTORY),
+  writePdfFiles(WEB_BUILD_DIRECTORY),
   rewriteIndexPage(buildNumber),
 ]);
 await writeServiceWorker();

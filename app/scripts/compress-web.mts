@@ -4,12 +4,16 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { WEB_BUILD_DIRECTORY } from "./paths.mts";
+import { PDF_DIRECTORY } from "./pdf-files.mts";
 
 const COMPRESSIBLE_FILE = /\.(css|html|js|json|svg|ttf|wasm|webmanifest)$/;
 
 async function compressFile(filePath: string): Promise<void> {
   const content = await readFile(filePath);
-  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content));
+  // Brotli is slow on the PDF engine and its fonts, which download in the background anyway.
+  if (path.basename(path.dirname(filePath)) !== PDF_DIRECTORY) {
+    await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content));
+  }
   await writeFile(
     `${filePath}.gz`,
     await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }),

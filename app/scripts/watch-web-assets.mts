@@ -2,6 +2,7 @@
 import { context } from "esbuild";
 import { writeWebFonts } from "./fonts.mts";
 import { DEV_ASSET_DIRECTORY } from "./paths.mts";
+import { writePdfFiles } from "./pdf-files.mts";
 import { copyWasmFiles, getWorkerBuildOptions } from "./workers.mts";
 
 /** The number in public/index.html, which only a production build replaces. */
@@ -12,4 +13,4 @@ const workers = await context({
   ...getWorkerBuildOptions(DEV_ASSET_DIRECTORY, DEV_BUILD_NUMBER),
   sourcemap: true,
 });
-await workers.watch();
+await Promise.all([workers.watch(), writePdfFiles(DEV_ASSET_DIRECTORY)]);

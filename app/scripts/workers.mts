@@ -6,7 +6,7 @@ import type { BuildOptions } from "esbuild";
 import { APP_DIRECTORY, resolvePackageFile } from "./paths.mts";
 
 /** Keys are the names that `createWorker` takes. */
-const ENTRY_POINTS = { client: "workers/client/main.ts" };
+const ENTRY_POINTS = { client: "workers/client/main.ts", pdf: "workers/pdf/main.ts" };
 const WASM_FILES = ["@sqlite.org/sqlite-wasm/sqlite3.wasm"];
 
 export function getWorkerBuildOptions(outputDirectory: string, buildNumber: number): BuildOptions {

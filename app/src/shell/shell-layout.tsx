@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { useSnapshot } from "valtio";
 import { useKeyBindings } from "../features/actions/use-key-bindings";
 import { useCaptureEntryPoints } from "../features/daily/quick-capture";
+import { usePdfEngineCaching } from "../features/export/use-pdf-engine-caching";
 import { SyncNotices } from "../features/sync/sync-notices";
 import { TabsBar } from "../features/tabs/tabs-bar";
 import { useTabs } from "../features/tabs/tabs-context";
@@ -83,6 +84,7 @@ function ShellEffects(): ReactNode {
   useGlobalActions();
   useCaptureEntryPoints();
   useReminders();
+  usePdfEngineCaching();
   useTabActions();
   useTabCleanup();
   useKeyBindings();

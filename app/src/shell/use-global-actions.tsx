@@ -11,6 +11,7 @@ import { useClient } from "../features/session/client-context";
 import { useThemePreference } from "../features/settings/theme-preference";
 import { useSignOut } from "../features/settings/use-sign-out";
 import { useSpaceActions } from "../features/spaces/use-space-actions";
+import { useTransferActions } from "../features/transfer/use-transfer-actions";
 import { useOverlay } from "../ui/overlay";
 import { useTheme } from "../ui/theme";
 import { DESTINATIONS } from "./destinations";
@@ -60,6 +61,7 @@ export function useGlobalActions(): void {
       run: () => navigation.goTo(name),
     })),
     ...useSpaceActions(),
+    ...useTransferActions(),
     { id: "sign-out", label: "Sign out", group: "Account", icon: LogOut, run: useSignOut() },
   ]);
 }

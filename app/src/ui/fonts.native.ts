@@ -11,7 +11,7 @@ import { useFonts } from "expo-font";
 import type { TextStyle } from "react-native";
 
 // Android does not select a loaded font by weight, so each face is a family of its own.
-const FONT_FILES = {
+export const FONT_FILES = {
   "sans-400": Inter_400Regular,
   "sans-500": Inter_500Medium,
   "sans-600": Inter_600SemiBold,

@@ -26,6 +26,11 @@ jest.mock("react-native-image-picker", () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() } }));
+jest.mock("expo-mail-composer", () => ({ composeAsync: jest.fn(), isAvailableAsync: jest.fn() }));
+jest.mock("expo-print", () => ({
+  printAsync: jest.fn(async () => {}),
+  printToFileAsync: jest.fn(),
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
 const mockSecureItems = new Map();

@@ -13,7 +13,7 @@ import { ClientError } from "../api";
 import type { AssetService } from "../assets/asset-service";
 import { readDocumentModel } from "../content/storage";
 import type { ClientContext } from "../context";
-import type { Database } from "../database/store";
+import type { Database, Store } from "../database/store";
 import { readDocumentsWithPaths } from "../documents/queries";
 import { listAllPages, listDocumentPages } from "./export-pages";
 import { JobRunner } from "./jobs";
@@ -51,12 +51,12 @@ async function findLinkedPages(
 
 /** Each export emits "progress" events for its job id. */
 export class ExportService {
-  readonly #db: Database;
+  readonly #store: Store;
   readonly #assets: AssetService;
   readonly #jobs: JobRunner;
 
   constructor(context: ClientContext, assets: AssetService) {
-    this.#db = context.store.db;
+    this.#store = context.store;
     this.#assets = assets;
     this.#jobs = new JobRunner(context);
   }
@@ -107,8 +107,10 @@ export class ExportService {
     }: ExportRequest & Partial<DocumentExportRequest>,
     createOutput: (source: ExportSource, checkpoint: Checkpoint) => Promise<Output>,
   ): Promise<ExportResult<Output>> {
-    const db = this.#db;
+    const { db } = this.#store;
     return this.#jobs.runJob(jobId, async ({ checkpoint }) => {
+      // Waits for the edits that are still being stored.
+      await this.#store.write(() => {});
       const missingAssetIds = new Set<string>();
       const source: ExportSource = {
         pages: await (documentId

@@ -8,6 +8,7 @@ const MAX_CACHED_URLS = 32;
 export class AssetDirectory {
   readonly #host: HostRequests;
   readonly #imageUrls = new Map<string, Promise<string>>();
+  readonly #loadedUrls = new WeakMap<Promise<string>, string>();
   readonly #listeners = new Set<() => void>();
   #statuses = new Map<string, AssetStatus>();
 
@@ -42,11 +43,19 @@ export class AssetDirectory {
       if (image.src || isOnDevice === wasOnDevice) return;
       wasOnDevice = isOnDevice;
       try {
-        image.src = await this.#loadImageUrl(assetId);
+        const request = this.#loadImageUrl(assetId);
+        image.src = await request;
+        this.#loadedUrls.set(request, await request);
       } catch {
         onUnavailable?.();
       }
     });
+  }
+
+  /** Null unless the image was shown recently. */
+  getLoadedImageUrl(assetId: string): string | null {
+    const request = this.#imageUrls.get(assetId);
+    return (request && this.#loadedUrls.get(request)) ?? null;
   }
 
   /** Shares an earlier request, unless that fails. */

@@ -20,6 +20,7 @@ import { schema } from "../schema";
 import { restoreViewState, ViewStateReporter } from "../view/view-state";
 import { getLauncher } from "../whiteboard/launcher";
 import { createBodyView, getScrollProps } from "./body-view";
+import { handleBrowserPrint } from "./browser-print";
 import { flushDomSelection } from "./dom-selection";
 import { EditReporter } from "./edit-reporter";
 import { runHostCommand } from "./host-commands";
@@ -162,6 +163,7 @@ export class Session implements EditorContext {
     };
     this.#resizeObserver.observe(frame.scroller);
     const { signal } = this.#listeners;
+    handleBrowserPrint(this, signal);
     frame.paper.addEventListener("mousedown", (event) => this.#focusBelowBody(event), { signal });
     // 20 ms after a focus, ProseMirror reverts a caret that a busy browser has not reported yet.
     frame.paper.addEventListener("click", flushDomSelection, { signal });

@@ -11,6 +11,7 @@ import { renderElement } from "../html/writer/markup";
 import { renderPageFragment } from "../html/writer/page";
 import { serializeMarkdown } from "../markdown/writer/serialize-markdown";
 import { PRINT_CONTENT_WIDTH, type PrintableDocument } from "../print";
+import { toSafeFileName } from "./file-names";
 import type { ExportSource } from "./types";
 
 export interface MailBody {
@@ -67,7 +68,7 @@ export async function renderPrintableDocument(
       html,
     );
   });
-  return printable;
+  return { ...printable, fileStem: toSafeFileName(printable.title) };
 }
 
 /** Mail programs drop stylesheets, so this is the plain HTML that other apps get from a copy. */

@@ -1,4 +1,3 @@
-export { toSafeFileName } from "./file-names";
 export { createMarkdownExport, type ExportedFile } from "./markdown-archive";
 export { writeMarkdownFiles } from "./markdown-files";
 export type { ExportPage, ExportSource } from "./types";

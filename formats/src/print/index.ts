@@ -17,9 +17,12 @@ export const PRINT_CONTENT_WIDTH = 660;
 /** In CSS pixels. A taller image is scaled down, so that it fits a page with its caption. */
 export const PRINT_IMAGE_HEIGHT = 720;
 export const PAGE_NUMBER_STYLE = `font-family: Inter, sans-serif; font-size: 11px; color: ${COLORS.light.ink3};`;
+export const PAGE_NUMBER_RULE = `@page { @bottom-center { content: counter(page) " / " counter(pages); ${PAGE_NUMBER_STYLE} } }`;
 
 export interface PrintableDocument {
   title: string;
+  /** The title as a safe file name, without an extension. */
+  fileStem: string;
   /** A `.printed-page` section for each page. */
   bodyHtml: string;
 }
@@ -37,11 +40,7 @@ export function renderPrintHtml(
 ): string {
   const stylesheet = `${PRINT_STYLESHEET}
 body { margin: 0; }
-@page {
-  size: ${paperSize};
-  margin: ${PRINT_MARGIN}px;
-  @bottom-center { content: counter(page) " / " counter(pages); ${PAGE_NUMBER_STYLE} }
-}`;
+@page { size: ${paperSize}; margin: ${PRINT_MARGIN}px; }`;
   const head = `<meta charset="utf-8">${renderTextElement("title", {}, title)}${headHtml}<style>${stylesheet}</style>`;
   return `<!doctype html><html>${renderElement("head", {}, head)}${renderElement("body", {}, bodyHtml)}</html>`;
 }

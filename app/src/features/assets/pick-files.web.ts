@@ -2,12 +2,16 @@ import { IMAGE_MEDIA_TYPES } from "@sheaf/core/assets";
 import type { FileSource, TransferredFile } from "@sheaf/core/editor-messages";
 import { CAMERA_PHOTO, type IncomingFile } from "./incoming-file";
 
-function showFileChooser(source: FileSource, allowsMultiple: boolean): Promise<File[]> {
+export function showFileChooser(
+  source: FileSource | "directory",
+  allowsMultiple: boolean,
+): Promise<File[]> {
   const input = Object.assign(document.createElement("input"), {
     type: "file",
     hidden: true,
     multiple: allowsMultiple,
-    accept: source === "files" ? "" : IMAGE_MEDIA_TYPES.join(),
+    webkitdirectory: source === "directory",
+    accept: source === "files" || source === "directory" ? "" : IMAGE_MEDIA_TYPES.join(),
   });
   if (source === "camera") input.setAttribute("capture", "environment");
   // Safari drops the events of an input outside the document.

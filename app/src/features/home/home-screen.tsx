@@ -11,6 +11,8 @@ import { runCommand } from "../../ui/toast";
 import { useFavourites } from "../documents/use-document";
 import { useDocumentMenu } from "../documents/use-document-actions";
 import { useDocumentCommands } from "../documents/use-document-commands";
+import { DropZone } from "../import/drop-zone";
+import { useImportDialog } from "../import/import-dialog";
 import { SharedLink } from "../sharing/shared-screen";
 import { useSpaces } from "../spaces/use-spaces";
 import { useSyncStatus } from "../sync/sync-status";
@@ -28,6 +30,7 @@ export function HomeScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tree = useTree(useSpaces().currentSpace.id);
+  const openImportDialog = useImportDialog();
   const hasRows = tree.rows.length > 0;
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -58,6 +61,7 @@ export function HomeScreen(): ReactNode {
         />
       </PeopleProvider>
       {isPhone && <NewDocumentButton />}
+      <DropZone onDrop={openImportDialog} />
     </View>
   );
 }
@@ -88,6 +92,7 @@ function Favourites(): ReactNode {
 function EmptyTree({ tree }: { tree: LoadedTree }): ReactNode {
   const { createDocument } = useDocumentCommands();
   const { state, syncedAt } = useSyncStatus();
+  const openImportDialog = useImportDialog();
   if (tree.error) return <ErrorState error={tree.error} onRetry={tree.retry} />;
   // Until its first sync, a new device cannot tell that the account is empty.
   if (tree.isLoading || (state === "syncing" && syncedAt === null)) {
@@ -100,6 +105,7 @@ function EmptyTree({ tree }: { tree: LoadedTree }): ReactNode {
       message="Jot down a thought, a plan or a list. Pages can hold other pages, and all of them work offline."
     >
       <Button label="Write your first page" onPress={() => runCommand(createDocument)} />
+      <Button variant="link" label="Import notes" onPress={() => openImportDialog()} />
     </EmptyState>
   );
 }

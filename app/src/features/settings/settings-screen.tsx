@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 import { Screen } from "../../ui/screen";
 import { NotificationsSection } from "../inbox/notifications-section";
+import { TransferSection } from "../transfer/transfer-section";
 import { AccessibilitySection } from "./accessibility-section";
 import { AccountSection } from "./account-section";
 import { AppearanceSection } from "./appearance-section";
@@ -13,6 +14,7 @@ const SECTIONS: ComponentType[] = [
   AppearanceSection,
   NotificationsSection,
   AccessibilitySection,
+  TransferSection,
   DevicesSection,
   SignOutSection,
 ];

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import { CommenterChip, CommentsButton } from "../comments/comments-button";
+import { ExportButton } from "../export/export-button";
 import { HistoryButton } from "../history/history-button";
 import { OutlineButton } from "../outline/outline-button";
 import { PresenceAvatars } from "../presence/presence-avatars";
@@ -13,6 +14,7 @@ export const TOOLBAR_ITEMS: readonly ComponentType<{ documentId: string }>[] = [
   PresenceAvatars,
   CommentsButton,
   HistoryButton,
+  ExportButton,
   OutlineButton,
   ToolbarDivider,
   ZoomControl,

@@ -55,12 +55,12 @@ function renderHeader(
   ].join("");
 }
 
-async function renderRoot(
+function renderRoot(
   tag: "body" | "div",
   content: DocumentContent,
   options: PageHtmlOptions,
-): Promise<string> {
-  const highlighters = await loadHighlighters(content.blocks);
+  highlighters: ReadonlyMap<string, Highlighter>,
+): string {
   const tree = buildBlockTree(content.blocks);
   const blocks = renderBlockNodes(tree, { ...options, highlighters, renderMention });
   const paperAttributes = { class: "page-paper", "data-leaves": options.hasLeaves };
@@ -104,11 +104,16 @@ function renderHead(
 }
 
 /** The `.page` element alone, for a host that has loaded `PAGE_STYLESHEET`. */
-export function renderPageFragment(
+export async function renderPageFragment(
   content: DocumentContent,
   options: PageHtmlOptions = {},
 ): Promise<string> {
-  return renderRoot("div", content, options);
+  return renderRoot("div", content, options, await loadHighlighters(content.blocks));
+}
+
+/** Like `renderPageFragment`, but code isn't highlighted, since grammars load asynchronously. */
+export function renderPageFragmentSync(content: DocumentContent, options: PageHtmlOptions): string {
+  return renderRoot("div", content, options, new Map());
 }
 
 /** A complete, read-only HTML document, without scripts, style attributes or remote resources. */
@@ -116,6 +121,6 @@ export async function renderPageHtml(
   content: DocumentContent,
   options: PageHtmlOptions = {},
 ): Promise<string> {
-  const body = await renderRoot("body", content, options);
+  const body = renderRoot("body", content, options, await loadHighlighters(content.blocks));
   return `<!doctype html>${renderElement("html", {}, renderHead(content, options) + body)}`;
 }

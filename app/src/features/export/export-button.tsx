@@ -1,0 +1,67 @@
+import { getDisplayTitle } from "@sheaf/core/blocks";
+import Download from "lucide-react-native/icons/download";
+import Printer from "lucide-react-native/icons/printer";
+import type { ReactNode } from "react";
+import { useOverlay } from "../../ui/overlay";
+import { useRegisterActions } from "../actions/action-registry";
+import { useDocument } from "../documents/use-document";
+import { ToolbarButton } from "../toolbar/toolbar-button";
+import { ExportChoices } from "./export-choices";
+import { ExportJobDialog } from "./export-job-dialog";
+import { createDocumentTasks } from "./export-tasks";
+import { cachePdfEngine } from "./paper";
+import { usePaperSize } from "./use-paper-size";
+
+export function ExportButton({ documentId }: { documentId: string }): ReactNode {
+  const showOverlay = useOverlay();
+  const document = useDocument(documentId);
+  const [paperSize] = usePaperSize();
+  const subtitle = getDisplayTitle(document?.title ?? "");
+
+  function openSheet(): Promise<void> {
+    cachePdfEngine();
+    return showOverlay((close) => (
+      <ExportJobDialog
+        title="Export"
+        subtitle={subtitle}
+        renderChoices={(startTask) => (
+          <ExportChoices
+            documentId={documentId}
+            hasSubPages={Boolean(document?.childCount)}
+            onChoose={startTask}
+          />
+        )}
+        onClose={() => close()}
+      />
+    ));
+  }
+
+  function printPage(): Promise<void> {
+    const task = createDocumentTasks({ documentId, paperSize }).print;
+    return showOverlay((close) => (
+      <ExportJobDialog
+        title="Print"
+        subtitle={subtitle}
+        initialTask={task}
+        onClose={() => close()}
+      />
+    ));
+  }
+
+  useRegisterActions([
+    {
+      id: "print",
+      group: "Tools",
+      label: "Print",
+      icon: Printer,
+      shortcut: "Mod+P",
+      run: printPage,
+    },
+  ]);
+  return (
+    <ToolbarButton
+      isSecondary
+      action={{ id: "export", label: "Export", icon: Download, run: openSheet }}
+    />
+  );
+}
