@@ -3,37 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { defineConfig } from "@playwright/test";
 import getPort from "get-port";
-import which from "which";
-
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
-
-const DISABLED_FEATURES = [
-  // Each context would preload these address bar pages, at a third of a short test's CPU time.
-  "WebUIOmniboxPopup",
-  "WebUIOmniboxAimPopup",
-  "WebUIOmniboxFullPopup",
-  // Chromium reads only the last --disable-features, so these repeat Playwright's.
-  "AimEnabled",
-  "AvoidCorsURLLoaderRestartOnRedirect",
-  "AvoidUnnecessaryBeforeUnloadCheckSync",
-  "DestroyProfileOnBrowserClose",
-  "HttpsFirstBalancedModeAutoEnable",
-  "HttpsUpgrades",
-  "LensOverlay",
-  "MediaRouter",
-  "NetworkTimeServiceQuerying",
-  "OptimizationHints",
-  "PaintHolding",
-  "PreconnectToSearch",
-];
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ||
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error("Chromium is not on PATH. Install it or set CHROMIUM_PATH.");
-  return executablePath;
-}
+import { getLaunchOptions } from "../support/chromium";
 
 function createDataDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), "sheaf-browser-"));
@@ -58,10 +28,7 @@ export default defineConfig({
     baseURL,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [`--disable-features=${DISABLED_FEATURES.join(",")}`],
-    },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: "desktop", grepInvert: /@phone-only/, use: { viewport: { width: 1440, height: 900 } } },

@@ -1,6 +1,5 @@
 import { projectDocument } from "@sheaf/core/model";
 import { and, desc, eq, not, sql } from "drizzle-orm";
-import { encodeStateAsUpdate } from "yjs";
 import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
 import { contentUpdates, documents } from "../database/schema";
@@ -31,7 +30,7 @@ function projectAndCompact(
     // Recovery compares confirmed with unsent content, so a snapshot must hold nothing unsent.
     if (pendingUpdates.length === 0 && confirmedUpdates.length > 1) {
       tx.add(tx.db.delete(contentUpdates).where(eq(contentUpdates.documentId, documentId)));
-      appendConfirmedUpdate(tx, documentId, encodeStateAsUpdate(model.doc));
+      appendConfirmedUpdate(tx, documentId, model.encodeState());
     }
     return { documentId, ...projectDocument(model) };
   });

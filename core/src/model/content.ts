@@ -1,5 +1,4 @@
 // The title, the page props and whole documents as plain JSON.
-import * as Y from "yjs";
 import { DEFAULT_PAGE_PROPS, PAGE_STYLES } from "../blocks";
 import type { Block, DocumentContent, PageProps } from "../blocks";
 import type { DocumentModel } from "./document-model";
@@ -59,7 +58,7 @@ export function encodeContent(content: DocumentContent, options?: ModelOptions):
     setPageProps(model, content.page);
     insertBlocks(model, content.blocks, null);
   });
-  const update = Y.encodeStateAsUpdate(model.doc);
+  const update = model.encodeState();
   model.destroy();
   return update;
 }

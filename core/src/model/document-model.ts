@@ -45,6 +45,11 @@ export class DocumentModel {
     }
   }
 
+  /** The whole document as one update. */
+  encodeState(): Uint8Array {
+    return Y.encodeStateAsUpdate(this.doc);
+  }
+
   destroy(): void {
     this.doc.destroy();
   }
