@@ -6,6 +6,7 @@ import { parseArgs } from "node:util";
 import { createWebAppRoutes, parseProviderSettings } from "@sheaf/server";
 import type { Hono } from "hono";
 import { buildFirstBundle, startBundlers, waitForMetro } from "./bundlers";
+import { DEMO_MEMBER_EMAIL, DEMO_OWNER_EMAIL, seedDemoAccount } from "./demo/seed";
 import { startDevServer, type DevServer } from "./dev-server";
 import { Mailbox } from "./mailbox";
 import { createMetroRoutes, forwardMetroSockets } from "./metro-proxy";
@@ -37,14 +38,17 @@ const { values: flags } = parseArgs({
 const port = readPort();
 const localUrl = `http://localhost:${port}`;
 const lanUrl = flags.lan ? `http://${findLanAddress()}:${port}` : null;
+const publicUrl = lanUrl ?? localUrl;
+const dataDirectory = path.resolve(process.env.DATA_DIR || "data");
+const databaseUrl = process.env.DATABASE_URL || undefined;
 
 async function startServer(webRoutes: Hono): Promise<DevServer> {
   const server = await startDevServer({
     host: lanUrl ? "0.0.0.0" : "127.0.0.1",
     port,
-    publicUrl: lanUrl ?? localUrl,
-    dataDirectory: path.resolve(process.env.DATA_DIR || "data"),
-    databaseUrl: process.env.DATABASE_URL || undefined,
+    publicUrl,
+    dataDirectory,
+    databaseUrl,
     mailbox: new Mailbox(console.log),
     providers: parseProviderSettings(process.env),
     webRoutes,
@@ -73,9 +77,11 @@ async function startPreview(): Promise<void> {
 async function startDevelopment(): Promise<void> {
   const metroUrl = await startBundlers(lanUrl);
   const metroHtml = waitForMetro(metroUrl);
+  await seedDemoAccount({ publicUrl, dataDirectory, databaseUrl });
   const server = await startServer(createMetroRoutes(metroUrl, metroHtml));
   forwardMetroSockets(server.httpServer, metroUrl);
 
+  console.log(`Demo account:   ${DEMO_OWNER_EMAIL}, who shares a trip with ${DEMO_MEMBER_EMAIL}`);
   console.log("Building the first bundle, which can take a minute...");
   const isBuilt = await buildFirstBundle(metroUrl, await metroHtml);
   console.log(

@@ -105,7 +105,7 @@ test("acceptance 7: a commenter cannot edit, but comments and reacts @phone", as
   await expect(thread.getByRole("checkbox", { name: "👍 Rita" })).toBeVisible();
 });
 
-test("acceptance 10: a public link that was turned off is no longer active", async ({
+test("acceptance 10: a public link that was turned off is no longer active @phone", async ({
   page,
   account,
   openDevice,
