@@ -1,3 +1,4 @@
+import type { User } from "@sheaf/core/records";
 import type { Clock } from "./clock";
 import type { Store } from "./database/store";
 import type { Scheduler } from "./scheduler";
@@ -6,6 +7,8 @@ import type { ServerConnection } from "./sync/server-connection";
 /** What every part of one client shares. */
 export interface ClientContext {
   userId: string;
+  /** As of sign-in. `readUser` gives the current state. */
+  sessionUser: User;
   store: Store;
   clock: Clock;
   scheduler: Scheduler;

@@ -3,6 +3,7 @@ import { AccountService } from "./account/account-service";
 import type { ClientEvent, SqliteAdapter } from "./api";
 import { AssetService } from "./assets/asset-service";
 import type { BlobStore } from "./assets/blob-store";
+import { AssistantService } from "./assistant/assistant-service";
 import { systemClock, type Clock } from "./clock";
 import { CommentService } from "./comments/comment-service";
 import { ContentService } from "./content/content-service";
@@ -16,6 +17,7 @@ import { ListService } from "./documents/list-service";
 import { HistoryService } from "./history/history-service";
 import { VersionRecorder } from "./history/version-recorder";
 import { InboxService } from "./inbox/inbox-service";
+import { PlanService } from "./plans/plan-service";
 import { PreferenceService } from "./preferences/preference-service";
 import { PresenceService } from "./presence/presence-service";
 import { Scheduler } from "./scheduler";
@@ -23,6 +25,7 @@ import { SearchService } from "./search/search-service";
 import { SharingService } from "./sharing/sharing-service";
 import { ensurePersonalSpace, SpaceService } from "./spaces/space-service";
 import { adoptEpoch } from "./sync/epoch";
+import { SupportService } from "./support/support-service";
 import { RequestError, ServerConnection } from "./sync/server-connection";
 import { SyncEngine } from "./sync/sync-engine";
 import { SyncService } from "./sync/sync-service";
@@ -49,6 +52,7 @@ export interface ClientOptions {
 export interface ClientServices {
   account: AccountService;
   assets: AssetService;
+  assistant: AssistantService;
   comments: CommentService;
   content: ContentService;
   daily: DailyService;
@@ -58,11 +62,13 @@ export interface ClientServices {
   imports: ImportService;
   inbox: InboxService;
   lists: ListService;
+  plans: PlanService;
   preferences: PreferenceService;
   presence: PresenceService;
   search: SearchService;
   sharing: SharingService;
   spaces: SpaceService;
+  support: SupportService;
   sync: SyncService;
   tabs: TabService;
   tasks: TaskService;
@@ -91,7 +97,14 @@ export async function createClient(options: ClientOptions): Promise<Client> {
     if (!(error instanceof RequestError)) onError(error);
   });
   const server = new ServerConnection(transport, session.token, scheduler, isOnline);
-  const context: ClientContext = { userId: session.user.id, store, clock, scheduler, server };
+  const context: ClientContext = {
+    userId: session.user.id,
+    sessionUser: session.user,
+    store,
+    clock,
+    scheduler,
+    server,
+  };
   await adoptEpoch(context, session.epoch);
   await ensurePersonalSpace(context);
 
@@ -102,11 +115,12 @@ export async function createClient(options: ClientOptions): Promise<Client> {
   const preferences = new PreferenceService(context);
   sync.start();
 
-  const account = new AccountService(context, sync, session.user);
+  const account = new AccountService(context, sync);
   const assets = new AssetService(context, options.blobStore, account);
   return {
     account,
     assets,
+    assistant: new AssistantService(context),
     comments: new CommentService(context, account),
     content: new ContentService(context, sync, projector, recorder),
     daily: new DailyService(context, preferences),
@@ -116,11 +130,13 @@ export async function createClient(options: ClientOptions): Promise<Client> {
     imports: new ImportService(context, options.blobStore, assets, account),
     inbox: new InboxService(context),
     lists: new ListService(context),
+    plans: new PlanService(context, sync),
     preferences,
     presence: new PresenceService(sync),
     search: new SearchService(context),
     sharing: new SharingService(context, sync),
     spaces: new SpaceService(context),
+    support: new SupportService(context),
     sync: new SyncService(context, sync),
     tabs: new TabService(context),
     tasks: new TaskService(context, preferences),

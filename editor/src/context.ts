@@ -2,6 +2,7 @@ import type { EditorConfig, EditorMessage } from "@sheaf/core/editor-messages";
 import type { EditorView } from "prosemirror-view";
 import type { EditorAction } from "./actions/action";
 import type { AssetDirectory } from "./assets/asset-directory";
+import type { AssistantTarget } from "./assistant/assistant-target";
 import type { Binding } from "./binding/binding";
 import type { HistoryDirection } from "./binding/history";
 import type { OverlayLayer } from "./overlays/layer";
@@ -27,6 +28,7 @@ export interface EditorContext {
   readonly host: HostRequests;
   readonly pages: PageDirectory;
   readonly assets: AssetDirectory;
+  readonly assistant: AssistantTarget;
   readonly initialFoldedIds: readonly string[];
   readonly actions: readonly EditorAction[];
   readonly overlays: OverlayLayer;

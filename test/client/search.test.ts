@@ -3,7 +3,7 @@ import { createOfflineClient } from "../support/offline-client";
 import { createPage } from "../support/pages";
 
 let client;
-beforeEach(async () => ({ client } = await createOfflineClient()));
+beforeEach(async () => ({ client } = await createOfflineClient({ plan: "pro" })));
 afterEach(() => client.close());
 
 const formatParts = (parts) =>

@@ -12,13 +12,14 @@ const offlineTransport = {
 export async function createOfflineClient({
   database = createSqliteAdapter(),
   userId = createId(),
+  plan = "free",
   ...options
 } = {}) {
   const user = {
     id: userId,
     email: "maya@example.com",
     displayName: "Maya",
-    plan: "free",
+    plan,
     hasPassword: false,
     createdAt: 0,
   };

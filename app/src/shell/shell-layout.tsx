@@ -6,6 +6,7 @@ import { useSnapshot } from "valtio";
 import { useKeyBindings } from "../features/actions/use-key-bindings";
 import { useCaptureEntryPoints } from "../features/daily/quick-capture";
 import { usePdfEngineCaching } from "../features/export/use-pdf-engine-caching";
+import { LimitNotices } from "../features/plans/use-paywall";
 import { SyncNotices } from "../features/sync/sync-notices";
 import { TabsBar } from "../features/tabs/tabs-bar";
 import { useTabs } from "../features/tabs/tabs-context";
@@ -68,6 +69,7 @@ export function ShellLayout(props: { state: NavigationState; children: ReactNode
         </FullScreenProvider>
         <ShellEffects />
         <SyncNotices />
+        <LimitNotices />
       </OverlayProvider>
     </CurrentRouteContext>
   );

@@ -1,3 +1,4 @@
+import { findPlanLimit } from "@sheaf/core/plans";
 import { toast } from "burnt";
 import { getErrorMessage } from "./error-message";
 
@@ -8,8 +9,9 @@ export function showToast(title: string): void {
   toast({ title, preset: "done", haptic: "none", duration: CONFIRMATION_SECONDS });
 }
 
-/** `error` is an `Error` or the message itself. */
+/** `error` is an `Error` or the message itself. Plan limits are left to the paywall. */
 export function showErrorToast(error: unknown): void {
+  if (findPlanLimit(error)) return;
   const title = getErrorMessage(error);
   toast({ title, preset: "error", haptic: "error", duration: ERROR_SECONDS });
 }

@@ -10,17 +10,15 @@ const SIGN_OUT_TIMEOUT_MS = 3000;
 export class AccountService {
   readonly #context: ClientContext;
   readonly #sync: SyncEngine;
-  readonly #sessionUser: User;
 
-  constructor(context: ClientContext, sync: SyncEngine, sessionUser: User) {
+  constructor(context: ClientContext, sync: SyncEngine) {
     this.#context = context;
     this.#sync = sync;
-    this.#sessionUser = sessionUser;
   }
 
   /** Topic: user. */
   async getUser(): Promise<User> {
-    return readUser(this.#context.store.db, this.#sessionUser);
+    return readUser(this.#context.store.db, this.#context.sessionUser);
   }
 
   /** Works offline: the name is sent with the next sync. */

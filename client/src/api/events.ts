@@ -1,3 +1,4 @@
+import type { PlanLimitName } from "@sheaf/core/plans";
 import type { Presence } from "@sheaf/core/protocol";
 import type { Progress } from "@sheaf/formats/importer";
 
@@ -22,12 +23,17 @@ export const TOPICS = [
   "documents",
   /** Any document's block rows or preview. It changes with every keystroke. */
   "blocks",
+  /** Follows "blocks", at most once a second. */
+  "usage",
+  /** The queue of support messages. */
+  "support",
   /** The outbox or the connection. */
   "sync",
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
 export const TASK_TOPICS: readonly Topic[] = ["tasks", "documents", "members", "preferences"];
+export const USAGE_TOPICS: readonly Topic[] = ["usage", "documents", "user"];
 
 /** Something that sync did and that the user has to be told. */
 export interface Notice {
@@ -41,6 +47,10 @@ export interface Notice {
 export type ClientEvent =
   | { type: "changed"; topics: Topic[] }
   | { type: "notice"; notice: Notice }
+  /** A command met a limit of the user's plan. It also rejects. */
+  | { type: "limit"; limit: PlanLimitName; message: string }
+  /** The assistant's answer so far. */
+  | { type: "answer"; requestId: string; text: string }
   /** For the sessions that have the document open, except `sourceSessionId`. */
   | { type: "updates"; documentId: string; updates: Uint8Array[]; sourceSessionId: string | null }
   /** The bytes were discarded or first arrived, or the role changed. Open the document again, in a new session. */

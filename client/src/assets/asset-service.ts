@@ -14,6 +14,7 @@ import type { ClientContext } from "../context";
 import type { BlobStore, LocalFile } from "./blob-store";
 import { startAssetCleanup } from "./cleanup";
 import { Downloader } from "./downloader";
+import { rethrowWithLimitEvent } from "../plans/limits";
 import { getBlobName, hasAddress, isOnDevice, listLocalVariants, updateAsset } from "./queries";
 import { assetFiles, assets } from "./schema";
 import { Uploader } from "./uploader";
@@ -54,7 +55,8 @@ export class AssetService {
     if (!isAssetId(assetId)) throw new TypeError(`assetId must be a UUID, but is "${assetId}"`);
     const { plan } = await this.#account.getUser();
     if (byteCount > PLAN_LIMITS[plan].uploadBytes) {
-      throw new ClientError("upload_limit", formatUploadLimitMessage(plan));
+      const error = new ClientError("upload_limit", formatUploadLimitMessage(plan));
+      rethrowWithLimitEvent(this.#context, error);
     }
     await this.#blobs.write(getBlobName(assetId, "original"), source).catch(() => {
       throw new ClientError(

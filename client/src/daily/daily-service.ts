@@ -10,6 +10,7 @@ import type { ClientContext } from "../context";
 import { documents } from "../database/schema";
 import type { Transaction } from "../database/store";
 import { findDocumentRow } from "../documents/queries";
+import { requireRoomForBlocks } from "../plans/limits";
 import type { PreferenceService } from "../preferences/preference-service";
 import { DAILY_TEMPLATE_KEY, findDailyTemplateId } from "../templates/template-content";
 import { buildDraft, insertDailyNote, saveDraft, seedBlankNote, type DailyDraft } from "./drafts";
@@ -78,7 +79,8 @@ export class DailyService {
     date: CalendarDate;
     blocks: Block[];
   }): Promise<void> {
-    const { store, clock } = this.#context;
+    const { store, clock, userId } = this.#context;
+    await requireRoomForBlocks(this.#context, userId, blocks.length);
     const noteId = await this.createNote(date);
     await store.write((tx) => appendBlocks(tx, { id, documentId: noteId, blocks }, clock.now()));
   }

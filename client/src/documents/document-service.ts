@@ -7,6 +7,7 @@ import { editDocument } from "../content/headless-edit";
 import type { ClientContext } from "../context";
 import { emptyDailyNote } from "../daily/empty-note";
 import type { Transaction } from "../database/store";
+import { requireRoomForBlocks } from "../plans/limits";
 import { loadRecord } from "../records/local-record";
 import type { SyncEngine } from "../sync/sync-engine";
 import { insertDocument } from "./create";
@@ -67,6 +68,7 @@ export class DocumentService {
     await store.write(async (tx) => {
       if (await findDocumentRow(tx.db, id)) return;
       const position = await resolvePosition(tx.db, userId, destination, { id, height: 1 });
+      await requireRoomForBlocks(this.#context, position.ownerId, content?.blocks?.length ?? 0);
       const fullContent = content && {
         title: "",
         page: DEFAULT_PAGE_PROPS,

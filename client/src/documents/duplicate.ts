@@ -7,6 +7,7 @@ import { readDocumentModel } from "../content/storage";
 import type { ClientContext } from "../context";
 import { documents } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
+import { requireRoomForBlocks } from "../plans/limits";
 import { insertDocument } from "./create";
 import { isSharedRoot } from "./move";
 import { resolvePosition, type Destination } from "./position";
@@ -45,14 +46,16 @@ function replaceLinkTargets(
 /** Copies a page with its sub-pages, except those in Trash. */
 export async function duplicateSubtree(
   tx: Transaction,
-  { userId, clock }: ClientContext,
+  context: ClientContext,
   id: string,
   copyId: string,
 ): Promise<void> {
+  const { userId, clock } = context;
   const original = await requireDocument(tx.db, id);
   const copyIds = new Map([[id, copyId]]);
   const subPages = [];
   let height = 1;
+  let { blockCount } = original;
   for (const descendant of await listDescendants(tx.db, id)) {
     const row = await findDocumentRow(tx.db, descendant.id);
     const parentId = row?.parentId && copyIds.get(row.parentId);
@@ -61,12 +64,14 @@ export async function duplicateSubtree(
     copyIds.set(row.id, subPageCopyId);
     subPages.push({ originalId: row.id, id: subPageCopyId, parentId, sortKey: row.sortKey });
     height = descendant.depth + 1;
+    blockCount += row.blockCount;
   }
 
   const readCopy = async (originalId: string) =>
     replaceLinkTargets(await readDocumentModel(tx.db, originalId, readContent), copyIds);
   const destination = await findCopyDestination(tx.db, original);
   const position = await resolvePosition(tx.db, userId, destination, { id: copyId, height });
+  await requireRoomForBlocks(context, position.ownerId, blockCount);
   const content = await readCopy(id);
   const title = `${getDisplayTitle(content.title)} copy`;
   if (title.length <= LIMITS.titleLength) content.title = title;

@@ -5,6 +5,7 @@ import { isInList, isOutsideTrash } from "../database/expressions";
 import { documents, invitations, members } from "../database/schema";
 import type { Database } from "../database/store";
 import { listDocuments, readDocumentsWithPaths, type DocumentItem } from "../documents/queries";
+import { rethrowWithLimitEvent } from "../plans/limits";
 import { PreferenceService } from "../preferences/preference-service";
 import type { SyncEngine } from "../sync/sync-engine";
 import { parseInput } from "../validation";
@@ -21,11 +22,13 @@ export interface PublicLink {
 
 /** Reads work offline. Commands need the server, and resolve once their result has arrived. */
 export class SharingService {
+  readonly #context: ClientContext;
   readonly #db: Database;
   readonly #sync: SyncEngine;
   readonly #preferences: PreferenceService;
 
   constructor(context: ClientContext, sync: SyncEngine) {
+    this.#context = context;
     this.#db = context.store.db;
     this.#preferences = new PreferenceService(context);
     this.#sync = sync;
@@ -95,10 +98,9 @@ export class SharingService {
     role: MemberRole;
   }): Promise<void> {
     const body = parseInput(inviteRequestSchema, request);
-    await this.#sync.runCommand(
-      { method: "POST", path: `/documents/${documentId}/members`, body },
-      documentId,
-    );
+    await this.#sync
+      .runCommand({ method: "POST", path: `/documents/${documentId}/members`, body }, documentId)
+      .catch((error: Error) => rethrowWithLimitEvent(this.#context, error));
   }
 
   /** Null while the link is off, and for everyone but the owner. Topic: publicLinks. */

@@ -120,6 +120,16 @@ async function reportTrashedDocument(tx: Transaction, answers: Answer[]): Promis
   tx.emit({ type: "notice", notice: { kind: "trashed", message, documentId: document.id } });
 }
 
+/** Tells the user once why new pages don't sync. */
+function reportBlockLimit(tx: Transaction, answers: Answer[]): void {
+  const isFirstRetry = ({ result, rows }: Answer) =>
+    result?.status === "retry" && result.code === "block_limit" && rows[0]?.attempts === 0;
+  if (!answers.some(isFirstRetry)) return;
+  const message =
+    "New pages stay on this device until their owner deletes blocks or upgrades to Pro";
+  tx.emit({ type: "notice", notice: { kind: "refused", message } });
+}
+
 /** Returns the answers whose changes have to be sent again. */
 export async function applyAnswers(context: ClientContext, answers: Answer[]): Promise<Answer[]> {
   // First, since an accepted update is invisible if it builds on a refused one.
@@ -147,6 +157,7 @@ export async function applyAnswers(context: ClientContext, answers: Answer[]): P
       );
     }
     await reportTrashedDocument(tx, pending);
+    reportBlockLimit(tx, unsettled);
     tx.markChanged("sync");
     return unsettled;
   });

@@ -15,9 +15,11 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const SLOWEST_BYTES_PER_MS = 10;
 const FILE_STALL_TIMEOUT_MS = 120_000;
 
-export interface ServerRequest extends Pick<HttpRequest, "method" | "path"> {
+export interface ServerRequest extends Pick<HttpRequest, "method" | "path" | "onText"> {
   body?: unknown;
   timeoutMs?: number;
+  /** Cancels the request, which says nothing about the connection. */
+  signal?: AbortSignal;
 }
 
 export interface FileTransfer {
@@ -102,10 +104,11 @@ export class ServerConnection {
   /** Resolves with the JSON response, or rejects with a `RequestError`. */
   async request<Response = void>(request: ServerRequest): Promise<Response> {
     const response = await this.#send(request).catch(() => {
-      this.updateState({ isReachable: false });
+      if (!request.signal?.aborted) this.updateState({ isReachable: false });
       throw new RequestError(0, NO_RESPONSE);
     });
     this.updateState({ isReachable: ![502, 503, 504].includes(response.status) });
+    if (request.onText && response.status === 200) return undefined as Response;
     try {
       return parseResponse(response.status, response.body) as Response;
     } catch (error) {
@@ -154,11 +157,13 @@ export class ServerConnection {
     for (const controller of this.#activeRequests) controller.abort();
   }
 
-  async #send({ method, path, body, timeoutMs = REQUEST_TIMEOUT_MS }: ServerRequest) {
+  async #send(request: ServerRequest) {
+    const { method, path, body, onText, signal, timeoutMs = REQUEST_TIMEOUT_MS } = request;
     const json = body === undefined ? undefined : JSON.stringify(body);
     const headers: Record<string, string> = { Authorization: `Bearer ${this.#token}` };
     if (json) headers["Content-Type"] = "application/json";
     const controller = new AbortController();
+    signal?.addEventListener("abort", () => controller.abort());
     const uploadMs = (json?.length ?? 0) / SLOWEST_BYTES_PER_MS;
     const cancelTimeout = this.#scheduler.setTimeout(
       () => controller.abort(),
@@ -171,6 +176,7 @@ export class ServerConnection {
         path,
         headers,
         body: json,
+        onText,
         signal: controller.signal,
       });
     } finally {

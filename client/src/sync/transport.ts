@@ -4,6 +4,8 @@ export interface HttpRequest {
   headers: Record<string, string>;
   body?: string;
   signal: AbortSignal;
+  /** Receives the body of a 200 response as it arrives. `HttpResponse.body` is then empty. */
+  onText?(piece: string): void;
 }
 
 export interface HttpResponse {
@@ -40,9 +42,14 @@ export function createFetchTransport(
 ): Transport {
   const baseUrl = serverUrl.replace(/\/+$/, "");
   return {
-    async request({ path, ...init }) {
+    async request({ path, onText, ...init }) {
       const response = await fetch(baseUrl + path, init);
-      return { status: response.status, body: await response.text() };
+      const { status } = response;
+      if (!onText || status !== 200 || !response.body)
+        return { status, body: await response.text() };
+      const texts = response.body.pipeThrough(new TextDecoderStream());
+      await texts.pipeTo(new WritableStream({ write: onText }));
+      return { status, body: "" };
     },
     connect(path, handlers) {
       const socket = new WebSocketClass(baseUrl.replace(/^http/, "ws") + path);

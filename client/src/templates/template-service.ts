@@ -8,6 +8,7 @@ import { getPositionOutsideTree, insertDocument } from "../documents/create";
 import type { DocumentService } from "../documents/document-service";
 import type { Destination } from "../documents/position";
 import { findDocumentRow, listDocuments, type DocumentItem } from "../documents/queries";
+import { requireRoomForBlocks } from "../plans/limits";
 import { findBuiltInTemplate, readTemplateContent } from "./template-content";
 
 export interface BuiltInTemplateItem extends DocumentSummary {
@@ -60,6 +61,7 @@ export class TemplateService {
     await store.write(async (tx) => {
       if (await findDocumentRow(tx.db, id)) return;
       const source = await readTemplateContent(tx.db, sourceId);
+      await requireRoomForBlocks(this.#context, userId, source.blocks.length);
       const content = { ...source, title: findBuiltInTemplate(sourceId)?.name ?? source.title };
       insertDocument(
         tx,

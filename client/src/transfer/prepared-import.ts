@@ -18,6 +18,7 @@ import type { AssetService } from "../assets/asset-service";
 import type { BlobStore, LocalFile } from "../assets/blob-store";
 import { discardAssets } from "../assets/cleanup";
 import type { ClientContext } from "../context";
+import { requireRoomForBlocks } from "../plans/limits";
 import { type ImportReceipt, writePages } from "./import-pages";
 import type { Job } from "./jobs";
 import { downloadImages } from "./remote-images";
@@ -137,6 +138,8 @@ export async function commitImport(
 ): Promise<ImportResult> {
   const { context, blobs, assets } = environment;
   const { pages, attachments, report } = await applyChoices(environment, prepared, choices, job);
+  const blockCount = pages.reduce((total, { content }) => total + content.blocks.length, 0);
+  await requireRoomForBlocks(context, context.userId, blockCount);
   const references = pages.flatMap(({ id: documentId, content }) =>
     listAssetReferences(content.blocks, content.page.cover).map((reference) => ({
       ...reference,

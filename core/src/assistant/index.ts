@@ -1,2 +1,5 @@
+export * from "./edits";
+export * from "./passages";
 export * from "./protocol";
+export * from "./rewrites";
 export * from "./sections";

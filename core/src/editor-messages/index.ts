@@ -3,6 +3,7 @@
 import type { DocumentTarget, PageProps, ProjectionDelta } from "../blocks";
 import type { ActionDescription, SelectionStatus } from "./actions";
 import type { AssetCommand } from "./assets";
+import type { AssistantCommand, AssistantMessage } from "./assistant";
 import type { CollaborationCommand, CollaborationMessage } from "./collaboration";
 import type { PageCaption, PageReference, PageRelations } from "./pages";
 import type { RequestMessage, ResponseMessage } from "./requests";
@@ -10,6 +11,7 @@ import type { BlockMove, OutlinePatch } from "./view";
 
 export * from "./actions";
 export * from "./assets";
+export * from "./assistant";
 export * from "./collaboration";
 export * from "./pages";
 export * from "./requests";
@@ -27,6 +29,8 @@ export interface EditorConfig {
   origin: string;
   /** The height of whatever covers the editor's lower edge, in pixels. */
   bottomInset: number;
+  /** The most blocks that the user's plan lets the open document grow to. */
+  maxBlockCount?: number;
 }
 
 export interface TextCounts {
@@ -36,6 +40,7 @@ export interface TextCounts {
 
 export type EditorCommand =
   | AssetCommand
+  | AssistantCommand
   | CollaborationCommand
   | { name: "runAction"; id: string }
   | { name: "blur" | "closePopup" | "closeWhiteboard" | "openFind" | "openPageStyle" | "countText" }
@@ -87,6 +92,7 @@ export type EditorMessage =
       projection: ProjectionDelta;
     }
   | RequestMessage
+  | AssistantMessage
   | CollaborationMessage
   | { type: "actions"; sessionId: string; actions: ActionDescription[] }
   | { type: "selectionStatus"; sessionId: string; status: SelectionStatus }
@@ -108,5 +114,7 @@ export type EditorMessage =
   | { type: "textCounts"; sessionId: string; page: TextCounts; selection: TextCounts | null }
   | { type: "openDocument"; sessionId: string; target: DocumentTarget; isNew?: boolean }
   | { type: "openUrl"; sessionId: string; url: string }
+  /** `maxBlockCount` has refused an edit. */
+  | { type: "blockLimitReached"; sessionId: string }
   /** A message for the user, such as a limit that refused an edit. */
   | { type: "notice"; sessionId: string; message: string };

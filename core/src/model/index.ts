@@ -1,6 +1,7 @@
 export * from "./anchors";
 export * from "./content";
 export * from "./document-model";
+export * from "./fork";
 export { isJsonObject, isSameJson } from "./json";
 export { compareOrder, createSeededRandom, type RandomSource } from "./keys";
 export type { LayoutChanges } from "./layout";

@@ -8,11 +8,12 @@ import {
   type Run,
 } from "../blocks";
 import { findLongestIncreasing, findRanges } from "../sequences";
+import type { TextPosition } from "./anchors";
 import { setPageProps, setTitle } from "./content";
 import type { DocumentModel } from "./document-model";
 import { isSameJson } from "./json";
 import { formatCellId } from "./table-records";
-import { diffWords, sliceRuns } from "./word-diff";
+import { diffWords, sliceRuns, type TextChange } from "./word-diff";
 
 type ContentRestorer = (model: DocumentModel, id: string, saved: Block) => void;
 
@@ -22,12 +23,15 @@ const CONTENT_RESTORERS = new Map<string, ContentRestorer>([
   ["whiteboard", (model, id, { elements }) => model.getWhiteboard(id).replaceElements(elements)],
 ]);
 
-/** Makes the text `id`, of a block or a cell, equal `runs`. */
-export function restoreText(model: DocumentModel, id: string, runs: readonly Run[]): void {
-  const currentRuns = model.readRuns(id);
-  if (isSameJson(currentRuns, runs)) return;
-  let offset = 0;
-  for (const change of diffWords(currentRuns, runs)) {
+/** Applies the result of `diffWords` to the text that begins at `start`. */
+export function applyTextChanges(
+  model: DocumentModel,
+  start: TextPosition,
+  changes: readonly TextChange[],
+): void {
+  const { id } = start;
+  let { offset } = start;
+  for (const change of changes) {
     for (const run of change.runs) {
       const length = getRunLength(run);
       if (change.kind === "added") model.insertText(id, offset, run.insert, run.attributes);
@@ -35,6 +39,13 @@ export function restoreText(model: DocumentModel, id: string, runs: readonly Run
       else offset += length;
     }
   }
+}
+
+/** Makes the text `id`, of a block or a cell, equal `runs`. */
+export function restoreText(model: DocumentModel, id: string, runs: readonly Run[]): void {
+  const currentRuns = model.readRuns(id);
+  if (isSameJson(currentRuns, runs)) return;
+  applyTextChanges(model, { id, offset: 0 }, diffWords(currentRuns, runs));
   restoreMarks(model, id, runs);
 }
 

@@ -1,10 +1,11 @@
 import * as Y from "yjs";
 import type { DocumentModel } from "./document-model";
+import { FORK_ORIGIN } from "./fork";
 
 /** Undoes this model's own writes, and keeps the structure that others' text depends on. */
 export function createUndoManager(model: DocumentModel, captureTimeout = 500): Y.UndoManager {
   return new Y.UndoManager([model.store.records, model.title, model.page], {
-    trackedOrigins: new Set([model]),
+    trackedOrigins: new Set([model, FORK_ORIGIN]),
     captureTimeout,
     deleteFilter: (item) => !isPermanent(item),
   });

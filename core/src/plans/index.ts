@@ -24,15 +24,8 @@ export interface Entitlement {
   hasPayments: boolean;
   hasBillingPortal: boolean;
   hasAssistant: boolean;
-  usage: {
-    aiRequestCount: number;
-    /** The start of the next month, in UTC. */
-    aiResetsAt: number;
-    largestUploadBytes: number;
-    /** On the page that has the most. */
-    collaboratorCount: number;
-    oldestVersionAt: number | null;
-  };
+  /** This month's requests, the largest upload, the most shared page and the oldest version. */
+  usage: Omit<PlanLimits, "blocks">;
 }
 
 /** `amount` is in the currency's minor unit, such as cents. */

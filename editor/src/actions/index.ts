@@ -1,4 +1,5 @@
 import { ASSET_ACTIONS } from "../assets/actions";
+import { ASSISTANT_ACTIONS } from "../assistant/actions";
 import { COLLABORATION_ACTIONS } from "../collaboration/actions";
 import { PAGE_LINK_ACTIONS } from "../page-links/actions";
 import { TABLE_ACTIONS } from "../tables/actions";
@@ -25,6 +26,7 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
   ...FORMAT_ACTIONS,
   ...LINK_ACTIONS,
   ...COLLABORATION_ACTIONS,
+  ...ASSISTANT_ACTIONS,
   ...EDITING_ACTIONS,
   ...ARRANGEMENT_ACTIONS,
   ...ZOOM_ACTIONS,

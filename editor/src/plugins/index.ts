@@ -24,6 +24,7 @@ import { createEditGuardPlugin } from "./edit-guard";
 import { createKeyPlugins } from "./keys";
 import { createLinkClicksPlugin } from "./link-clicks";
 import { createPlaceholderPlugin } from "./placeholder";
+import { createPlanGuardPlugin } from "./plan-guard";
 import { createRangeInputPlugin } from "./range-input";
 import { createShorthandPlugins } from "./shorthand";
 import { createTextDirectionPlugin } from "./text-direction";
@@ -42,6 +43,7 @@ function createBlockViewsPlugin(context: EditorContext): Plugin {
 export function createBodyPlugins(context: EditorContext): Plugin[] {
   return [
     createEditGuardPlugin(context),
+    createPlanGuardPlugin(context),
     createWindowingPlugin(context),
     createSuggestionPlugin(context),
     createActionReporterPlugin(context),

@@ -1,3 +1,4 @@
+import type { AssistantEdit } from "@sheaf/core/assistant";
 import type { EditorCommand } from "@sheaf/core/editor-messages";
 import { getRowBlockId, setPageProps } from "@sheaf/core/model";
 import { Selection } from "prosemirror-state";
@@ -45,6 +46,15 @@ function sendTextCounts(context: EditorContext): void {
   });
 }
 
+function applyAssistantEdit(context: EditorContext, view: EditorView, edit: AssistantEdit): void {
+  const insertedIds = context.isEditable ? context.assistant.applyEdit(edit) : null;
+  if (!insertedIds) {
+    context.send({ type: "notice", message: "This page was reloaded. Ask the assistant again." });
+  } else if (insertedIds[0]) {
+    revealBlock(context, view, insertedIds[0]);
+  }
+}
+
 export function runHostCommand(
   context: EditorContext,
   view: EditorView,
@@ -79,6 +89,12 @@ export function runHostCommand(
       return sendTextCounts(context);
     case "revealBlock":
       return revealBlock(context, view, command.blockId);
+    case "captureAssistantSource": {
+      const source = context.assistant.captureSource(command.scope);
+      return context.send({ type: "assistantSource", source });
+    }
+    case "applyAssistantEdit":
+      return applyAssistantEdit(context, view, command.edit);
     case "setAssetStatuses":
       return context.assets.setStatuses(command.statuses);
     case "setThreads":

@@ -9,6 +9,7 @@ import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import { EDITOR_ACTIONS } from "../actions";
 import { AssetDirectory } from "../assets/asset-directory";
+import { AssistantTarget } from "../assistant/assistant-target";
 import { Binding } from "../binding/binding";
 import type { HistoryDirection } from "../binding/history";
 import { selectDocumentEnd } from "../commands/split";
@@ -42,6 +43,7 @@ export class Session implements EditorContext {
   readonly host = new HostRequests((message) => this.send(message));
   readonly pages = new PageDirectory();
   readonly assets = new AssetDirectory(this.host);
+  readonly assistant: AssistantTarget;
   readonly initialFoldedIds: readonly string[];
   readonly actions = EDITOR_ACTIONS;
   readonly overlays: OverlayLayer;
@@ -72,6 +74,7 @@ export class Session implements EditorContext {
     this.#sendToHost = send;
     this.overlays = new OverlayLayer(this);
     this.binding = new Binding(openDocumentModel(message.updates), schema);
+    this.assistant = new AssistantTarget(this.binding);
     this.#reporter = new EditReporter(this);
     this.#title = createTitleView(this);
     this.#body = createBodyView(this);

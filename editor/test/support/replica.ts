@@ -12,6 +12,7 @@ import { createFoldingPlugins } from "../../src/folding/plugins";
 import { PageDirectory } from "../../src/page-links/page-directory";
 import { createEditGuardPlugin } from "../../src/plugins/edit-guard";
 import { createKeyPlugins } from "../../src/plugins/keys";
+import { createPlanGuardPlugin } from "../../src/plugins/plan-guard";
 import { createRangeInputPlugin } from "../../src/plugins/range-input";
 import { createShorthandPlugins } from "../../src/plugins/shorthand";
 import { schema } from "../../src/schema";
@@ -51,6 +52,7 @@ export class Replica extends Binding {
     };
     this.setPlugins([
       createEditGuardPlugin(context),
+      createPlanGuardPlugin(context),
       ...createFoldingPlugins(context),
       createFindPlugin(context),
       createRangeInputPlugin(),

@@ -13,11 +13,6 @@ function formatMonth(time: number): string {
   return new Date(time).toISOString().slice(0, 7);
 }
 
-export function getNextMonthStart(time: number): number {
-  const date = new Date(time);
-  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1);
-}
-
 export async function countAiRequests(
   queries: Queries,
   userId: string,

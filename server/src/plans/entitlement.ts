@@ -1,9 +1,10 @@
 import type { Entitlement } from "@sheaf/core/plans";
 import type { User } from "@sheaf/core/records";
-import { countAiRequests, getNextMonthStart } from "../assistant/quota";
+import { countAiRequests } from "../assistant/quota";
 import { findCustomer, presentSubscription } from "../billing/subscriptions";
 import type { Queries } from "../database/tables";
 import type { Services } from "../services";
+import { DAY_MS } from "../settings/tuning";
 import { countCollaborators } from "./collaborator-limit";
 
 async function readUsage(
@@ -26,11 +27,10 @@ async function readUsage(
     .executeTakeFirstOrThrow();
   const collaboratorCounts = await countCollaborators(queries, userId);
   return {
-    aiRequestCount: await countAiRequests(queries, userId, now),
-    aiResetsAt: getNextMonthStart(now),
-    largestUploadBytes: largestUploadBytes ?? 0,
-    collaboratorCount: Math.max(0, ...collaboratorCounts.values()),
-    oldestVersionAt,
+    aiRequestsPerMonth: await countAiRequests(queries, userId, now),
+    uploadBytes: largestUploadBytes ?? 0,
+    collaboratorsPerDocument: Math.max(0, ...collaboratorCounts.values()),
+    historyDays: Math.ceil((now - (oldestVersionAt ?? now)) / DAY_MS),
   };
 }
 

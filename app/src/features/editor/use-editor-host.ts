@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect, useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
+import { useBlockLimit } from "../plans/use-block-limit";
 import { useClient } from "../session/client-context";
 import { useSession } from "../session/session-context";
 import { useRendersAllBlocks } from "../settings/use-renders-all-blocks";
@@ -29,10 +30,19 @@ export function useEditorHost({ documentId, blockId, isNew }: EditorTarget): Edi
   const zoom = useDocumentZoom(host, documentId) / 100;
   const bottomInset = useSafeAreaInsets().bottom;
   const rendersAllBlocks = useRendersAllBlocks();
+  const maxBlockCount = useBlockLimit(host, documentId);
 
   useLayoutEffect(() => {
-    host.configureEditor({ theme, layout, zoom, origin, bottomInset, rendersAllBlocks });
-  }, [host, theme, layout, zoom, origin, bottomInset, rendersAllBlocks]);
+    host.configureEditor({
+      theme,
+      layout,
+      zoom,
+      origin,
+      bottomInset,
+      rendersAllBlocks,
+      maxBlockCount,
+    });
+  }, [host, theme, layout, zoom, origin, bottomInset, rendersAllBlocks, maxBlockCount]);
 
   useLayoutEffect(() => {
     host.openDocument(openDocumentId);

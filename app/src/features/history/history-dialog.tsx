@@ -1,5 +1,6 @@
 import type { VersionItem } from "@sheaf/client";
 import { LIMITS } from "@sheaf/core/limits";
+import { HISTORY_LIMIT_MESSAGE } from "@sheaf/core/plans";
 import { SPACE, WIDTHS } from "@sheaf/core/tokens";
 import { serializeClipboardHtml } from "@sheaf/formats/html/writer";
 import { useMutation } from "@tanstack/react-query";
@@ -16,6 +17,7 @@ import { Text } from "../../ui/text";
 import { createStyles, useTheme } from "../../ui/theme";
 import { runCommand, showErrorToast, showToast } from "../../ui/toast";
 import { useDocument } from "../documents/use-document";
+import { usePaywall } from "../plans/use-paywall";
 import { PagePreview } from "../preview/page-preview";
 import { useClient } from "../session/client-context";
 import { useLiveQuery } from "../session/use-live-query";
@@ -34,6 +36,19 @@ function useRetentionNote(documentId: string): string {
   return plan === "pro"
     ? "Every version is kept"
     : `Versions are kept for ${LIMITS.freeHistoryDays} days. Pro keeps them all.`;
+}
+
+function UpgradeButton({ documentId }: { documentId: string }): ReactNode {
+  const openPaywall = usePaywall();
+  const isOwner = useDocument(documentId)?.role === "owner";
+  if (useUser().plan === "pro" || !isOwner) return null;
+  return (
+    <Button
+      variant="link"
+      label="Upgrade"
+      onPress={() => openPaywall({ limit: "historyDays", message: HISTORY_LIMIT_MESSAGE })}
+    />
+  );
 }
 
 /** The list beside the preview on the desktop, and one after the other on the phone. */
@@ -92,9 +107,10 @@ export function HistoryDialog({ documentId, onClose }: HistoryDialogProps): Reac
       title="Version history"
       subtitle={isPhone && selected ? formatVersionTime(selected) : retentionNote}
       accessory={
-        isPhone &&
-        selected && (
+        isPhone && selected ? (
           <Button variant="link" label="All versions" onPress={() => setSelectedId(undefined)} />
+        ) : (
+          <UpgradeButton documentId={documentId} />
         )
       }
       width={WIDTHS.menu + WIDTHS.page}

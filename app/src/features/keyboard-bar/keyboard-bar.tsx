@@ -1,4 +1,4 @@
-import type { ActionSurface } from "@sheaf/core/editor-messages";
+import { ASSISTANT_ACTION_ID, type ActionSurface } from "@sheaf/core/editor-messages";
 import { HIGHLIGHT_TOKENS, RADIUS, SIZES, SPACE } from "@sheaf/core/tokens";
 import CaseSensitive from "lucide-react-native/icons/case-sensitive";
 import KeyboardOff from "lucide-react-native/icons/keyboard-off";
@@ -22,8 +22,10 @@ const MAIN_ACTION_IDS = [
   "redo",
   "blockMenu",
 ];
-/** For selected text, "Comment" takes the room of the checklist button. */
-const SELECTION_ACTION_IDS = MAIN_ACTION_IDS.map((id) => (id === "checklist" ? "comment" : id));
+/** For selected text, "Comment" and the assistant replace the checklist button. */
+const SELECTION_ACTION_IDS = MAIN_ACTION_IDS.flatMap((id) =>
+  id === "checklist" ? ["comment", ASSISTANT_ACTION_ID] : id,
+);
 /** These take no room until they apply. */
 const OPTIONAL_ACTION_IDS = ["outdent", "redo"];
 

@@ -9,6 +9,7 @@ export function useSignOut(): () => Promise<void> {
   const { eraseSession } = useSession();
   return async () => {
     const { pendingChangeCount } = await client.sync.getStatus();
+    const unsentCount = pendingChangeCount + (await client.support.listQueued()).length;
     const question = {
       title: "Sign out with unsynced changes?",
       message:
@@ -16,7 +17,7 @@ export function useSignOut(): () => Promise<void> {
       confirmLabel: "Sign out and lose changes",
       isDestructive: true,
     };
-    if (pendingChangeCount > 0 && !(await confirm(question))) return;
+    if (unsentCount > 0 && !(await confirm(question))) return;
     await client.account.signOut();
     await eraseSession();
   };

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { AssistantButton } from "../assistant/assistant-button";
 import { CommenterChip, CommentsButton } from "../comments/comments-button";
 import { ExportButton } from "../export/export-button";
 import { HistoryButton } from "../history/history-button";
@@ -12,6 +13,7 @@ import { ZoomControl } from "./zoom-control";
 export const TOOLBAR_ITEMS: readonly ComponentType<{ documentId: string }>[] = [
   CommenterChip,
   PresenceAvatars,
+  AssistantButton,
   CommentsButton,
   HistoryButton,
   ExportButton,

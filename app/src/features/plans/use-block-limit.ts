@@ -1,0 +1,27 @@
+import { USAGE_TOPICS } from "@sheaf/client/api";
+import { BLOCK_LIMIT_MESSAGE } from "@sheaf/core/plans";
+import { useEffect } from "react";
+import type { EditorHost } from "../editor/host/editor-host";
+import { useLiveQuery } from "../session/use-live-query";
+import { usePaywall } from "./use-paywall";
+
+/** Returns the editor's `maxBlockCount`, and opens the paywall when that refuses an edit. */
+export function useBlockLimit(host: EditorHost, documentId: string | null): number | undefined {
+  const openPaywall = usePaywall();
+  useEffect(
+    () =>
+      host.subscribe(async ({ type }) => {
+        if (type !== "blockLimitReached") return;
+        host.runCommand({ name: "blur" });
+        await openPaywall({ limit: "blocks", message: BLOCK_LIMIT_MESSAGE });
+        host.runCommand({ name: "focus", target: "body" });
+      }),
+    [host, openPaywall],
+  );
+  const { data, isCurrent } = useLiveQuery(
+    USAGE_TOPICS,
+    async ({ plans }) => (documentId ? plans.getMaxBlockCount(documentId) : null),
+    [documentId],
+  );
+  return isCurrent ? (data ?? undefined) : undefined;
+}
