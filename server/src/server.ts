@@ -12,6 +12,7 @@ import { migrateDatabase } from "./database/migrations";
 import { Store } from "./database/store";
 import { createApp } from "./http/app";
 import { Listener, type ListeningAddress, type ListenOptions } from "./http/listener";
+import { Quota } from "./http/quota";
 import { RateLimiter } from "./http/rate-limiter";
 import { flushFeeds, runMaintenance, startBackgroundJobs } from "./jobs/background-jobs";
 import { createLogger } from "./logger";
@@ -83,7 +84,9 @@ async function createServices(options: ServerOptions): Promise<Services> {
     payments: options.payments,
     signingKey: await loadSigningKey(database.queries),
     rateLimiter: new RateLimiter(database, { ...DEFAULT_RATE_LIMITS, ...options.rateLimits }),
-    mailQueue: new MailQueue(options.mail, timings.mailRetryDelayMs, logger),
+    mailQueue: new MailQueue(options.mail, base),
+    requestQuota: new Quota(limits.concurrentRequestsPerUser),
+    socketQuota: new Quota(limits.socketsPerUser),
     presence: new PresenceRegistry(base),
     changeQueue: new ChangeQueue(base),
     compactor: new Compactor(options.snapshotBuilder ?? new WorkerSnapshotBuilder(), base),

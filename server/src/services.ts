@@ -6,6 +6,7 @@ import type { PaymentProvider } from "./billing/payment-provider";
 import type { Compactor } from "./compaction/compactor";
 import type { Database } from "./database/database";
 import type { Store } from "./database/store";
+import type { Quota } from "./http/quota";
 import type { RateLimiter } from "./http/rate-limiter";
 import type { MailQueue } from "./mail/mail-queue";
 import type { PresenceRegistry } from "./presence/presence-registry";
@@ -27,6 +28,8 @@ export interface Services {
   limits: Limits;
   signingKey: SigningKey;
   rateLimiter: RateLimiter;
+  requestQuota: Quota;
+  socketQuota: Quota;
   mailQueue: MailQueue;
   changeQueue: ChangeQueue;
   compactor: Compactor;

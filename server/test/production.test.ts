@@ -8,7 +8,7 @@ import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { Account, sendRequest } from "./support/account";
 import { createTitleWriter, createUpdate, readPulledTitle } from "./support/content";
 import { createStorage, createTemporaryDirectory, DIALECTS } from "./support/databases";
-import { startSmtpServer } from "./support/smtp";
+import { startSmtpServer } from "@sheaf/test/support/smtp";
 
 // Inside the workspace, so that the bundle finds its dependencies.
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "dist");

@@ -31,3 +31,12 @@ test.each([
 ])("the invalid setting %s=%s is named", (name, value) => {
   expect(() => parseSettings({ ...REQUIRED, [name]: value })).toThrow(`${name} must`);
 });
+
+test("SIGN_UP takes any letter case and separator", () => {
+  const settings = parseSettings({ ...REQUIRED, SIGN_UP: "@Example.com; Ada@home.org, invited" });
+  expect(settings.signUpList).toEqual(["example.com", "ada@home.org", "invited"]);
+});
+
+test("a misspelt SIGN_UP is an error", () => {
+  expect(() => parseSettings({ ...REQUIRED, SIGN_UP: "invite" })).toThrow("SIGN_UP must list");
+});

@@ -1,6 +1,8 @@
 // npm run simulate -- SEED_COUNT [FIRST_SEED]
 import { simulateSeed } from "./simulate";
 
+const PROGRESS_INTERVAL = 50;
+
 const [seedCount = 50, firstSeed = 1] = process.argv.slice(2).map(Number);
 if (!Number.isInteger(seedCount) || !Number.isInteger(firstSeed)) {
   console.error("Usage: npm run simulate -- SEED_COUNT [FIRST_SEED]");
@@ -19,6 +21,7 @@ for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
     failureCount += 1;
     console.error(`${error.message}\n${error.cause.stack}\n`);
   }
+  if (seed % PROGRESS_INTERVAL === 0) console.log(`Up to seed ${seed}: ${failureCount} failed`);
 }
 const { user, system } = process.cpuUsage();
 console.log(`${restoreCount} restores from a backup, ${recoveryCount} recoveries of unsent work`);

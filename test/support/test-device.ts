@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { createClient, createFetchTransport, systemClock } from "@sheaf/client";
 import WebSocket from "ws";
+import { sendHttpRequest } from "./http-request";
 import { createMemoryBlobStore } from "./memory-blob-store";
 import { createSqliteAdapter } from "./sqlite-adapter";
 import { TestEditor } from "./test-editor";
@@ -9,6 +10,14 @@ import { waitUntilPasses } from "./wait";
 const TIMER_SPEEDUP = 50;
 /** Longer timers are request timeouts, which must stay long on a busy machine. */
 const LONGEST_ACCELERATED_TIMER_MS = 15_000;
+/** Short timers gather work into batches, and would cost more CPU if they ran faster. */
+const SHORTEST_ACCELERATED_TIMER_MS = 20;
+
+function accelerateDelay(delayMs) {
+  if (delayMs > LONGEST_ACCELERATED_TIMER_MS || delayMs < SHORTEST_ACCELERATED_TIMER_MS)
+    return delayMs;
+  return Math.max(delayMs / TIMER_SPEEDUP, SHORTEST_ACCELERATED_TIMER_MS);
+}
 
 /** A real client with its own database and network, whose polls and backoffs run faster. */
 export class TestDevice {
@@ -44,10 +53,7 @@ export class TestDevice {
       clock: {
         now: () => Date.now() + this.clockOffsetMs,
         setTimeout: (callback, delayMs) =>
-          systemClock.setTimeout(
-            callback,
-            delayMs > LONGEST_ACCELERATED_TIMER_MS ? delayMs : delayMs / TIMER_SPEEDUP,
-          ),
+          systemClock.setTimeout(callback, accelerateDelay(delayMs)),
       },
       onError: (error) => this.errors.push(error),
     });
@@ -84,15 +90,14 @@ export class TestDevice {
 
   #createTransport() {
     const isConnected = () => this.isOnline && this.server.url;
-    const createDirectTransport = () => createFetchTransport(this.server.url, WebSocket);
     return {
       request: async (request) => {
         if (!isConnected()) throw new TypeError("fetch failed");
-        return createDirectTransport().request(request);
+        return sendHttpRequest(this.server.url, request);
       },
       connect: (path, handlers) => {
         if (isConnected() && !this.refusesSockets)
-          return createDirectTransport().connect(path, handlers);
+          return createFetchTransport(this.server.url, WebSocket).connect(path, handlers);
         setImmediate(() => handlers.onClose(1006));
         return { send() {}, close() {} };
       },

@@ -6,6 +6,10 @@ import { captureUpdate, openDocumentModel, trackProjection } from "@sheaf/core/m
 export class TestEditor {
   sessionId = createId();
   wasReset = false;
+  /** A remote update threw, after which the app opens the document again. */
+  hasFailed = false;
+  /** The last edit that was handed to the client. */
+  lastEdit = { sequence: 0 };
 
   /** Resolves with null unless the document is ready. */
   static async open(client, documentId, modelOptions?) {
@@ -49,20 +53,23 @@ export class TestEditor {
 
   #sendEdit(updates) {
     const { sessionId, documentId, generation } = this;
-    return this.client.content.applyEdit({
+    this.lastEdit = {
       sessionId,
+      sequence: this.lastEdit.sequence + 1,
       documentId,
       generation,
       updates,
       projection: this.takeProjection(),
-    });
+    };
+    return this.client.content.applyEdit(this.lastEdit);
   }
 
   #receive(event) {
     if (event.documentId !== this.documentId) return;
     if (event.type === "reset") this.wasReset = true;
     if (event.type !== "updates" || event.sourceSessionId === this.sessionId) return;
-    for (const update of event.updates) this.model.applyUpdate(update);
+    this.hasFailed ||= !event.updates.every((update) => this.model.applyUpdate(update));
+    if (this.hasFailed) return;
     // The client may be closing, and a lost projection is rebuilt.
     this.#sendEdit([]).catch(() => undefined);
   }

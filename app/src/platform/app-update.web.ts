@@ -33,3 +33,12 @@ export function subscribeToUpdate(listener: (applyUpdate: () => void) => void): 
     document.removeEventListener("visibilitychange", checkForUpdate);
   };
 }
+
+async function installLatestBuild(): Promise<void> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  await registration?.update();
+  await reloadIntoLatestBuild();
+}
+
+/** Null where the app cannot update itself. */
+export const updateApp: (() => Promise<void>) | null = installLatestBuild;

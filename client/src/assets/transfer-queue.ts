@@ -28,7 +28,7 @@ export function startTransferQueue(
   { condition, concurrency, transferAsset }: TransferQueueOptions,
 ): void {
   const job = new BackgroundJob(scheduler, async () => {
-    if (!server.state.isReachable || server.state.isSessionExpired) return;
+    if (!server.state.isReachable || server.isRejected) return;
     const rows = await store.db
       .select()
       .from(assets)

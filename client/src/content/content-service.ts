@@ -25,6 +25,8 @@ export type OpenResult =
 
 export interface Edit {
   sessionId: string;
+  /** Its number in the session. If it fails, the sync state is "unsaved" until a retry succeeds. */
+  sequence?: number;
   documentId: string;
   /** From the `OpenResult` whose bytes the edit builds on. */
   generation: string;
@@ -102,6 +104,7 @@ export class ContentService {
   async applyEdit(edit: Edit): Promise<void> {
     const { store, clock, server } = this.#context;
     const { sessionId, documentId, updates, projection } = edit;
+    const retryKey = edit.sequence === undefined ? undefined : `${sessionId}/${edit.sequence}`;
     this.#recorder.reportActivity();
     await store.write(async (tx) => {
       const document = await findDocumentRow(tx.db, documentId);
@@ -126,7 +129,7 @@ export class ContentService {
         tx.markChanged("documents");
       if (updates.length > 0)
         tx.emit({ type: "updates", documentId, updates, sourceSessionId: sessionId });
-    });
+    }, retryKey);
     this.#projector.requestRebuild(documentId);
   }
 

@@ -11,6 +11,9 @@ import { CASING, StatementCache, type WriteQuery } from "./statement-cache";
 
 export type Database = SqliteRemoteDatabase;
 
+/** Any successful write clears a failure under this key. */
+const DEFAULT_RETRY_KEY = "default";
+
 /** Collects writes and events. Reads through `db` see the state before the transaction. */
 export class Transaction {
   readonly db: Database;
@@ -59,6 +62,8 @@ export class Store {
   readonly #adapter: SqliteAdapter;
   readonly #listeners = new Set<(event: ClientEvent) => void>();
   readonly #statementCache = new StatementCache();
+  /** The `retryKey` of each write that could not commit and has not succeeded since. */
+  readonly #failedKeys = new Set<string>();
   #lastWrite: Promise<unknown> = Promise.resolve();
   #isClosed = false;
 
@@ -77,15 +82,23 @@ export class Store {
     );
   }
 
+  get hasFailedCommit(): boolean {
+    return this.#failedKeys.size > 0;
+  }
+
   /**
    * Runs `build` while no other write runs, commits what it added, then emits its events.
    * drizzle's own transactions are not isolated on the proxy driver.
+   * A small write can succeed on a full disk, so a write that its caller retries has a `retryKey`.
    */
-  write<Result>(build: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
+  write<Result>(
+    build: (tx: Transaction) => Result | Promise<Result>,
+    retryKey = DEFAULT_RETRY_KEY,
+  ): Promise<Result> {
     const write = this.#lastWrite.then(async () => {
       const tx = this.createTransaction();
       const result = await build(tx);
-      if (tx.statements.length > 0) await this.#executeBatch(tx.statements);
+      if (tx.statements.length > 0) await this.#commitTransaction(tx, retryKey);
       for (const event of tx.events) this.emit(event);
       if (tx.topics.size > 0) this.emit({ type: "changed", topics: [...tx.topics] });
       return result;
@@ -115,6 +128,19 @@ export class Store {
       this.#isClosed = true;
       this.#listeners.clear();
     });
+  }
+
+  async #commitTransaction(tx: Transaction, retryKey: string): Promise<void> {
+    try {
+      await this.#executeBatch(tx.statements);
+    } catch (error) {
+      const isFirstFailure = !this.hasFailedCommit;
+      this.#failedKeys.add(retryKey);
+      if (isFirstFailure) this.emit({ type: "changed", topics: ["sync"] });
+      throw error;
+    }
+    if (this.#failedKeys.delete(retryKey)) tx.markChanged("sync");
+    if (this.#failedKeys.delete(DEFAULT_RETRY_KEY)) tx.markChanged("sync");
   }
 
   async #executeBatch(statements: SqlStatement[]): Promise<SqlValue[][][]> {

@@ -36,7 +36,7 @@ export class Pusher {
     this.#rooms = rooms;
     this.#onAnswered = onAnswered;
     this.#job = new BackgroundJob(context.scheduler, async () => {
-      if (context.server.state.isSessionExpired) return;
+      if (context.server.isRejected) return;
       await this.#dispatchToSockets();
       await this.#dispatchToHttp();
     });

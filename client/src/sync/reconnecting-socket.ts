@@ -9,8 +9,8 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 export interface SocketListener<Message> {
   onMessage(message: Message): void;
   onDisconnect?(): void;
-  /** The server rejected the token. */
-  onUnauthenticated?(): void;
+  /** The server rejected the token or the protocol version. */
+  onRejected?(): void;
 }
 
 /** Stays connected while the device is online, and notices a connection that died silently. */
@@ -62,7 +62,7 @@ export class ReconnectingSocket<Incoming extends { type: string }, Outgoing> {
 
   #connect(): void {
     const { server, scheduler } = this.#context;
-    if (server.isOffline || server.state.isSessionExpired || scheduler.isStopped) return;
+    if (server.isOffline || server.isRejected || scheduler.isStopped) return;
     const socket = server.connect(this.#path, {
       onMessage: (text) => {
         if (this.#socket === socket) this.#receive(JSON.parse(text) as Incoming);
@@ -70,7 +70,8 @@ export class ReconnectingSocket<Incoming extends { type: string }, Outgoing> {
       onClose: (code) => {
         if (this.#socket !== socket) return;
         this.reconnectAfterBackoff();
-        if (code === CLOSE_CODES.unauthenticated) this.#listener.onUnauthenticated?.();
+        if (code === CLOSE_CODES.unauthenticated || code === CLOSE_CODES.outdated)
+          this.#listener.onRejected?.();
       },
     });
     this.#socket = socket;

@@ -1,4 +1,4 @@
-import type { ErrorResponse } from "@sheaf/core/protocol";
+import { PROTOCOL_HEADER, PROTOCOL_VERSION, type ErrorResponse } from "@sheaf/core/protocol";
 import { ClientError } from "../api";
 import type { Scheduler } from "../scheduler";
 import type {
@@ -64,6 +64,8 @@ export interface ConnectionState {
   /** Whether the last request reached the server. */
   isReachable: boolean;
   isSessionExpired: boolean;
+  /** The server needs a newer version of the app. */
+  isOutdated: boolean;
 }
 
 /** Authenticated access to the server, and what it reveals about the connection. */
@@ -79,7 +81,12 @@ export class ServerConnection {
     this.#transport = transport;
     this.#token = token;
     this.#scheduler = scheduler;
-    this.#state = { hasNetwork, isReachable: hasNetwork, isSessionExpired: false };
+    this.#state = {
+      hasNetwork,
+      isReachable: hasNetwork,
+      isSessionExpired: false,
+      isOutdated: false,
+    };
   }
 
   get state(): ConnectionState {
@@ -88,6 +95,11 @@ export class ServerConnection {
 
   get isOffline(): boolean {
     return !this.#state.hasNetwork && !this.#state.isReachable;
+  }
+
+  /** The server accepts nothing more from this client. Its unsent changes stay for the next one. */
+  get isRejected(): boolean {
+    return this.#state.isSessionExpired || this.#state.isOutdated;
   }
 
   onStateChange(listener: (previous: ConnectionState) => void): void {
@@ -115,6 +127,9 @@ export class ServerConnection {
       if (error instanceof RequestError && error.code === "unauthenticated") {
         this.updateState({ isSessionExpired: true });
       }
+      if (error instanceof RequestError && error.code === "outdated") {
+        this.updateState({ isOutdated: true });
+      }
       throw error;
     }
   }
@@ -128,7 +143,7 @@ export class ServerConnection {
     this.#activeRequests.add(controller);
     const response = await send({
       path,
-      headers: { Authorization: `Bearer ${this.#token}` },
+      headers: this.#createHeaders(),
       signal: controller.signal,
       onProgress: (fraction) => {
         if (!this.#activeRequests.has(controller)) return;
@@ -148,7 +163,14 @@ export class ServerConnection {
   connect(path: string, handlers: Omit<SocketHandlers, "onOpen">): Socket {
     const socket = this.#transport.connect(path, {
       ...handlers,
-      onOpen: () => socket.send(JSON.stringify({ type: "authenticate", token: this.#token })),
+      onOpen: () =>
+        socket.send(
+          JSON.stringify({
+            type: "authenticate",
+            token: this.#token,
+            protocolVersion: PROTOCOL_VERSION,
+          }),
+        ),
     });
     return socket;
   }
@@ -157,10 +179,14 @@ export class ServerConnection {
     for (const controller of this.#activeRequests) controller.abort();
   }
 
+  #createHeaders(): Record<string, string> {
+    return { Authorization: `Bearer ${this.#token}`, [PROTOCOL_HEADER]: String(PROTOCOL_VERSION) };
+  }
+
   async #send(request: ServerRequest) {
     const { method, path, body, onText, signal, timeoutMs = REQUEST_TIMEOUT_MS } = request;
     const json = body === undefined ? undefined : JSON.stringify(body);
-    const headers: Record<string, string> = { Authorization: `Bearer ${this.#token}` };
+    const headers = this.#createHeaders();
     if (json) headers["Content-Type"] = "application/json";
     const controller = new AbortController();
     signal?.addEventListener("abort", () => controller.abort());

@@ -41,7 +41,7 @@ export class SyncEngine {
         if (type === "ready") this.#resumeSending();
       },
       // Only an HTTP answer ends the session: a slow handshake closes with the same code.
-      onUnauthenticated: () => this.requestFeed(),
+      onRejected: () => this.requestFeed(),
     });
   }
 
@@ -137,9 +137,9 @@ export class SyncEngine {
 
   #readFeed(): Promise<void> {
     const read = this.#lastFeedRead.then(async () => {
-      let hasMore = !this.#context.server.state.isSessionExpired;
+      let hasMore = !this.#context.server.isRejected;
       while (hasMore) hasMore = await readFeedPage(this.#context);
-      if (!this.#context.server.state.isSessionExpired) this.#pullJob.request();
+      if (!this.#context.server.isRejected) this.#pullJob.request();
     });
     this.#lastFeedRead = read.catch(() => undefined);
     return read;
@@ -171,7 +171,7 @@ export class SyncEngine {
 
   #handleConnectionChange(previous: ConnectionState): void {
     const { server, store } = this.#context;
-    if (server.isOffline || server.state.isSessionExpired) this.disconnect();
+    if (server.isOffline || server.isRejected) this.disconnect();
     else if (server.state.isReachable && !previous.isReachable) this.#feedSocket.resume();
     store.emit({ type: "changed", topics: ["sync"] });
   }

@@ -19,7 +19,11 @@ export type SyncState =
   /** The server answers, but a change keeps failing. */
   | "failing"
   /** The session has ended. The data stays, and sync continues after signing in again. */
-  | "expired";
+  | "expired"
+  /** The app is too old for the server. The data stays, and sync continues after an update. */
+  | "outdated"
+  /** The device's database cannot commit, usually because its storage is full. */
+  | "unsaved";
 
 export interface SyncStatus {
   state: SyncState;
@@ -64,9 +68,7 @@ export class SyncService {
     const failing = queues.filter(({ attempts }) => (attempts ?? 0) >= FAILURES_UNTIL_NOT_SYNCED);
     // In an outage only the oldest changes are tried, and the others wait behind them.
     const isBlocked =
-      server.isOffline ||
-      server.state.isSessionExpired ||
-      (!server.state.isReachable && failing.length > 0);
+      server.isOffline || server.isRejected || (!server.state.isReachable && failing.length > 0);
     const downloadCount = downloads?.count ?? 0;
     const syncedAt = await readSyncedAt(db);
     // Until a downloaded document is projected, search misses it and its title may be missing.
@@ -113,7 +115,9 @@ export class SyncService {
   }
 
   #getState(isFailing: boolean, isBusy: boolean): SyncState {
-    const { server } = this.#context;
+    const { server, store } = this.#context;
+    if (store.hasFailedCommit) return "unsaved";
+    if (server.state.isOutdated) return "outdated";
     if (server.state.isSessionExpired) return "expired";
     if (server.isOffline) return "offline";
     if (!server.state.isReachable) return "unreachable";

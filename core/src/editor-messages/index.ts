@@ -80,6 +80,8 @@ export type EditorMessage =
   /** The editor accepts messages. Sent again if its page was reloaded. */
   | { type: "ready" }
   | { type: "opened"; sessionId: string }
+  /** A remote update broke the editor's model. Opening the document again leaves that update out. */
+  | { type: "modelFailed"; sessionId: string }
   /**
    * Sent at once for each change, and again if it is not acknowledged in time.
    * After remote updates it carries only the projection, and no updates.

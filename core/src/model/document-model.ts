@@ -1,6 +1,7 @@
-import * as Y from "yjs";
+import type * as Y from "yjs";
 import type { Block, Json, JsonObject, Marks, Run, TableContent } from "../blocks";
 import type { RandomSource } from "./keys";
+import { applyAndPrune } from "./nesting";
 import { PROP_PREFIX } from "./records";
 import { RecordStore } from "./store";
 import { concatenateRuns, createInsertion, locateOffset } from "./streams";
@@ -35,10 +36,10 @@ export class DocumentModel {
     return this.store.transact(write);
   }
 
-  /** Returns false if `update` threw. It may then be partly applied. */
+  /** Returns false if `update` threw. The model is then unusable, and has to be opened again. */
   applyUpdate(update: Uint8Array): boolean {
     try {
-      Y.applyUpdate(this.doc, update, REMOTE_ORIGIN);
+      applyAndPrune(this.doc, [update], REMOTE_ORIGIN);
       return true;
     } catch {
       return false;

@@ -2,6 +2,7 @@
 import * as Y from "yjs";
 import { DocumentModel } from "./document-model";
 import type { RandomSource } from "./keys";
+import { applyAndPrune, hasDeepValue } from "./nesting";
 
 export interface ModelOptions {
   clientId?: number;
@@ -11,27 +12,31 @@ export interface ModelOptions {
 /** No client inserts this many items, so a larger clock or length is corrupt. */
 const MAX_CLOCK = 2 ** 31;
 
-/** Returns false if an update threw, which leaves `doc` in an undefined state. */
-function tryApplyUpdates(doc: Y.Doc, updates: readonly Uint8Array[]): boolean {
+function applyBatches(batches: (readonly Uint8Array[])[]): Y.Doc {
+  const doc = new Y.Doc();
+  for (const batch of batches) applyAndPrune(doc, batch);
+  return doc;
+}
+
+/** Throws if one of the updates does not apply. */
+export function loadDoc(updates: readonly Uint8Array[]): Y.Doc {
   try {
-    doc.transact(() => updates.forEach((update) => Y.applyUpdate(doc, update)));
-    return true;
+    return applyBatches([updates]);
   } catch {
-    return false;
+    // Slower, but prunes one update's deep nesting before another update deletes it.
+    return applyBatches(updates.map((update) => [update]));
   }
 }
 
-function loadDoc(updates: readonly Uint8Array[]): Y.Doc {
-  let doc = new Y.Doc();
-  if (tryApplyUpdates(doc, updates)) return doc;
+function loadValidUpdates(updates: readonly Uint8Array[]): Y.Doc {
   const validUpdates: Uint8Array[] = [];
-  doc = new Y.Doc();
+  let doc = new Y.Doc();
   for (const update of updates) {
-    if (tryApplyUpdates(doc, [update])) {
+    try {
+      applyAndPrune(doc, [update]);
       validUpdates.push(update);
-    } else {
-      doc = new Y.Doc();
-      tryApplyUpdates(doc, validUpdates);
+    } catch {
+      doc = loadDoc(validUpdates);
     }
   }
   return doc;
@@ -42,7 +47,12 @@ export function openDocumentModel(
   updates: readonly Uint8Array[],
   { clientId, random }: ModelOptions = {},
 ): DocumentModel {
-  const doc = loadDoc(updates);
+  let doc: Y.Doc;
+  try {
+    doc = applyBatches([updates]);
+  } catch {
+    doc = loadValidUpdates(updates);
+  }
   if (clientId !== undefined) doc.clientID = clientId;
   return new DocumentModel(doc, random);
 }
@@ -81,6 +91,8 @@ export function validateUpdate(update: Uint8Array): string | null {
       return `Struct ${client}:${clock} has the invalid length ${struct.length}`;
     }
     if (!(struct instanceof Y.Item)) continue;
+    if (hasDeepValue(struct))
+      return `Struct ${client}:${clock} holds a value that nests too deeply`;
     for (const reference of [struct.origin, struct.rightOrigin, struct.parent]) {
       if (reference instanceof Y.ID && reference.client === client && reference.clock >= clock) {
         return `Struct ${client}:${clock} refers to its client's later clock ${reference.clock}`;

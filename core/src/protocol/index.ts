@@ -3,3 +3,4 @@ export * from "./feed";
 export * from "./presence";
 export * from "./sharing";
 export * from "./sockets";
+export * from "./version";

@@ -7,12 +7,14 @@ export const CLOSE_CODES = {
   unauthenticated: 4401,
   /** The document is unknown, or the user cannot read it (any more). */
   forbidden: 4403,
+  outdated: 4426,
 } as const;
 
 /** The first message on either socket, since a token must never appear in a URL. */
 export interface AuthenticateMessage {
   type: "authenticate";
   token: string;
+  protocolVersion?: number;
 }
 
 /** Browsers cannot send ping frames, and need to notice a dead connection. */

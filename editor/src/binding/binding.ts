@@ -22,6 +22,8 @@ export interface BindingDelegate {
   onStateChange(state: EditorState): void;
   /** Must call `apply`, which applies a batch of remote updates and shows them. */
   wrapRemoteChange(apply: () => void): void;
+  /** A remote update threw, so the document has to be opened again. */
+  onModelFailure(): void;
 }
 
 export interface BindingOptions {
@@ -37,6 +39,7 @@ export class Binding {
   delegate: BindingDelegate = {
     isComposing: () => false,
     onStateChange: () => {},
+    onModelFailure: () => {},
     wrapRemoteChange: (apply) => apply(),
   };
 
@@ -75,7 +78,10 @@ export class Binding {
     if (!this.#queuedUpdates.length || this.delegate.isComposing()) return;
     this.delegate.wrapRemoteChange(() => {
       const selection = saveSelection(this.model, this.state.selection);
-      for (const update of this.#queuedUpdates.splice(0)) this.model.applyUpdate(update);
+      const updates = this.#queuedUpdates.splice(0);
+      if (!updates.every((update) => this.model.applyUpdate(update))) {
+        return this.delegate.onModelFailure();
+      }
       const tr = this.#createModelTransaction(selection);
       if (tr.docChanged) this.dispatch(tr);
     });

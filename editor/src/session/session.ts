@@ -159,6 +159,7 @@ export class Session implements EditorContext {
         this.#body.updateState(state);
         this.#viewReporter.scheduleReport();
       },
+      onModelFailure: () => this.send({ type: "modelFailed" }),
       wrapRemoteChange: (apply) => {
         preserveScrollPosition(frame.scroller, apply);
         this.#reporter.scheduleReport();

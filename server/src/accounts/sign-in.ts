@@ -12,16 +12,20 @@ import { RequestError } from "../http/errors";
 import type { Services } from "../services";
 import { redeemCode } from "./codes";
 import { createSession } from "./sessions";
+import { canSignIn, SIGN_UP_REFUSED_MESSAGE } from "./sign-up";
 import { createUser, findUserByEmail, presentUser } from "./users";
 
 /** The first sign-in of an address creates its account. */
 export async function signInWithCode(
-  { database, store, signingKey }: Services,
+  { database, store, signingKey, settings }: Services,
   { email, code, deviceName }: InferType<typeof verifyRequestSchema>,
 ): Promise<SignInResponse> {
   // A wrong code must not throw in the transaction: the rollback would undo its attempt count.
   const session = await store.write(async (transaction) => {
     if (!(await redeemCode(transaction, email, signingKey.hashCode(email, code)))) return null;
+    if (!(await canSignIn(transaction.queries, email, settings.signUpList))) {
+      throw new RequestError("forbidden", SIGN_UP_REFUSED_MESSAGE);
+    }
     const user =
       (await findUserByEmail(transaction.queries, email)) ?? (await createUser(transaction, email));
     return { user, id: await createSession(transaction, user.id, deviceName) };

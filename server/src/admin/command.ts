@@ -1,9 +1,11 @@
+import type { FileStore } from "../assets/file-store";
 import type { Database } from "../database/database";
 import type { Store } from "../database/store";
 
 export interface AdminContext {
   database: Database;
   store: Store;
+  fileStore: FileStore;
 }
 
 export interface AdminCommand {

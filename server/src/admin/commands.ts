@@ -1,7 +1,15 @@
+import { backupCommand, newEpochCommand, restoreCommand } from "./backups";
 import { UsageError, type AdminCommand, type AdminContext } from "./command";
+import { listUsersCommand } from "./list-users";
 import { setPlanCommand } from "./set-plan";
 
-const COMMANDS = new Map<string, AdminCommand>([["set-plan", setPlanCommand]]);
+const COMMANDS = new Map<string, AdminCommand>([
+  ["backup", backupCommand],
+  ["restore", restoreCommand],
+  ["new-epoch", newEpochCommand],
+  ["list-users", listUsersCommand],
+  ["set-plan", setPlanCommand],
+]);
 
 function formatUsage(): string {
   const lines = [...COMMANDS].map(

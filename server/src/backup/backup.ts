@@ -32,12 +32,19 @@ async function withBackupDatabase<Result>(
   }
 }
 
+async function hasUsers({ queries }: Database): Promise<boolean> {
+  return (await queries.selectFrom("users").select("id").limit(1).execute()).length > 0;
+}
+
 /** Copies one consistent state, also while servers run. `directory` appears once it is complete. */
 export async function createBackup(
   { database, fileStore }: Storage,
   directory: string,
 ): Promise<FileCounts> {
   if (existsSync(directory)) throw new BackupError(`${directory} already exists`);
+  if (!(await hasUsers(database))) {
+    throw new BackupError("The database has no accounts. Check DATA_DIR and DATABASE_URL.");
+  }
   await mkdir(dirname(directory), { recursive: true });
   const dataDirectory = await mkdtemp(`${directory}.partial-`);
   try {
@@ -63,7 +70,7 @@ export async function restoreBackup(
   const backupPath = join(directory, SQLITE_FILE_NAME);
   if (!existsSync(backupPath)) throw new BackupError(`${backupPath} does not exist`);
   await migrateDatabase(database);
-  if (await database.queries.selectFrom("users").select("id").limit(1).executeTakeFirst()) {
+  if (await hasUsers(database)) {
     throw new BackupError(
       "The database has accounts. Stop the server, and restore into a new DATA_DIR or DATABASE_URL.",
     );

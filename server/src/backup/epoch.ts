@@ -13,7 +13,7 @@ export async function readEpoch(queries: Queries): Promise<string> {
 export async function beginEpoch(queries: Queries): Promise<void> {
   await queries.updateTable("serverState").set({ epoch: createId() }).execute();
   await queries.updateTable("publicLinks").set({ token: null }).execute();
-  for (const table of ["sessions", "signInCodes", "commitLog"] as const) {
+  for (const table of ["sessions", "signInCodes", "commitLog", "mails"] as const) {
     await queries.deleteFrom(table).execute();
   }
 }

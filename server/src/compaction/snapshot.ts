@@ -1,6 +1,6 @@
 import { listAssetReferences } from "@sheaf/core/assets";
 import type { DocumentSummary } from "@sheaf/core/blocks";
-import { openDocumentModel, projectSummary, readContent } from "@sheaf/core/model";
+import { loadDoc, openDocumentModel, projectSummary, readContent } from "@sheaf/core/model";
 import * as Y from "yjs";
 import { projectAssignments, type Assignment } from "../tasks/project-assignments";
 
@@ -23,21 +23,13 @@ export interface SnapshotBuilder {
   close(): Promise<void>;
 }
 
-function loadDocument(updates: Uint8Array[]): Y.Doc {
-  const document = new Y.Doc();
-  document.transact(() => {
-    for (const update of updates) Y.applyUpdate(document, update);
-  });
-  return document;
-}
-
 /** Null when the updates do not apply, or when their snapshot does not load to the same state. */
 function tryMerge({ snapshot, updates }: SnapshotInput): Uint8Array | null {
   const log = updates.map((update) => update.data);
   try {
-    const document = loadDocument(snapshot ? [snapshot, ...log] : log);
+    const document = loadDoc(snapshot ? [snapshot, ...log] : log);
     const data = Y.encodeStateAsUpdate(document);
-    const reloadedState = Y.decodeStateVector(Y.encodeStateVector(loadDocument([data])));
+    const reloadedState = Y.decodeStateVector(Y.encodeStateVector(loadDoc([data])));
     const state = Y.decodeStateVector(Y.encodeStateVector(document));
     const isComplete = [...state].every(
       ([client, clock]) => (reloadedState.get(client) ?? 0) >= clock,

@@ -16,6 +16,8 @@ export interface WriteTransaction {
   events: CommitEvent[];
   /** The users whose feed this transaction changes. */
   feedUserIds: Set<string>;
+  /** Called after the commit, in this process only. */
+  commitCallbacks: (() => void)[];
 }
 
 /** Numbers write transactions, and publishes the events of every process in commit order. */
@@ -76,6 +78,7 @@ export class Store {
           return { result, transaction };
         });
       await this.publishOwnCommit(transaction);
+      for (const callback of transaction.commitCallbacks) callback();
       return result;
     });
   }
@@ -98,6 +101,7 @@ export class Store {
       now: Math.floor(this.clock.now()),
       events: [],
       feedUserIds: new Set(),
+      commitCallbacks: [],
     };
   }
 

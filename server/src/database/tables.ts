@@ -45,6 +45,14 @@ export interface Tables {
   commitLog: { commitNumber: number; events: string; createdAt: number };
   /** Written by rate-limiter-flexible, on PostgreSQL only. `expire` is system time. */
   rateLimits: { key: string; points: number; expire: number | null };
+  /** Unsent mail, as JSON. `dueAt` and `expiresAt` are system time. */
+  mails: {
+    id: string;
+    mail: string;
+    failureCount: number;
+    dueAt: number;
+    expiresAt: number | null;
+  };
   users: Omit<User, "hasPassword"> & { passwordHash: string | null };
   sessions: {
     id: string;

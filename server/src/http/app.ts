@@ -1,5 +1,6 @@
 import type { ErrorResponse } from "@sheaf/core/protocol";
 import { Hono, type MiddlewareHandler } from "hono";
+import { compress } from "hono/compress";
 import { routePath } from "hono/route";
 import { secureHeaders } from "hono/secure-headers";
 import type { Logger } from "pino";
@@ -17,6 +18,7 @@ import { createSocketRoutes } from "../sockets/routes";
 import { createSupportRoutes } from "../support/routes";
 import { createSyncRoutes } from "../sync/routes";
 import { createErrorHandler } from "./errors";
+import { createMetricsRoutes } from "./metrics";
 
 export function createApp(services: Services, sockets: SocketRegistry): Hono {
   const app = new Hono();
@@ -28,14 +30,12 @@ export function createApp(services: Services, sockets: SocketRegistry): Hono {
   // Before the middleware: an upgrade has no response whose headers could be changed.
   app.route("/ws", createSocketRoutes(services, sockets));
   app.use(logRequests(services.logger));
+  const { metricsToken } = services.settings;
+  if (metricsToken) app.route("/", createMetricsRoutes(services, sockets, metricsToken));
+  app.use("/p/*", compress());
   // Before the app's security headers, which would replace the stricter ones of public pages.
   app.route("/", createPublicPageRoutes(services));
-  app.use(
-    secureHeaders({
-      strictTransportSecurity: "max-age=15552000",
-      contentSecurityPolicy: { baseUri: ["'self'"], frameAncestors: ["'self'"] },
-    }),
-  );
+  app.use(secureHeaders({ strictTransportSecurity: "max-age=15552000" }));
 
   app.get("/healthz", async (context) => {
     await services.store.checkConnection();

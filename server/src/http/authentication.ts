@@ -1,7 +1,8 @@
+import { PROTOCOL_HEADER } from "@sheaf/core/protocol";
 import type { MiddlewareHandler } from "hono";
 import { findSession, type Session } from "../accounts/sessions";
 import type { Services } from "../services";
-import { RequestError } from "./errors";
+import { createBusyError, RequestError } from "./errors";
 
 export interface SessionEnv {
   Variables: Session;
@@ -10,6 +11,11 @@ export interface SessionEnv {
 /** Requires the Bearer token of a live session, and sets `user` and `sessionId`. */
 export function requireSession(services: Services): MiddlewareHandler<SessionEnv> {
   return async (context, next) => {
+    if (
+      Number(context.req.header(PROTOCOL_HEADER) ?? Infinity) < services.limits.minProtocolVersion
+    ) {
+      throw new RequestError("outdated", "Update Sheaf to keep syncing");
+    }
     const token = context.req.header("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
     const sessionId = token && (await services.signingKey.verifyToken(token));
     const session = sessionId && (await findSession(services, sessionId));
@@ -18,6 +24,8 @@ export function requireSession(services: Services): MiddlewareHandler<SessionEnv
     context.set("sessionId", session.sessionId);
     context.set("user", session.user);
     context.header("Cache-Control", "no-store");
-    await next();
+    const release = services.requestQuota.acquire(session.user.id);
+    if (!release) throw createBusyError();
+    await next().finally(release);
   };
 }

@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
   cycle: 422,
   too_deep: 422,
   provider_failed: 424,
+  outdated: 426,
   rate_limited: 429,
   not_configured: 501,
   unavailable: 503,
@@ -33,6 +34,12 @@ export class RequestError extends Error {
   ) {
     super(message);
   }
+}
+
+export function createBusyError(): RequestError {
+  return new RequestError("rate_limited", "Too many requests at once. Try again", {
+    "Retry-After": "1",
+  });
 }
 
 export function createErrorHandler(logger: Logger): ErrorHandler {

@@ -79,12 +79,14 @@ export async function mailUnreadNotifications({
   mailQueue,
   settings,
 }: Services): Promise<void> {
-  let notifications: DueNotification[];
-  do {
-    notifications = await store.write(takeDueNotifications);
+  async function mailBatch(transaction: WriteTransaction): Promise<boolean> {
+    const notifications = await takeDueNotifications(transaction);
     const subscribed = notifications.filter(({ mailPreference }) => mailPreference !== "false");
     for (const [email, batch] of groupBy(subscribed, (notification) => notification.email)) {
-      mailQueue.enqueue(composeInboxMail(email, batch, settings.publicUrl));
+      await mailQueue.enqueue(transaction, composeInboxMail(email, batch, settings.publicUrl));
     }
-  } while (notifications.length > 0);
+    return notifications.length > 0;
+  }
+  let hasMore = true;
+  while (hasMore) hasMore = await store.write(mailBatch);
 }

@@ -1,10 +1,14 @@
-import { setTimeout as sleep } from "node:timers/promises";
-import { setMaxListeners } from "node:events";
+import { createId } from "@sheaf/core/ids";
 import type { Logger } from "pino";
+import type { Database } from "../database/database";
+import type { WriteTransaction } from "../database/store";
+import type { Queries, Tables } from "../database/tables";
 import { RequestError } from "../http/errors";
+import { DelayedJob } from "../jobs/delayed-job";
+import type { Limits, Timings } from "../settings/tuning";
 
-const MAX_QUEUED_MAILS = 10_000;
-const MAX_ATTEMPTS = 8;
+const MAX_ATTEMPTS = 15;
+const MAX_CONCURRENT_DELIVERIES = 20;
 
 /** A plain-text mail to one address. */
 export interface Mail {
@@ -19,45 +23,115 @@ export interface MailSender {
   send(mail: Mail): Promise<void>;
 }
 
-/** Sends mail in the background, with retries. It is in memory, so no sign-in code is stored. */
+type QueuedMail = Tables["mails"];
+
+export async function countQueuedMails(queries: Queries): Promise<number> {
+  const { count } = await queries
+    .selectFrom("mails")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Keeps each mail in the database until it is sent. A process leases a mail by moving its `dueAt`. */
 export class MailQueue {
   private readonly deliveries = new Set<Promise<void>>();
-  private readonly shutdown = new AbortController();
+  private readonly job: DelayedJob;
 
   constructor(
     private readonly sender: MailSender,
-    private readonly retryDelayMs: number,
-    private readonly logger: Logger,
+    private readonly dependencies: {
+      database: Database;
+      timings: Timings;
+      limits: Limits;
+      logger: Logger;
+    },
   ) {
-    setMaxListeners(MAX_QUEUED_MAILS, this.shutdown.signal);
+    const { timings, logger } = dependencies;
+    this.job = new DelayedJob(timings.mailRetryDelayMs, logger.child({ job: "mail" }), (signal) =>
+      this.deliverDueMails(signal),
+    );
+    this.job.schedule();
   }
 
-  enqueue(mail: Mail): void {
-    if (this.deliveries.size >= MAX_QUEUED_MAILS) {
+  /** Sends `mail` if `transaction` commits. No retry is scheduled after `lifetimeMs`. */
+  async enqueue(transaction: WriteTransaction, mail: Mail, lifetimeMs?: number): Promise<void> {
+    const { queries, commitCallbacks } = transaction;
+    if ((await countQueuedMails(queries)) >= this.dependencies.limits.queuedMails) {
       throw new RequestError("unavailable", "Mail can't be sent right now, try again later");
     }
-    const delivery = this.deliverMail(mail).finally(() => this.deliveries.delete(delivery));
-    this.deliveries.add(delivery);
+    const isSentAtOnce = this.deliveries.size + commitCallbacks.length < MAX_CONCURRENT_DELIVERIES;
+    const row: QueuedMail = {
+      id: createId(),
+      mail: JSON.stringify(mail),
+      failureCount: 0,
+      dueAt: isSentAtOnce ? this.getLeaseEnd() : Date.now(),
+      expiresAt: lifetimeMs === undefined ? null : Date.now() + lifetimeMs,
+    };
+    await queries.insertInto("mails").values(row).execute();
+    if (isSentAtOnce) commitCallbacks.push(() => void this.startDelivery(row));
   }
 
-  /** Gives each waiting mail one last attempt. */
+  /** Waits for the attempts in progress. The next server to start sends the rest. */
   async close(): Promise<void> {
-    this.shutdown.abort();
+    await this.job.close();
     await Promise.all(this.deliveries);
   }
 
-  private async deliverMail(mail: Mail): Promise<void> {
-    const { signal } = this.shutdown;
-    for (let attempt = 1; ; attempt++) {
-      try {
-        return await this.sender.send(mail);
-      } catch (error) {
-        if (attempt === MAX_ATTEMPTS || signal.aborted) {
-          return this.logger.error({ err: error, attempt }, "A mail was not delivered");
-        }
-        this.logger.warn({ err: error, attempt }, "Sending a mail failed and will be retried");
+  private getLeaseEnd(): number {
+    return Date.now() + this.dependencies.timings.mailLeaseMs;
+  }
+
+  private async deliverDueMails(signal: AbortSignal): Promise<boolean> {
+    const { queries } = this.dependencies.database;
+    let rows: QueuedMail[];
+    do {
+      const now = Date.now();
+      const dueIds = queries
+        .selectFrom("mails")
+        .select("id")
+        .where("dueAt", "<=", now)
+        .orderBy("dueAt")
+        .limit(MAX_CONCURRENT_DELIVERIES);
+      rows = await queries
+        .updateTable("mails")
+        .set({ dueAt: this.getLeaseEnd() })
+        .where("id", "in", dueIds)
+        // PostgreSQL checks this again after it has waited for another process's update.
+        .where("dueAt", "<=", now)
+        .returningAll()
+        .execute();
+      await Promise.all(rows.map((row) => this.startDelivery(row)));
+    } while (rows.length === MAX_CONCURRENT_DELIVERIES && !signal.aborted);
+    return true;
+  }
+
+  private startDelivery(row: QueuedMail): Promise<void> {
+    const delivery = this.deliverMail(row)
+      .catch((err: unknown) => this.dependencies.logger.error({ err }, "Updating a mail failed"))
+      .finally(() => this.deliveries.delete(delivery));
+    this.deliveries.add(delivery);
+    return delivery;
+  }
+
+  private async deliverMail(row: QueuedMail): Promise<void> {
+    const { database, timings, logger } = this.dependencies;
+    try {
+      await this.sender.send(JSON.parse(row.mail) as Mail);
+    } catch (error) {
+      const failureCount = row.failureCount + 1;
+      const dueAt = Date.now() + timings.mailRetryDelayMs * 2 ** row.failureCount;
+      if (failureCount < MAX_ATTEMPTS && dueAt < (row.expiresAt ?? Infinity)) {
+        logger.warn({ err: error, failureCount }, "Sending a mail failed and will be retried");
+        await database.queries
+          .updateTable("mails")
+          .set({ failureCount, dueAt })
+          .where("id", "=", row.id)
+          .execute();
+        return;
       }
-      await Promise.allSettled([sleep(this.retryDelayMs * 2 ** (attempt - 1), null, { signal })]);
+      logger.error({ err: error, failureCount }, "A mail was not delivered");
     }
+    await database.queries.deleteFrom("mails").where("id", "=", row.id).execute();
   }
 }

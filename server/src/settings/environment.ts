@@ -1,4 +1,5 @@
 import { number, object, string, ValidationError, type AnyObjectSchema, type InferType } from "yup";
+import { INVITED_ENTRY } from "../accounts/sign-up";
 import { providerSchema, readProviderSettings, type ProviderSettings } from "./providers";
 import { createUrlSchema, MISSING_MESSAGE } from "./schemas";
 
@@ -8,6 +9,10 @@ export interface ServerSettings extends Pick<ProviderSettings, "defaultPlan" | "
   publicUrl: string;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. Default: 0. */
   trustedProxyCount?: number;
+  /** The addresses and domains that may create an account, and "invited". Default: anyone. */
+  signUpList?: string[];
+  /** Without it, there is no /metrics. */
+  metricsToken?: string;
 }
 
 export interface Settings extends ServerSettings, ProviderSettings {
@@ -23,6 +28,13 @@ export interface Settings extends ServerSettings, ProviderSettings {
 }
 
 const countSchema = number().typeError("${path} must be a number").integer().min(0);
+
+const ADDRESS_OR_DOMAIN_PATTERN = /^([^@]+@)?[a-z0-9-]+(\.[a-z0-9-]+)+$/;
+
+function parseSignUpList(text: string): string[] {
+  const entries = text.toLowerCase().match(/[^\s,;]+/g) ?? [];
+  return entries.map((entry) => entry.replace(/^@/, ""));
+}
 
 const environmentSchema = object({
   PUBLIC_URL: createUrlSchema("https", "http").required(MISSING_MESSAGE),
@@ -40,6 +52,15 @@ const environmentSchema = object({
   HOST: string().default("127.0.0.1"),
   PORT: countSchema.max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: countSchema.default(0),
+  SIGN_UP: string().test(
+    "entries",
+    `\${path} must list domains, addresses or the word ${INVITED_ENTRY}`,
+    (text = "") =>
+      parseSignUpList(text).every(
+        (entry) => entry === INVITED_ENTRY || ADDRESS_OR_DOMAIN_PATTERN.test(entry),
+      ),
+  ),
+  METRICS_TOKEN: string().min(16),
   LOG_LEVEL: string()
     .lowercase()
     .oneOf(["debug", "info", "warn", "error", "silent"])
@@ -73,12 +94,12 @@ export function parseProviderSettings(environment: Environment): ProviderSetting
 
 export function parseStorageSettings(
   environment: Environment,
-): Pick<Settings, "databaseUrl" | "dataDirectory"> {
+): Pick<Settings, "databaseUrl" | "dataDirectory" | "s3Url"> {
   const values = validateEnvironment(
-    environmentSchema.pick(["DATABASE_URL", "DATA_DIR"]),
+    environmentSchema.pick(["DATABASE_URL", "DATA_DIR", "S3_URL"]),
     environment,
   );
-  return { databaseUrl: values.DATABASE_URL, dataDirectory: values.DATA_DIR };
+  return { databaseUrl: values.DATABASE_URL, dataDirectory: values.DATA_DIR, s3Url: values.S3_URL };
 }
 
 export function parseSettings(environment: Environment): Settings {
@@ -96,6 +117,8 @@ export function parseSettings(environment: Environment): Settings {
     host: values.HOST,
     port: values.PORT,
     trustedProxyCount: values.TRUSTED_PROXY_COUNT,
+    signUpList: values.SIGN_UP ? parseSignUpList(values.SIGN_UP) : undefined,
+    metricsToken: values.METRICS_TOKEN,
     logLevel: values.LOG_LEVEL,
   };
 }

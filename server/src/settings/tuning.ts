@@ -1,4 +1,6 @@
 // Values that production leaves at their defaults, and that tests and development replace.
+import { MIN_PROTOCOL_VERSION } from "@sheaf/core/protocol";
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -30,6 +32,8 @@ export const DEFAULT_TIMINGS = {
   mailRetryDelayMs: 5 * SECOND_MS,
   /** How long one call to the AI provider may take. */
   aiTimeoutMs: 30 * SECOND_MS,
+  /** After this, a mail whose process has crashed is tried again. */
+  mailLeaseMs: 2 * MINUTE_MS,
   /** How long `close()` waits for connections to end before it destroys them. */
   drainTimeoutMs: 5 * SECOND_MS,
 };
@@ -50,6 +54,13 @@ export const DEFAULT_LIMITS = {
   /** A socket with this much unsent output is terminated. Its device pulls on reconnecting. */
   socketBufferedBytes: 8 * MEGABYTE,
   sockets: 50_000,
+  socketsPerUser: 200,
+  concurrentRequestsPerUser: 100,
+  /** Of the large sync requests that are being read or applied. */
+  bodyBytes: 384 * MEGABYTE,
+  bodyBytesPerUser: 96 * MEGABYTE,
+  queuedMails: 10_000,
+  minProtocolVersion: MIN_PROTOCOL_VERSION,
 };
 export type Limits = typeof DEFAULT_LIMITS;
 

@@ -23,13 +23,14 @@ export function createSharingRoutes(services: Services): Hono {
     await compactor.compactDocuments([documentId]);
     const invitations = await store.write(async (transaction) => {
       const document = await authorizeDocument(transaction.queries, user.id, documentId, "share");
-      return enforceCollaboratorLimit(transaction.queries, user.id, () =>
+      const members = await enforceCollaboratorLimit(transaction.queries, user.id, () =>
         inviteMembers(transaction, user, document, request),
       );
+      for (const member of members) {
+        await mailQueue.enqueue(transaction, composeInvitationMail(member, settings.publicUrl));
+      }
+      return members;
     });
-    for (const invitation of invitations) {
-      mailQueue.enqueue(composeInvitationMail(invitation, settings.publicUrl));
-    }
     return context.json({ invitations: invitations.map(({ id, email }) => ({ id, email })) });
   });
 

@@ -10,7 +10,8 @@ function isNullOrString(value: unknown, maxLength: number): boolean {
 
 // Plain checks, because a schema library would cost more than the rest of the typing path.
 const MESSAGE_VALIDATORS: Record<RoomClientMessage["type"], (message: Fields) => boolean> = {
-  authenticate: ({ token }) => typeof token === "string",
+  authenticate: ({ token, protocolVersion = 0 }) =>
+    typeof token === "string" && typeof protocolVersion === "number",
   ping: () => true,
   presence: ({ cursorBlockId, selection }) =>
     isNullOrString(cursorBlockId, MAX_BLOCK_ID_LENGTH) &&

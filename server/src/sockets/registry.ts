@@ -53,6 +53,10 @@ export class SocketRegistry {
     }, heartbeatIntervalMs);
   }
 
+  get connectionCount(): number {
+    return this.connections.size;
+  }
+
   get isAccepting(): boolean {
     return !this.isClosed && this.connections.size < this.maxConnections;
   }

@@ -1,6 +1,10 @@
 // What both sockets share: parsing, authentication and pings.
 import { getDisplayName } from "@sheaf/core/accounts";
-import { CLOSE_CODES, type RoomClientMessage } from "@sheaf/core/protocol";
+import {
+  CLOSE_CODES,
+  type AuthenticateMessage,
+  type RoomClientMessage,
+} from "@sheaf/core/protocol";
 import { findSession } from "../accounts/sessions";
 import type { Services } from "../services";
 import type { Connection } from "./connection";
@@ -19,7 +23,7 @@ export function serveConnection(
   connection: Connection,
   channel: Channel,
 ): void {
-  const { store, signingKey, timings, logger } = services;
+  const { store, signingKey, socketQuota, timings, limits, logger } = services;
   const { webSocket } = connection;
   let subscriber: Subscriber | null = null;
   /** The messages that arrive while the token is being checked. Null before it arrives. */
@@ -36,7 +40,13 @@ export function serveConnection(
     connection.close(RECONNECT_CLOSE_CODE, "The server had a problem");
   }
 
-  async function authenticateConnection(token: string): Promise<void> {
+  async function authenticateConnection({
+    token,
+    protocolVersion = Infinity,
+  }: AuthenticateMessage): Promise<void> {
+    if (protocolVersion < limits.minProtocolVersion) {
+      return connection.close(CLOSE_CODES.outdated, "protocolVersion is too old");
+    }
     clearTimeout(authenticationTimer);
     earlyMessages = [];
     webSocket.pause();
@@ -51,6 +61,12 @@ export function serveConnection(
   async function joinChannel(sessionId: string): Promise<Subscriber | null> {
     const session = await findSession(services, sessionId);
     if (!session || !connection.isOpen) return null;
+    const release = socketQuota.acquire(session.user.id);
+    if (!release) {
+      connection.close(RECONNECT_CLOSE_CODE, "The user has too many sockets");
+      return null;
+    }
+    webSocket.on("close", release);
     const joining = {
       connection,
       sessionId,
@@ -73,8 +89,7 @@ export function serveConnection(
     if (!message) connection.close(CLOSE_CODES.invalidMessage, "Malformed message");
     else if (subscriber) dispatchMessage(subscriber, message);
     else if (earlyMessages) earlyMessages.push(message);
-    else if (message.type === "authenticate")
-      authenticateConnection(message.token).catch(handleFailure);
+    else if (message.type === "authenticate") authenticateConnection(message).catch(handleFailure);
     else connection.close(CLOSE_CODES.unauthenticated, "The first message must be authenticate");
   }
 

@@ -18,15 +18,15 @@ export async function submitSupportMessage(
   user: User,
   request: SupportRequest,
 ): Promise<void> {
-  const insertedRow = await store.write(({ queries, now }) =>
-    queries
+  await store.write(async (transaction) => {
+    const insertedRow = await transaction.queries
       .insertInto("supportMessages")
-      .values({ ...request, userId: user.id, createdAt: now })
+      .values({ ...request, userId: user.id, createdAt: transaction.now })
       .onConflict((conflict) => conflict.column("id").doNothing())
       .returning("id")
-      .executeTakeFirst(),
-  );
-  if (insertedRow && supportEmail) {
-    mailQueue.enqueue(composeSupportMail(supportEmail, user, request));
-  }
+      .executeTakeFirst();
+    if (insertedRow && supportEmail) {
+      await mailQueue.enqueue(transaction, composeSupportMail(supportEmail, user, request));
+    }
+  });
 }

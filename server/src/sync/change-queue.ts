@@ -39,6 +39,10 @@ export class ChangeQueue {
     },
   ) {}
 
+  get length(): number {
+    return this.changeCount;
+  }
+
   /** Resolves after the commit with one result for each change. It never rejects. */
   submit(submission: Submission): Promise<ChangeResult[]> {
     if (this.isClosed || !this.hasCapacityFor(submission.userId)) {

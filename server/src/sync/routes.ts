@@ -2,9 +2,11 @@ import { SYNC_LIMITS } from "@sheaf/core/limits";
 import type { ChangeResult, PushResponse } from "@sheaf/core/protocol";
 import { counterSchema, idSchema } from "@sheaf/core/records";
 import { Hono } from "hono";
+import { compress } from "hono/compress";
 import { array, object } from "yup";
 import { requireSession, type SessionEnv } from "../http/authentication";
 import { ERROR_STATUSES } from "../http/errors";
+import { createSizedJsonResponse, limitLargeBodies } from "../http/large-bodies";
 import { parseBody } from "../http/validation";
 import type { Services } from "../services";
 import { readFeedPage } from "./feed";
@@ -26,14 +28,14 @@ const pullRequestSchema = object({
 export function createSyncRoutes(services: Services): Hono<SessionEnv> {
   const { database, changeQueue, limits } = services;
   const routes = new Hono<SessionEnv>();
-  routes.use(requireSession(services));
+  routes.use(requireSession(services), limitLargeBodies(limits));
 
-  routes.get("/", async (context) => {
+  routes.get("/", compress(), async (context) => {
     const cursor = context.req.query("since") ?? "";
     const page = await database.readSnapshot((queries) =>
       readFeedPage(queries, context.var.user, cursor, limits.feedPageSize),
     );
-    return context.json(page);
+    return createSizedJsonResponse(context, page);
   });
 
   routes.post("/", async (context) => {
@@ -42,9 +44,12 @@ export function createSyncRoutes(services: Services): Hono<SessionEnv> {
     return context.json({ results } satisfies PushResponse);
   });
 
-  routes.post("/pull", async (context) => {
+  routes.post("/pull", compress(), async (context) => {
     const request = await parseBody(context, pullRequestSchema);
-    return context.json(await pullDocuments(services, context.var.user.id, request));
+    return createSizedJsonResponse(
+      context,
+      await pullDocuments(services, context.var.user.id, request),
+    );
   });
 
   routes.on(["PUT", "DELETE"], "/:entity/:id", async (context) => {

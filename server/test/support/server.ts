@@ -68,7 +68,11 @@ export async function startServer(dialect, { storage, expectsErrors, ...options 
     return new Account(url, body);
   }
 
-  const adminContext = { database, store: new Store(database, clock, createLogger("silent")) };
+  const adminContext = {
+    database,
+    fileStore,
+    store: new Store(database, clock, createLogger("silent")),
+  };
   const readTable = (table) => database.queries.selectFrom(table).selectAll().execute();
   return {
     ...server,

@@ -24,7 +24,7 @@ function UnavailableDocument({ isKnown }: { isKnown: boolean }): ReactNode {
   if (invitation) return <InvitationPage invitation={invitation} />;
 
   const homeButton = <Button label="Go to Home" onPress={() => goTo("Home")} />;
-  if (["offline", "unreachable", "expired"].includes(sync.state)) {
+  if (["offline", "unreachable", "expired", "outdated"].includes(sync.state)) {
     return (
       <EmptyState
         icon={CloudOff}

@@ -4,6 +4,7 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { IconSource } from "../../ui/icon";
 
 interface StateDescription {
@@ -44,6 +45,20 @@ export const STATE_DESCRIPTIONS: Record<SyncState, StateDescription> = {
     color: "danger",
     explanation:
       "Some changes haven’t reached the server. They are saved here, and Sheaf keeps trying.",
+  },
+  unsaved: {
+    label: "Not saved",
+    icon: TriangleAlert,
+    color: "danger",
+    explanation:
+      "Sheaf can’t save on this device, whose storage may be full. Keep Sheaf open and free some space.",
+  },
+  outdated: {
+    label: "Update to sync",
+    icon: CloudAlert,
+    color: "danger",
+    explanation:
+      "This version of Sheaf is too old for the server. Your work is saved on this device and syncs once you update.",
   },
   expired: {
     label: "Sign in to sync",

@@ -1,4 +1,5 @@
 import { useCallback, type ReactNode } from "react";
+import { updateApp } from "../../platform/app-update";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
 import { formatCount } from "../../ui/format-count";
@@ -35,16 +36,15 @@ function SyncDialog({ onClose }: { onClose: () => void }): ReactNode {
     await client.sync.refresh();
   }
 
+  function renderAction(): ReactNode {
+    const command = state === "outdated" ? updateApp : syncNow;
+    if (state === "expired" || !command) return null;
+    const actionLabel = state === "outdated" ? "Update" : "Sync now";
+    return <Button variant="primary" label={actionLabel} onPress={() => runCommand(command)} />;
+  }
+
   return (
-    <Dialog
-      title={label}
-      onClose={onClose}
-      footer={
-        state !== "expired" && (
-          <Button variant="primary" label="Sync now" onPress={() => runCommand(syncNow)} />
-        )
-      }
-    >
+    <Dialog title={label} onClose={onClose} footer={renderAction()}>
       <Text color="ink2">
         {hasRefusals
           ? `The server refused changes to ${formatCount(notSyncedIds.length, "page")}. Anything you wrote there is in a Recovered page. Sync now to clear this notice.`

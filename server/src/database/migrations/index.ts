@@ -6,6 +6,7 @@ import { createCommentTables, createInboxTables, createPublicLinkTables } from "
 import { createContentTables } from "./content";
 import { createDocumentTables } from "./documents";
 import { createHistoryTables } from "./history";
+import { createMailTables } from "./mail";
 import { createAssistantTables, createPlanTables, createSupportTables } from "./plans";
 import { createPreferenceTables } from "./preferences";
 import { createRecordTables } from "./records";
@@ -31,6 +32,7 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   plans: createPlanTables,
   assistant: createAssistantTables,
   support: createSupportTables,
+  mail: createMailTables,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */

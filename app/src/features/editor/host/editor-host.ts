@@ -153,6 +153,7 @@ export class EditorHost {
       this.viewStates?.setViewState(message.documentId, message.viewState);
     }
     if (message.sessionId !== this.session?.id) return;
+    if (message.type === "modelFailed") return this.restartSession();
     if (message.type === "actions") this.state.actions = ref(message.actions);
     if (message.type === "selectionStatus") this.state.selection = ref(message.status);
     if (message.type === "opened") this.handleOpened(this.session);

@@ -46,6 +46,7 @@ export class EditorSession {
     const { documentId } = this.options;
     void this.writer.writeEdit(sequence, {
       sessionId,
+      sequence,
       documentId,
       generation,
       updates,
