@@ -112,6 +112,7 @@ export function WindowedList<Item>(props: WindowedListProps<Item>): ReactNode {
     <View ref={viewport} collapsable={false} style={styles.viewport}>
       <ScrollView
         ref={scrollView}
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={(event) => updateOffsets({ scroll: event.nativeEvent.contentOffset.y })}

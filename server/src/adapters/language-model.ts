@@ -6,6 +6,8 @@ import type { AiSettings } from "../settings/providers";
 
 /** Anthropic rejects an empty message. */
 const EMPTY_TEXT = "(The note is empty.)";
+/** Enough to rewrite the longest input. The SDK allows a model that it doesn't know only 4,096. */
+const ANTHROPIC_OUTPUT_TOKENS = 32_000;
 
 function createModel({ provider, url: baseURL, model, apiKey }: AiSettings): LanguageModel {
   return provider === "anthropic"
@@ -24,6 +26,7 @@ export function createAiProvider(settings: AiSettings): AiProvider {
         prompt: text || EMPTY_TEXT,
         abortSignal,
         maxRetries: 0,
+        maxOutputTokens: settings.provider === "anthropic" ? ANTHROPIC_OUTPUT_TOKENS : undefined,
         // The stream carries the same error. The default handler would print the note's text.
         onError: () => {},
       });

@@ -2,6 +2,7 @@
 import { deleteExpiredCodes } from "../accounts/codes";
 import { revokeExpiredSessions } from "../accounts/sessions";
 import { deleteExpiredAssets, deleteOrphanedFiles } from "../assets/garbage-collection";
+import { settleDueSubscriptions } from "../billing/subscriptions";
 import { announceRevisions } from "../content/announce-revisions";
 import { pruneCommitLog, type Store } from "../database/store";
 import { purgeExpiredTrash } from "../documents/trash";
@@ -31,6 +32,7 @@ export async function runMaintenance(services: Services): Promise<void> {
     while (hasMore) hasMore = await store.write(deleteBatch);
   }
   await mailUnreadNotifications(services);
+  await settleDueSubscriptions(services);
   await deleteOrphanedFiles(services);
 }
 

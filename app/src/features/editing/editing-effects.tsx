@@ -51,6 +51,10 @@ function useMoveBlocksRequests(): void {
     return documentId ?? null;
   });
   useEditorRequest("appendBlocks", async ({ documentId, blocks }) => {
+    const [source, target] = await client.documents.getMany([editor.state.documentId!, documentId]);
+    // A move between one owner's pages adds nothing to their plan.
+    if (source?.ownerId !== target?.ownerId)
+      await client.plans.requireRoom(documentId, blocks.length);
     await client.content.appendBlocks({ id: createId(), documentId, blocks });
     showActionToast({
       message: `Moved ${formatCount(blocks.length, "block")}`,

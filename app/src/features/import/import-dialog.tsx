@@ -1,4 +1,5 @@
 import type { ImportChoices, ImportFile } from "@sheaf/client";
+import { USAGE_TOPICS } from "@sheaf/client/api";
 import { useEffect, useState, type ReactNode } from "react";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
@@ -6,12 +7,14 @@ import { formatCount } from "../../ui/format-count";
 import { useOverlay } from "../../ui/overlay";
 import { ErrorState } from "../../ui/states";
 import { runCommand } from "../../ui/toast";
+import { useLiveQuery } from "../session/use-live-query";
 import { JobProgress } from "../transfer/job-progress";
 import { chooseDirectory, chooseFiles } from "./choose-files";
 import { DropZone } from "./drop-zone";
 import { ImportPreviewView } from "./import-preview";
 import { ReportIssues, ReportSummary } from "./import-report";
 import { ImportSources } from "./import-sources";
+import { countImportBlocks, PlanFit } from "./plan-fit";
 import { useImport, type ImportFlow } from "./use-import";
 
 /** Without `droppedFiles`, the dialog starts by asking for files. */
@@ -30,6 +33,13 @@ function ImportDialog({ droppedFiles, onClose }: ImportDialogProps): ReactNode {
   const flow = useImport(onClose);
   const { state, progress, readFiles, closeFlow } = flow;
   const [choices, setChoices] = useState<ImportChoices>({});
+  const availableCount =
+    useLiveQuery(USAGE_TOPICS, ({ plans }) => plans.countAvailableBlocks()).data ?? Infinity;
+  const pages = state.step === "previewing" ? state.preview.pages : [];
+  const exceedsPlan = countImportBlocks(pages) > availableCount;
+  // After an upgrade, every page is imported.
+  const pageIds = exceedsPlan ? choices.pageIds : undefined;
+  const canImport = pageIds?.length !== 0 && countImportBlocks(pages, pageIds) <= availableCount;
   useEffect(() => {
     if (droppedFiles) void readFiles(droppedFiles);
   }, [droppedFiles, readFiles]);
@@ -38,7 +48,7 @@ function ImportDialog({ droppedFiles, onClose }: ImportDialogProps): ReactNode {
     <Dialog
       title="Import notes"
       hasUnsavedInput={state.step !== "choosing"}
-      footer={<ImportButtons flow={flow} choices={choices} />}
+      footer={<ImportButtons flow={flow} choices={{ ...choices, pageIds }} canImport={canImport} />}
       onClose={closeFlow}
     >
       {state.step === "choosing" && (
@@ -52,6 +62,14 @@ function ImportDialog({ droppedFiles, onClose }: ImportDialogProps): ReactNode {
       )}
       {state.step === "previewing" && (
         <ImportPreviewView preview={state.preview} choices={choices} onChange={setChoices} />
+      )}
+      {exceedsPlan && (
+        <PlanFit
+          pages={pages}
+          pageIds={pageIds}
+          availableCount={availableCount}
+          onChange={(ids) => setChoices({ ...choices, pageIds: ids })}
+        />
       )}
       {state.step === "failed" && <ErrorState title="Nothing was imported" error={state.error} />}
       {state.step === "finished" && (
@@ -67,7 +85,13 @@ function ImportDialog({ droppedFiles, onClose }: ImportDialogProps): ReactNode {
   );
 }
 
-function ImportButtons({ flow, choices }: { flow: ImportFlow; choices: ImportChoices }): ReactNode {
+interface ImportButtonsProps {
+  flow: ImportFlow;
+  choices: ImportChoices;
+  canImport: boolean;
+}
+
+function ImportButtons({ flow, choices, canImport }: ImportButtonsProps): ReactNode {
   const { state, closeFlow } = flow;
   const cancelButton = <Button label="Cancel" onPress={closeFlow} />;
   if (state.step === "reading" || state.step === "importing") return cancelButton;
@@ -75,7 +99,12 @@ function ImportButtons({ flow, choices }: { flow: ImportFlow; choices: ImportCho
     return (
       <>
         {cancelButton}
-        <Button variant="primary" label="Import" onPress={() => flow.commitImport(choices)} />
+        <Button
+          variant="primary"
+          label="Import"
+          disabled={!canImport}
+          onPress={() => flow.commitImport(choices)}
+        />
       </>
     );
   }
