@@ -169,6 +169,20 @@ test("a token that this server did not sign is refused", async () => {
   }
 });
 
+test.each([
+  ["setting the first password keeps", [password], 200],
+  ["changing the password revokes", [password, "battery staple"], 401],
+])("%s the user's other sessions", async (_name, passwords, expectedStatus) => {
+  const server = await startServer("SQLite");
+  const sessions = [];
+  for (const name of ["ada", "ada", "grace"]) sessions.push(await server.signIn(name));
+
+  for (const password of passwords)
+    await sessions[0].requestOk("PUT", "/account/password", { password });
+
+  expect(await Promise.all(sessions.map(readSessionStatus))).toEqual([200, expectedStatus, 200]);
+});
+
 test("a code is stored as a hash", async () => {
   const server = await startServer("SQLite");
   const code = await server.requestCode(email);

@@ -12,9 +12,10 @@ import { getClientAddress } from "../http/client-address";
 import { parseBody, parseIdParameter } from "../http/validation";
 import type { Services } from "../services";
 import { sendSignInCode } from "./codes";
+import { setPassword } from "./passwords";
 import { listSessions, revokeSession, revokeUserSessions } from "./sessions";
 import { signInWithCode, signInWithPassword } from "./sign-in";
-import { deleteUser, renameUser, setPassword } from "./users";
+import { deleteUser, renameUser } from "./users";
 
 export function createAuthRoutes(services: Services): Hono {
   const { store, rateLimiter, settings } = services;
@@ -82,9 +83,8 @@ export function createAccountRoutes(services: Services): Hono<SessionEnv> {
 
   routes.put("/password", async (context) => {
     const { password } = await parseBody(context, passwordRequestSchema);
-    const userId = context.var.user.id;
-    await rateLimiter.consume("passwordChangesPerUser", userId);
-    return context.json({ user: await setPassword(store, userId, password) });
+    await rateLimiter.consume("passwordChangesPerUser", context.var.user.id);
+    return context.json({ user: await setPassword(store, context.var, password) });
   });
 
   routes.get("/sessions", async (context) =>

@@ -98,6 +98,15 @@ export async function revokeUserSessions(
   await revokeSessionsWhere(transaction, (eb) => eb("userId", "=", userId));
 }
 
+export async function revokeOtherSessions(
+  transaction: WriteTransaction,
+  { user, sessionId }: Session,
+): Promise<void> {
+  await revokeSessionsWhere(transaction, (eb) =>
+    eb("userId", "=", user.id).and("id", "!=", sessionId),
+  );
+}
+
 export async function revokeExpiredSessions(transaction: WriteTransaction): Promise<void> {
   await revokeSessionsWhere(transaction, (eb) =>
     eb("lastSeenAt", "<=", transaction.now - SESSION_IDLE_TIMEOUT_MS),

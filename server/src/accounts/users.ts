@@ -1,6 +1,5 @@
-import { hash } from "@node-rs/argon2";
 import type { User } from "@sheaf/core/records";
-import type { Store, WriteTransaction } from "../database/store";
+import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
 import { purgeOwnedDocuments } from "../documents/trash";
 import { readDefaultPlan } from "../plans/plans";
@@ -41,7 +40,7 @@ export async function createUser(transaction: WriteTransaction, email: string): 
   return user;
 }
 
-async function updateUser(
+export async function updateUser(
   transaction: WriteTransaction,
   userId: string,
   columns: Partial<UserRow>,
@@ -63,12 +62,6 @@ export async function renameUser(
 ): Promise<User> {
   await announceMemberships(transaction, userId);
   return updateUser(transaction, userId, { displayName });
-}
-
-export async function setPassword(store: Store, userId: string, password: string): Promise<User> {
-  // Keyboards differ in how they encode an accented letter.
-  const passwordHash = await hash(password.normalize());
-  return store.write((transaction) => updateUser(transaction, userId, { passwordHash }));
 }
 
 /** Deletes the user's documents and memberships. The foreign keys delete the rest. */

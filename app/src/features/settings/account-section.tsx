@@ -1,6 +1,7 @@
 import { getDisplayName, newPasswordSchema } from "@sheaf/core/accounts";
 import { nameSchema } from "@sheaf/core/records";
 import { SIZES } from "@sheaf/core/tokens";
+import { useQueryClient } from "@tanstack/react-query";
 import KeyRound from "lucide-react-native/icons/key-round";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
@@ -14,6 +15,7 @@ import { useUser } from "../session/use-user";
 export function AccountSection(): ReactNode {
   const client = useClient();
   const user = useUser();
+  const queryClient = useQueryClient();
   const prompt = usePrompt();
   const name = getDisplayName(user);
 
@@ -40,12 +42,17 @@ export function AccountSection(): ReactNode {
         secureTextEntry: true,
         autoCapitalize: "none",
         autoComplete: "new-password",
-        hint: "You can always sign in with an emailed code too.",
+        hint: user.hasPassword
+          ? "Your other devices will have to sign in again."
+          : "You can always sign in with an emailed code too.",
       },
       schema: newPasswordSchema,
       submitLabel: "Save",
-      onSubmit: (password) =>
-        client.account.setPassword(password).then(() => showToast("Password saved")),
+      async onSubmit(password) {
+        await client.account.setPassword(password);
+        showToast("Password saved");
+        void queryClient.invalidateQueries({ queryKey: ["sessions"] });
+      },
     });
   }
 
