@@ -79,6 +79,23 @@ test("an interrupted upload is reported, doesn't hold up text, and finishes late
   expect(await readOriginal(laptop, asset)).toEqual(PNG_BYTES);
 });
 
+test("a finished upload ends the backoff of a device that already has the block", async () => {
+  const { phone, laptop, documentId, editor } = await startWithPage();
+  await laptop.openEditor(documentId);
+  phone.interruptsFiles = () => true;
+  await insertAsset(editor);
+  const postponeDownload = () =>
+    laptop.query(
+      "update assets set due_at = ? where failure_count > 0 returning asset_id",
+      Date.now() + 5 * 60_000,
+    );
+  await expect.poll(postponeDownload).toHaveLength(1);
+
+  phone.interruptsFiles = () => false;
+
+  await expect.poll(() => readStatus(laptop, documentId)).toMatchObject({ isOnDevice: true });
+});
+
 test("a corrupt image marks its page as not synced until its block is deleted", async () => {
   const { phone, documentId, editor } = await startWithPage();
   await insertAsset(editor, { source: Buffer.from("Not an image") });

@@ -1,10 +1,10 @@
 import { getAssetPath, type AssetAddress, type AssetVariant } from "@sheaf/core/assets";
-import { not } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 import type { ClientContext } from "../context";
 import { RequestError } from "../sync/server-connection";
 import type { BlobStore } from "./blob-store";
-import { getBlobName, isUnsent, listLocalVariants, updateAsset } from "./queries";
-import { assetFiles, type AssetRow } from "./schema";
+import { getBlobName, hasAddress, isUnsent, listLocalVariants, updateAsset } from "./queries";
+import { assetFiles, assets, type AssetRow } from "./schema";
 import { getMissingFileDelayMs, startTransferQueue } from "./transfer-queue";
 
 /** Fetches the display copy of every image in the background, and other files on demand. */
@@ -58,6 +58,10 @@ export class Downloader {
       const failureCount = asset.failureCount + 1;
       values = { failureCount, dueAt: clock.now() + getMissingFileDelayMs(failureCount) };
     }
-    await store.write((tx) => updateAsset(tx, asset, values));
+    await store.write(async (tx) => {
+      // A new `dueAt` asks for another attempt: the upload may have finished during this one.
+      const isUnchanged = and(hasAddress(asset), eq(assets.dueAt, asset.dueAt ?? 0));
+      if ((await tx.db.$count(assets, isUnchanged)) > 0) updateAsset(tx, asset, values);
+    });
   }
 }

@@ -1,5 +1,6 @@
 import { formatAssetCover, type AssetAddress, type AssetVariant } from "@sheaf/core/assets";
-import { and, count, eq, isNotNull, max, not, or, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, inArray, isNotNull, max, not, or, sql, type SQL } from "drizzle-orm";
+import { isInList } from "../database/expressions";
 import type { Database, Transaction } from "../database/store";
 import { assetFiles, assets, type AssetRow } from "./schema";
 
@@ -36,6 +37,21 @@ export function updateAsset(
   tx.add(tx.db.update(assets).set(values).where(hasAddress(address)));
   tx.markChanged("assets");
   if (values.uploadState) tx.markChanged("sync");
+}
+
+/** Ends the backoff of the documents' files that the server didn't have, and of their copies. */
+export function retryMissingAssets(tx: Transaction, documentIds: string[], now: number): void {
+  const assetIds = tx.db
+    .select({ assetId: assets.assetId })
+    .from(assets)
+    .where(isInList(assets.documentId, documentIds));
+  const isMissing = and(isNotNull(assets.dueAt), awaitsAnotherDevice);
+  tx.add(
+    tx.db
+      .update(assets)
+      .set({ dueAt: now })
+      .where(and(isMissing, inArray(assets.assetId, assetIds))),
+  );
 }
 
 /** Each document's unsent files, in the shape of an outbox queue. */

@@ -3,6 +3,7 @@ import { decodeBase64 } from "@sheaf/core/encoding";
 import { SYNC_LIMITS } from "@sheaf/core/limits";
 import type { PullRequest, PullResponse } from "@sheaf/core/protocol";
 import { and, desc, not, sql, type SQL } from "drizzle-orm";
+import { retryMissingAssets } from "../assets/queries";
 import { appendConfirmedUpdate, updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
@@ -73,6 +74,8 @@ async function applyPullResponse(
     storeRevisions(tx, state, pulled.revision, pulled.updates, now);
     for (const { entity, id, record } of pulled.records) getRecord(entity, id).receiveState(record);
   }
+  // A finished upload is a revision too.
+  retryMissingAssets(tx, [...generations.keys()], now);
   tx.markChanged("sync", "pulls");
 }
 

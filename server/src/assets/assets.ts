@@ -2,6 +2,7 @@ import type { AssetAddress } from "@sheaf/core/assets";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
 import { authorizeDocument } from "../documents/authorization";
+import { incrementRevision } from "../records/announcements";
 import { UNUSED_ASSET_RETENTION_MS } from "./asset-uses";
 
 export function findAssetFile(
@@ -19,15 +20,19 @@ export function findAssetFile(
 
 /** An existing asset keeps its file, so a repeated upload changes nothing. */
 export async function insertAsset(
-  { queries, now }: WriteTransaction,
+  transaction: WriteTransaction,
   { documentId, assetId }: AssetAddress,
   fileId: string,
 ): Promise<void> {
-  await queries
+  const { queries, now } = transaction;
+  const insertedRow = await queries
     .insertInto("assets")
     .values({ documentId, assetId, fileId, expiresAt: now + UNUSED_ASSET_RETENTION_MS })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning("assetId")
+    .executeTakeFirst();
+  // Readers that already have the block request the file again when they pull this revision.
+  if (insertedRow) await incrementRevision(transaction, documentId);
 }
 
 /**

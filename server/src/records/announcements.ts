@@ -19,24 +19,34 @@ export async function announceUserRecord(
   feedUserIds.add(userId);
 }
 
-/** Makes the record the document's next revision. */
-export async function announceDocumentRecord(
+/** Adds a revision that has no content, which makes the document's readers pull. Returns it. */
+export async function incrementRevision(
   { queries, events }: WriteTransaction,
   documentId: string,
-  entity: keyof DocumentScopedRecords,
-  recordId: string,
   messageType?: "comment_added",
-): Promise<void> {
+): Promise<number> {
   const { revision } = await queries
     .updateTable("documentHeads")
     .set((eb) => ({ revision: eb("revision", "+", 1) }))
     .where("documentId", "=", documentId)
     .returning("revision")
     .executeTakeFirstOrThrow();
-  await queries
+  events.push({ type: "revision", documentId, revision, messageType });
+  return revision;
+}
+
+/** Makes the record the document's next revision. */
+export async function announceDocumentRecord(
+  transaction: WriteTransaction,
+  documentId: string,
+  entity: keyof DocumentScopedRecords,
+  recordId: string,
+  messageType?: "comment_added",
+): Promise<void> {
+  const revision = await incrementRevision(transaction, documentId, messageType);
+  await transaction.queries
     .insertInto("documentRecords")
     .values({ documentId, entity, recordId, revision })
     .onConflict((conflict) => conflict.columns(["entity", "recordId"]).doUpdateSet({ revision }))
     .execute();
-  events.push({ type: "revision", documentId, revision, messageType });
 }
