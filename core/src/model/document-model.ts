@@ -1,4 +1,4 @@
-import type * as Y from "yjs";
+import * as Y from "yjs";
 import type { Block, Json, JsonObject, Marks, Run, TableContent } from "../blocks";
 import type { RandomSource } from "./keys";
 import { applyAndPrune } from "./nesting";
