@@ -34,6 +34,7 @@ export interface EditorContext {
   readonly overlays: OverlayLayer;
   /** The body. It does not exist yet while its plugins and first node views are created. */
   readonly view: EditorView;
+  readonly titleView: EditorView;
   send(message: SessionMessage): void;
   focusTitle(): void;
   /** Without `edge`, the selection stays where it was. */

@@ -140,6 +140,14 @@ test.describe("in 10,000 blocks", () => {
     await expect(page.getByText("Bloc!0.")).toBeInViewport();
   });
 
+  test("find highlights a match in the title", async ({ page, title }) => {
+    await title.fill("Lisbon in April");
+    await title.press("ControlOrMeta+f");
+    await page.getByRole("textbox", { name: "Find" }).fill("april");
+    await expect(page.getByRole("search").getByRole("status")).toHaveText("In the title");
+    await expect(title.locator(".find-match")).toHaveText("April");
+  });
+
   test("a jump to a block shows it", async ({ host, page }) => {
     await host.runCommand({ name: "revealBlock", blockId: await host.getBlockId(6000) });
     await expect(page.getByText("Block 6000.")).toBeInViewport();

@@ -36,13 +36,19 @@ const INPUT_PROPS = {
 interface FindBarProps {
   openCount: number;
   matchCount: number;
+  /** The title is a separate editor, so its matches are highlighted but never selected. */
+  hasTitleMatch: boolean;
   /** -1 if the selection is not a match. */
   matchIndex: number;
 }
 
 /** ProseMirror scrolls only to a selection that has the focus. */
-function revealCurrentMatch({ view, frame, config }: EditorContext, bar: Element | null): void {
-  const match = view.dom.querySelector(".find-current");
+function revealCurrentMatch(
+  { view, titleView, frame, config }: EditorContext,
+  bar: Element | null,
+): void {
+  const match =
+    view.dom.querySelector(".find-current") ?? titleView.dom.querySelector(".find-match");
   if (!match || !bar) return;
   const { top, bottom } = match.getBoundingClientRect();
   const visibleBottom = frame.scroller.getBoundingClientRect().bottom - config.bottomInset;
@@ -50,8 +56,8 @@ function revealCurrentMatch({ view, frame, config }: EditorContext, bar: Element
   match.scrollIntoView({ block: isVisible ? "nearest" : "center", inline: "nearest" });
 }
 
-function formatPosition({ matchCount, matchIndex }: FindBarProps): string {
-  if (!matchCount) return "No results";
+function formatPosition({ matchCount, matchIndex, hasTitleMatch }: FindBarProps): string {
+  if (!matchCount) return hasTitleMatch ? "In the title" : "No results";
   const total = matchCount.toLocaleString("en");
   return matchIndex < 0 ? `${total} found` : `${(matchIndex + 1).toLocaleString("en")} of ${total}`;
 }

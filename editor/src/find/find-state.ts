@@ -9,6 +9,7 @@ import {
 } from "prosemirror-state";
 import {
   createMatcher,
+  createPattern,
   listMatches,
   replaceAllMatches,
   replaceMatch,
@@ -17,7 +18,8 @@ import {
 } from "./matches";
 
 export interface FindState {
-  /** Null while the query is empty. */
+  /** Both are null while the query is empty. */
+  pattern: RegExp | null;
   matcher: Matcher | null;
   /** Grows with each request to open the bar, which then takes the focus. */
   openCount: number;
@@ -45,8 +47,8 @@ function selectMatch(tr: Transaction, matcher: Matcher, pos: number, direction =
 }
 
 export const openFind: Command = (state, dispatch) => {
-  const { matcher = null, openCount = 0 } = findKey.getState(state) ?? {};
-  dispatch?.(state.tr.setMeta(findKey, { matcher, openCount: openCount + 1 }));
+  const { pattern = null, matcher = null, openCount = 0 } = findKey.getState(state) ?? {};
+  dispatch?.(state.tr.setMeta(findKey, { pattern, matcher, openCount: openCount + 1 }));
   return true;
 };
 
@@ -58,8 +60,9 @@ export const closeFind: Command = (state, dispatch) => {
 
 export function setFindQuery(query: string, isCaseSensitive = false): Command {
   return (state, dispatch) => {
-    const matcher = query ? createMatcher(query, isCaseSensitive) : null;
-    const tr = state.tr.setMeta(findKey, { ...findKey.getState(state), matcher });
+    const pattern = query ? createPattern(query, isCaseSensitive) : null;
+    const matcher = pattern && createMatcher(pattern);
+    const tr = state.tr.setMeta(findKey, { ...findKey.getState(state), pattern, matcher });
     dispatch?.(matcher ? selectMatch(tr, matcher, state.selection.from) : tr);
     return true;
   };

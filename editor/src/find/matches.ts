@@ -12,16 +12,26 @@ export interface Match {
 /** Lists the matches in a chunk, at positions within the chunk. Results are cached per chunk. */
 export type Matcher = (chunk: Node) => Match[];
 
-export function createMatcher(query: string, isCaseSensitive: boolean): Matcher {
+export function createPattern(query: string, isCaseSensitive: boolean): RegExp {
   const source = query.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replaceAll(" ", "[ \\u00a0]");
-  const pattern = new RegExp(source, isCaseSensitive ? "gu" : "giu");
+  return new RegExp(source, isCaseSensitive ? "gu" : "giu");
+}
+
+/** The matches in `text`, whose first character is at position `start`. */
+export function listTextMatches(text: string, pattern: RegExp, start = 0): Match[] {
+  return Array.from(text.matchAll(pattern), ({ 0: match, index }) => ({
+    from: start + index,
+    to: start + index + match.length,
+  }));
+}
+
+export function createMatcher(pattern: RegExp): Matcher {
   return memoizeByNode((chunk) => {
     const matches: Match[] = [];
     chunk.descendants((node, pos) => {
       if (!node.isTextblock) return true;
-      for (const { 0: text, index } of getInlineText(node).matchAll(pattern)) {
-        matches.push({ from: pos + 1 + index, to: pos + 1 + index + text.length });
-      }
+      for (const match of listTextMatches(getInlineText(node), pattern, pos + 1))
+        matches.push(match);
       return false;
     });
     return matches;

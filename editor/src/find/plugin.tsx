@@ -14,7 +14,7 @@ import {
   openFind,
   type FindState,
 } from "./find-state";
-import { listChunkMatches, listMatches } from "./matches";
+import { listChunkMatches, listMatches, listTextMatches, type Match } from "./matches";
 
 function decorateMatches(state: EditorState): DecorationSet | null {
   const matcher = getMatcher(state);
@@ -28,7 +28,19 @@ function decorateMatches(state: EditorState): DecorationSet | null {
   return DecorationSet.create(state.doc, decorations);
 }
 
-function renderBar(state: EditorState): ReactNode {
+function listTitleMatches(bodyState: EditorState, { doc }: EditorState): Match[] {
+  const pattern = findKey.getState(bodyState)?.pattern;
+  return pattern ? listTextMatches(doc.textContent, pattern) : [];
+}
+
+function decorateTitle(bodyState: EditorState, titleState: EditorState): DecorationSet {
+  const decorations = listTitleMatches(bodyState, titleState).map(({ from, to }) =>
+    Decoration.inline(from, to, { class: "find-match" }),
+  );
+  return DecorationSet.create(titleState.doc, decorations);
+}
+
+function renderBar(state: EditorState, titleState: EditorState): ReactNode {
   const findState = findKey.getState(state);
   if (!findState) return null;
   const matches = findState.matcher ? listMatches(state.doc, findState.matcher) : [];
@@ -36,12 +48,16 @@ function renderBar(state: EditorState): ReactNode {
     <FindBar
       openCount={findState.openCount}
       matchCount={matches.length}
+      hasTitleMatch={listTitleMatches(state, titleState).length > 0}
       matchIndex={matches.findIndex((match) => isMatchSelected(match, state.selection))}
     />
   );
 }
 
-function createPluginView({ frame, overlays }: EditorContext, view: EditorView): PluginView {
+function createPluginView(
+  { frame, overlays, titleView }: EditorContext,
+  view: EditorView,
+): PluginView {
   const handleShortcut = keydownHandler({
     "Mod-f"() {
       flushDomSelection();
@@ -54,7 +70,11 @@ function createPluginView({ frame, overlays }: EditorContext, view: EditorView):
   }
   frame.page.addEventListener("keydown", handleKeyDown);
   return {
-    update: ({ state }) => overlays.setOverlay("find", renderBar(state)),
+    update({ state }, previousState) {
+      overlays.setOverlay("find", renderBar(state, titleView.state));
+      if (getMatcher(state) === getMatcher(previousState)) return;
+      titleView.setProps({ decorations: (titleState) => decorateTitle(view.state, titleState) });
+    },
     destroy: () => frame.page.removeEventListener("keydown", handleKeyDown),
   };
 }

@@ -52,7 +52,7 @@ export class Session implements EditorContext {
   readonly #sendToHost: (message: EditorMessage) => void;
   readonly #reporter: EditReporter;
   readonly #viewReporter: ViewStateReporter;
-  readonly #title: EditorView;
+  readonly titleView: EditorView;
   readonly #body: EditorView;
   readonly #listeners = new AbortController();
   readonly #resizeObserver = new ResizeObserver(() => this.#handleResize());
@@ -76,7 +76,7 @@ export class Session implements EditorContext {
     this.binding = new Binding(openDocumentModel(message.updates), schema);
     this.assistant = new AssistantTarget(this.binding);
     this.#reporter = new EditReporter(this);
-    this.#title = createTitleView(this);
+    this.titleView = createTitleView(this);
     this.#body = createBodyView(this);
     this.#viewReporter = new ViewStateReporter(this, this.#listeners.signal, message.viewState);
     this.#addListeners();
@@ -114,9 +114,9 @@ export class Session implements EditorContext {
   }
 
   focusTitle(): void {
-    const { tr, doc } = this.#title.state;
-    this.#title.focus();
-    this.#title.dispatch(tr.setSelection(Selection.atEnd(doc)).scrollIntoView());
+    const { tr, doc } = this.titleView.state;
+    this.titleView.focus();
+    this.titleView.dispatch(tr.setSelection(Selection.atEnd(doc)).scrollIntoView());
   }
 
   focusBody(edge?: "start" | "end"): void {
@@ -128,7 +128,7 @@ export class Session implements EditorContext {
   }
 
   applyHistoryStep(direction: HistoryDirection): void {
-    const views = [this.#title, this.#body];
+    const views = [this.titleView, this.#body];
     const oldDocs = views.map(({ state }) => state.doc);
     this.binding.applyHistoryStep(direction);
     const changedView = views.find(({ state }, index) => state.doc !== oldDocs[index]);
@@ -146,7 +146,7 @@ export class Session implements EditorContext {
     this.#viewReporter.flushReport();
     this.overlays.destroy();
     setPageCaption(this.frame, null);
-    this.#title.destroy();
+    this.titleView.destroy();
     this.#body.destroy();
     this.binding.model.destroy();
   }
@@ -176,7 +176,7 @@ export class Session implements EditorContext {
 
   #isComposing(): boolean {
     if (this.#listeners.signal.aborted) return false;
-    return this.#title.composing || this.#body.composing || getLauncher(this).isComposing;
+    return this.titleView.composing || this.#body.composing || getLauncher(this).isComposing;
   }
 
   #handleResize(): void {
