@@ -19,7 +19,7 @@ export interface AssetRequests {
   /** The result is the page's new `cover`. */
   pickCover: { params: null; result: string | null };
   /** The result is a URL that the editor's page can show. */
-  loadImage: { params: { assetId: string }; result: string };
+  loadImage: { params: { assetId: string; linkedDocumentId?: string }; result: string };
   /** Shows an image full screen, or hands a file to the system. */
   openAsset: { params: { block: Block }; result: null };
   retryUpload: { params: { assetId: string }; result: null };

@@ -43,7 +43,7 @@ export class AssetDirectory {
       if (image.src || isOnDevice === wasOnDevice) return;
       wasOnDevice = isOnDevice;
       try {
-        const request = this.#loadImageUrl(assetId);
+        const request = this.loadImageUrl(assetId);
         image.src = await request;
         this.#loadedUrls.set(request, await request);
       } catch {
@@ -58,9 +58,9 @@ export class AssetDirectory {
     return (request && this.#loadedUrls.get(request)) ?? null;
   }
 
-  /** Shares an earlier request, unless that fails. */
-  #loadImageUrl(assetId: string): Promise<string> {
-    const sendRequest = () => this.#host.sendRequest("loadImage", { assetId });
+  /** Shares an earlier request, unless that fails. `linkedDocumentId` is for another page's cover. */
+  loadImageUrl(assetId: string, linkedDocumentId?: string): Promise<string> {
+    const sendRequest = () => this.#host.sendRequest("loadImage", { assetId, linkedDocumentId });
     const url = this.#imageUrls.get(assetId)?.catch(sendRequest) ?? sendRequest();
     this.#imageUrls.set(assetId, url);
     const [oldestId] = this.#imageUrls.keys();

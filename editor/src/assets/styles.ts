@@ -127,7 +127,8 @@ ${IMAGE_CONTROLS} { position: absolute; visibility: hidden; opacity: 0; transiti
   box-shadow: var(--shadow-rest);
 }
 [data-align="right"] .image-frame > .upload-badge { right: 8px; left: auto; }
-.block .upload-badge[role="alert"] { padding-inline-end: 2px; background: var(--danger-soft); color: var(--danger); }
+.page-header > .upload-badge { position: absolute; top: 12px; right: calc(12px - var(--paper-padding)); max-width: 100%; background: var(--raised); box-shadow: var(--shadow-rest); }
+.page .upload-badge[role="alert"] { padding-inline-end: 2px; background: var(--danger-soft); color: var(--danger); }
 .upload-badge .paper-button { flex: none; color: inherit; font-weight: 600; text-decoration: underline; }
 
 .editor-scroller .file-card { flex-wrap: wrap; -webkit-user-select: none; user-select: none; }

@@ -6,6 +6,6 @@ export const pageLink: BlockDefinition = {
   spec: createBlockSpec("page_link", {
     toDOM: (node) => describeBlockElement(node, "div", { "data-display": node.attrs.display }),
   }),
-  createView: (context) => (node) => createLinkView(context.pages, node),
+  createView: (context) => (node) => createLinkView(context, node),
   createPlugins: (context) => [createPageLinksPlugin(context)],
 };

@@ -77,7 +77,7 @@ export function createPageLinksPlugin(context: EditorContext): Plugin {
     view: (view) => createPluginView(context, view),
     props: {
       decorations: decorateCardPairs,
-      nodeViews: { page_mention: (node) => createLinkView(context.pages, node) },
+      nodeViews: { page_mention: (node) => createLinkView(context, node) },
     },
   });
 }

@@ -1,4 +1,5 @@
 export const PAGE_LINK_STYLES = `
+.page-link-cover { width: 100%; height: 100%; object-fit: cover; }
 .editor-body [data-status="loading"] > a { visibility: hidden; }
 .editor-body [data-status="trashed"] > a, .editor-body [data-status="trashed"] .page-link-icon { color: var(--ink3); }
 .editor-body .page-mention {

@@ -8,6 +8,7 @@ import { getCoverSvg } from "@sheaf/formats/covers";
 import { renderIcon } from "@sheaf/formats/html";
 import { isEmojiIcon } from "@sheaf/formats/icons";
 import { Plugin } from "prosemirror-state";
+import { createUploadBadge } from "../assets/upload-badge";
 import type { EditorContext } from "../context";
 import { createFixedAnchor } from "../overlays/anchors";
 import { buildIconSvg, type IconData } from "../overlays/icon";
@@ -59,16 +60,27 @@ function createHeaderParts(
 export function createPageHeaderPlugin(context: EditorContext): Plugin {
   const { frame, binding } = context;
   const header = createElement("div", "page-header");
-  let stopLoadingCover: (() => void) | undefined;
+  let stopWatchingCover: (() => void) | undefined;
+
+  /** Shows an uploaded cover and its upload status. Returns a function that stops it. */
+  function watchCover(assetId: string, image: HTMLImageElement): () => void {
+    const stopLoading = context.assets.showImage(assetId, image);
+    const badge = createUploadBadge(context, assetId);
+    header.append(badge.element);
+    return () => {
+      stopLoading();
+      badge.destroy();
+    };
+  }
 
   function renderHeader(): void {
     const page = readPageProps(binding.model);
     frame.page.dataset.style = page.style;
     const assetId = getCoverAssetId(page.cover);
     const image = Object.assign(createElement("img", ""), { alt: "", draggable: false });
-    stopLoadingCover?.();
-    if (assetId) stopLoadingCover = context.assets.showImage(assetId, image);
+    stopWatchingCover?.();
     header.replaceChildren(...createHeaderParts(context, page, assetId ? image : null));
+    if (assetId) stopWatchingCover = watchCover(assetId, image);
   }
 
   return new Plugin({
@@ -79,7 +91,7 @@ export function createPageHeaderPlugin(context: EditorContext): Plugin {
       return {
         destroy() {
           binding.model.page.unobserve(renderHeader);
-          stopLoadingCover?.();
+          stopWatchingCover?.();
           header.remove();
         },
       };

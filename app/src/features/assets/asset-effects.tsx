@@ -41,10 +41,10 @@ function useImageLoading(): void {
     for (const url of urlsRef.current) if (url.sessionId !== sessionId) url.dispose();
     urlsRef.current = urlsRef.current.filter((url) => url.sessionId === sessionId);
   });
-  useEditorRequest("loadImage", async ({ assetId }) => {
+  useEditorRequest("loadImage", async ({ assetId, linkedDocumentId }) => {
     const { sessionId, state } = editor;
     const file = await client.assets.open({
-      documentId: state.documentId!,
+      documentId: linkedDocumentId ?? state.documentId!,
       assetId,
       variant: "display",
     });
