@@ -120,9 +120,13 @@ export const PRESENCE_COLORS = {
   dark: ["#F2A08E", "#E3BC68", "#B5CC7F", "#7CCBCB", "#9BBAF2", "#C2ABEE", "#EDA0C5", "#AEBBC8"],
 } as const;
 
+export function getPresenceColorIndex(userId: string): number {
+  const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return checksum % PRESENCE_COLORS.light.length;
+}
+
 /** The colour of a person's avatar, caret and name flag. It is the same on every device. */
 export function getPresenceColor(userId: string, theme: ThemeName): string {
   const colors = PRESENCE_COLORS[theme];
-  const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return colors[checksum % colors.length] ?? colors[0];
+  return colors[getPresenceColorIndex(userId)] ?? colors[0];
 }

@@ -3,8 +3,10 @@ import { buildLucideSvg } from "@lucide/icons/build";
 import BellIcon from "@lucide/icons/icons/bell";
 import CalendarIcon from "@lucide/icons/icons/calendar";
 import RepeatIcon from "@lucide/icons/icons/repeat";
+import type { Assignee } from "@sheaf/core/blocks";
 import type { CalendarDate } from "@sheaf/core/dates";
 import { formatDue, formatRepeat, type TaskProps } from "@sheaf/core/tasks";
+import { getPresenceColorIndex } from "@sheaf/core/tokens";
 import { escapeUTF8 } from "entities/escape";
 import "../icons/lucide-modules";
 
@@ -17,6 +19,12 @@ export interface TaskChip {
 
 function renderIcon(icon: typeof CalendarIcon): string {
   return buildLucideSvg(icon, { strokeWidth: 2, includeDefaultClasses: false });
+}
+
+function renderAvatar({ id, name }: Assignee): string {
+  const [initial = ""] = name.toUpperCase();
+  const style = `background: var(--person-${getPresenceColorIndex(id ?? name)})`;
+  return `<span class="task-avatar" style="${style}" aria-hidden="true">${escapeUTF8(initial)}</span>`;
 }
 
 function getDueTone(dueDate: CalendarDate, today: CalendarDate | null): TaskChip["tone"] {
@@ -41,9 +49,7 @@ export function listTaskChips(
   if (repeat)
     chips.push({ field: "repeat", label: formatRepeat(repeat), iconHtml: renderIcon(RepeatIcon) });
   if (assignee) {
-    const [initial = ""] = assignee.name.toUpperCase();
-    const iconHtml = `<span class="task-avatar" aria-hidden="true">${escapeUTF8(initial)}</span>`;
-    chips.push({ field: "assignee", label: assignee.name, iconHtml });
+    chips.push({ field: "assignee", label: assignee.name, iconHtml: renderAvatar(assignee) });
   }
   return chips;
 }
@@ -74,7 +80,6 @@ export const TASK_CHIP_STYLES = `
   width: 16px;
   margin-inline-start: -5px;
   border-radius: 8px;
-  background: var(--page-accent);
   color: var(--on-accent);
   font-size: 10px;
   font-weight: 600;

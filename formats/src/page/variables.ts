@@ -5,6 +5,7 @@ import {
   type LayoutName,
   MOTION,
   PAGE_STYLE_TOKENS,
+  PRESENCE_COLORS,
   RADIUS,
   SHADOWS,
   type ThemeName,
@@ -118,6 +119,7 @@ function buildThemeRules(selector: string, theme: ThemeName): string {
   color-scheme: ${theme};
   ${declareVariables(COLORS[theme])}
   ${declareVariables(SHADOWS[theme], "shadow-")}
+  ${declareVariables(PRESENCE_COLORS[theme], "person-")}
   ${declareVariables(Object.fromEntries(highlights), "highlight-")}
 }
 ${styleRules.join("\n")}`;
