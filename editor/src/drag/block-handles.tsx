@@ -14,7 +14,7 @@ import { createListenerPlugin } from "../plugins/listeners";
 import { BlockSelection } from "../selection/block-selection";
 import { extendSelectionTo, selectBlock } from "../selection/commands";
 import { BlockDrag } from "./block-drag";
-import { findBlockAtY, getBlockRect, type Point } from "./block-geometry";
+import { findBlockAtY, getBlockElement, getBlockRect, type Point } from "./block-geometry";
 import { getPoint, trackMouseDrag } from "./pointer-drag";
 
 /** For a block that does not start with a line of prose. */
@@ -64,6 +64,7 @@ function BlockHandles({ getBlock }: { getBlock: () => BlockEntry | null }): Reac
   return (
     <div
       className="block-hover"
+      dir={getComputedStyle(getBlockElement(view, block)).direction}
       style={{
         left: rect.left - page.left,
         top: rect.top - page.top,

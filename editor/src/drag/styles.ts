@@ -25,9 +25,9 @@ export const DRAG_STYLES = `
 .block-hover:hover::before { opacity: 0.07; }
 .block-handles {
   position: absolute;
-  right: 100%;
+  inset-inline-end: 100%;
   display: flex;
-  margin-right: 12px;
+  margin-inline-end: 12px;
   translate: 0 -50%;
   pointer-events: auto;
   animation: overlay-fade var(--motion-fade);

@@ -41,6 +41,7 @@ export const TABLE_CONTROL_STYLES = `
   box-shadow: inset 0 0 0 1px var(--control);
   cursor: col-resize;
 }
+.page[data-layout="phone"] .table-resize { --hit-margin: -12px -20px; }
 .table-controls button:active { background: var(--page-accent); color: var(--on-accent); }
 @media (hover: hover) {
   .table-controls button:hover { background: var(--page-accent); color: var(--on-accent); }
