@@ -10,6 +10,9 @@ import { createStyles } from "../../ui/theme";
 import { CoverImage } from "../assets/cover-image";
 import { usePageColors } from "./page-icon";
 
+const MAX_TABLE_ROW_COUNT = 4;
+const MAX_TABLE_COLUMN_COUNT = 3;
+
 interface MiniatureProps {
   page: DocumentSummary & { id?: string };
   /** Draws the leaves that mark a page with sub-pages. */
@@ -61,9 +64,35 @@ interface PreviewLineProps {
   block: DocumentSummary["preview"][number];
 }
 
+/** `text` has one line per row, with tabs between its cells. */
+function PreviewTable({ page, text }: { page: DocumentSummary; text: string }): ReactNode {
+  const styles = useStyles();
+  const headerStyle = { backgroundColor: usePageColors(page).tint, borderTopWidth: 0 };
+  return (
+    <View style={styles.table}>
+      {text.split("\n", MAX_TABLE_ROW_COUNT).map((row, rowIndex) => (
+        <View key={rowIndex} style={[styles.line, styles.tableRow, rowIndex === 0 && headerStyle]}>
+          {row.split("\t", MAX_TABLE_COLUMN_COUNT).map((cell, columnIndex) => (
+            <MiniatureText
+              key={columnIndex}
+              page={page}
+              color="ink2"
+              numberOfLines={1}
+              style={styles.lineText}
+            >
+              {cell}
+            </MiniatureText>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function PreviewLine({ page, block: { type, text, checked } }: PreviewLineProps): ReactNode {
   const styles = useStyles();
   const { accent } = usePageColors(page);
+  if (type === "table") return <PreviewTable page={page} text={text} />;
   const filled = { backgroundColor: accent, borderColor: accent };
   return (
     <View style={styles.line}>
@@ -98,8 +127,15 @@ const useStyles = createStyles(({ colors, shadows, sizes }) => ({
   frontLeaf: { opacity: 0.7, transform: [{ rotate: "3deg" }] },
   cover: { height: SPACE[44], marginBottom: -SPACE[4] },
   content: { gap: SPACE[2], paddingHorizontal: SPACE[10], paddingTop: SPACE[12] },
-  line: { flexDirection: "row", alignItems: "center", gap: SPACE[4] },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE[4], minHeight: SPACE[12] },
   lineText: { flex: 1 },
+  table: {
+    marginVertical: SPACE[2],
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: SPACE[2],
+  },
+  tableRow: { paddingHorizontal: SPACE[4], borderTopWidth: 1, borderColor: colors.line },
   checkbox: {
     width: SPACE[8],
     height: SPACE[8],

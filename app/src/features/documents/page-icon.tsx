@@ -1,4 +1,5 @@
 import type { PageProps } from "@sheaf/core/blocks";
+import { isDailyNoteId } from "@sheaf/core/ids";
 import { PAGE_STYLE_TOKENS, RADIUS, SIZES, SPACE, type PageColors } from "@sheaf/core/tokens";
 import { getIconSvg, isEmojiIcon } from "@sheaf/formats/icons";
 import type { ReactNode } from "react";
@@ -7,7 +8,7 @@ import { SvgXml } from "react-native-svg";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 
-type PageAppearance = Pick<PageProps, "icon" | "style"> & { dailyDate?: string | null };
+type PageAppearance = Pick<PageProps, "icon" | "style"> & { id?: string };
 
 const DAILY_NOTE_APPEARANCE: PageAppearance = { icon: "icon:sun", style: "wheat" };
 
@@ -25,7 +26,7 @@ export function PageIcon({
   page: PageAppearance;
   isSmall?: boolean;
 }): ReactNode {
-  const appearance = page.dailyDate && !page.icon ? DAILY_NOTE_APPEARANCE : page;
+  const appearance = isDailyNoteId(page.id ?? "") && !page.icon ? DAILY_NOTE_APPEARANCE : page;
   const { accent } = usePageColors(appearance);
   const size = isSmall ? SIZES.desktop.smallIcon : SIZES.desktop.icon;
   return (

@@ -8,7 +8,9 @@ import { HistoryDialog } from "./history-dialog";
 
 export function HistoryButton({ documentId }: { documentId: string }): ReactNode {
   const showOverlay = useOverlay();
-  if (!isAllowed(useDocument(documentId)?.role ?? null, "useHistory")) return null;
+  const document = useDocument(documentId);
+  // It shows while the document loads, so that it keeps its position in the toolbar and the menu.
+  if (document !== undefined && !isAllowed(document?.role ?? null, "useHistory")) return null;
   const run = () =>
     showOverlay((close) => <HistoryDialog documentId={documentId} onClose={() => close()} />);
   return (

@@ -33,9 +33,10 @@ export function AccessOfferDialog({
 }: AccessOfferDialogProps): ReactNode {
   const { documentId } = address;
   const client = useClient();
-  const canInvite = isAllowed(useDocument(documentId)?.role ?? null, "share");
-  const { data: pages = [] } = useLiveQuery(["documents", "members"], () =>
-    client.tasks.listPagesSharedWith(person.id),
+  const document = useDocument(documentId);
+  const { data: pages = [], isCurrent: arePagesLoaded } = useLiveQuery(
+    ["documents", "members"],
+    () => client.tasks.listPagesSharedWith(person.id),
   );
   const {
     mutate: runChoice,
@@ -59,6 +60,8 @@ export function AccessOfferDialog({
     showToast(`Moved to “${getDisplayTitle(title)}”`);
   }
 
+  if (document === undefined || !arePagesLoaded) return null;
+  const canInvite = isAllowed(document?.role ?? null, "share");
   return (
     <Dialog
       title={`${person.name} can’t edit this page`}
