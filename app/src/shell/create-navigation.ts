@@ -9,12 +9,12 @@ export function createAppNavigation(
 ): AppNavigation {
   const navigation: AppNavigation = {
     goTo: (name) => container.navigate(name),
-    openDocument(documentId, { blockId, threadId, isNew } = {}) {
+    openDocument(documentId, { blockId, threadId, focusTarget } = {}) {
       container.navigate("Document", {
         documentId,
         block: blockId ?? undefined,
         thread: threadId ?? undefined,
-        isNew,
+        focusTarget,
       });
     },
     closeDocuments(documentIds) {

@@ -1,9 +1,13 @@
 import { createRequiredContext } from "../ui/required-context";
 import type { DestinationName } from "./destinations";
 
+/** Where the caret starts: in the title, or in the first blank block and otherwise at the end. */
+export type FocusTarget = "title" | "blank";
+
 export type RouteParams = Record<DestinationName, undefined> & {
   /** Undefined until the first document is opened. */
-  Document: { documentId: string; block?: string; thread?: string; isNew?: boolean } | undefined;
+  Document:
+    { documentId: string; block?: string; thread?: string; focusTarget?: FocusTarget } | undefined;
 };
 
 export interface OpenDocumentOptions {
@@ -11,8 +15,7 @@ export interface OpenDocumentOptions {
   blockId?: string | null;
   /** The comment thread to open. */
   threadId?: string | null;
-  /** Focuses the title. */
-  isNew?: boolean;
+  focusTarget?: FocusTarget;
 }
 
 export interface AppNavigation {

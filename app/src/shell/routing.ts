@@ -47,7 +47,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RouteParams> {
     // The latest link, so that one opened on the sign-in screen survives signing in.
     getInitialURL: getLinkingURL,
     config: { screens: { ...paths, Document: "doc/:documentId" } },
-    // Keeps `isNew` out of the address.
+    // Keeps `focusTarget` out of the address.
     getPathFromState(state, config) {
       const params = getDocumentParams(state.routes[state.index ?? 0]);
       if (!params) return getPathFromState(state, config);

@@ -41,6 +41,7 @@ export function preloadDocumentScreen(): void {
 function DocumentRoute(): ReactNode {
   const { params } = useRoute<RouteProp<RouteParams, "Document">>();
   const documentId = params?.documentId ?? null;
+  const focusTarget = params?.focusTarget;
   const isFirstVisit = useIsFirstVisit(documentId);
   const { module, fallback } = useLazyModule(importDocumentScreen);
   if (!module) return fallback;
@@ -49,14 +50,14 @@ function DocumentRoute(): ReactNode {
       <module.DocumentScreen
         documentId={documentId}
         blockId={params?.block ?? null}
-        isNew={params?.isNew === true && isFirstVisit}
+        focusTarget={focusTarget === "title" && !isFirstVisit ? undefined : focusTarget}
       />
       {documentId !== null && <DocumentEffects documentId={documentId} />}
     </>
   );
 }
 
-/** Going back restores a route's params, and `isNew` must not apply a second time. */
+/** Going back restores a route's params, and a new page's title must not be focused again. */
 function useIsFirstVisit(documentId: string | null): boolean {
   const isVisible = useIsScreenVisible();
   const [leftIds] = useState(() => new Set<string | null>());

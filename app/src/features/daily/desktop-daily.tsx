@@ -22,7 +22,6 @@ export function DesktopDaily({ day, noteId }: { day: SelectedDay; noteId: string
     <module.DocumentScreen
       documentId={noteId}
       blockId={null}
-      isNew={false}
       breadcrumbs={<DayBreadcrumbs day={day} />}
       header={<NoteHeader day={day} />}
       aside={<TasksPanel />}

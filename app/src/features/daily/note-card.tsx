@@ -14,7 +14,7 @@ import Plus from "lucide-react-native/icons/plus";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useAppNavigation } from "../../shell/navigation";
+import { useAppNavigation, type OpenDocumentOptions } from "../../shell/navigation";
 import { Checkbox } from "../../ui/checkbox";
 import { Icon } from "../../ui/icon";
 import { ErrorState, LoadingState } from "../../ui/states";
@@ -29,14 +29,8 @@ import { useQuickCapture } from "./quick-capture";
 
 const MAX_LINE_COUNT = 8;
 
-interface NoteCardProps {
-  date: CalendarDate;
-  /** Null while the day has no note. */
-  noteId: string | null;
-}
-
 /** The day's note on the phone: its first lines, which open the editor. */
-export function NoteCard({ date, noteId }: NoteCardProps): ReactNode {
+export function NoteCard({ date }: { date: CalendarDate }): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
   const client = useClient();
@@ -55,7 +49,9 @@ export function NoteCard({ date, noteId }: NoteCardProps): ReactNode {
   if (!excerpt) return <LoadingState label="Opening the note" />;
 
   const addToDay = (): void => openCapture("", date);
-  const openNote = noteId === null ? addToDay : () => navigation.openDocument(noteId);
+  function openNote(options?: OpenDocumentOptions): void {
+    runCommand(async () => navigation.openDocument(await client.daily.createNote(date), options));
+  }
   async function tickTask({ id: blockId = "", props }: Block, isDone: boolean): Promise<void> {
     const task = readProps("checklist", { dueDate: date, ...props });
     const documentId = await client.daily.createNote(date);
@@ -73,7 +69,7 @@ export function NoteCard({ date, noteId }: NoteCardProps): ReactNode {
         <Touchable
           aria-label={`Write in ${excerpt.title}`}
           feedback="opacity"
-          onPress={openNote}
+          onPress={() => openNote({ focusTarget: "blank" })}
           style={styles.row}
         >
           <Text variant="heading" style={styles.title}>
@@ -98,7 +94,7 @@ export function NoteCard({ date, noteId }: NoteCardProps): ReactNode {
             )}
             <Touchable
               feedback="opacity"
-              onPress={openNote}
+              onPress={() => openNote()}
               style={block.type === "checklist" ? styles.taskText : styles.lineText}
             >
               <BlockText block={block} pageStyle={style} />
@@ -106,7 +102,7 @@ export function NoteCard({ date, noteId }: NoteCardProps): ReactNode {
           </View>
         ))}
         {excerpt.hasMore && (
-          <Touchable feedback="opacity" onPress={openNote} style={styles.row}>
+          <Touchable feedback="opacity" onPress={() => openNote()} style={styles.row}>
             <Text variant="small" weight={600} color="accent">
               Read the whole note
             </Text>

@@ -53,7 +53,7 @@ export function PhoneDaily({ day, noteId }: { day: SelectedDay; noteId: string }
       </View>
       <DateStrip day={day} />
       <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
-        <NoteCard date={date} noteId={hasNote ? noteId : null} />
+        <NoteCard date={date} />
         <View role="region" aria-label="Tasks" style={styles.tasks}>
           <TaskFilterBar list={list} />
           <TaskSections list={list} />

@@ -49,7 +49,7 @@ export function useDocumentCommands(): DocumentCommands {
       const content = title ? { title } : undefined;
       await client.documents.create({ id, parentId, spaceId: currentSpace.id, content });
       if (parentId) workspace.expandPages([parentId]);
-      navigation.openDocument(id, { isNew: true });
+      navigation.openDocument(id, { focusTarget: "title" });
     },
 
     renameDocument: ({ id, title }) =>

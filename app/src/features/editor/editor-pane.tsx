@@ -26,7 +26,10 @@ export function EditorPane(): ReactNode {
   usePageTools();
   useWhiteboardScreen();
   useEditorMessage("openDocument", ({ target, isNew }) =>
-    openDocument(target.documentId, { blockId: target.blockId, isNew }),
+    openDocument(target.documentId, {
+      blockId: target.blockId,
+      focusTarget: isNew ? "title" : undefined,
+    }),
   );
   useEditorMessage("openUrl", ({ url }) => runCommand(() => openLink(url)));
   useEditorMessage("notice", ({ message }) => showErrorToast(message));

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect, useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { FocusTarget } from "../../shell/navigation";
 import { useTheme } from "../../ui/theme";
 import { useBlockLimit } from "../plans/use-block-limit";
 import { useClient } from "../session/client-context";
@@ -14,12 +15,11 @@ export interface EditorTarget {
   documentId: string | null;
   /** The block to scroll to. */
   blockId: string | null;
-  /** Puts the caret in the title. */
-  isNew: boolean;
+  focusTarget?: FocusTarget;
 }
 
 /** Creates a screen's editor host, which holds the document open while the screen is focused. */
-export function useEditorHost({ documentId, blockId, isNew }: EditorTarget): EditorHost {
+export function useEditorHost({ documentId, blockId, focusTarget }: EditorTarget): EditorHost {
   const client = useClient();
   const tabs = useTabs();
   const host = useMemo(() => new EditorHost(client, tabs), [client, tabs]);
@@ -51,8 +51,8 @@ export function useEditorHost({ documentId, blockId, isNew }: EditorTarget): Edi
 
   useLayoutEffect(() => {
     if (blockId) host.runCommand({ name: "revealBlock", blockId });
-    else if (isNew) host.runCommand({ name: "focus", target: "title" });
-  }, [host, openDocumentId, blockId, isNew]);
+    else if (focusTarget) host.runCommand({ name: "focus", target: focusTarget });
+  }, [host, openDocumentId, blockId, focusTarget]);
 
   return host;
 }

@@ -34,7 +34,7 @@ export function useTemplateCommands(): TemplateCommands {
         today: getToday(),
         spaceId: currentSpace.id,
       });
-      navigation.openDocument(id, { isNew: true });
+      navigation.openDocument(id, { focusTarget: "title" });
     },
     async saveAsTemplate(documentId) {
       const id = await createTemplate(documentId);
