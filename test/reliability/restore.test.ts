@@ -1,6 +1,6 @@
 import { createId } from "@sheaf/core/ids";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { insertAsset, PNG_BYTES } from "../support/assets";
+import { downloadOriginal, insertAsset, PNG_BYTES } from "../support/assets";
 import { createPage, readBlockTexts, readOutline } from "../support/pages";
 import { DIALECTS } from "../support/postgres";
 import { ServerGroup } from "../support/server-group";
@@ -44,12 +44,6 @@ async function typeAndSync(device, pageId, text) {
   await editor.type(text);
   await editor.close();
   await syncDevices(device);
-}
-
-async function downloadOriginal(device, { documentId, assetId }) {
-  const url = `${device.server.url}/documents/${documentId}/assets/${assetId}/original`;
-  const headers = { Authorization: `Bearer ${device.session.token}` };
-  return Buffer.from(await (await fetch(url, { headers })).arrayBuffer());
 }
 
 async function addThread({ maya, rita, pageId: documentId }) {

@@ -16,3 +16,9 @@ export async function insertAsset(editor, { kind = "image", source = PNG_BYTES }
   await editor.edit((model) => insertBlocks(model, [block], model.getBlockIds().at(-1) ?? null));
   return { ...address, block };
 }
+
+export async function downloadOriginal(device, { documentId, assetId }) {
+  const url = `${device.server.url}/documents/${documentId}/assets/${assetId}/original`;
+  const headers = { Authorization: `Bearer ${device.session.token}` };
+  return Buffer.from(await (await fetch(url, { headers })).arrayBuffer());
+}

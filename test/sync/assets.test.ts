@@ -176,3 +176,25 @@ test("a device deletes a page's files when it loses access", async () => {
   await phone.client.sharing.removeMember(memberId);
   await expect.poll(() => friend.files.size).toBe(0);
 });
+
+test("an upload resumes after one dropped request, although the socket stayed open", async () => {
+  const { addDevice } = await startCluster();
+  let dropCount = 0;
+  const wrapTransport = (transport) => ({
+    ...transport,
+    request: (request) =>
+      request.method === "PUT" && dropCount++ === 0
+        ? Promise.reject(new TypeError("The request was dropped"))
+        : transport.request(request),
+  });
+  const device = await addDevice("maya", { wrapTransport });
+  const documentId = await createPage(device.client, "Trips");
+  await syncDevices(device);
+
+  const file = { kind: "file", source: PNG_BYTES, byteCount: PNG_BYTES.length };
+  await device.client.assets.add({ documentId, assetId: createId(), ...file });
+
+  await expect
+    .poll(() => device.query("select upload_state from assets"))
+    .toEqual([{ upload_state: "uploaded" }]);
+});

@@ -152,7 +152,8 @@ export class SyncEngine {
 
   #schedulePoll(): void {
     this.#context.scheduler.setTimeout(() => {
-      if (!this.#feedSocket.isReady) this.requestFeed();
+      // After one failed request, only another request shows that the server is reachable.
+      if (!this.#feedSocket.isReady || !this.#context.server.state.isReachable) this.requestFeed();
       this.#schedulePoll();
     }, POLL_INTERVAL_MS);
   }

@@ -1,3 +1,4 @@
+import type { DocumentContent } from "@sheaf/core/blocks";
 import type { Logger } from "pino";
 import type { Database } from "../database/database";
 import type { Store } from "../database/store";
@@ -51,6 +52,11 @@ export class Compactor {
       await this.compactDocuments(documentIds);
     }
     return false;
+  }
+
+  /** Decodes a document on the builder's thread, where a large one delays no request. */
+  decodeContent(updates: Uint8Array[]): Promise<DocumentContent> {
+    return this.mutex.run(() => this.builder.decodeContent(updates));
   }
 
   close(): Promise<void> {

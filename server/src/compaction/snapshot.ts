@@ -1,5 +1,5 @@
 import { listAssetReferences } from "@sheaf/core/assets";
-import type { DocumentSummary } from "@sheaf/core/blocks";
+import type { DocumentContent, DocumentSummary } from "@sheaf/core/blocks";
 import { loadDoc, openDocumentModel, projectSummary, readContent } from "@sheaf/core/model";
 import * as Y from "yjs";
 import { projectAssignments, type Assignment } from "../tasks/project-assignments";
@@ -20,6 +20,7 @@ export interface Snapshot {
 
 export interface SnapshotBuilder {
   build(input: SnapshotInput): Promise<Snapshot>;
+  decodeContent(updates: Uint8Array[]): Promise<DocumentContent>;
   close(): Promise<void>;
 }
 
@@ -74,7 +75,15 @@ export function buildSnapshot(input: SnapshotInput): Snapshot {
   };
 }
 
+export function decodeContent(updates: Uint8Array[]): DocumentContent {
+  return readContent(openDocumentModel(updates));
+}
+
 /** Builds on the calling thread: no start-up cost, but a large document blocks the server. */
 export function createInlineSnapshotBuilder(): SnapshotBuilder {
-  return { build: async (input) => buildSnapshot(input), close: () => Promise.resolve() };
+  return {
+    build: async (input) => buildSnapshot(input),
+    decodeContent: async (updates) => decodeContent(updates),
+    close: () => Promise.resolve(),
+  };
 }

@@ -1,5 +1,12 @@
 // The compaction thread. An exception ends it, and its owner starts another.
 import { parentPort } from "node:worker_threads";
-import { buildSnapshot, type SnapshotInput } from "./snapshot";
+import { buildSnapshot, decodeContent, type SnapshotInput } from "./snapshot";
 
-parentPort?.on("message", (input: SnapshotInput) => parentPort?.postMessage(buildSnapshot(input)));
+export type WorkerTask =
+  { name: "build"; input: SnapshotInput } | { name: "decodeContent"; updates: Uint8Array[] };
+
+parentPort?.on("message", (task: WorkerTask) =>
+  parentPort?.postMessage(
+    task.name === "build" ? buildSnapshot(task.input) : decodeContent(task.updates),
+  ),
+);

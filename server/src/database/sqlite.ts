@@ -11,10 +11,13 @@ const MAX_CACHED_STATEMENTS = 500;
 const MAX_CACHED_SQL_LENGTH = 2000;
 
 /** Kysely prepares a statement for every execution, which costs as much as a small query. */
-function cacheStatements(connection: SqliteDatabase): SqliteDatabase {
+function cacheStatements(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
-    prepare(sql) {
+    prepare(requestedSql) {
+      // SQLite rolls back by itself on a full disk. A second rollback's error would hide that cause.
+      const sql =
+        requestedSql === "rollback" && !connection.inTransaction ? "select 1" : requestedSql;
       const statement = statements.get(sql) ?? connection.prepare(sql);
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
       if (sql.length <= MAX_CACHED_SQL_LENGTH) statements.set(sql, statement);

@@ -6,7 +6,7 @@ import {
   type Block,
   type DocumentContent,
 } from "@sheaf/core/blocks";
-import { findLinkedDocumentIds, openDocumentModel, readContent } from "@sheaf/core/model";
+import { findLinkedDocumentIds } from "@sheaf/core/model";
 import { getPublicPath } from "@sheaf/core/protocol";
 import { renderPageHtml } from "@sheaf/formats/html";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
@@ -114,7 +114,7 @@ export class PublicPageRenderer {
       .where("documentId", "=", documentId)
       .unionAll(queries.selectFrom("updates").select("data").where("documentId", "=", documentId))
       .execute();
-    const content = readContent(openDocumentModel(rows.map(({ data }) => data)));
+    const content = await this.services.compactor.decodeContent(rows.map(({ data }) => data));
     return { content, linkedIds: new Set(content.blocks.flatMap(findLinkedDocumentIds)) };
   }
 
