@@ -4,7 +4,8 @@ export type { BlobStore, LocalFile } from "./assets/blob-store";
 export { systemClock, type Clock } from "./clock";
 export type { CommentText } from "./comments/comment-service";
 export type { Comment, ReactionGroup, Thread } from "./comments/threads";
-export type { Edit, OpenResult } from "./content/content-service";
+export type { OpenResult } from "./content/content-service";
+export type { Edit } from "./content/edits";
 export {
   createClient,
   type Client,

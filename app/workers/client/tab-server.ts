@@ -31,6 +31,8 @@ export class TabServer {
   private readonly workerId = createId();
   private readonly tabs = new Map<string, ConnectedTab>();
   private readonly runningCalls = new Set<Promise<void>>();
+  /** While it is pending, every call waits for it, which keeps the calls in order. */
+  private messageBatch: Promise<void> | null = null;
 
   constructor(
     private readonly client: Client,
@@ -85,7 +87,19 @@ export class TabServer {
       throw new TypeError(`client.${call.service}.${call.method} is not a function`);
     }
     trackSession(tab, call);
+    if (call.method === "applyEdit") this.messageBatch ??= this.waitForQueuedMessages();
+    if (this.messageBatch) await this.messageBatch;
     return service[call.method](...call.args);
+  }
+
+  /** A commit blocks the worker. The edits posted meanwhile must start together to be merged. */
+  private waitForQueuedMessages(): Promise<void> {
+    return new Promise((resolve) =>
+      setTimeout(() => {
+        this.messageBatch = null;
+        resolve();
+      }),
+    );
   }
 
   private postToTab(tabId: string, message: WorkerMessage): void {

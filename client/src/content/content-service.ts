@@ -1,9 +1,10 @@
-import type { DocumentContent, ProjectionDelta } from "@sheaf/core/blocks";
+import type { DocumentContent } from "@sheaf/core/blocks";
 import { readContent } from "@sheaf/core/model";
 import { isAllowed } from "@sheaf/core/permissions";
 import { enqueueCopiedAssets } from "../assets/references";
 import type { ClientContext } from "../context";
 import { applyDraftEdit, findLatestDraft } from "../daily/drafts";
+import type { Transaction } from "../database/store";
 import { findDocumentRow } from "../documents/queries";
 import { captureBeforeEdit } from "../history/capture";
 import type { VersionRecorder } from "../history/version-recorder";
@@ -11,6 +12,7 @@ import { recoverOrphanedEdit } from "../sync/recovery";
 import type { SyncEngine } from "../sync/sync-engine";
 import { changesTasks } from "../tasks/changes";
 import { appendBlocks, type BlockAppend } from "./append-blocks";
+import { mergeEdits, type Edit } from "./edits";
 import { changesAppearance, writeProjection } from "./projection";
 import type { Projector } from "./projector";
 import { enqueueUpdate, readDocumentModel, readStoredContent, updateDocumentRow } from "./storage";
@@ -23,17 +25,9 @@ export type OpenResult =
   /** A "reset" event follows when that changes. */
   | { status: "downloading" | "missing" };
 
-export interface Edit {
-  sessionId: string;
-  /** Its number in the session. If it fails, the sync state is "unsaved" until a retry succeeds. */
-  sequence?: number;
-  documentId: string;
-  /** From the `OpenResult` whose bytes the edit builds on. */
-  generation: string;
-  /** Empty if only the projection changed, after remote updates. */
-  updates: Uint8Array[];
-  /** Null if it is no longer known. The projection is then rebuilt. */
-  projection: ProjectionDelta | null;
+interface QueuedEdit {
+  edit: Edit;
+  commit: Promise<void>;
 }
 
 /** Connects editors to the stored bytes. Opening and typing decode nothing. */
@@ -43,6 +37,8 @@ export class ContentService {
   readonly #projector: Projector;
   readonly #recorder: VersionRecorder;
   #cancelTaskAnnouncement: (() => void) | null = null;
+  /** The latest edit, until its transaction starts. */
+  #queuedEdit: QueuedEdit | null = null;
   readonly #documentIdsBySession = new Map<string, string>();
 
   constructor(
@@ -102,35 +98,56 @@ export class ContentService {
 
   /** Resolves once the edit and its pending change are committed. The session may be closed. */
   async applyEdit(edit: Edit): Promise<void> {
-    const { store, clock, server } = this.#context;
-    const { sessionId, documentId, updates, projection } = edit;
-    const retryKey = edit.sequence === undefined ? undefined : `${sessionId}/${edit.sequence}`;
     this.#recorder.reportActivity();
-    await store.write(async (tx) => {
-      const document = await findDocumentRow(tx.db, documentId);
-      if (document?.generation !== edit.generation) {
-        if (updates.length === 0 || (await applyDraftEdit(tx, this.#context, edit))) return;
-        return recoverOrphanedEdit(tx, this.#context, edit);
-      }
-      if (updates.length > 0) await captureBeforeEdit(tx, document, clock.now());
-      for (const update of updates) enqueueUpdate(tx, { documentId, update }, clock.now());
-      if (projection && updates.length > 0) enqueueCopiedAssets(tx, documentId, projection);
-      if (projection) writeProjection(tx, documentId, projection);
-      if (projection && (await changesTasks(tx.db, documentId, projection)))
-        this.#announceTasksAfterPause();
-      // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
-      updateDocumentRow(tx, documentId, {
-        isProjectionStale: true,
-        hasOfflineEdits:
-          document.hasOfflineEdits || (updates.length > 0 && !server.state.isReachable),
-        updatedAt: updates.length > 0 ? clock.now() : document.updatedAt,
-      });
-      if (projection?.summary && changesAppearance(document, projection.summary))
-        tx.markChanged("documents");
-      if (updates.length > 0)
-        tx.emit({ type: "updates", documentId, updates, sourceSessionId: sessionId });
+    await this.#enqueueEdit(edit);
+    this.#projector.requestRebuild(edit.documentId);
+  }
+
+  /** Edits that arrive during a commit share the next one, so slow storage builds no backlog. */
+  #enqueueEdit(edit: Edit): Promise<void> {
+    const { store } = this.#context;
+    // A retry must commit under its own key.
+    const previous = store.hasFailedCommit ? null : this.#queuedEdit;
+    const merged = previous && mergeEdits(previous.edit, edit);
+    if (merged) {
+      previous.edit = merged;
+      return previous.commit;
+    }
+    const retryKey = edit.sequence === undefined ? undefined : `${edit.sessionId}/${edit.sequence}`;
+    const commit = store.write((tx) => {
+      if (this.#queuedEdit === queued) this.#queuedEdit = null;
+      return this.#writeEdit(tx, queued.edit);
     }, retryKey);
-    this.#projector.requestRebuild(documentId);
+    const queued: QueuedEdit = { edit, commit };
+    this.#queuedEdit = queued;
+    return commit;
+  }
+
+  async #writeEdit(tx: Transaction, edit: Edit): Promise<void> {
+    const { clock, server } = this.#context;
+    const { sessionId, documentId, updates, projection } = edit;
+    const document = await findDocumentRow(tx.db, documentId);
+    if (document?.generation !== edit.generation) {
+      if (updates.length === 0 || (await applyDraftEdit(tx, this.#context, edit))) return;
+      return recoverOrphanedEdit(tx, this.#context, edit);
+    }
+    if (updates.length > 0) await captureBeforeEdit(tx, document, clock.now());
+    for (const update of updates) enqueueUpdate(tx, { documentId, update }, clock.now());
+    if (projection && updates.length > 0) enqueueCopiedAssets(tx, documentId, projection);
+    if (projection) writeProjection(tx, documentId, projection);
+    if (projection && (await changesTasks(tx.db, documentId, projection)))
+      this.#announceTasksAfterPause();
+    // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
+    updateDocumentRow(tx, documentId, {
+      isProjectionStale: true,
+      hasOfflineEdits:
+        document.hasOfflineEdits || (updates.length > 0 && !server.state.isReachable),
+      updatedAt: updates.length > 0 ? clock.now() : document.updatedAt,
+    });
+    if (projection?.summary && changesAppearance(document, projection.summary))
+      tx.markChanged("documents");
+    if (updates.length > 0)
+      tx.emit({ type: "updates", documentId, updates, sourceSessionId: sessionId });
   }
 
   async close({ sessionId }: { sessionId: string }): Promise<void> {

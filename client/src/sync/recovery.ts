@@ -15,7 +15,7 @@ import {
   takeRefusedComments,
   type UnsentComment,
 } from "../comments/unsent-comments";
-import type { Edit } from "../content/content-service";
+import type { Edit } from "../content/edits";
 import { editDocument } from "../content/headless-edit";
 import { readModel, readStoredContent } from "../content/storage";
 import type { ClientContext } from "../context";
