@@ -61,6 +61,8 @@ export async function unpackFiles(
   const issues: ImportIssue[] = [];
   const hiddenDirectories = new Set<string>();
   let byteCount = 0;
+  /** Listing an inner archive inflates it, so archives have a total of their own. */
+  let archiveByteCount = 0;
 
   async function addFiles(siblings: InputFile[], depth: number): Promise<void> {
     const candidates = siblings.filter(({ path }) => !SYSTEM_FILE.test(path));
@@ -72,6 +74,9 @@ export async function unpackFiles(
       } else if (byteCount + file.byteCount > LIMITS.importBytes) {
         throw new ImportLimitError(LIMIT_MESSAGES.importBytes);
       } else if (depth < MAX_ARCHIVE_DEPTH && shouldUnpack(file.path, hasNotes)) {
+        archiveByteCount += depth > 0 ? file.byteCount : 0;
+        if (archiveByteCount > LIMITS.importBytes)
+          throw new ImportLimitError(LIMIT_MESSAGES.importBytes);
         await checkpoint({
           stage: "unpacking",
           completedCount: index,

@@ -5,7 +5,6 @@ export interface PdfFont {
   url: string;
   family: string;
   style: "normal" | "italic";
-  /** Absent for a variable font. */
   weight?: number;
   /** The first and last code point of each range that the file covers. */
   ranges?: [number, number][];

@@ -31,7 +31,12 @@ export function parseCsv(text: string, delimiter: string): string[][] {
   if (error) {
     throw new UnreadableFileError(`Row ${(error.row ?? 0) + 1} has an unmatched quotation mark`);
   }
-  return data.map((row) => row.map((cell) => cell.trim()));
+  return data.map((row) => {
+    const cells = row.map((cell) => cell.trim());
+    // A delimiter at the end of every line would give an empty column.
+    while (cells.at(-1) === "") cells.pop();
+    return cells;
+  });
 }
 
 /** As many tables as the row limit requires, each with the header row. */
