@@ -3,7 +3,7 @@ import { openDocumentModel, readTitle } from "@sheaf/core/model";
 import { createPage } from "@sheaf/test/support/pages";
 import { act, waitFor } from "@testing-library/react-native";
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from "react";
-import { AppState, Linking } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 import { createPhone, launchApp, pressControl } from "./support/launch-app";
 
 jest.mock("../src/features/editor/host/editor-page", () => (props) => (
@@ -18,7 +18,6 @@ function MockEditorPage({ ref, onMessage, dom }) {
   const sendMessage = useEffectEvent((message) => onMessage(JSON.stringify(message)));
   const [webView] = useState({ dom, sendMessage, titles: [], sessionId: null });
   useImperativeHandle(ref, () => ({
-    requestFocus() {},
     receiveMessage(json) {
       const { type, sessionId, updates } = JSON.parse(json);
       if (type !== "open") return;
@@ -66,6 +65,10 @@ test.each(["onContentProcessDidTerminate", "onRenderProcessGone"])(
     );
   },
 );
+
+test("Android uses Expo's WebView, which has the initial props before the page loads", () => {
+  expect(webViews[0].dom.useExpoDOMWebView).toBe(Platform.OS === "android");
+});
 
 test("the loaded page may not navigate", () => {
   const request = { url: "https://example.com", navigationType: "click" };

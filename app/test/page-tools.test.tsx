@@ -19,7 +19,6 @@ function MockEditorPage({ ref, onMessage }) {
     return onMessage(JSON.stringify({ sessionId, ...message }));
   };
   useImperativeHandle(ref, () => ({
-    requestFocus() {},
     receiveMessage(json) {
       hostMessages.push(JSON.parse(json));
       if (hostMessages.at(-1).type === "open") sendToHost({ type: "opened" });

@@ -98,3 +98,11 @@ test("the exported editor page carries its fonts @phone-only", async ({ page }) 
 
   expect(new Set(loadedFamilies)).toEqual(new Set(["Inter", "Newsreader"]));
 });
+
+test("the exported editor page cancels a navigation @phone-only", async ({ page }) => {
+  const errorName = await page.evaluate(() =>
+    window.navigation.navigate("other.html").finished.catch((error) => error.name),
+  );
+
+  expect(errorName).toBe("AbortError");
+});

@@ -20,6 +20,10 @@ interface EditorPageProps {
   dom: DOMProps;
 }
 
+function cancelNavigation(event: NavigateEvent): void {
+  if (event.navigationType !== "reload") event.preventDefault();
+}
+
 /** The page inside the phone's WebView. */
 export default function EditorPage({ ref, onMessage }: EditorPageProps): ReactNode {
   const elementRef = useRef<HTMLDivElement>(null);
@@ -36,6 +40,9 @@ export default function EditorPage({ ref, onMessage }: EditorPageProps): ReactNo
     }),
     [],
   );
+
+  // Another page would inherit the bridge, and on Android the host can't refuse a navigation.
+  useEffect(() => window.navigation?.addEventListener("navigate", cancelNavigation), []);
 
   useEffect(() => {
     if (!elementRef.current) return;

@@ -1,7 +1,6 @@
 import type { EditorMessage } from "@sheaf/core/editor-messages";
 import { memo, useEffect, useRef, useState, type ReactNode } from "react";
-import { AppState, StyleSheet } from "react-native";
-import type WebView from "react-native-webview";
+import { AppState, Platform, StyleSheet } from "react-native";
 import { decodeMessage, encodeMessage } from "./bridge-codec";
 import type { EditorHost } from "./editor-host";
 import EditorPage, { type EditorPageHandle } from "./editor-page";
@@ -12,18 +11,11 @@ interface EditorWebViewProps {
 }
 
 function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
-  const pageRef = useRef<EditorPageHandle & Pick<WebView, "requestFocus">>(null);
+  const pageRef = useRef<EditorPageHandle>(null);
   const isLoadedRef = useRef(false);
 
   useEffect(
-    () =>
-      host.attachEditor((message) => {
-        // Android opens the keyboard only for a WebView that has the native focus.
-        if (message.type === "command" && ["focus", "openFind"].includes(message.command.name)) {
-          pageRef.current?.requestFocus();
-        }
-        pageRef.current?.receiveMessage(encodeMessage(message));
-      }),
+    () => host.attachEditor((message) => pageRef.current?.receiveMessage(encodeMessage(message))),
     [host],
   );
 
@@ -37,13 +29,16 @@ function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
       ref={pageRef}
       onMessage={handleMessage}
       dom={{
-        // Only react-native-webview has the keyboard and navigation props below.
-        useExpoDOMWebView: false,
+        // On Android, react-native-webview injects the initial props after the page has read them,
+        // so the page never starts.
+        useExpoDOMWebView: Platform.OS === "android",
         style: styles.fill,
+        onRenderProcessGone: onProcessGone,
+
+        // The rest is for iOS, where only react-native-webview has the keyboard props.
         // The page holds the bridge, so it never navigates. Links arrive as "openUrl" messages.
         onShouldStartLoadWithRequest: ({ navigationType }) =>
           !isLoadedRef.current || navigationType === "reload",
-        setSupportMultipleWindows: false,
         allowsLinkPreview: false,
         keyboardDisplayRequiresUserAction: false,
         hideKeyboardAccessoryView: true,
@@ -51,7 +46,6 @@ function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
         scrollEnabled: false,
         contentInsetAdjustmentBehavior: "never",
         onContentProcessDidTerminate: onProcessGone,
-        onRenderProcessGone: onProcessGone,
       }}
     />
   );
