@@ -92,3 +92,14 @@ test("a version is restored from the document's menu", async () => {
   await waitFor(async () => expect(await readOutline(client)).toEqual(["Trips"]));
   expect(await readBlockTexts(client, documentId)).toEqual(["Pay"]);
 });
+
+test("the first reminder asks for permission, which Android reports as denied until then", async () => {
+  const permission = { granted: false, status: "denied", canAskAgain: true };
+  Notifications.getPermissionsAsync.mockResolvedValueOnce(permission);
+  await createPhoneWithTask();
+
+  await launchApp();
+
+  await expectScheduled([{}]);
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});

@@ -7,14 +7,21 @@ import type { Reminder, ReminderHandlers } from "./reminder";
 
 const CHANNEL_ID = "reminders";
 
-async function requestPermission(): Promise<boolean> {
+interface PermissionPrompt {
+  wasShown: boolean;
+}
+
+/** Asks at most once for each `prompt`. */
+async function requestPermission(prompt: PermissionPrompt): Promise<boolean> {
   // Android asks for the permission only once a channel exists.
   if (Platform.OS === "android") {
     const channel = { name: "Reminders", importance: Notifications.AndroidImportance.HIGH };
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel);
   }
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
+  // Android reports the status "denied" also before the first request.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || prompt.wasShown) return granted;
+  prompt.wasShown = true;
   const answer = await Notifications.requestPermissionsAsync();
   if (!answer.granted)
     showErrorToast("To get reminders, allow notifications in the system’s settings");
@@ -22,7 +29,7 @@ async function requestPermission(): Promise<boolean> {
 }
 
 /** Makes the system's schedule equal the future ones of `reminders`. */
-async function replaceSchedule(reminders: Reminder[]): Promise<void> {
+async function replaceSchedule(reminders: Reminder[], prompt: PermissionPrompt): Promise<void> {
   const missing = new Map(
     reminders.filter(({ time }) => time > Date.now()).map((each) => [each.id, each]),
   );
@@ -30,7 +37,7 @@ async function replaceSchedule(reminders: Reminder[]): Promise<void> {
     if (!missing.delete(identifier))
       await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  if (missing.size === 0 || !(await requestPermission())) return;
+  if (missing.size === 0 || !(await requestPermission(prompt))) return;
   for (const { id, time, title, body, target } of missing.values()) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -60,12 +67,13 @@ export function useScheduledReminders(
     });
   }, []);
 
+  const prompt = useRef<PermissionPrompt>({ wasShown: false });
   const lastReplacement = useRef(Promise.resolve());
   useEffect(() => {
     if (!reminders) return;
     let isSuperseded = false;
     lastReplacement.current = lastReplacement.current
-      .then(() => (isSuperseded ? undefined : replaceSchedule(reminders)))
+      .then(() => (isSuperseded ? undefined : replaceSchedule(reminders, prompt.current)))
       .catch(showErrorToast);
     return () => void (isSuperseded = true);
   }, [reminders]);
