@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { FullWindowOverlay } from "react-native-screens";
 import type { ModalLayerProps } from "./modal-layer-props";
+import { ModalPortal } from "./modal-portal.native";
 
 /** Draws its children above the app and clear of the keyboard. */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
@@ -21,8 +21,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
-  // iOS presents one Modal per view controller, so a menu could not open over a sheet.
-  if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  if (Platform.OS === "ios") return <ModalPortal>{content}</ModalPortal>;
   return (
     <Modal
       transparent

@@ -19,6 +19,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-teleport", () => jest.requireActual("react-native-teleport/jest"));
+// Only native code moves a portal's views into the host, whose `aria-modal` would hide them here.
+jest.mock("../../src/ui/modal-host.native", () => ({ ModalHost: () => null }));
 jest.mock("burnt", () => ({ toast: jest.fn() }));
 jest.mock("react-native-permissions", () => jest.requireActual("react-native-permissions/mock"));
 jest.mock("react-native-image-picker", () => ({
@@ -49,9 +52,9 @@ jest.mock("expo-sqlite/kv-store", () => ({
 const mockNotifications = new Map();
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: "undetermined" },
   SchedulableTriggerInputTypes: { DATE: "date" },
-  getPermissionsAsync: async () => ({ granted: true, status: "granted" }),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getAllScheduledNotificationsAsync: async () => [...mockNotifications.values()],
   scheduleNotificationAsync: async (request) => mockNotifications.set(request.identifier, request),
   cancelScheduledNotificationAsync: async (identifier) => mockNotifications.delete(identifier),

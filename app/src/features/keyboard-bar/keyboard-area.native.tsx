@@ -5,6 +5,7 @@ import {
   KeyboardEvents,
   useKeyboardState,
 } from "react-native-keyboard-controller";
+import { useHasModalPortal } from "../../ui/modal-portal.native";
 import { useEditor, useEditorState } from "../editor/editor-context";
 import { KeyboardBar } from "./keyboard-bar";
 
@@ -21,6 +22,12 @@ export function KeyboardArea({ children }: { children: ReactNode }): ReactNode {
     );
     return () => subscription.remove();
   }, [editor]);
+
+  const hasModalPortal = useHasModalPortal();
+  useEffect(() => {
+    // On iOS a sheet doesn't take the focus, so keys would still reach the page under it.
+    if (hasModalPortal && editor.state.selection?.focus) editor.runCommand({ name: "blur" });
+  }, [editor, hasModalPortal]);
 
   const hasPopup = useEditorState().selection?.hasPopup;
   useEffect(() => {
