@@ -5,6 +5,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
+import { phoneRuntimeConfig } from "./eslint.phone.js";
 
 /** The workspaces that each workspace may import. `dev` and tests may import any. */
 const ALLOWED_IMPORTS = {
@@ -72,6 +73,7 @@ export default defineConfig(
     plugins: { "react-hooks": reactHooks },
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
+  phoneRuntimeConfig,
   Object.entries(ALLOWED_IMPORTS).map(([name, allowed]) => restrictImports(name, allowed)),
   restrictImports("app/src/features/editor/host", [...ALLOWED_IMPORTS.app, "editor"]),
 );

@@ -1,12 +1,10 @@
 import { listKeyLabels } from "@sheaf/core/shortcuts";
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
+import { HAS_APPLE_KEYBOARD } from "../platform/apple-keyboard";
 import { Text } from "./text";
 import { createStyles } from "./theme";
-
-const HAS_APPLE_KEYBOARD =
-  Platform.OS === "ios" || (Platform.OS === "web" && /Mac|iPhone|iPad/.test(navigator.platform));
 
 /** Draws a shortcut such as "Mod+Shift+M" as key caps, with this platform's modifier names. */
 export function KeyHint({ shortcut }: { shortcut: string }): ReactNode {
