@@ -43,6 +43,8 @@ export const MOTION = {
 
 /** Narrower windows get the phone layout. */
 export const DESKTOP_MIN_WIDTH = 820;
+/** A narrower desktop window gets smaller page margins and fewer toolbar buttons. */
+export const WIDE_DESKTOP_MIN_WIDTH = 1100;
 
 const DESKTOP_SIZES = {
   icon: 16,

@@ -9,6 +9,7 @@ import {
   RADIUS,
   SHADOWS,
   type ThemeName,
+  WIDE_DESKTOP_MIN_WIDTH,
 } from "@sheaf/core/tokens";
 
 /** Up to this viewport width, `data-layout="auto"` takes the phone's sizes. */
@@ -77,6 +78,8 @@ const SIZES: Record<LayoutName, typeof DESKTOP_SIZES> = {
     frontLeafTransform: "translateY(-5px) scaleX(0.94)",
   },
 };
+
+const NARROW_DESKTOP_SIZES = { paperPadding: "32px", titleType: SIZES.phone.titleType };
 
 const FONT_STACKS = {
   sans: 'Inter, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif',
@@ -149,6 +152,9 @@ ${buildThemeRules(".page", "light")}
 }
 @media screen and (prefers-color-scheme: dark) {
   ${buildThemeRules('.page[data-theme="auto"]', "dark")}
+}
+@media screen and (max-width: ${WIDE_DESKTOP_MIN_WIDTH - 1}px) {
+  .page[data-layout="desktop"] { ${declareVariables(NARROW_DESKTOP_SIZES)} }
 }
 @media screen and (max-width: ${PHONE_MAX_WIDTH}px) {
   .page[data-layout="auto"] { ${declareVariables(SIZES.phone)} }

@@ -10,6 +10,7 @@ import { runCommand } from "../../ui/toast";
 import { setTooltip } from "../../ui/tooltip";
 import { Touchable } from "../../ui/touchable";
 import { DOCUMENT_GROUP, useRegisterActions, type Action } from "../actions/action-registry";
+import { useIsToolbarCompact } from "./use-is-toolbar-compact";
 
 interface ToolbarButtonProps {
   action: Omit<Action, "group"> & { icon: IconSource };
@@ -19,7 +20,7 @@ interface ToolbarButtonProps {
   isActive?: boolean;
   /** Filled and labelled on the desktop. */
   isPrimary?: boolean;
-  /** On the phone it moves to the overflow menu. */
+  /** In a compact toolbar it moves to the overflow menu. */
   isSecondary?: boolean;
 }
 
@@ -29,7 +30,7 @@ export function ToolbarButton(props: ToolbarButtonProps): ReactNode {
   const { icon, label } = action;
   const { isPhone } = useTheme();
   const styles = useStyles();
-  const isInMenu = isPhone && isSecondary;
+  const isInMenu = useIsToolbarCompact() && isSecondary;
   useRegisterActions([{ section: "tools", ...action, group: isInMenu ? DOCUMENT_GROUP : "Tools" }]);
   if (isInMenu) return null;
 

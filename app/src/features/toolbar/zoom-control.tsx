@@ -13,11 +13,12 @@ import { setTooltip } from "../../ui/tooltip";
 import { Touchable } from "../../ui/touchable";
 import { useEditor, useEditorState } from "../editor/editor-context";
 import { ToolbarButton } from "./toolbar-button";
+import { useIsToolbarCompact } from "./use-is-toolbar-compact";
 
-/** A stepper in the desktop's toolbar. On the phone, the overflow menu opens it in a sheet. */
+/** A stepper in the toolbar. A compact toolbar's overflow menu opens it in a dialog. */
 export function ZoomControl(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!useTheme().isPhone) return <ZoomStepper />;
+  if (!useIsToolbarCompact()) return <ZoomStepper />;
   const action = { id: "zoom", label: "Zoom…", icon: ZoomIn, run: () => setIsSheetOpen(true) };
   return (
     <>
