@@ -8,6 +8,7 @@ import { TextField } from "../../ui/text-field";
 import { createStyles, useTheme } from "../../ui/theme";
 import { SearchResults } from "../search/search-results";
 import { useSearch } from "../search/use-search";
+import { useSubmitWhenReady } from "../search/use-submit-when-ready";
 import { useSpaces } from "../spaces/use-spaces";
 import { OutlineRow } from "../tree/outline-row";
 import { TreeView } from "../tree/tree-view";
@@ -29,6 +30,9 @@ export function PagePicker({ header, error, onPick }: PagePickerProps): ReactNod
   const tree = useTree(currentSpace.id);
   const [query, setQuery] = useState("");
   const search = useSearch(query);
+  const pickFirstResult = useSubmitWhenReady(search.isCurrent, () => {
+    if (search.data?.[0]) onPick(search.data[0].document);
+  });
   return (
     <>
       <View style={styles.field}>
@@ -41,6 +45,7 @@ export function PagePicker({ header, error, onPick }: PagePickerProps): ReactNod
           value={query}
           error={error}
           onChangeText={setQuery}
+          onSubmitEditing={pickFirstResult}
         />
       </View>
       {query.trim() ? (
