@@ -2,6 +2,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import MessageCircleMore from "lucide-react-native/icons/message-circle-more";
 import type { ReactNode } from "react";
 import { Chip } from "../../ui/chip";
+import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { useDocument } from "../documents/use-document";
 import { useSidePanel } from "../toolbar/side-panel-context";
@@ -28,4 +29,14 @@ export function CommenterChip({ documentId }: { documentId: string }): ReactNode
   const { isPhone } = useTheme();
   const role = useDocument(documentId)?.role;
   return role === "commenter" && !isPhone && <Chip label="You can comment" />;
+}
+
+/** The same for the phone, whose toolbar has no room for the chip. */
+export function CommenterNotice({ documentId }: { documentId: string | null }): ReactNode {
+  if (useDocument(documentId)?.role !== "commenter") return null;
+  return (
+    <Text variant="caption" color="ink2" align="center">
+      You can comment. Select some text to start.
+    </Text>
+  );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
+import { CommenterNotice } from "../comments/comments-button";
 import { CommentsProvider } from "../comments/comments-context";
 import { DailyEditorEffects } from "../daily/daily-editor-effects";
 import { useLiveQuery } from "../session/use-live-query";
@@ -52,6 +53,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
                 <DocumentToolbar documentId={documentId} breadcrumbs={breadcrumbs} />
               )}
               {isPhone && <TabsBar />}
+              {isPhone && <CommenterNotice documentId={documentId} />}
             </HiddenInFullScreen>
             <View style={styles.columns}>
               <View style={styles.screen}>

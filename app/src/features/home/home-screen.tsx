@@ -91,6 +91,7 @@ function Favourites(): ReactNode {
 
 function EmptyTree({ tree }: { tree: LoadedTree }): ReactNode {
   const { createDocument } = useDocumentCommands();
+  const { isPhone } = useTheme();
   const { state, syncedAt } = useSyncStatus();
   const openImportDialog = useImportDialog();
   if (tree.error) return <ErrorState error={tree.error} onRetry={tree.retry} />;
@@ -104,7 +105,10 @@ function EmptyTree({ tree }: { tree: LoadedTree }): ReactNode {
       title="Start with a blank page"
       message="Jot down a thought, a plan or a list. Pages can hold other pages, and all of them work offline."
     >
-      <Button label="Write your first page" onPress={() => runCommand(createDocument)} />
+      {/* The phone's floating button does the same, and would cover this one. */}
+      {!isPhone && (
+        <Button label="Write your first page" onPress={() => runCommand(createDocument)} />
+      )}
       <Button variant="link" label="Import notes" onPress={() => openImportDialog()} />
     </EmptyState>
   );
