@@ -12,7 +12,7 @@ import { loadRecord } from "../records/local-record";
 import type { SyncEngine } from "../sync/sync-engine";
 import { insertDocument } from "./create";
 import { duplicateSubtree } from "./duplicate";
-import { isSharedRoot, planMove } from "./move";
+import { planMove } from "./move";
 import { resolvePosition, type Destination } from "./position";
 import {
   findDocumentRow,
@@ -28,7 +28,7 @@ function assertTitleLength(title: string): void {
 
 async function requireTrashable(tx: Transaction, id: string): Promise<DocumentWithPath> {
   const document = await requireDocument(tx.db, id);
-  if (!isAllowed(document.role, "trash", { isSharedRoot: isSharedRoot(document) })) {
+  if (!isAllowed(document.role, "trash", { isSharedRoot: document.isSharedRoot })) {
     throw new ClientError("forbidden", "Only the owner can delete or restore this page");
   }
   return document;

@@ -9,7 +9,6 @@ import { documents } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
 import { requireRoomForBlocks } from "../plans/limits";
 import { insertDocument } from "./create";
-import { isSharedRoot } from "./move";
 import { resolvePosition, type Destination } from "./position";
 import {
   findDocumentRow,
@@ -23,7 +22,7 @@ import { isChildOf } from "./tree";
 
 /** Right after the original, or in the personal space if the user can't add pages there. */
 async function findCopyDestination(db: Database, original: DocumentWithPath): Promise<Destination> {
-  if (original.kind !== "page" || (original.role !== "owner" && isSharedRoot(original))) return {};
+  if (original.kind !== "page" || (original.role !== "owner" && original.isSharedRoot)) return {};
   const { parentId, spaceId, sortKey } = original;
   const [next] = await listDocuments(db, {
     where: and(isChildOf(parentId, spaceId), gt(documents.sortKey, sortKey)),

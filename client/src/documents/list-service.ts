@@ -7,7 +7,6 @@ import { isOutsideTrash } from "../database/expressions";
 import { blocks, documents, links } from "../database/schema";
 import type { Database } from "../database/store";
 import { listFavouriteIds } from "../preferences/preference-service";
-import { isSharedRoot } from "./move";
 import {
   listDocuments,
   readDocumentsWithPaths,
@@ -84,7 +83,7 @@ export class ListService {
     );
     const now = this.#context.clock.now();
     return items
-      .filter((item) => isAllowed(item.role, "trash", { isSharedRoot: isSharedRoot(item) }))
+      .filter((item) => isAllowed(item.role, "trash", { isSharedRoot: item.isSharedRoot }))
       .map((item) => {
         const ageDays = Math.max(Math.floor((now - (item.deletedAt ?? now)) / DAY_MS), 0);
         return { ...item, daysLeft: Math.max(LIMITS.trashRetentionDays - ageDays, 0) };

@@ -5,16 +5,12 @@ import { isInList } from "../database/expressions";
 import { members } from "../database/schema";
 import type { Database } from "../database/store";
 import { resolvePosition, type Destination, type Position } from "./position";
-import { listDescendants, requireDocument, type DocumentWithPath } from "./queries";
+import { listDescendants, requireDocument } from "./queries";
 
 export interface MovePlan {
   position: Position;
   /** Someone would gain or lose access, or get another role. */
   changesAccess: boolean;
-}
-
-export function isSharedRoot({ path }: DocumentWithPath): boolean {
-  return !isAllowed(path.at(-1)?.role ?? null, "edit");
 }
 
 /** The strongest role that these documents grant to each address. */
@@ -55,7 +51,7 @@ export async function planMove(
   const after = await readGrants(db, [id, ...position.ancestorIds]);
   const changesAccess =
     before.size !== after.size || [...before].some(([email, role]) => after.get(email) !== role);
-  if (!isAllowed(document.role, "move", { isSharedRoot: isSharedRoot(document), changesAccess })) {
+  if (!isAllowed(document.role, "move", { isSharedRoot: document.isSharedRoot, changesAccess })) {
     throw new ClientError("forbidden", "Only the owner can move this page there");
   }
   return { position, changesAccess };

@@ -1,5 +1,5 @@
 import type { DocumentSummary } from "@sheaf/core/blocks";
-import type { Role } from "@sheaf/core/permissions";
+import { isSharedRootUnder, type Role } from "@sheaf/core/permissions";
 import type { DocumentRecord } from "@sheaf/core/records";
 import { eq, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
@@ -22,6 +22,8 @@ export interface DocumentWithPath extends DocumentItem {
   path: DocumentItem[];
   /** It or one of its ancestors is trashed. */
   isInTrash: boolean;
+  /** The user can't edit its parent. */
+  isSharedRoot: boolean;
 }
 
 const ITEM_COLUMNS = {
@@ -78,27 +80,28 @@ export async function readDocumentsWithPaths(
   ids: string[],
 ): Promise<DocumentWithPath[]> {
   const items = await listDocuments(db, {
-    where: sql`${documents.id} in (with recursive lineage(id) as (
+    where: sql`${documents.id} in (with recursive ancestry(id) as (
       select value from json_each(${JSON.stringify(ids)})
-      union select parent_id from documents join lineage using (id)
-    ) select id from lineage)`,
+      union select parent_id from documents join ancestry using (id)
+    ) select id from ancestry)`,
   });
   const itemsById = new Map<string | null, DocumentItem>(items.map((item) => [item.id, item]));
   return ids.flatMap((id) => {
     const item = itemsById.get(id);
     if (!item) return [];
-    const lineage = [item];
+    const ancestry = [item];
     // Between two feed pages, the parents can form a cycle.
     let parent = itemsById.get(item.parentId);
-    while (parent && !lineage.includes(parent)) {
-      lineage.unshift(parent);
+    while (parent && !ancestry.includes(parent)) {
+      ancestry.unshift(parent);
       parent = itemsById.get(parent.parentId);
     }
     return {
       ...item,
-      spaceId: (lineage[0] ?? item).spaceId,
-      path: lineage.slice(0, -1),
-      isInTrash: lineage.some((each) => each.deletedAt !== null),
+      spaceId: (ancestry[0] ?? item).spaceId,
+      path: ancestry.slice(0, -1),
+      isInTrash: ancestry.some((each) => each.deletedAt !== null),
+      isSharedRoot: isSharedRootUnder(ancestry.at(-2)),
     };
   });
 }

@@ -19,7 +19,7 @@ const REQUIRED_ROLES = {
 export type DocumentAction = keyof typeof REQUIRED_ROLES;
 
 export interface ActionContext {
-  /** The user cannot edit the document's parent, so it is the root of what they may edit. */
+  /** From `isSharedRootUnder`. */
   isSharedRoot?: boolean;
   /** The move would change who can read the document, or with which role. */
   changesAccess?: boolean;
@@ -38,6 +38,11 @@ export function isAllowed(
   if (role === "owner") return true;
   if ((action === "move" || action === "trash") && (isSharedRoot || changesAccess)) return false;
   return ROLES.indexOf(role) >= ROLES.indexOf(REQUIRED_ROLES[action]);
+}
+
+/** A document whose parent the user cannot edit is the root of what they may edit. */
+export function isSharedRootUnder(parent: { role: Role | null } | undefined): boolean {
+  return !isAllowed(parent?.role ?? null, "edit");
 }
 
 export function getStrongestRole(first: Role, second: Role): Role {

@@ -1,4 +1,4 @@
-import { isAllowed } from "@sheaf/core/permissions";
+import { isAllowed, isSharedRootUnder } from "@sheaf/core/permissions";
 import type { WriteTransaction } from "../database/store";
 import type { Queries } from "../database/tables";
 import { requireRoomForDocument } from "../plans/block-limit";
@@ -104,7 +104,7 @@ async function updateDocument(
   requireKindAllowsUpdate(document, write);
   const parent =
     document.parentId === null ? undefined : await findDocument(queries, userId, document.parentId);
-  requireAllowed(document.role, action, { isSharedRoot: !isAllowed(parent?.role ?? null, "edit") });
+  requireAllowed(document.role, action, { isSharedRoot: isSharedRootUnder(parent) });
 
   const placement = await resolveDestination(queries, write, document, parent);
   const { sortKey = document.sortKey, isTrashed = document.deletedAt !== null } = fields;

@@ -35,14 +35,14 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
   const { saveAsTemplate } = useTemplateCommands();
   const hiddenIds = useLiveQuery(["preferences"], () => client.tasks.listHiddenPageIds()).data;
   return (document) => {
-    const { id, kind, role, path } = document;
-    const isSharedRoot = !isAllowed(path.at(-1)?.role ?? null, "edit");
-    const may = (action: DocumentAction): boolean => isAllowed(role, action, { isSharedRoot });
+    const { id, kind, role, isSharedRoot } = document;
+    const isAllowedTo = (action: DocumentAction): boolean =>
+      isAllowed(role, action, { isSharedRoot });
     const isFavourite = favourites.some((favourite) => favourite.id === id);
     const areTasksHidden = hiddenIds?.includes(id) ?? false;
     if (document.isInTrash) {
       return defineActions(DOCUMENT_GROUP, [
-        may("trash") && {
+        isAllowedTo("trash") && {
           id: "document.restore",
           label: "Restore",
           icon: Undo2,
@@ -51,7 +51,7 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
       ]);
     }
     return defineActions(DOCUMENT_GROUP, [
-      may("addSubPage") &&
+      isAllowedTo("addSubPage") &&
         kind !== "template" && {
           id: "document.add-sub-page",
           label: "Add sub-page",
@@ -73,7 +73,7 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
         section: "use",
         run: () => commands.copyLink(document),
       },
-      may("edit") && {
+      isAllowedTo("edit") && {
         id: "document.rename",
         label: "Rename…",
         icon: Pencil,
@@ -97,14 +97,14 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
         icon: areTasksHidden ? Eye : EyeOff,
         run: () => client.tasks.setPageHidden(id, !areTasksHidden),
       },
-      may("move") &&
+      isAllowedTo("move") &&
         kind === "page" && {
           id: "document.move",
           label: "Move to…",
           icon: FolderInput,
           run: () => showOverlay((close) => <MoveDialog page={document} onClose={() => close()} />),
         },
-      may("trash") && {
+      isAllowedTo("trash") && {
         id: "document.trash",
         label: "Delete",
         icon: Trash,
