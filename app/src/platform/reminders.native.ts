@@ -1,5 +1,6 @@
+import { Mutex } from "@sheaf/core/mutex";
 import * as Notifications from "expo-notifications";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { showErrorToast } from "../ui/toast";
 import { useStableCallback } from "../ui/use-stable-callback";
@@ -68,12 +69,12 @@ export function useScheduledReminders(
   }, []);
 
   const prompt = useRef<PermissionPrompt>({ wasShown: false });
-  const lastReplacement = useRef(Promise.resolve());
+  const [mutex] = useState(() => new Mutex());
   useEffect(() => {
     if (!reminders) return;
     let isSuperseded = false;
-    lastReplacement.current = lastReplacement.current
-      .then(() => (isSuperseded ? undefined : replaceSchedule(reminders, prompt.current)))
+    mutex
+      .run(async () => (isSuperseded ? undefined : replaceSchedule(reminders, prompt.current)))
       .catch(showErrorToast);
     return () => void (isSuperseded = true);
   }, [reminders]);

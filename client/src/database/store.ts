@@ -1,3 +1,4 @@
+import { Mutex } from "@sheaf/core/mutex";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import {
   ClientError,
@@ -64,7 +65,7 @@ export class Store {
   readonly #statementCache = new StatementCache();
   /** The `retryKey` of each write that could not commit and has not succeeded since. */
   readonly #failedKeys = new Set<string>();
-  #lastWrite: Promise<unknown> = Promise.resolve();
+  readonly #writeMutex = new Mutex();
   #isClosed = false;
 
   constructor(adapter: SqliteAdapter) {
@@ -95,7 +96,7 @@ export class Store {
     build: (tx: Transaction) => Result | Promise<Result>,
     retryKey = DEFAULT_RETRY_KEY,
   ): Promise<Result> {
-    const write = this.#lastWrite.then(async () => {
+    return this.#writeMutex.run(async () => {
       const tx = this.createTransaction();
       const result = await build(tx);
       if (tx.statements.length > 0) await this.#commitTransaction(tx, retryKey);
@@ -103,8 +104,6 @@ export class Store {
       if (tx.topics.size > 0) this.emit({ type: "changed", topics: [...tx.topics] });
       return result;
     });
-    this.#lastWrite = write.catch(() => undefined);
-    return write;
   }
 
   /** Collects writes that depend on no stored state, without holding up other writes meanwhile. */

@@ -1,3 +1,4 @@
+import { Mutex } from "@sheaf/core/mutex";
 import type { FeedClientMessage, FeedServerMessage } from "@sheaf/core/protocol";
 import { and, lte, max } from "drizzle-orm";
 import type { Projector } from "../content/projector";
@@ -27,7 +28,7 @@ export class SyncEngine {
   readonly #feedJob: BackgroundJob;
   readonly #pullJob: BackgroundJob;
   readonly #feedSocket: ReconnectingSocket<FeedServerMessage, FeedClientMessage>;
-  #lastFeedRead: Promise<unknown> = Promise.resolve();
+  readonly #feedMutex = new Mutex();
 
   constructor(context: ClientContext, projector: Projector) {
     this.#context = context;
@@ -136,13 +137,11 @@ export class SyncEngine {
   }
 
   #readFeed(): Promise<void> {
-    const read = this.#lastFeedRead.then(async () => {
+    return this.#feedMutex.run(async () => {
       let hasMore = !this.#context.server.isRejected;
       while (hasMore) hasMore = await readFeedPage(this.#context);
       if (!this.#context.server.isRejected) this.#pullJob.request();
     });
-    this.#lastFeedRead = read.catch(() => undefined);
-    return read;
   }
 
   #resumeSending(): void {

@@ -1,8 +1,8 @@
 import type { DocumentContent } from "@sheaf/core/blocks";
+import { Mutex } from "@sheaf/core/mutex";
 import type { Logger } from "pino";
 import type { Database } from "../database/database";
 import type { Store } from "../database/store";
-import { Mutex } from "../jobs/mutex";
 import { MEGABYTE, type Timings } from "../settings/tuning";
 import {
   hasUncompactedLogs,

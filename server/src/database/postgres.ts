@@ -1,9 +1,9 @@
 import { createId } from "@sheaf/core/ids";
+import { Mutex } from "@sheaf/core/mutex";
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 import Cursor from "pg-cursor";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
-import { Mutex } from "../jobs/mutex";
 import type { BroadcastChannel, Database, NotificationChannel } from "./database";
 import type { Tables } from "./tables";
 

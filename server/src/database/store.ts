@@ -1,5 +1,5 @@
+import { Mutex } from "@sheaf/core/mutex";
 import type { Logger } from "pino";
-import { Mutex } from "../jobs/mutex";
 import { MINUTE_MS, type Clock } from "../settings/tuning";
 import type { Database } from "./database";
 import type { CommitEvent, CommitListener } from "./events";

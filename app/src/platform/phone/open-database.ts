@@ -1,4 +1,5 @@
 import type { SqliteAdapter, SqlStatement, SqlValue } from "@sheaf/client/api";
+import { Mutex } from "@sheaf/core/mutex";
 import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import QuickLRU from "quick-lru";
 
@@ -17,21 +18,15 @@ export async function openDatabase(fileName: string): Promise<PhoneDatabase> {
   });
   await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
 
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const mutex = new Mutex();
   const statements = new QuickLRU<string, SQLiteStatement>({
     maxSize: STATEMENT_CACHE_SIZE,
     onEviction: (_sql, statement) => finalizeStatement(statement),
   });
 
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => {});
-    return result;
-  }
-
   function finalizeStatement(statement: SQLiteStatement): void {
     // A rejection only repeats the error of the statement's last run.
-    void enqueueTask(() => statement.finalizeAsync());
+    mutex.run(() => statement.finalizeAsync()).catch(() => {});
   }
 
   async function executeStatement({ sql, params }: SqlStatement): Promise<SqlValue[][]> {
@@ -55,11 +50,11 @@ export async function openDatabase(fileName: string): Promise<PhoneDatabase> {
   }
 
   return {
-    executeBatch: (batch) => enqueueTask(() => executeTransaction(batch)),
+    executeBatch: (batch) => mutex.run(() => executeTransaction(batch)),
     async close() {
-      await lastTask;
+      await mutex.waitUntilIdle();
       for (const statement of statements.values()) finalizeStatement(statement);
-      await enqueueTask(() => database.closeAsync());
+      await mutex.run(() => database.closeAsync());
     },
   };
 }

@@ -4,7 +4,7 @@ export class Mutex {
 
   run<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.lastTask.then(task);
-    this.lastTask = Promise.allSettled([result]);
+    this.lastTask = result.catch(() => undefined);
     return result;
   }
 
