@@ -6,7 +6,7 @@ import RepeatIcon from "@lucide/icons/icons/repeat";
 import type { Assignee } from "@sheaf/core/blocks";
 import type { CalendarDate } from "@sheaf/core/dates";
 import { formatDue, formatRepeat, type TaskProps } from "@sheaf/core/tasks";
-import { getPresenceColorIndex } from "@sheaf/core/tokens";
+import { getPresenceColorIndex, PRESENCE_COLORS } from "@sheaf/core/tokens";
 import { escapeUTF8 } from "entities/escape";
 import "../icons/lucide-modules";
 
@@ -23,8 +23,8 @@ function renderIcon(icon: typeof CalendarIcon): string {
 
 function renderAvatar({ id, name }: Assignee): string {
   const [initial = ""] = name.toUpperCase();
-  const style = `background: var(--person-${getPresenceColorIndex(id ?? name)})`;
-  return `<span class="task-avatar" style="${style}" aria-hidden="true">${escapeUTF8(initial)}</span>`;
+  const colorIndex = getPresenceColorIndex(id ?? name);
+  return `<span class="task-avatar" data-color="${colorIndex}" aria-hidden="true">${escapeUTF8(initial)}</span>`;
 }
 
 function getDueTone(dueDate: CalendarDate, today: CalendarDate | null): TaskChip["tone"] {
@@ -54,7 +54,12 @@ export function listTaskChips(
   return chips;
 }
 
+const AVATAR_COLOR_RULES = PRESENCE_COLORS.light.map(
+  (_color, index) => `.task-avatar[data-color="${index}"] { background: var(--person-${index}); }`,
+);
+
 export const TASK_CHIP_STYLES = `
+${AVATAR_COLOR_RULES.join("\n")}
 .block[data-chips] > .block-text { display: inline; margin-inline-end: 8px; }
 .task-chip {
   display: inline-flex;
