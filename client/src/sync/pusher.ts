@@ -6,7 +6,7 @@ import { isInList } from "../database/expressions";
 import { pendingChanges } from "../database/schema";
 import { BackgroundJob, getBackoffMs } from "../scheduler";
 import { readOutgoingChanges, type OutgoingChange } from "./outbox";
-import { applyAnswers, type Answer } from "./results";
+import { applyOutcomes, type PushOutcome } from "./results";
 import type { Room } from "./room";
 import { RequestError } from "./server-connection";
 
@@ -17,7 +17,7 @@ const OUTAGE_STATUSES = [0, 200, 401, 429, 502, 503, 504];
 export class Pusher {
   readonly #context: ClientContext;
   readonly #rooms: ReadonlyMap<string, Room>;
-  readonly #onAnswered: (answers: Answer[]) => void;
+  readonly #onOutcomes: (outcomes: PushOutcome[]) => void;
   readonly #job: BackgroundJob;
   readonly #inFlightQueueIds = new Set<string>();
   /** Queues that wait for a retry, each with the function that cancels its timer. */
@@ -30,11 +30,11 @@ export class Pusher {
   constructor(
     context: ClientContext,
     rooms: ReadonlyMap<string, Room>,
-    onAnswered: (answers: Answer[]) => void,
+    onOutcomes: (outcomes: PushOutcome[]) => void,
   ) {
     this.#context = context;
     this.#rooms = rooms;
-    this.#onAnswered = onAnswered;
+    this.#onOutcomes = onOutcomes;
     this.#job = new BackgroundJob(context.scheduler, async () => {
       if (context.server.isRejected) return;
       await this.#dispatchToSockets();
@@ -123,14 +123,14 @@ export class Pusher {
     this.#context.scheduler.runInBackground(async () => {
       try {
         const results = new Map((await transmit()).map((result) => [result.changeId, result]));
-        const answers = batch.map((outgoing) => ({
+        const outcomes = batch.map((outgoing) => ({
           ...outgoing,
           result: results.get(outgoing.change.changeId),
         }));
-        for (const answer of await applyAnswers(this.#context, answers)) {
-          if (answer.result) this.#delayQueue(answer);
+        for (const outcome of await applyOutcomes(this.#context, outcomes)) {
+          if (outcome.result) this.#delayQueue(outcome);
         }
-        this.#onAnswered(answers);
+        this.#onOutcomes(outcomes);
       } catch (error) {
         for (const outgoing of batch) this.#delayQueue(outgoing);
         throw error;
@@ -143,7 +143,7 @@ export class Pusher {
 
   #delayQueue({ queueId, rows }: OutgoingChange): void {
     const attempts = rows[0]?.attempts ?? 0;
-    // The first retry is immediate: it is usually a conflict, which the answer has resolved.
+    // The first retry is immediate: it is usually a conflict, which the result has resolved.
     if (attempts === 0 || this.#delayedQueues.has(queueId)) return;
     const cancel = this.#context.scheduler.setTimeout(() => {
       this.#delayedQueues.delete(queueId);

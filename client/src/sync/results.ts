@@ -1,4 +1,4 @@
-// Applies the server's answers to the outbox.
+// Applies the server's results to the outbox.
 import { getDisplayTitle } from "@sheaf/core/blocks";
 import { decodeBase64 } from "@sheaf/core/encoding";
 import { REFUSAL_CODES, type ChangeResult } from "@sheaf/core/protocol";
@@ -14,27 +14,27 @@ import { evictDocuments } from "./eviction";
 import type { OutgoingChange } from "./outbox";
 import { recoverRefusedComment } from "./recovery";
 
-export interface Answer extends OutgoingChange {
+export interface PushOutcome extends OutgoingChange {
   /** Absent if no answer arrived. */
   result: ChangeResult | undefined;
 }
 
 /** An eviction can drop changes while they are in flight. Their answers no longer matter. */
-async function filterStillPending(db: Database, answers: Answer[]): Promise<Answer[]> {
+async function filterStillPending(db: Database, outcomes: PushOutcome[]): Promise<PushOutcome[]> {
   const rows = await db
     .select({ id: pendingChanges.id })
     .from(pendingChanges)
     .where(
       isInList(
         pendingChanges.id,
-        answers.map(({ change }) => change.changeId),
+        outcomes.map(({ change }) => change.changeId),
       ),
     );
   const pendingIds = new Set(rows.map(({ id }) => id));
-  return answers.filter(({ change }) => pendingIds.has(change.changeId));
+  return outcomes.filter(({ change }) => pendingIds.has(change.changeId));
 }
 
-function isFinalRefusal({ change, rows, result }: Answer): boolean {
+function isFinalRefusal({ change, rows, result }: PushOutcome): boolean {
   if (result?.status !== "refused" || !REFUSAL_CODES.includes(result.code)) return false;
   // A recovered copy of unacceptable initial content would be refused again, without end.
   const isInitialContent = change.entity === "content" && rows.some((row) => row.isCreate);
@@ -45,16 +45,16 @@ function isFinalRefusal({ change, rows, result }: Answer): boolean {
 async function evictIfRequired(
   tx: Transaction,
   context: ClientContext,
-  answer: Answer,
+  outcome: PushOutcome,
 ): Promise<void> {
-  const { change, rows, result } = answer;
+  const { change, rows, result } = outcome;
   // Only a page that the server already has can be refused as a cycle.
   if (result?.status === "refused" && result.code === "cycle") return;
-  if ((await filterStillPending(tx.db, [answer])).length === 0) return;
+  if ((await filterStillPending(tx.db, [outcome])).length === 0) return;
   if (change.entity === "content") {
     await evictDocuments(tx, context, [change.id], "refresh");
   } else if (change.entity === "comment") {
-    await recoverRefusedComment(tx, context, answer);
+    await recoverRefusedComment(tx, context, outcome);
   } else if (change.entity === "document" && rows[0]?.isCreate) {
     const document = await findDocumentRow(tx.db, change.id);
     if (document?.version === 0) await evictDocuments(tx, context, [change.id], "remove");
@@ -63,7 +63,7 @@ async function evictIfRequired(
 
 function confirmContent(
   tx: Transaction,
-  { queueId, rows }: Answer,
+  { queueId, rows }: PushOutcome,
   update: string,
   revision: number,
 ): void {
@@ -86,11 +86,11 @@ function confirmContent(
 }
 
 /** Returns whether the change stays in the outbox. */
-function applyAnswer(tx: Transaction, getRecord: RecordLookup, answer: Answer): boolean {
-  const { queueId, change, result } = answer;
+function applyOutcome(tx: Transaction, getRecord: RecordLookup, outcome: PushOutcome): boolean {
+  const { queueId, change, result } = outcome;
   if (change.entity === "content") {
     if (result?.status !== "done" || result.revision === undefined) return true;
-    confirmContent(tx, answer, change.update, result.revision);
+    confirmContent(tx, outcome, change.update, result.revision);
     return false;
   }
   const record = getRecord(change.entity, change.id);
@@ -99,7 +99,7 @@ function applyAnswer(tx: Transaction, getRecord: RecordLookup, answer: Answer): 
     updateDocumentRow(tx, queueId, { wasRefused: false });
     return false;
   }
-  if (result?.status === "refused" && isFinalRefusal(answer)) {
+  if (result?.status === "refused" && isFinalRefusal(outcome)) {
     record.settleChange(change.changeId, record.isConfirmed ? undefined : null);
     // The user didn't ask for these changes, and has lost no work with them.
     if (change.entity === "version" || change.op === "restore") return false;
@@ -112,38 +112,43 @@ function applyAnswer(tx: Transaction, getRecord: RecordLookup, answer: Answer): 
   return true;
 }
 
-async function reportTrashedDocument(tx: Transaction, answers: Answer[]): Promise<void> {
-  const late = answers.find(({ result }) => result?.status === "done" && result.isInTrash);
-  const document = late && (await findDocumentRow(tx.db, late.queueId));
+async function reportTrashedDocument(tx: Transaction, outcomes: PushOutcome[]): Promise<void> {
+  const trashedOutcome = outcomes.find(
+    ({ result }) => result?.status === "done" && result.isInTrash,
+  );
+  const document = trashedOutcome && (await findDocumentRow(tx.db, trashedOutcome.queueId));
   if (!document) return;
   const message = `“${getDisplayTitle(document.title)}” is in Trash, with your latest changes`;
   tx.emit({ type: "notice", notice: { kind: "trashed", message, documentId: document.id } });
 }
 
 /** Tells the user once why new pages don't sync. */
-function reportBlockLimit(tx: Transaction, answers: Answer[]): void {
-  const isFirstRetry = ({ result, rows }: Answer) =>
+function reportBlockLimit(tx: Transaction, outcomes: PushOutcome[]): void {
+  const isFirstRetry = ({ result, rows }: PushOutcome) =>
     result?.status === "retry" && result.code === "block_limit" && rows[0]?.attempts === 0;
-  if (!answers.some(isFirstRetry)) return;
+  if (!outcomes.some(isFirstRetry)) return;
   const message =
     "New pages stay on this device until their owner deletes blocks or upgrades to Pro";
   tx.emit({ type: "notice", notice: { kind: "refused", message } });
 }
 
-/** Returns the answers whose changes have to be sent again. */
-export async function applyAnswers(context: ClientContext, answers: Answer[]): Promise<Answer[]> {
+/** Returns the outcomes whose changes have to be sent again. */
+export async function applyOutcomes(
+  context: ClientContext,
+  outcomes: PushOutcome[],
+): Promise<PushOutcome[]> {
   // First, since an accepted update is invisible if it builds on a refused one.
-  for (const answer of answers.filter(isFinalRefusal)) {
-    await context.store.write((tx) => evictIfRequired(tx, context, answer));
+  for (const outcome of outcomes.filter(isFinalRefusal)) {
+    await context.store.write((tx) => evictIfRequired(tx, context, outcome));
   }
   return context.store.write(async (tx) => {
-    const pending = await filterStillPending(tx.db, answers);
+    const pending = await filterStillPending(tx.db, outcomes);
     const recordIds = pending.flatMap(({ change }) =>
       change.entity === "content" ? [] : change.id,
     );
     const getRecord = await loadRecords(tx, recordIds);
-    const unsettled = pending.filter((answer) => applyAnswer(tx, getRecord, answer));
-    if (unsettled.length > 0) {
+    const unacknowledged = pending.filter((outcome) => applyOutcome(tx, getRecord, outcome));
+    if (unacknowledged.length > 0) {
       tx.add(
         tx.db
           .update(pendingChanges)
@@ -151,14 +156,14 @@ export async function applyAnswers(context: ClientContext, answers: Answer[]): P
           .where(
             isInList(
               pendingChanges.id,
-              unsettled.map(({ change }) => change.changeId),
+              unacknowledged.map(({ change }) => change.changeId),
             ),
           ),
       );
     }
     await reportTrashedDocument(tx, pending);
-    reportBlockLimit(tx, unsettled);
+    reportBlockLimit(tx, unacknowledged);
     tx.markChanged("sync");
-    return unsettled;
+    return unacknowledged;
   });
 }

@@ -11,7 +11,7 @@ import { readFeedPage } from "./feed";
 import { pullAllDocuments, pullDocument } from "./pull";
 import { Pusher } from "./pusher";
 import { ReconnectingSocket } from "./reconnecting-socket";
-import type { Answer } from "./results";
+import type { PushOutcome } from "./results";
 import { Room } from "./room";
 import type { ConnectionState, ServerRequest } from "./server-connection";
 
@@ -33,7 +33,7 @@ export class SyncEngine {
   constructor(context: ClientContext, projector: Projector) {
     this.#context = context;
     this.#projector = projector;
-    this.#pusher = new Pusher(context, this.#rooms, (answers) => this.#handleAnswers(answers));
+    this.#pusher = new Pusher(context, this.#rooms, (outcomes) => this.#handleOutcomes(outcomes));
     this.#feedJob = new BackgroundJob(context.scheduler, () => this.#readFeed());
     this.#pullJob = new BackgroundJob(context.scheduler, () => pullAllDocuments(context));
     this.#feedSocket = new ReconnectingSocket(context, "/ws/sync", {
@@ -41,7 +41,7 @@ export class SyncEngine {
         if (type !== "pong") this.requestFeed();
         if (type === "ready") this.#resumeSending();
       },
-      // Only an HTTP answer ends the session: a slow handshake closes with the same code.
+      // Only an HTTP response ends the session: a slow handshake closes with the same code.
       onRejected: () => this.requestFeed(),
     });
   }
@@ -157,8 +157,8 @@ export class SyncEngine {
     }, POLL_INTERVAL_MS);
   }
 
-  #handleAnswers(answers: Answer[]): void {
-    for (const { change, result } of answers) {
+  #handleOutcomes(outcomes: PushOutcome[]): void {
+    for (const { change, result } of outcomes) {
       if (result?.status === "refused") this.requestFeed();
       if (result?.status !== "done") continue;
       if (change.entity === "content") this.#projector.requestRebuild(change.id);
@@ -166,7 +166,7 @@ export class SyncEngine {
       else if (change.entity === "document") this.#rooms.get(change.id)?.socket.resume();
     }
     // Without sockets, an acknowledgement is the earliest sign of other people's revisions.
-    if (!this.#feedSocket.isReady && answers.some(({ result }) => result)) this.#pullJob.request();
+    if (!this.#feedSocket.isReady && outcomes.some(({ result }) => result)) this.#pullJob.request();
   }
 
   #handleConnectionChange(previous: ConnectionState): void {

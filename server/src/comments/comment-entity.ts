@@ -37,30 +37,18 @@ function selectComments(queries: Queries, ids: string[]) {
 }
 
 function presentComment(row: CommentRow): CommentRecord {
-  const {
-    id,
-    version,
-    documentId,
-    parentCommentId,
-    authorId,
-    blockId,
-    range,
-    quote,
-    body,
-    createdAt,
-    email,
-  } = row;
+  const { email } = row;
   return {
-    id,
-    version,
-    documentId,
-    parentCommentId,
-    authorId,
-    blockId,
-    range,
-    quote,
-    body,
-    createdAt,
+    id: row.id,
+    version: row.version,
+    documentId: row.documentId,
+    parentCommentId: row.parentCommentId,
+    authorId: row.authorId,
+    blockId: row.blockId,
+    range: row.range,
+    quote: row.quote,
+    body: row.body,
+    createdAt: row.createdAt,
     authorName: email
       ? getDisplayName({ email, displayName: row.displayName ?? "" })
       : DELETED_AUTHOR_NAME,

@@ -1,4 +1,4 @@
-import { formatDate, formatShortDate, type CalendarDate } from "@sheaf/core/dates";
+import { formatDate, formatShortDate, shiftDate, type CalendarDate } from "@sheaf/core/dates";
 import { useEffect } from "react";
 import { useToday } from "../../ui/use-today";
 import { useDocument } from "../documents/use-document";
@@ -7,7 +7,7 @@ import { useEditor, useEditorState } from "../editor/editor-context";
 const TEMPLATE_CAPTION = "Template · {{date}} and {{weekday}} fill in on use";
 
 function formatDailyCaption(date: CalendarDate, today: CalendarDate): string {
-  const isNear = Math.abs(Date.parse(date) - Date.parse(today)) <= 24 * 60 * 60_000;
+  const isNear = date >= shiftDate(today, -1) && date <= shiftDate(today, 1);
   return `${isNear ? formatShortDate(date, today) : formatDate(date, "yyyy")} · Week ${formatDate(date, "I")}`;
 }
 

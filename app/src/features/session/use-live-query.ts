@@ -6,9 +6,9 @@ import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import { useClient } from "./client-context";
 
-/** While changes keep coming, as in a first sync, a query rests this many times its own duration. */
-const REST_FACTOR = 4;
-const MAX_REST_MS = 250;
+/** While changes keep coming, as in a first sync, a query waits this many times its own duration. */
+const THROTTLE_FACTOR = 4;
+const MAX_THROTTLE_MS = 250;
 
 interface QueryState<Data> {
   /** Undefined until the first result. After `keys` change it is the previous result for a while. */
@@ -60,8 +60,11 @@ export function useLiveQuery<Data>(
         );
         if (isCancelled) return;
         setState((previous) => replaceEqualDeep(previous, { ...outcome, key }));
-        const restMs = Math.min((performance.now() - startTime) * REST_FACTOR, MAX_REST_MS);
-        if (isStale) await new Promise((resolve) => setTimeout(resolve, restMs));
+        const delayMs = Math.min(
+          (performance.now() - startTime) * THROTTLE_FACTOR,
+          MAX_THROTTLE_MS,
+        );
+        if (isStale) await new Promise((resolve) => setTimeout(resolve, delayMs));
       }
       isRunning = false;
     }

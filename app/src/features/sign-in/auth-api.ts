@@ -9,21 +9,15 @@ const UNREACHABLE_MESSAGE = "Can’t reach the server. Check your connection and
 const UNEXPECTED_RESPONSE_MESSAGE = "The server didn’t answer as a Sheaf server. Try again later.";
 
 async function postJson<Result>(url: string, body: object): Promise<Result> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
-  try {
-    const response = await fetch(url, {
-      method: "POST",
-      headers: { "content-type": "application/json" },
-      body: JSON.stringify(body),
-      signal: controller.signal,
-    }).catch((cause: unknown) => Promise.reject(new Error(UNREACHABLE_MESSAGE, { cause })));
-    const result = (await response.json().catch(() => null)) as (Result & ErrorResponse) | null;
-    if (!response.ok || !result) throw new Error(result?.message ?? UNEXPECTED_RESPONSE_MESSAGE);
-    return result;
-  } finally {
-    clearTimeout(timer);
-  }
+  const response = await fetch(url, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify(body),
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  }).catch((cause: unknown) => Promise.reject(new Error(UNREACHABLE_MESSAGE, { cause })));
+  const result = (await response.json().catch(() => null)) as (Result & ErrorResponse) | null;
+  if (!response.ok || !result) throw new Error(result?.message ?? UNEXPECTED_RESPONSE_MESSAGE);
+  return result;
 }
 
 /** `hint` says where the code arrives, if that is not the user's mailbox. */
