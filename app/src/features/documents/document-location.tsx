@@ -22,6 +22,7 @@ import { defineActions, DOCUMENT_GROUP, useRegisterActions } from "../actions/ac
 import { useSpaces } from "../spaces/use-spaces";
 import { NotSyncedChip } from "../sync/not-synced-chip";
 import { SyncIndicator } from "../sync/sync-indicator";
+import { useIsNotSynced } from "../sync/sync-status";
 import { useWorkspace } from "../workspace/workspace-store";
 import { useDocument } from "./use-document";
 
@@ -40,6 +41,7 @@ export function DocumentLocation({ documentId, breadcrumbs }: DocumentLocationPr
   const styles = useStyles();
   const navigation = useAppNavigation();
   const document = useDocument(documentId);
+  const isNotSynced = useIsNotSynced(documentId);
   const parent = document?.path.at(-1);
   useRegisterActions(
     defineActions(DOCUMENT_GROUP, [
@@ -63,9 +65,9 @@ export function DocumentLocation({ documentId, breadcrumbs }: DocumentLocationPr
           {breadcrumbs ?? (document && <Breadcrumbs document={document} />)}
         </>
       )}
-      <NotSyncedChip documentId={documentId} />
+      {isNotSynced && <NotSyncedChip />}
       <View style={styles.spacer} />
-      {isPhone && <SyncIndicator />}
+      {isPhone && !isNotSynced && <SyncIndicator />}
     </View>
   );
 }
