@@ -1,7 +1,6 @@
 // Caches the result of the read rule. A write only invalidates; the next read rebuilds the
 // affected trees.
 import type * as Y from "yjs";
-import type { TableContent } from "../blocks";
 import { areSequencesEqual, findPartitionIndex } from "../sequences";
 import { compareOrder } from "./keys";
 import {
@@ -13,7 +12,8 @@ import {
   type Placement,
 } from "./records";
 import { isSameRun, readSegments, type Segment } from "./streams";
-import { readTableContent, readTableGrid } from "./table-records";
+import { TableCache } from "./table-cache";
+import { readTableGrid } from "./table-records";
 import { buildTrees, readLink, type LayoutBlock, type Link, type Piece, type Tree } from "./trees";
 import { hasVisibleElement } from "./whiteboard-records";
 
@@ -40,7 +40,7 @@ export class Layout {
   readonly #treesWithInferences = new Set<Tree>();
   readonly #piecesMissingJoinTarget = new Set<Piece>();
   #visibleBlocks: LayoutBlock[] | null = null;
-  readonly #tables = new Map<string, TableContent>();
+  readonly tables = new TableCache();
 
   readonly #staleOwnerIds = new Set<string>();
   readonly #staleLinks = new Set<Piece>();
@@ -66,7 +66,7 @@ export class Layout {
 
   invalidateField(id: string, field: string): void {
     if (field === "text") return this.invalidateRecord(id);
-    this.#tables.delete(id);
+    this.tables.invalidateField(id, field);
     const piece = this.#pieces.get(id);
     if (!piece) return; // It is read in full when its stream is.
     this.#staleContent.add(piece);
@@ -77,13 +77,6 @@ export class Layout {
   findBlock(id: string): LayoutBlock | null {
     this.#refresh();
     return this.#pieces.get(id)?.block ?? null;
-  }
-
-  /** Cached, because one key in a cell reads its table five times. Callers must not mutate it. */
-  getTableContent(id: string, record: BlockRecord): TableContent {
-    const table = this.#tables.get(id) ?? readTableContent(id, record);
-    this.#tables.set(id, table);
-    return table;
   }
 
   /** The only full pass, once per structural edit. It copies references and nothing else. */

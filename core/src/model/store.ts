@@ -12,7 +12,7 @@ import {
   type BlockRecord,
 } from "./records";
 import { concatenateRuns, type Segment } from "./streams";
-import { parseCellId, readCellSegments } from "./table-records";
+import { getCellFieldPrefix, parseCellId, readCellSegments } from "./table-records";
 import type { LayoutBlock } from "./trees";
 import { ELEMENT_PREFIX, ElementIndex } from "./whiteboard-records";
 
@@ -88,7 +88,7 @@ export class RecordStore {
       props: readStoredProps(record),
       runs: hasText ? concatenateRuns(this.getSegments(id)) : null,
     };
-    if (record && block.type === "table") block.table = this.layout.getTableContent(id, record);
+    if (record && block.type === "table") block.table = this.layout.tables.getContent(id, record);
     if (block.type === "whiteboard") block.elements = this.elements.getCache(id).listElements();
     return block;
   }
@@ -118,7 +118,8 @@ export class RecordStore {
   /** Applies one Yjs delta operation at `index` of the segment's stream. */
   editStream(segment: Segment, index: number, operation: object): void {
     segment.stream.applyDelta([{ retain: index }, operation]);
-    if (parseCellId(segment.id)) this.layout.invalidateField(segment.ownerId, "t");
+    const cell = parseCellId(segment.id);
+    if (cell) this.layout.invalidateField(cell.tableId, getCellFieldPrefix(cell));
     else this.layout.invalidateStream(segment.ownerId);
   }
 

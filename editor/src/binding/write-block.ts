@@ -12,7 +12,7 @@ import type { Node } from "prosemirror-model";
 import { getIndent } from "../document/block-queries";
 import {
   createMark,
-  createTextblock,
+  createRows,
   readInlineNode,
   readMarkValue,
   readNodeMarks,
@@ -116,15 +116,13 @@ function writeTable(model: DocumentModel, tableId: string, table: Node): void {
     table.children.map((row) => row.attrs.id ?? undefined),
   );
   const columnIds = model.setTableColumns(tableId, readTableColumns(table));
-  const storedRows = model.readBlock(tableId).table?.rows ?? [];
+  const storedTable = model.readBlock(tableId).table;
+  const storedRows = storedTable ? createRows(table.type.schema, storedTable) : [];
   table.forEach((row, _rowOffset, rowIndex) => {
     row.forEach((cell, _cellOffset, columnIndex) => {
       const node = cell.child(0);
-      const oldNode = createTextblock(
-        node.type,
-        null,
-        storedRows[rowIndex]?.cells[columnIndex] ?? [],
-      );
+      const oldNode =
+        storedRows[rowIndex]?.maybeChild(columnIndex)?.firstChild ?? node.type.create();
       if (oldNode.content.eq(node.content)) return;
       const id = formatCellId({
         tableId,

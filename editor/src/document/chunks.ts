@@ -33,12 +33,19 @@ export function rebalanceChunks(tr: Transform, size: number): void {
   }
 }
 
-/** Caches a pure function of a node. Nodes are immutable, and edits reuse unchanged ones. */
-export function memoizeByNode<Value>(compute: (node: Node) => Value): (node: Node) => Value {
-  const cache = new WeakMap<Node, Value>();
-  return (node) => {
-    let value = cache.get(node);
-    if (value === undefined) cache.set(node, (value = compute(node)));
+/** Caches a pure function by its first argument, an immutable object. The others must not vary. */
+export function memoizeByIdentity<Key extends object, Rest extends unknown[], Value>(
+  compute: (key: Key, ...rest: Rest) => Value,
+): (key: Key, ...rest: Rest) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key, ...rest) => {
+    let value = cache.get(key);
+    if (value === undefined) cache.set(key, (value = compute(key, ...rest)));
     return value;
   };
+}
+
+/** Nodes are immutable, and edits reuse unchanged ones. */
+export function memoizeByNode<Value>(compute: (node: Node) => Value): (node: Node) => Value {
+  return memoizeByIdentity(compute);
 }

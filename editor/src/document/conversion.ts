@@ -4,6 +4,7 @@ import type { Block, Json, JsonObject, Run, TableContent } from "@sheaf/core/blo
 import { isJsonObject, isSameJson } from "@sheaf/core/model";
 import type { Mark, MarkType, Node, NodeType, Schema } from "prosemirror-model";
 import { getBlockId, getIndent } from "./block-queries";
+import { memoizeByIdentity } from "./chunks";
 
 export function createMark(type: MarkType, value: Json): Mark {
   return type.create(isJsonObject(value) ? value : null);
@@ -33,8 +34,9 @@ export function createTextblock(
   return type.create(attrs, children);
 }
 
-function createRows(schema: Schema, { rows, columns }: TableContent): Node[] {
-  return rows.map(({ id, cells }) => {
+/** While text is typed in one row, the model keeps the identity of `columns` and of the others. */
+const getRowFactory = memoizeByIdentity((columns: TableContent["columns"], schema: Schema) =>
+  memoizeByIdentity(({ id, cells }: TableContent["rows"][number]) => {
     const cellNodes = columns.map(({ id: columnId, width, align }, index) =>
       schema.node(
         "table_cell",
@@ -43,7 +45,12 @@ function createRows(schema: Schema, { rows, columns }: TableContent): Node[] {
       ),
     );
     return schema.node("table_row", { id }, cellNodes);
-  });
+  }),
+);
+
+export function createRows(schema: Schema, { rows, columns }: TableContent): Node[] {
+  const createRow = getRowFactory(columns, schema);
+  return rows.map((row) => createRow(row));
 }
 
 export function createBlockNode(schema: Schema, block: Block): Node {
