@@ -1,6 +1,5 @@
-import { createAnthropic } from "@ai-sdk/anthropic";
-import { createOpenAICompatible } from "@ai-sdk/openai-compatible";
-import { streamText, type LanguageModel } from "ai";
+// The SDKs load on first use, since they add 10 MB to the process.
+import type { LanguageModel } from "ai";
 import type { AiProvider } from "../assistant/ai-provider";
 import type { AiSettings } from "../settings/providers";
 
@@ -9,19 +8,27 @@ const EMPTY_TEXT = "(The note is empty.)";
 /** Enough to rewrite the longest input. The SDK allows a model that it doesn't know only 4,096. */
 const ANTHROPIC_OUTPUT_TOKENS = 32_000;
 
-function createModel({ provider, url: baseURL, model, apiKey }: AiSettings): LanguageModel {
-  return provider === "anthropic"
-    ? createAnthropic({ baseURL, apiKey })(model)
-    : createOpenAICompatible({ name: provider, baseURL, apiKey })(model);
+async function loadModel({
+  provider,
+  url: baseURL,
+  model,
+  apiKey,
+}: AiSettings): Promise<LanguageModel> {
+  if (provider === "anthropic") {
+    const { createAnthropic } = await import("@ai-sdk/anthropic");
+    return createAnthropic({ baseURL, apiKey })(model);
+  }
+  const { createOpenAICompatible } = await import("@ai-sdk/openai-compatible");
+  return createOpenAICompatible({ name: provider, baseURL, apiKey })(model);
 }
 
 /** Serves Anthropic's Messages API, and any endpoint with OpenAI's Chat Completions API. */
 export function createAiProvider(settings: AiSettings): AiProvider {
-  const model = createModel(settings);
   return {
     async *generate(prompt, text, abortSignal) {
+      const { streamText } = await import("ai");
       const { fullStream } = streamText({
-        model,
+        model: await loadModel(settings),
         system: prompt,
         prompt: text || EMPTY_TEXT,
         abortSignal,

@@ -1,5 +1,4 @@
 import { IMAGE_MEDIA_TYPES, UNREADABLE_IMAGE_MESSAGE } from "@sheaf/core/assets";
-import sharp from "sharp";
 import { RequestError } from "../http/errors";
 
 /** Twice the paper's width. The height leaves a long screenshot readable. */
@@ -12,6 +11,8 @@ export async function createDisplayCopy(originalPath: string): Promise<Buffer> {
   const rejectImage = (): never => {
     throw unreadableError;
   };
+  // Loaded on first use, since it adds 8 MB to the process.
+  const { default: sharp } = await import("sharp");
   // Many cameras write JPEGs that decode with a warning.
   const image = sharp(originalPath, { animated: true, autoOrient: true, failOn: "error" });
   const { mediaType = "" } = await image.metadata().catch(rejectImage);
