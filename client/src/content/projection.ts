@@ -8,10 +8,20 @@ import type { Transaction } from "../database/store";
 import { foldText } from "../search/fold";
 import { updateDocumentRow } from "./storage";
 
+// FTS5 writes an index segment for each statement, so all documents of a transaction share one.
+// A descending row id would start another. Of two rows with one id, the later one wins.
+const INDEX_TITLES = `insert or replace into title_search (rowid, text)
+  select documents.row_id, value ->> 1 from json_each(?)
+  cross join documents on documents.id = value ->> 0
+  order by documents.row_id, key`;
+const INDEX_BLOCKS = `insert or replace into block_search (rowid, text)
+  select blocks.row_id, value ->> 2 from json_each(?)
+  cross join blocks on blocks.document_id = value ->> 0 and blocks.id = value ->> 1
+  order by blocks.row_id, key`;
+
 export function writeSummary(tx: Transaction, documentId: string, summary: DocumentSummary): void {
   updateDocumentRow(tx, documentId, summary);
-  tx.add(sql`insert or replace into title_search (rowid, text)
-    select row_id, ${foldText(summary.title)} from documents where id = ${documentId}`);
+  tx.addDeferred(INDEX_TITLES, [[documentId, foldText(summary.title)]]);
 }
 
 // The rows travel as one JSON parameter, so any number of them takes two statements.
@@ -24,7 +34,6 @@ function writeBlockRows(tx: Transaction, documentId: string, rows: BlockRow[]): 
     JSON.stringify(row.props),
     JSON.stringify(row.linkedDocumentIds),
   ]);
-  const searchValues = rows.map((row) => [row.id, foldText(row.text)]);
   tx.add(
     sql`insert into blocks (document_id, id, type, sort_key, text, props, linked_document_ids)
       select ${documentId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
@@ -32,10 +41,10 @@ function writeBlockRows(tx: Transaction, documentId: string, rows: BlockRow[]): 
       on conflict do update set type = excluded.type, sort_key = excluded.sort_key,
         text = excluded.text, props = excluded.props,
         linked_document_ids = excluded.linked_document_ids`,
-    sql`insert or replace into block_search (rowid, text)
-      select blocks.row_id, value ->> 1 from json_each(${JSON.stringify(searchValues)})
-      cross join blocks on blocks.document_id = ${documentId} and blocks.id = value ->> 0
-      order by blocks.row_id`,
+  );
+  tx.addDeferred(
+    INDEX_BLOCKS,
+    rows.map((row) => [documentId, row.id, foldText(row.text)]),
   );
 }
 

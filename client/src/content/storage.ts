@@ -7,6 +7,7 @@ import { ClientError } from "../api";
 import { isInList } from "../database/expressions";
 import { contentUpdates, documents, pendingChanges, type DocumentRow } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
+import { insertPendingChange } from "../sync/pending-changes";
 
 export interface StoredContent {
   document: DocumentRow | undefined;
@@ -99,19 +100,16 @@ export function enqueueUpdate(
   }: { documentId: string; update: Uint8Array; isCreate?: boolean },
   now: number,
 ): void {
-  tx.add(
-    tx.db.insert(pendingChanges).values({
-      id: createId(),
-      queueId: documentId,
-      entity: "content",
-      entityId: documentId,
-      op: "upsert",
-      isCreate,
-      bytes: update,
-      createdAt: now,
-    }),
-  );
-  tx.markChanged("sync");
+  insertPendingChange(tx, {
+    id: createId(),
+    queueId: documentId,
+    entity: "content",
+    entityId: documentId,
+    op: "upsert",
+    isCreate,
+    bytes: update,
+    createdAt: now,
+  });
 }
 
 /** Moves the confirmed updates back to the outbox, so that a refusal recovers them too. */

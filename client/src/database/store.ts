@@ -1,4 +1,6 @@
+import type { Json } from "@sheaf/core/blocks";
 import { Mutex } from "@sheaf/core/mutex";
+import { splitIntoChunks } from "@sheaf/core/sequences";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import {
   ClientError,
@@ -10,6 +12,8 @@ import {
 } from "../api";
 import { CASING, StatementCache, type WriteQuery } from "./statement-cache";
 
+const DEFERRED_ROWS_PER_STATEMENT = 5000;
+
 export type Database = SqliteRemoteDatabase;
 
 /** Any successful write clears a failure under this key. */
@@ -18,9 +22,10 @@ const DEFAULT_RETRY_KEY = "default";
 /** Collects writes and events. Reads through `db` see the state before the transaction. */
 export class Transaction {
   readonly db: Database;
-  readonly statements: SqlStatement[] = [];
   readonly events: ClientEvent[] = [];
   readonly topics = new Set<Topic>();
+  readonly #statements: SqlStatement[] = [];
+  readonly #deferredRows = new Map<string, Json[]>();
   readonly #cache: StatementCache;
 
   constructor(db: Database, cache: StatementCache) {
@@ -29,7 +34,7 @@ export class Transaction {
   }
 
   add(...queries: WriteQuery[]): void {
-    for (const query of queries) this.statements.push(this.#cache.compile(query));
+    for (const query of queries) this.#statements.push(this.#cache.compile(query));
   }
 
   /** For a statement that runs once per document in bulk work. See `compileOnce`. */
@@ -38,14 +43,32 @@ export class Transaction {
     values: Values,
     build: (values: Values) => WriteQuery,
   ): void {
-    this.statements.push(this.#cache.compileOnce(name, values, build));
+    this.#statements.push(this.#cache.compileOnce(name, values, build));
+  }
+
+  /** `sql` runs after all other statements, with the rows of every call as one JSON parameter. */
+  addDeferred(sql: string, rows: Json[]): void {
+    const allRows = this.#deferredRows.get(sql) ?? [];
+    for (const row of rows) allRows.push(row);
+    this.#deferredRows.set(sql, allRows);
   }
 
   /** Takes over the writes of a transaction from `Store.createTransaction`. */
-  include({ statements, events, topics }: Transaction): void {
-    for (const statement of statements) this.statements.push(statement);
-    for (const event of events) this.emit(event);
-    this.markChanged(...topics);
+  include(other: Transaction): void {
+    for (const statement of other.#statements) this.#statements.push(statement);
+    for (const [sql, rows] of other.#deferredRows) this.addDeferred(sql, rows);
+    for (const event of other.events) this.emit(event);
+    this.markChanged(...other.topics);
+  }
+
+  listStatements(): SqlStatement[] {
+    const deferredStatements = [...this.#deferredRows].flatMap(([sql, rows]) =>
+      splitIntoChunks(rows, DEFERRED_ROWS_PER_STATEMENT).map((chunk) => ({
+        sql,
+        params: [JSON.stringify(chunk)],
+      })),
+    );
+    return this.#statements.concat(deferredStatements);
   }
 
   markChanged(...topics: Topic[]): void {
@@ -99,7 +122,7 @@ export class Store {
     return this.#writeMutex.run(async () => {
       const tx = this.createTransaction();
       const result = await build(tx);
-      if (tx.statements.length > 0) await this.#commitTransaction(tx, retryKey);
+      await this.#commitTransaction(tx, retryKey);
       for (const event of tx.events) this.emit(event);
       if (tx.topics.size > 0) this.emit({ type: "changed", topics: [...tx.topics] });
       return result;
@@ -130,8 +153,10 @@ export class Store {
   }
 
   async #commitTransaction(tx: Transaction, retryKey: string): Promise<void> {
+    const statements = tx.listStatements();
+    if (statements.length === 0) return;
     try {
-      await this.#executeBatch(tx.statements);
+      await this.#executeBatch(statements);
     } catch (error) {
       const isFirstFailure = !this.hasFailedCommit;
       this.#failedKeys.add(retryKey);

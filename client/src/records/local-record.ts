@@ -5,6 +5,7 @@ import { and, eq, ne } from "drizzle-orm";
 import { isInList } from "../database/expressions";
 import { baseRecords, pendingChanges, type PendingChange } from "../database/schema";
 import type { Transaction } from "../database/store";
+import { deletePendingChange, insertPendingChange } from "../sync/pending-changes";
 import { ENTITIES } from "./entities";
 
 type QueuedChange = Pick<PendingChange, "id" | "op" | "isCreate" | "fields" | "createdAt">;
@@ -108,22 +109,18 @@ export class LocalRecord<Entity extends RecordEntity> {
     if (!this.#base) throw new Error(`Cannot change unknown ${this.#entity} ${this.#id}`);
     const change = { id: createId(), ...values };
     this.#pending.push(change);
-    this.#tx.add(
-      this.#tx.db.insert(pendingChanges).values({
-        ...change,
-        queueId: getQueueId(this.#base),
-        entity: this.#entity as WritableEntity,
-        entityId: this.#id,
-      }),
-    );
-    this.#tx.markChanged("sync");
+    insertPendingChange(this.#tx, {
+      ...change,
+      queueId: getQueueId(this.#base),
+      entity: this.#entity as WritableEntity,
+      entityId: this.#id,
+    });
     this.#writeRow();
   }
 
   #dequeue(changeId: string): void {
     this.#pending = this.#pending.filter(({ id }) => id !== changeId);
-    this.#tx.add(this.#tx.db.delete(pendingChanges).where(eq(pendingChanges.id, changeId)));
-    this.#tx.markChanged("sync");
+    deletePendingChange(this.#tx, changeId);
   }
 
   #writeBase(record: Records[Entity] | null): void {

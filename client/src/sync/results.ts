@@ -12,6 +12,7 @@ import { findDocumentRow } from "../documents/queries";
 import { loadRecords, type RecordLookup } from "../records/local-record";
 import { evictDocuments } from "./eviction";
 import type { OutgoingChange } from "./outbox";
+import { deletePendingChange } from "./pending-changes";
 import { recoverRefusedComment } from "./recovery";
 
 export interface PushOutcome extends OutgoingChange {
@@ -67,14 +68,7 @@ function confirmContent(
   update: string,
   revision: number,
 ): void {
-  tx.add(
-    tx.db.delete(pendingChanges).where(
-      isInList(
-        pendingChanges.sequence,
-        rows.map((row) => row.sequence),
-      ),
-    ),
-  );
+  for (const { id } of rows) deletePendingChange(tx, id);
   appendConfirmedUpdate(tx, queueId, decodeBase64(update));
   updateDocumentRow(tx, queueId, {
     localRevision: sql`iif(local_revision = ${revision - 1}, ${revision}, local_revision)`,

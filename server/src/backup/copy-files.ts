@@ -1,8 +1,8 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import type { AssetVariant } from "@sheaf/core/assets";
+import { splitIntoChunks } from "@sheaf/core/sequences";
 import { deleteSpoolFiles, getFileKey, getSpoolPath } from "../assets/file-keys";
 import type { FileStore } from "../assets/file-store";
-import { splitIntoChunks } from "../database/chunks";
 import type { Queries, Tables } from "../database/tables";
 
 const CONCURRENT_FILES = 8;

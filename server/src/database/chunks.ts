@@ -1,13 +1,7 @@
+import { splitIntoChunks } from "@sheaf/core/sequences";
+
 /** Keeps a statement with up to 16 parameters a row under SQLite's limit of 32,766. */
 const ROWS_PER_STATEMENT = 2000;
-
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  const chunks: Item[][] = [];
-  for (let index = 0; index < items.length; index += chunkSize) {
-    chunks.push(items.slice(index, index + chunkSize));
-  }
-  return chunks;
-}
 
 /** Executes one statement for each chunk of `items`, and none when there are no items. */
 export async function executeInChunks<Item, Row>(

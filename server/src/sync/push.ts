@@ -1,5 +1,5 @@
 import type { ChangeResult } from "@sheaf/core/protocol";
-import { splitIntoChunks } from "../database/chunks";
+import { splitIntoChunks } from "@sheaf/core/sequences";
 import { RequestError } from "../http/errors";
 import type { ChangeQueue } from "./change-queue";
 import { MAX_CHANGE_ID_LENGTH, parseChange, type ParsedChange } from "./parse-change";
