@@ -3,7 +3,7 @@ import type { DocumentSummary, Json, JsonObject, PageStyle } from "@sheaf/core/b
 import type { Role } from "@sheaf/core/permissions";
 import type { Change } from "@sheaf/core/protocol";
 import type { DocumentKind, RecordEntity, Records } from "@sheaf/core/records";
-import { sql } from "drizzle-orm";
+import { desc, sql } from "drizzle-orm";
 import {
   customType,
   index,
@@ -119,6 +119,7 @@ export const documents = sqliteTable(
   },
   (table) => [
     index("documents_children").on(table.parentId, table.sortKey, table.id),
+    index("documents_created").on(desc(table.createdAt), table.id),
     index("documents_updated").on(table.updatedAt),
     index("documents_opened").on(table.openedAt),
     index("documents_daily")

@@ -2,7 +2,7 @@
 import { readProps } from "@sheaf/core/blocks";
 import type { CalendarDate } from "@sheaf/core/dates";
 import type { TaskProps } from "@sheaf/core/tasks";
-import { and, count, eq, ne, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, count, eq, gt, ne, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { isOutsideTrash } from "../database/expressions";
 import { blocks, documents } from "../database/schema";
 import type { Database } from "../database/store";
@@ -69,6 +69,11 @@ export function matchTasks(userId: string, { today, scope, isDone }: TaskFilter)
   );
 }
 
+/** Implied by any condition on an open task's date. It lets SQLite skip the other pages by index. */
+export const isInDatedPage = sql`${tasks.documentId} in (
+  select document_id from tasks where is_done = 0 and due_date is not null
+  union all select id from documents where daily_date is not null)`;
+
 export function getSectionName(today: CalendarDate): SQL<TaskSectionName> {
   return sql`case when ${tasks.isDone} then 'done'
     when ${effectiveDueDate} is null then 'undated'
@@ -96,12 +101,12 @@ export async function countTasksByPage(
   where: SQL | undefined,
   limit: number,
 ): Promise<{ page: TaskPage; count: number }[]> {
+  // A subquery instead of a grouped join, so that the scan of `documents_created` ends at `limit`.
+  const taskCount = db.$count(tasks, and(eq(documents.id, tasks.documentId), where));
   return db
-    .select({ page: PAGE_COLUMNS, count: count() })
-    .from(tasks)
-    .crossJoin(documents)
-    .where(and(eq(documents.id, tasks.documentId), where))
-    .groupBy(tasks.documentId)
+    .select({ page: PAGE_COLUMNS, count: taskCount })
+    .from(documents)
+    .where(gt(taskCount, 0))
     .orderBy(sql`${documents.createdAt} desc`, documents.id)
     .limit(limit);
 }

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 /** The checklist rows of `blocks` that have text, maintained by triggers. */
@@ -12,5 +13,10 @@ export const tasks = sqliteTable(
     assigneeId: text(),
     isFromTemplate: integer({ mode: "boolean" }).notNull(),
   },
-  (table) => [index("tasks_state").on(table.isDone, table.documentId)],
+  (table) => [
+    index("tasks_state").on(table.isDone, table.documentId),
+    index("tasks_due")
+      .on(table.isDone, table.dueDate)
+      .where(sql`due_date is not null`),
+  ],
 );

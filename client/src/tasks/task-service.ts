@@ -15,6 +15,7 @@ import {
   countTasksBySection,
   effectiveDueDate,
   HIDDEN_TASKS_PREFIX,
+  isInDatedPage,
   listTasks,
   matchTasks,
   selectHiddenPageIds,
@@ -58,7 +59,7 @@ export class TaskService {
   async countDue(today: CalendarDate): Promise<number> {
     const { store, userId } = this.#context;
     const isOpen = matchTasks(userId, { today, scope: "mine", isDone: false });
-    return (await countTasksBySection(store.db, isOpen, today))
+    return (await countTasksBySection(store.db, and(isInDatedPage, isOpen), today))
       .filter(({ name }) => name === "overdue" || name === "today")
       .reduce((total, { count }) => total + count, 0);
   }
@@ -67,6 +68,7 @@ export class TaskService {
   async listTimed(today: CalendarDate, limit: number): Promise<TaskItem[]> {
     const { store, userId } = this.#context;
     const where = and(
+      isInDatedPage,
       isNotNull(tasks.dueTime),
       matchTasks(userId, { today, scope: "mine", isDone: false }),
       or(isNull(tasks.assigneeId), eq(tasks.assigneeId, userId)),
