@@ -1,6 +1,5 @@
 /** Packages that are published as ES modules or untranspiled, by the start of their names. */
 const TRANSPILED_PACKAGES = [
-  "@cantoo",
   "@expo",
   "@lucide",
   "@noble",
