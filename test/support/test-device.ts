@@ -93,6 +93,8 @@ export class TestDevice {
     return {
       request: async (request) => {
         if (!isConnected()) throw new TypeError("fetch failed");
+        if (request.onText)
+          return createFetchTransport(this.server.url, WebSocket).request(request);
         return sendHttpRequest(this.server.url, request);
       },
       connect: (path, handlers) => {

@@ -45,6 +45,20 @@ test("at the limit, every command that adds blocks is refused and names it", asy
   expect(await readOutline(client)).toEqual(["Full"]);
 });
 
+test("a large file and a fourth collaborator each name their limit", async () => {
+  const { client } = await startDevice();
+  const documentId = await createPage(client, "Trip");
+  const limits = [];
+  client.subscribe((event) => event.type === "limit" && limits.push(event.limit));
+  const file = { assetId: createId(), kind: "file", source: new Uint8Array(), byteCount: 6e6 };
+  await expect(client.assets.add({ documentId, ...file })).rejects.toThrow("5 MB");
+  const emails = [..."bcde"].map((name) => `${name}@example.com`);
+  await expect(client.sharing.invite({ documentId, emails, role: "editor" })).rejects.toThrow(
+    "3 collaborators",
+  );
+  expect(limits).toEqual(["uploadBytes", "collaboratorsPerDocument"]);
+});
+
 test("Daily opens at the limit, and an untouched note doesn't count", async () => {
   const { client } = await startDevice();
   await createFullPage(client);
@@ -98,6 +112,14 @@ test("the assistant's answer streams, and counts once", async () => {
   expect(answer).toBe("[1] Hello, we are here to purchase café");
   expect((await client.plans.refreshEntitlement()).usage.aiRequestsPerMonth).toBe(1);
   expect(answer.startsWith(texts[0])).toBe(true);
+});
+
+test("stopping an answer doesn't mark the server as unreachable", async () => {
+  const { client } = await startDevice();
+  const answer = client.assistant.generate("request", REWRITE);
+  await client.assistant.stop("request");
+  await expect(answer).rejects.toThrow();
+  expect((await client.sync.getStatus()).state).not.toBe("unreachable");
 });
 
 test("offline, the assistant says so", async () => {

@@ -1,4 +1,4 @@
-import { Fragment, useCallback, useRef, useState, type ReactNode } from "react";
+import { Fragment, useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { createRequiredContext } from "./required-context";
 
 /** Mounts what `render` returns until it calls `close`, and resolves with `close`'s argument. */
@@ -13,14 +13,18 @@ export { useOverlay };
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const nextId = useRef(0);
   const [overlays, setOverlays] = useState<{ id: number; element: ReactNode }[]>([]);
+  const pendingResolutions = useRef<(() => void)[]>([]);
+  // A caller continues after its overlay has unmounted and returned the focus to its opener.
+  useEffect(() => {
+    for (const resolve of pendingResolutions.current.splice(0)) setTimeout(resolve);
+  }, [overlays]);
   const showOverlay: ShowOverlay = useCallback(
     (render) =>
       new Promise((resolve) => {
         const id = nextId.current++;
         const element = render((result) => {
           setOverlays((current) => current.filter((overlay) => overlay.id !== id));
-          // The caller continues after the overlay has returned the focus to its opener.
-          setTimeout(() => resolve(result));
+          pendingResolutions.current.push(() => resolve(result));
         });
         setOverlays((current) => [...current, { id, element }]);
       }),

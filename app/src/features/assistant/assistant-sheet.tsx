@@ -155,7 +155,7 @@ export function AssistantSheet(props: AssistantSheetProps): ReactNode {
           <Button variant="primary" label={`Make it ${choices.tone}`} onPress={startRequest} />
         ) : (
           <Text role="status" color="ink3" align="center">
-            {unavailableMessage ?? "Nothing changes until you insert or replace."}
+            {unavailableMessage ?? "The answer appears here first"}
           </Text>
         )}
       </PreviewCard>

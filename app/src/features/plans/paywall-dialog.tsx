@@ -69,7 +69,7 @@ function Checkout(): ReactNode {
         <Text role="status" variant="caption" color="ink3" align="center">
           {checkoutUrl
             ? "Finish paying in your browser. Pro starts here as soon as you have."
-            : "Renews until you cancel. Pro then lasts to the period’s end."}
+            : "Renews automatically. Cancel at any time."}
         </Text>
       )}
     </>

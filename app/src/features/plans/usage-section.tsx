@@ -29,7 +29,7 @@ function UsageRow({ limit, used }: { limit: PlanLimitName; used?: number }): Rea
   const text =
     maximum === Infinity
       ? `${usedText}, no limit`
-      : `${usedText} of ${formatAmount(limit, maximum)}`;
+      : `${usedText.replace(/ days?$/, "")} of ${formatAmount(limit, maximum)}`;
   const percent = Math.min((100 * (used ?? 0)) / maximum, 100);
   return (
     <View accessible role="group" aria-label={`${USAGE_LABELS[limit]}: ${text}`} style={styles.row}>

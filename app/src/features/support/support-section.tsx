@@ -54,6 +54,7 @@ export function SupportSection(): ReactNode {
             role="status"
             variant="caption"
             color={queuedCount ? "gold" : "ink3"}
+            numberOfLines={2}
             style={styles.note}
           >
             {queuedCount
@@ -74,5 +75,5 @@ export function SupportSection(): ReactNode {
 const styles = StyleSheet.create({
   form: { gap: SPACE[12], padding: SPACE[16] },
   footer: { flexDirection: "row", alignItems: "center", gap: SPACE[12] },
-  note: { flex: 1 },
+  note: { flex: 1, minWidth: 0 },
 });
