@@ -1,6 +1,7 @@
 import type { ImportChoices, ImportFile } from "@sheaf/client";
 import { USAGE_TOPICS } from "@sheaf/client/api";
 import { useEffect, useState, type ReactNode } from "react";
+import { useAppNavigation } from "../../shell/navigation";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
 import { formatCount } from "../../ui/format-count";
@@ -93,6 +94,7 @@ interface ImportButtonsProps {
 
 function ImportButtons({ flow, choices, canImport }: ImportButtonsProps): ReactNode {
   const { state, closeFlow } = flow;
+  const navigation = useAppNavigation();
   const cancelButton = <Button label="Cancel" onPress={closeFlow} />;
   if (state.step === "reading" || state.step === "importing") return cancelButton;
   if (state.step === "previewing" && state.preview.pages.length > 0) {
@@ -109,13 +111,17 @@ function ImportButtons({ flow, choices, canImport }: ImportButtonsProps): ReactN
     );
   }
   if (state.step === "finished") {
+    const showImportedNotes = () => {
+      closeFlow();
+      navigation.goTo(state.result.receipt.rootIds.length > 0 ? "Home" : "Daily");
+    };
     return (
       <>
         <Button
           label="Undo import"
           onPress={() => runCommand(() => flow.undoImport(state.result))}
         />
-        <Button variant="primary" label="Done" onPress={closeFlow} />
+        <Button variant="primary" label="Done" onPress={showImportedNotes} />
       </>
     );
   }

@@ -42,6 +42,15 @@ export function ReportSummary({
   );
 }
 
+/** The file and its directory, without the ids that Notion adds to names. */
+function shortenPath(path: string): string {
+  return path
+    .split("/")
+    .slice(-2)
+    .join("/")
+    .replace(/ [\da-f]{32}|^Export-[\da-f-]{36}\//g, "");
+}
+
 function IssueGroup({ title, issues }: { title: string; issues: ImportIssue[] }): ReactNode {
   const [shownCount, setShownCount] = useState(FIRST_ISSUE_COUNT);
   if (issues.length === 0) return null;
@@ -50,9 +59,11 @@ function IssueGroup({ title, issues }: { title: string; issues: ImportIssue[] })
     <ListGroup title={`${title} · ${issues.length.toLocaleString("en")}`}>
       {issues.slice(0, shownCount).map(({ path, message }, index) => (
         <View key={index} style={styles.issue}>
-          <Text selectable variant="small" weight={500}>
-            {path.split("/").slice(-2).join("/")}
-          </Text>
+          {path !== issues[index - 1]?.path && (
+            <Text selectable variant="small" weight={500}>
+              {shortenPath(path)}
+            </Text>
+          )}
           <Text selectable variant="caption" color="ink3">
             {message}
           </Text>
