@@ -36,7 +36,13 @@ export function AssistantButton({ documentId }: { documentId: string }): ReactNo
     FLAGS.ai_enabled &&
     isEditable && (
       <ToolbarButton
-        action={{ id: "document.assistant", label: "AI assistant", icon: Sparkles, run }}
+        action={{
+          id: "document.assistant",
+          label: "AI assistant",
+          icon: Sparkles,
+          shortcut: "Mod+J",
+          run,
+        }}
         text="AI"
       />
     )

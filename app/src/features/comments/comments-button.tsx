@@ -1,3 +1,4 @@
+import { SPACE } from "@sheaf/core/tokens";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import MessageCircleMore from "lucide-react-native/icons/message-circle-more";
 import type { ReactNode } from "react";
@@ -35,7 +36,7 @@ export function CommenterChip({ documentId }: { documentId: string }): ReactNode
 export function CommenterNotice({ documentId }: { documentId: string | null }): ReactNode {
   if (useDocument(documentId)?.role !== "commenter") return null;
   return (
-    <Text variant="caption" color="ink2" align="center">
+    <Text variant="caption" color="ink2" align="center" style={{ paddingBottom: SPACE[6] }}>
       You can comment. Select some text to start.
     </Text>
   );
