@@ -36,7 +36,7 @@ import { TemplateService } from "./templates/template-service";
 import { ExportService } from "./transfer/export-service";
 import { ImportService } from "./transfer/import-service";
 
-export interface ClientOptions {
+interface ClientOptions {
   /** One database per server and user. */
   database: SqliteAdapter;
   blobStore: BlobStore;
@@ -49,7 +49,7 @@ export interface ClientOptions {
 }
 
 /** Every method is async, with arguments and results that survive structured cloning. */
-export interface ClientServices {
+interface ClientServices {
   account: AccountService;
   assets: AssetService;
   assistant: AssistantService;

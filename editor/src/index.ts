@@ -4,7 +4,7 @@ import { PageFrame } from "./session/page-frame";
 import { preserveScrollPosition } from "./session/scroll-anchor";
 import { Session } from "./session/session";
 
-export interface Editor {
+interface Editor {
   receive(message: HostMessage): void;
   destroy(): void;
 }

@@ -1,6 +1,5 @@
 // Short constructors for expected blocks. A string stands for a run without marks.
-export const toRuns = (items) =>
-  items.map((item) => (typeof item === "string" ? { insert: item } : item));
+const toRuns = (items) => items.map((item) => (typeof item === "string" ? { insert: item } : item));
 export const block = (type, props, ...items) => ({ type, props, runs: toRuns(items) });
 export const paragraph = (...items) => block("paragraph", {}, ...items);
 export const marked = (insert, attributes) => ({ insert, attributes });

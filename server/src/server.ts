@@ -33,7 +33,7 @@ import {
 import { SocketRegistry } from "./sockets/registry";
 import { ChangeQueue } from "./sync/change-queue";
 
-export interface ServerOptions {
+interface ServerOptions {
   /** The caller closes it, after closing the server. */
   database: Database;
   fileStore: FileStore;
@@ -52,7 +52,7 @@ export interface ServerOptions {
   snapshotBuilder?: SnapshotBuilder;
 }
 
-export interface Server {
+interface Server {
   /** Add further routes, such as the web app, before the first request. */
   app: Hono;
   listen(options?: ListenOptions): Promise<ListeningAddress>;

@@ -34,7 +34,7 @@ export interface RouteSummary {
   documentId: string | null;
 }
 
-export interface CurrentRoute extends RouteSummary {
+interface CurrentRoute extends RouteSummary {
   /** Where `goBack` leads. */
   previous: RouteSummary;
 }

@@ -16,7 +16,7 @@ import { Toaster } from "./toaster";
 const VISIBLE_MS = 8000;
 const MAX_VISIBLE_COUNT = 3;
 
-export interface ActionToast {
+interface ActionToast {
   message: string;
   action?: { label: string; run: () => unknown };
   /** Stays until it is dismissed. */

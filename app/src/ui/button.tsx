@@ -14,7 +14,7 @@ const LABEL_COLORS = {
   link: "accent",
 } satisfies Record<string, ColorName>;
 
-export interface ButtonProps extends Omit<TouchableProps, "children"> {
+interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   icon?: IconSource;
   variant?: keyof typeof LABEL_COLORS;

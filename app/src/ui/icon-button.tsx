@@ -5,7 +5,7 @@ import { createStyles, useTheme } from "./theme";
 import { setTooltip } from "./tooltip";
 import { Touchable, type TouchableProps } from "./touchable";
 
-export interface IconButtonProps extends Omit<TouchableProps, "children" | "ref"> {
+interface IconButtonProps extends Omit<TouchableProps, "children" | "ref"> {
   icon: IconSource;
   /** The accessible name and the tooltip. */
   label: string;

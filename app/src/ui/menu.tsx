@@ -29,7 +29,7 @@ export interface MenuItem {
   run: () => unknown;
 }
 
-export interface MenuOptions {
+interface MenuOptions {
   title: string;
   items: MenuItem[];
   /** From `getAnchor(event)`. Without it, the menu is centred. */

@@ -18,7 +18,7 @@ const PRAGMAS = `
   PRAGMA cache_size = -32768;
 `;
 
-export interface BrowserDatabase extends SqliteAdapter {
+interface BrowserDatabase extends SqliteAdapter {
   close(): void;
 }
 

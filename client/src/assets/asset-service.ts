@@ -19,7 +19,7 @@ import { getBlobName, hasAddress, isOnDevice, listLocalVariants, updateAsset } f
 import { assetFiles, assets } from "./schema";
 import { Uploader } from "./uploader";
 
-export interface NewAsset extends AssetAddress {
+interface NewAsset extends AssetAddress {
   kind: AssetKind;
   source: LocalFile | Uint8Array;
   byteCount: number;

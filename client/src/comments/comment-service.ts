@@ -24,7 +24,7 @@ export interface CommentText {
   mentions?: Mention[];
 }
 
-export interface NewComment extends CommentText {
+interface NewComment extends CommentText {
   id: string;
   documentId: string;
   /** The thread to reply to. */

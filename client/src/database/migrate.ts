@@ -1,7 +1,7 @@
 import { ClientError, type SqliteAdapter } from "../api";
 import migrations from "./migrations.json";
 
-export const SCHEMA_VERSION = migrations.length;
+const SCHEMA_VERSION = migrations.length;
 
 /** Applies the missing migrations in one transaction. */
 export async function migrateDatabase(adapter: SqliteAdapter): Promise<void> {

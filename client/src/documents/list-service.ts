@@ -23,7 +23,7 @@ export interface TrashItem extends DocumentWithPath {
   daysLeft: number;
 }
 
-export interface Backlink {
+interface Backlink {
   document: DocumentItem;
   /** The first block that links, and its text. */
   blockId: string;

@@ -7,7 +7,7 @@ import type { Database } from "../database/store";
 import { resolvePosition, type Destination, type Position } from "./position";
 import { listDescendants, requireDocument } from "./queries";
 
-export interface MovePlan {
+interface MovePlan {
   position: Position;
   /** Someone would gain or lose access, or get another role. */
   changesAccess: boolean;

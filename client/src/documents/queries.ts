@@ -51,7 +51,7 @@ const ITEM_COLUMNS = {
 
 export const SIBLING_ORDER = [documents.sortKey, documents.id];
 
-export interface DocumentFilter {
+interface DocumentFilter {
   where: SQL | undefined;
   orderBy?: (SQL | SQLiteColumn)[];
   limit?: number;
@@ -112,7 +112,7 @@ export async function requireDocument(db: Database, id: string): Promise<Documen
   return document;
 }
 
-export interface Descendant {
+interface Descendant {
   id: string;
   /** 1 for a direct sub-page. */
   depth: number;

@@ -8,7 +8,7 @@ import { versions } from "../history/schema";
 import { notifications } from "../inbox/schema";
 import { publicLinks } from "../sharing/schema";
 
-export interface EntityDefinition<Record> {
+interface EntityDefinition<Record> {
   /** The table that screens read. It takes the record's fields that it has columns for. */
   table: SQLiteTable & { id: SQLiteColumn };
   topic: Topic;

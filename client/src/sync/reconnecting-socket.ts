@@ -6,7 +6,7 @@ import type { Socket } from "./transport";
 const PING_AFTER_SILENCE_MS = 25_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
 
-export interface SocketListener<Message> {
+interface SocketListener<Message> {
   onMessage(message: Message): void;
   onDisconnect?(): void;
   /** The server rejected the token or the protocol version. */

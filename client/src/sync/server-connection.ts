@@ -22,7 +22,7 @@ export interface ServerRequest extends Pick<HttpRequest, "method" | "path" | "on
   signal?: AbortSignal;
 }
 
-export interface FileTransfer {
+interface FileTransfer {
   path: string;
   send(request: FileRequest): Promise<HttpResponse>;
   onProgress?(fraction: number): void;

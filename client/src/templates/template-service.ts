@@ -11,7 +11,7 @@ import { findDocumentRow, listDocuments, type DocumentItem } from "../documents/
 import { requireRoomForBlocks } from "../plans/limits";
 import { findBuiltInTemplate, readTemplateContent } from "./template-content";
 
-export interface BuiltInTemplateItem extends DocumentSummary {
+interface BuiltInTemplateItem extends DocumentSummary {
   id: string;
   description: string;
 }

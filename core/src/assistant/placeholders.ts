@@ -4,7 +4,7 @@ import { getRunsText, type Run } from "../blocks";
 
 const PLACEHOLDER_PATTERN = /\{\{(\d+)(?::[^{}]*)?\}\}/;
 
-export interface MaskedRuns {
+interface MaskedRuns {
   /** With a placeholder for each protected run. */
   text: string;
   /** With an atom for each protected run, so that a diff treats it as one word. */

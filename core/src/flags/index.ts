@@ -1,6 +1,6 @@
 import bundledFlags from "./flags.json";
 
-export interface Flags {
+interface Flags {
   /** Whether new whiteboards can be inserted. Existing ones still show and open. */
   readonly whiteboard_enabled: boolean;
   readonly ai_enabled: boolean;

@@ -6,7 +6,7 @@ import { deriveId } from "../ids";
 import { isJsonObject } from "../model";
 import { parseElement } from "../whiteboard";
 
-export interface EncodedSnapshot {
+interface EncodedSnapshot {
   snapshot: string;
   /** Equal for equal content of one document, on every device. */
   contentHash: string;

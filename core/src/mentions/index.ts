@@ -4,7 +4,7 @@ import type { Mention } from "../records";
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const MENTION_QUERY = /(?:^|[^\p{L}\p{N}])@([^@\n]{0,40})$/u;
 
-export interface CommentPart {
+interface CommentPart {
   text: string;
   mention?: Mention;
 }

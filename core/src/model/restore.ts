@@ -42,7 +42,7 @@ export function applyTextChanges(
 }
 
 /** Makes the text `id`, of a block or a cell, equal `runs`. */
-export function restoreText(model: DocumentModel, id: string, runs: readonly Run[]): void {
+function restoreText(model: DocumentModel, id: string, runs: readonly Run[]): void {
   const currentRuns = model.readRuns(id);
   if (isSameJson(currentRuns, runs)) return;
   applyTextChanges(model, { id, offset: 0 }, diffWords(currentRuns, runs));

@@ -23,7 +23,7 @@ export function parseCellId(id: string): CellAddress | null {
   return { tableId, rowId, columnId };
 }
 
-export interface TableGrid {
+interface TableGrid {
   rows: Ordered[];
   columns: Ordered[];
   hasText: boolean;

@@ -33,7 +33,7 @@ function readElement(board: BlockRecord | null, id: string): StoredElement | nul
   return element && { id, key: isOrderKey(order) ? order : deriveOrderKey("a0", id), element };
 }
 
-export function listElementIds(board: BlockRecord | null): string[] {
+function listElementIds(board: BlockRecord | null): string[] {
   return [...(board?.keys() ?? [])]
     .filter((field) => field.startsWith(ELEMENT_PREFIX))
     .map((field) => field.slice(ELEMENT_PREFIX.length));
@@ -98,7 +98,7 @@ export class ElementCache {
 }
 
 /** It may be called inside a transaction, so it should only note the ids. */
-export type ElementListener = (boardId: string, elementId: string) => void;
+type ElementListener = (boardId: string, elementId: string) => void;
 
 /** Tracks the elements of a document's whiteboards. Their changes bypass the block layout. */
 export class ElementIndex {

@@ -62,7 +62,7 @@ export interface PageColors {
   tint: string;
 }
 
-export interface PageStyleTokens extends Record<ThemeName, PageColors> {
+interface PageStyleTokens extends Record<ThemeName, PageColors> {
   label: string;
   font: "sans" | "serif";
 }

@@ -13,7 +13,7 @@ function parseNumber(value: unknown, minimum: number, fallback: number): number 
   return Math.min(Math.max(value, minimum), MAX_COORDINATE);
 }
 
-export function parsePoint(value: unknown): Point {
+function parsePoint(value: unknown): Point {
   const { x, y } = toFields(value);
   return { x: parseNumber(x, -MAX_COORDINATE, 0), y: parseNumber(y, -MAX_COORDINATE, 0) };
 }

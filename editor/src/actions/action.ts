@@ -21,7 +21,7 @@ export interface EditorAction extends Omit<ActionDescription, "iconSvg"> {
   run(context: EditorContext): void;
 }
 
-export function isActionEnabled(action: EditorAction, context: EditorContext): boolean {
+function isActionEnabled(action: EditorAction, context: EditorContext): boolean {
   if (!context.isEditable && !action.allowsReadOnly) return false;
   return action.isEnabled?.(context.binding.state, context) ?? true;
 }

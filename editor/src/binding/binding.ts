@@ -17,7 +17,7 @@ export function isFromModel(tr: Transaction): boolean {
   return tr.getMeta(FROM_MODEL) === true;
 }
 
-export interface BindingDelegate {
+interface BindingDelegate {
   isComposing(): boolean;
   onStateChange(state: EditorState): void;
   /** Must call `apply`, which applies a batch of remote updates and shows them. */
@@ -26,7 +26,7 @@ export interface BindingDelegate {
   onModelFailure(): void;
 }
 
-export interface BindingOptions {
+interface BindingOptions {
   chunkSize?: number;
   undoCaptureTimeout?: number;
 }

@@ -26,7 +26,7 @@ export interface Target extends MatchedBlock {
   isReinserted?: boolean;
 }
 
-export interface BlockMatching {
+interface BlockMatching {
   sources: Source[];
   targets: Target[];
   /** The block before the changed range. */

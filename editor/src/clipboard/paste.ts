@@ -14,7 +14,7 @@ export interface ClipboardContent {
   html: string;
 }
 
-export interface PasteOptions {
+interface PasteOptions {
   /** A link to a page under this origin becomes a mention or a page link. */
   origin: string;
   /** Ignores HTML and Markdown. */

@@ -11,7 +11,7 @@ import {
 import { decodeRange, encodeRange, type Range } from "./ranges";
 
 /** Relative to its block's position, so edits elsewhere keep it valid. From 0 is the block itself. */
-export type Highlight = Range;
+type Highlight = Range;
 
 interface IndexedThread extends ThreadAnchor {
   /** Where this device found the quote again, after the stored range collapsed. */

@@ -12,7 +12,7 @@ import { changeAttrs, replaceBlocks } from "../document/patch";
 type Subtree = [root: BlockEntry, ...descendants: BlockEntry[]];
 
 /** The outermost selected blocks, each with its descendants, selected or not. */
-export function listSelectedSubtrees({ doc, selection }: EditorState): Subtree[] {
+function listSelectedSubtrees({ doc, selection }: EditorState): Subtree[] {
   const subtrees: Subtree[] = [];
   for (const block of listSelectedBlocks(selection)) {
     const lastPos = subtrees.at(-1)?.at(-1)?.pos ?? -1;

@@ -1,7 +1,7 @@
 import { isSafeHref } from "@sheaf/core/blocks";
 import { TextSelection, type Command, type Selection } from "prosemirror-state";
 
-export interface LinkRange {
+interface LinkRange {
   from: number;
   to: number;
   href: string;

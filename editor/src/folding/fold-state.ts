@@ -6,7 +6,7 @@ import { getBlockId, getIndent } from "../document/block-queries";
 import { memoizeByNode } from "../document/chunks";
 
 /** The descendants of a folded toggle that is itself visible. `from` is the toggle's end. */
-export interface HiddenRange {
+interface HiddenRange {
   toggleId: string;
   from: number;
   to: number;

@@ -27,7 +27,7 @@ export interface MenuItem {
   run?(): void;
 }
 
-export interface MenuOptions {
+interface MenuOptions {
   title: string;
   anchor: Anchor;
   items: MenuItem[];

@@ -6,7 +6,7 @@ import { Popover, type PopoverProps } from "./popover";
 
 const DISMISS_DISTANCE = 80;
 
-export interface PopupProps extends Pick<PopoverProps, "anchor" | "placement" | "className"> {
+interface PopupProps extends Pick<PopoverProps, "anchor" | "placement" | "className"> {
   /** The accessible name, and the sheet's heading. */
   title: string;
   onClose: () => void;

@@ -12,7 +12,7 @@ import { ChunkViews, RENDERED_SPEC } from "./chunk-views";
 /** Within this many blocks of a chunk's edge, the arrow keys need the adjacent chunk. */
 const EDGE_BLOCK_COUNT = 3;
 
-export interface RenderedChunk {
+interface RenderedChunk {
   node: Node;
   pos: number;
   index: number;

@@ -2,7 +2,7 @@ import { HIGHLIGHT_COLORS, isSafeHref, type Marks } from "@sheaf/core/blocks";
 import { InputRule } from "prosemirror-inputrules";
 import type { MarkSpec } from "prosemirror-model";
 
-export interface MarkDefinition {
+interface MarkDefinition {
   spec: MarkSpec;
   inputRules: InputRule[];
 }

@@ -5,7 +5,7 @@ import { Selection, type Command, type Transaction } from "prosemirror-state";
 import { BLOCK_DEPTH, findBlockAt, getBlockEnd, type BlockEntry } from "../document/block-queries";
 
 export type Axis = "row" | "column";
-export type CellIndexes = Record<Axis, number>;
+type CellIndexes = Record<Axis, number>;
 
 export interface CellLocation extends CellIndexes {
   table: BlockEntry;

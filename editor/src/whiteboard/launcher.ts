@@ -12,10 +12,10 @@ import { getBlockId } from "../document/block-queries";
 import { BlockSelection } from "../selection/block-selection";
 import type { CanvasDialog } from "./ui/canvas-dialog";
 
-export const launcherKey = new PluginKey<CanvasLauncher>("whiteboard");
+const launcherKey = new PluginKey<CanvasLauncher>("whiteboard");
 
 /** Loads the full-screen canvas on demand, and holds the one that is open. */
-export class CanvasLauncher {
+class CanvasLauncher {
   readonly #context: EditorContext;
   readonly #deferredCallbacks = new Set<() => void>();
   #dialog: CanvasDialog | null = null;

@@ -4,7 +4,7 @@ import mime from "mime/lite";
 /** Exif orientations from this one up turn the picture by a quarter. */
 const FIRST_SIDEWAYS_ORIENTATION = 5;
 
-export interface ImageHeader {
+interface ImageHeader {
   extension: string;
   mediaType: string;
   /** Of the upright picture. */

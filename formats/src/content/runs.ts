@@ -14,7 +14,7 @@ export const MARK_NAMES = [
   "code",
 ] as const satisfies (keyof Marks)[];
 
-export function createHardBreak(): Run {
+function createHardBreak(): Run {
   return { insert: { inline: "hard_break", attrs: {} } };
 }
 

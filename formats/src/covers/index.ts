@@ -1,6 +1,6 @@
 import covers from "./covers.json";
 
-export type CoverName = keyof typeof covers;
+type CoverName = keyof typeof covers;
 export const COVER_NAMES = Object.keys(covers) as CoverName[];
 
 /** SVG markup that fills and crops to its container, or null if `cover` names no bundled cover. */

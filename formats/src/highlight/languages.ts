@@ -1,6 +1,6 @@
 import type { Syntax } from "refractor/core";
 
-export interface CodeLanguage {
+interface CodeLanguage {
   /** The value of a code block's `language` prop. */
   id: string;
   label: string;

@@ -42,7 +42,7 @@ export interface Conversion {
   report: ImportReport;
 }
 
-export type ConversionOptions = HierarchyOptions & ResolverOptions;
+type ConversionOptions = HierarchyOptions & ResolverOptions;
 
 function readPageProps({ note }: PageNode, { resolveImage }: MarkdownReadOptions): PageProps {
   const page = { ...DEFAULT_PAGE_PROPS, ...note?.page };

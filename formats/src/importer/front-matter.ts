@@ -10,7 +10,7 @@ import type { Note } from "./types";
 const FRONT_MATTER =
   /^\n*---[ \t]*\n(?=\n*(?:#.*\n)*[^\s:#][^:\n]*:\s)([^]*?)\n(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 
-export interface FrontMatter {
+interface FrontMatter {
   fields: Partial<
     Pick<Note, "title" | "aliases" | "createdAt" | "updatedAt" | "position" | "page">
   >;

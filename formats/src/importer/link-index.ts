@@ -4,8 +4,7 @@ import type { Attachment } from "./attachments";
 import type { PageNode } from "./hierarchy";
 import { decodePercentEscapes, parseDateName } from "./names";
 
-export type LinkTarget =
-  { page: PageNode; attachment?: never } | { attachment: Attachment; page?: never };
+type LinkTarget = { page: PageNode; attachment?: never } | { attachment: Attachment; page?: never };
 
 const URL_SCHEME = /^([a-z][a-z\d+.-]*:|\/\/)/i;
 /** Exports omit the ids in these links, so a link's text is often all that names its target. */

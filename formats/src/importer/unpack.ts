@@ -16,7 +16,7 @@ const HIDDEN_DIRECTORY = /^(?:.*?\/)??\.\w[^/]*(?=\/)/;
 /** The parts of a large Notion export share one tree. */
 const ARCHIVE_PART = /part[-_ ]?\d+\.zip$/i;
 
-export interface UnpackedFiles {
+interface UnpackedFiles {
   files: InputFile[];
   hiddenDirectories: string[];
   issues: ImportIssue[];

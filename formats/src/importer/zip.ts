@@ -22,13 +22,13 @@ const CHUNK_BYTES = 64 * 1024;
 
 const DAMAGED_MESSAGE = "The archive is damaged or incomplete";
 
-export interface ZipDirectory {
+interface ZipDirectory {
   recordCount: number;
   offset: number;
   byteCount: number;
 }
 
-export interface ZipRecord {
+interface ZipRecord {
   name: string;
   isEncrypted: boolean;
   method: number;

@@ -1,4 +1,4 @@
-export type { ReadOptions, ResolvedPage, WriteOptions } from "../content/options";
+export type { WriteOptions } from "../content/options";
 export { parseDelimitedText } from "./reader/delimited-text";
 export type { MarkdownDialect } from "./reader/dialect-plugin";
 export { parseGeneratedMarkdown } from "./reader/parse-generated-markdown";

@@ -7,7 +7,7 @@ const SHAPE_LINE_HEIGHT = 22;
 const SHAPE_PADDING = 14;
 
 /** A box's drawn size and its text, relative to its position. */
-export interface BoxLayout extends Size {
+interface BoxLayout extends Size {
   lines: string[];
   fontSize: number;
   lineHeight: number;

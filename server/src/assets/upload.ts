@@ -12,7 +12,7 @@ import { createDisplayCopy } from "./display-copy";
 import { deleteSpoolFiles, getFileKey, getSpoolPath } from "./file-keys";
 import type { FileStore } from "./file-store";
 
-export interface Upload extends AssetAddress {
+interface Upload extends AssetAddress {
   kind: AssetKind;
   request: Request;
 }

@@ -11,7 +11,7 @@ import { copyFiles, type FileCounts } from "./copy-files";
 import { copyTables, listTables } from "./copy-tables";
 import { beginEpoch } from "./epoch";
 
-export interface Storage {
+interface Storage {
   database: Database;
   fileStore: FileStore;
 }

@@ -5,7 +5,7 @@ import type { Queries, Tables } from "../database/tables";
 
 export type DocumentRow = Tables["documents"];
 export type DocumentWithRole = DocumentRow & { role: Role | null };
-export type TreeNode = Pick<DocumentRow, "id" | "parentId" | "depth" | "deletedAt">;
+type TreeNode = Pick<DocumentRow, "id" | "parentId" | "depth" | "deletedAt">;
 
 const NODE_COLUMNS = [
   "documents.id",

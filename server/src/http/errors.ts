@@ -23,7 +23,7 @@ export const ERROR_STATUSES = {
   not_configured: 501,
   unavailable: 503,
 } as const satisfies Record<RefusalCode | RetryCode, number> & Record<string, ContentfulStatusCode>;
-export type ErrorCode = keyof typeof ERROR_STATUSES;
+type ErrorCode = keyof typeof ERROR_STATUSES;
 
 /** An expected failure. Its message is sent to the caller. */
 export class RequestError extends Error {

@@ -13,7 +13,7 @@ const EXCERPT_LENGTH = 200;
 
 type NotificationRow = Tables["notifications"];
 
-export type NewNotification = Pick<NotificationRow, "kind" | "documentId" | "actorId" | "text"> &
+type NewNotification = Pick<NotificationRow, "kind" | "documentId" | "actorId" | "text"> &
   Partial<Pick<NotificationRow, "blockId" | "threadId" | "commentId">>;
 
 function createExcerpt(text: string): string {

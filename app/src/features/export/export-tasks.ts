@@ -15,10 +15,7 @@ export interface ExportJob {
   showNotice(message: string): void;
 }
 
-export interface DocumentSettings extends Pick<
-  DocumentExportRequest,
-  "documentId" | "includesSubPages"
-> {
+interface DocumentSettings extends Pick<DocumentExportRequest, "documentId" | "includesSubPages"> {
   paperSize: PaperSize;
 }
 

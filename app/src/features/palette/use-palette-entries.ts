@@ -14,7 +14,7 @@ const MAX_RECENT_COUNT = 4;
 export type PaletteEntry =
   Omit<Action, "group"> | { id: string; result: SearchResult; run(): void };
 
-export interface PaletteSection {
+interface PaletteSection {
   title: string;
   entries: PaletteEntry[];
 }

@@ -9,7 +9,7 @@ import { formatCount } from "../../ui/format-count";
 import { Text } from "../../ui/text";
 import { createStyles } from "../../ui/theme";
 
-export const LIMIT_LABELS: Record<PlanLimitName, string> = {
+const LIMIT_LABELS: Record<PlanLimitName, string> = {
   blocks: "Blocks",
   aiRequestsPerMonth: "AI requests a month",
   uploadBytes: "Upload size",

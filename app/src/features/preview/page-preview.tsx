@@ -52,7 +52,7 @@ async function renderPreview(
   });
 }
 
-export interface PagePreviewProps {
+interface PagePreviewProps {
   /** The document or template that the content's images belong to. */
   sourceId: string;
   readContent: (client: Client) => Promise<DocumentContent>;

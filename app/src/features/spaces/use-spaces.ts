@@ -7,7 +7,7 @@ import { useWorkspace } from "../workspace/workspace-store";
 
 const INITIAL_PERSONAL_NAME = "Personal";
 
-export interface Space extends SpaceItem {
+interface Space extends SpaceItem {
   /** Its name, or "Maya’s space" for a personal space that has not been renamed. */
   label: string;
 }

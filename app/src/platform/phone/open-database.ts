@@ -5,7 +5,7 @@ import QuickLRU from "quick-lru";
 
 const STATEMENT_CACHE_SIZE = 100;
 
-export interface PhoneDatabase extends SqliteAdapter {
+interface PhoneDatabase extends SqliteAdapter {
   /** Closes the file after the batches that are already queued. */
   close(): Promise<void>;
 }

@@ -10,7 +10,7 @@ import { toBoardPoint, type Camera } from "./camera";
 export type ToolName = BoxKind | "select" | "hand" | "arrow" | "pen" | "eraser";
 
 /** What one person sees and has chosen. None of it is stored. */
-export interface CanvasState {
+interface CanvasState {
   tool: ToolName;
   /** For new elements. Sticky notes keep a colour of their own. */
   inkColor: ElementColor;

@@ -35,7 +35,7 @@ export function isItemAt(item: SceneItem, point: Point, tolerance: number): bool
   return !segments || segments.some((segment) => getSegmentDistance(segment, point) <= tolerance);
 }
 
-export function isTranslucent({ element }: SceneItem): boolean {
+function isTranslucent({ element }: SceneItem): boolean {
   return element.kind === "rectangle" || element.kind === "ellipse";
 }
 

@@ -16,7 +16,7 @@ const PRIMARY_BUTTON = 0;
 const TOOLS_BY_BUTTON: Partial<Record<number, ToolName>> = { 1: "hand", 5: "eraser" };
 
 /** `x` and `y` are relative to the screen, which the canvas fills. */
-export type CanvasPointerEvent = Pick<
+type CanvasPointerEvent = Pick<
   PointerEvent,
   "pointerId" | "pointerType" | "button" | "x" | "y" | "pressure" | "shiftKey" | "timeStamp"
 >;

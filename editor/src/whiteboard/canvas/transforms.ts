@@ -4,7 +4,7 @@ import type { Point, WhiteboardElement } from "@sheaf/core/whiteboard";
 import { measureElement } from "@sheaf/formats/whiteboard";
 import { addPoints } from "./camera";
 
-export type ElementChanges = Map<string, ElementProperties>;
+type ElementChanges = Map<string, ElementProperties>;
 
 /** An end stays attached only if its box is in the group too. */
 function mapArrow(

@@ -13,7 +13,7 @@ import { createDraftGesture, type Gesture, type PointerInput } from "./gesture";
 /** Between the selected elements and their frame, in screen pixels. */
 export const SELECTION_MARGIN = 5;
 
-export interface Handle {
+interface Handle {
   point: Point;
   startDrag(press: PointerInput): Gesture;
 }

@@ -10,7 +10,7 @@ import { formatShortcut, runShortcut, runSurfaceKey } from "../canvas/keys";
 import { PointerRouter } from "../canvas/pointer-router";
 import { stopTextEditing } from "../canvas/text-editing";
 
-export interface ListenerOptions {
+interface ListenerOptions {
   canvas: Canvas;
   controls: HTMLElement;
   surface: HTMLElement;

@@ -7,7 +7,7 @@ import { getParentElement, parseStyle } from "./elements";
 
 const ALIGNMENTS: readonly ColumnAlignment[] = ["left", "center", "right"];
 
-export interface Cell {
+interface Cell {
   element: Element;
   blocks: Block[];
 }

@@ -10,7 +10,7 @@ import { renderCodeFrame, renderTableFrame } from "./page-frames";
 import { renderPageLink } from "./page-links";
 import { renderWhiteboardFrame } from "./whiteboard";
 
-export interface BlockOptions extends InlineOptions {
+interface BlockOptions extends InlineOptions {
   /** By the `language` prop of a code block. */
   highlighters: ReadonlyMap<string, Highlighter>;
   foldToggles?: boolean;

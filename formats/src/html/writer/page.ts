@@ -16,7 +16,7 @@ import { renderCover } from "./media";
 import { renderBlockNodes } from "./page-blocks";
 import { renderIcon, renderMention } from "./page-links";
 
-export interface PageHtmlOptions extends WriteOptions {
+interface PageHtmlOptions extends WriteOptions {
   /** By default, the viewer's system setting. */
   theme?: ThemeName;
   /** By default, chosen by the viewport's width. */

@@ -20,7 +20,7 @@ export interface EnmlTask {
   isDone: boolean;
 }
 
-export interface EnmlNote {
+interface EnmlNote {
   enml: string;
   /** By the MD5 hash of their content. */
   resources: ReadonlyMap<string, EnmlResource>;

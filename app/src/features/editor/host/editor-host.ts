@@ -25,7 +25,7 @@ export interface EditorState {
 }
 
 /** Keeps each document's scroll position and caret. */
-export interface ViewStateStore {
+interface ViewStateStore {
   getViewState(documentId: string): unknown;
   setViewState(documentId: string, viewState: string): void;
 }
@@ -35,7 +35,7 @@ type WithoutSessionId<Message> = Message extends { sessionId: string }
   : never;
 
 /** A message about the open document. The host adds its `sessionId`. */
-export type DocumentMessage = WithoutSessionId<HostMessage>;
+type DocumentMessage = WithoutSessionId<HostMessage>;
 
 /** The app's side of one editor, on every platform. It outlives documents and WebViews. */
 export class EditorHost {
