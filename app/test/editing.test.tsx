@@ -1,20 +1,11 @@
-import { createPage } from "@sheaf/test/support/pages";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { EditorHost } from "../src/features/editor/host/editor-host";
 import "../src/features/outline/outline-list";
 import { moveSection } from "../src/features/outline/sections";
-import { createPhone, launchApp, pressControl } from "./support/launch-app";
+import { pressControl } from "./support/launch-app";
+import { openEditor } from "./support/open-editor";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(), StringFormat: { HTML: "html" } }));
-
-const BOLD_ACTION = {
-  id: "bold",
-  label: "Bold",
-  group: "Format",
-  surfaces: ["bubble"],
-  iconSvg: "<svg></svg>",
-};
 
 /** Each leading "." is one indent, and each "#" one heading level. */
 function parseRows(source) {
@@ -28,34 +19,6 @@ function parseRows(source) {
       text: id,
     };
   });
-}
-
-/** Opens a page, and plays the part of the editor in its WebView. */
-async function openEditor() {
-  const { client } = await createPhone();
-  await createPage(client, "Trips");
-  const attachEditor = jest.spyOn(EditorHost.prototype, "attachEditor");
-  await launchApp();
-  await pressControl("treeitem", "Trips");
-  await screen.findByRole("button", { name: "More actions" });
-
-  const host = attachEditor.mock.contexts.at(-1);
-  const commands = [];
-  let sessionId;
-  await act(
-    () =>
-      new Promise((resolve) => {
-        host.attachEditor((message) => {
-          if (message.type === "command") commands.push(message.command);
-          if (message.type === "open") resolve((sessionId = message.sessionId));
-        });
-        host.receiveMessage({ type: "ready" });
-      }),
-  );
-  const sendMessage = (message) => act(async () => host.receiveMessage({ ...message, sessionId }));
-  await sendMessage({ type: "opened" });
-  await sendMessage({ type: "actions", actions: [BOLD_ACTION] });
-  return { commands, sendMessage };
 }
 
 function createStatusMessage(changes) {
