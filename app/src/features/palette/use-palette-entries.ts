@@ -44,7 +44,7 @@ export function usePaletteEntries(query: string): PaletteContent {
   );
 
   const recentResults = (recent.data ?? []).map((page) => ({
-    document: { ...page, path: [], isInTrash: false },
+    document: { ...page, path: [], isInTrash: false, isSharedRoot: false },
     title: [],
     snippet: [],
     blockId: null,
