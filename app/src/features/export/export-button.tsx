@@ -4,7 +4,7 @@ import Printer from "lucide-react-native/icons/printer";
 import type { ReactNode } from "react";
 import { useOverlay } from "../../ui/overlay";
 import { useRegisterActions } from "../actions/action-registry";
-import { useDocument } from "../documents/use-document";
+import { useClient } from "../session/client-context";
 import { ToolbarButton } from "../toolbar/toolbar-button";
 import { ExportChoices } from "./export-choices";
 import { ExportJobDialog } from "./export-job-dialog";
@@ -14,16 +14,16 @@ import { usePaperSize } from "./use-paper-size";
 
 export function ExportButton({ documentId }: { documentId: string }): ReactNode {
   const showOverlay = useOverlay();
-  const document = useDocument(documentId);
+  const client = useClient();
   const [paperSize] = usePaperSize();
-  const subtitle = getDisplayTitle(document?.title ?? "");
 
-  function openSheet(): Promise<void> {
+  async function openSheet(): Promise<void> {
     cachePdfEngine();
+    const document = await client.documents.get(documentId);
     return showOverlay((close) => (
       <ExportJobDialog
         title="Export"
-        subtitle={subtitle}
+        subtitle={getDisplayTitle(document?.title ?? "")}
         renderChoices={(startTask) => (
           <ExportChoices
             documentId={documentId}
@@ -41,7 +41,7 @@ export function ExportButton({ documentId }: { documentId: string }): ReactNode 
     return showOverlay((close) => (
       <ExportJobDialog
         title="Print"
-        subtitle={subtitle}
+
         initialTask={task}
         onClose={() => close()}
       />

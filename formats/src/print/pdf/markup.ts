@@ -1,12 +1,14 @@
 import { COLORS } from "@sheaf/core/tokens";
-import { type ChildNode, Element, isTag } from "domhandler";
+import { type ChildNode, Element, isTag, Text } from "domhandler";
 import { DomUtils, parseDocument } from "htmlparser2";
+import { NO_BREAK_SPACE } from "../../content/runs";
 import { getParentElement, hasClass } from "../../html/reader/elements";
 import { PRINT_CONTENT_WIDTH, PRINT_IMAGE_HEIGHT } from "..";
 
 const INDENT_WIDTH = 28;
 const MAX_INDENT_WIDTH = PRINT_CONTENT_WIDTH / 2;
 const COVER_HEIGHT = 156;
+const MARK_TAG = /^(a|code|em|mark|s|strong|u)$/;
 const RIGHT_TO_LEFT_START = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 const { control, onAccent } = COLORS.light;
@@ -70,11 +72,20 @@ function fitImage({ attribs }: Element): void {
   attribs.style = `width:${Math.round(width * scale)}px;height:${Math.round(height * scale)}px`;
 }
 
+function endsBlock(element: Element): boolean {
+  const parent = getParentElement(element);
+  if (element.next || !parent) return false;
+  return MARK_TAG.test(parent.name) ? endsBlock(parent) : true;
+}
+
 function adaptElement(element: Element): void {
   const { name, attribs } = element;
   if (attribs.dir === "auto") {
     attribs.dir = RIGHT_TO_LEFT_START.test(DomUtils.textContent(element)) ? "rtl" : "ltr";
   }
+  // A final <br> only keeps an empty line open, but the engine starts another line after it.
+  if (name === "br" && endsBlock(element))
+    DomUtils.replaceElement(element, new Text(NO_BREAK_SPACE));
   if (name === "img" && attribs.width && attribs.height) fitImage(element);
   if (name === "svg" && hasClass(getParentElement(element) ?? element, "page-cover")) {
     Object.assign(attribs, {
@@ -89,6 +100,9 @@ function adaptElement(element: Element): void {
 /** Replaces `dir="auto"`, markers drawn in CSS and relative sizes, which the engine lacks. */
 export function adaptMarkup(html: string): string {
   const nodes = parseNodes(html);
-  DomUtils.findAll(() => true, nodes).forEach(adaptElement);
+  // Children go first, since adapting a block moves them.
+  DomUtils.findAll(() => true, nodes)
+    .reverse()
+    .forEach(adaptElement);
   return DomUtils.getOuterHTML(nodes, { encodeEntities: "utf8" });
 }

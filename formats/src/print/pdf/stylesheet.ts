@@ -21,6 +21,7 @@ export const PDF_STYLESHEET = `${removeGeneratedContent(expandFontShorthands(PRI
 .block a { text-decoration: underline; }
 .block .code pre > code { font-size: inherit; line-height: inherit; }
 .block[data-header] thead + tbody > tr:first-child > * { font-size: inherit; font-weight: 400; }
+.block tr > td + td, .block tr > th + th { border-left: 1px solid var(--line); }
 .block figcaption { text-align: center; }
 .page .block[data-marker] { display: flex; padding-inline-start: 0; }
 .marker { flex: none; min-width: var(--marker-width); color: var(--page-accent); white-space: pre; }
