@@ -82,7 +82,8 @@ test("acceptance 6: an invited newcomer follows the mail's link, and the owner s
   await getButton(guest, "Accept invitation").click();
   await appendToLine(guest, "Book the flat", " today");
 
-  await expect(getBody(page)).toHaveText("Book the flat today");
+  // Shorter than the 15 s polling interval, so the socket has to deliver it.
+  await expect(getBody(page)).toHaveText("Book the flat today", { timeout: 10_000 });
   await expect(getButton(page, "Go to Rita")).toBeVisible();
   await expect(page.locator(".presence-caret")).toHaveText("Rita");
 });
