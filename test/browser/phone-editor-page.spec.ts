@@ -100,9 +100,13 @@ test("the exported editor page carries its fonts @phone-only", async ({ page }) 
 });
 
 test("the exported editor page cancels a navigation @phone-only", async ({ page }) => {
-  const errorName = await page.evaluate(() =>
-    window.navigation.navigate("other.html").finished.catch((error) => error.name),
+  const isCancelled = await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        window.navigation.addEventListener("navigate", (event) => resolve(event.defaultPrevented));
+        window.location.href = "other.html";
+      }),
   );
 
-  expect(errorName).toBe("AbortError");
+  expect(isCancelled).toBe(true);
 });
