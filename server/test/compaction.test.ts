@@ -1,6 +1,5 @@
 import { createNestedUpdates } from "@sheaf/test/support/nested-updates";
 import { describe, expect, test } from "vitest";
-import * as Y from "yjs";
 import { createContentChange } from "./support/account";
 import { createTitleWriter, createUpdate, readPulledTitle, readRawText } from "./support/content";
 import { DIALECTS } from "./support/databases";
