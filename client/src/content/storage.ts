@@ -72,8 +72,16 @@ export async function readDocumentModel<Result>(
   documentId: string,
   read: (model: DocumentModel, document: DocumentRow) => Result,
 ): Promise<Result> {
-  const { document, confirmedUpdates, pendingUpdates } = await readStoredContent(db, documentId);
-  if (!document) throw new ClientError("gone", "This page is no longer available");
+  return readStoredModel(await readStoredContent(db, documentId), read);
+}
+
+/** Throws a ClientError unless the document is on the device. */
+export function readStoredModel<Result>(
+  content: StoredContent | undefined,
+  read: (model: DocumentModel, document: DocumentRow) => Result,
+): Result {
+  if (!content?.document) throw new ClientError("gone", "This page is no longer available");
+  const { document, confirmedUpdates, pendingUpdates } = content;
   if (!document.isDownloaded) {
     throw new ClientError("downloading", "This page hasn't finished downloading yet");
   }

@@ -1,6 +1,6 @@
 import type { AssetAddress, AssetVariant } from "@sheaf/core/assets";
 import { type DocumentContent, formatDocumentPath } from "@sheaf/core/blocks";
-import { findLinkedDocumentIds, readContent } from "@sheaf/core/model";
+import { findLinkedDocumentIds } from "@sheaf/core/model";
 import type {
   ExportedFile,
   ExportSource,
@@ -11,10 +11,10 @@ import type { ResolvedPage } from "@sheaf/formats/html";
 import type { Checkpoint } from "@sheaf/formats/importer";
 import { ClientError } from "../api";
 import type { AssetService } from "../assets/asset-service";
-import { readDocumentModel } from "../content/storage";
 import type { ClientContext } from "../context";
 import type { Database, Store } from "../database/store";
 import { readDocumentsWithPaths } from "../documents/queries";
+import { createContentReader } from "./content-reader";
 import { listAllPages, listDocumentPages } from "./export-pages";
 import { JobRunner } from "./jobs";
 
@@ -112,11 +112,15 @@ export class ExportService {
       // Waits for the edits that are still being stored.
       await this.#store.write(() => {});
       const missingAssetIds = new Set<string>();
+      const pages = await (documentId
+        ? listDocumentPages(db, documentId, includesSubPages)
+        : listAllPages(db));
       const source: ExportSource = {
-        pages: await (documentId
-          ? listDocumentPages(db, documentId, includesSubPages)
-          : listAllPages(db)),
-        readContent: (pageId) => readDocumentModel(db, pageId, readContent),
+        pages,
+        readContent: createContentReader(
+          db,
+          pages.map(({ id }) => id),
+        ),
         findLinkedPages: (content) => findLinkedPages(db, content, serverUrl),
         readAsset: async (address, variant) => {
           const bytes = await this.#readAsset(address, variant);

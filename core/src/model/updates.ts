@@ -13,7 +13,8 @@ export interface ModelOptions {
 const MAX_CLOCK = 2 ** 31;
 
 function applyBatches(batches: (readonly Uint8Array[])[]): Y.Doc {
-  const doc = new Y.Doc();
+  // Nothing reads `guid`, and generating one takes a third of the time to open a short document.
+  const doc = new Y.Doc({ guid: "document" });
   for (const batch of batches) applyAndPrune(doc, batch);
   return doc;
 }

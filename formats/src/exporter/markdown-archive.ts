@@ -6,6 +6,8 @@ import type { ExportSource } from "./types";
 /** What a zip holds without the Zip64 extension, which fflate doesn't write. */
 const MAX_ZIP_FILES = 0xffff;
 const MAX_ZIP_BYTES = 4_000_000_000;
+/** By default, a stream allocates a 2 MB hash table for each file. This makes it 64 KB. */
+const DEFLATE_OPTIONS = { mem: 3 } as const;
 
 export interface ExportedFile {
   name: string;
@@ -37,7 +39,7 @@ export async function createMarkdownExport(
       throw new Error("One export holds at most 65,535 files or 4 GB. Export pages one at a time");
     }
     // Images and most attachments are compressed already.
-    const entry = isText ? new ZipDeflate(path) : new ZipPassThrough(path);
+    const entry = isText ? new ZipDeflate(path, DEFLATE_OPTIONS) : new ZipPassThrough(path);
     zip.add(entry);
     entry.push(bytes, true);
   }
