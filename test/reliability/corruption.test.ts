@@ -43,7 +43,10 @@ function createCorruptedUpdate(state, random) {
 }
 
 async function startWithDevices() {
-  const { server, addDevice } = await startCluster({ timings: { compactionDelayMs: 100 } });
+  const { server, addDevice } = await startCluster({
+    settings: { publicUrl: "https://notes.example.com", defaultPlan: "pro" },
+    timings: { compactionDelayMs: 100 },
+  });
   const [device, otherDevice] = [await addDevice("maya"), await addDevice("maya")];
   return {
     async openNewPage() {

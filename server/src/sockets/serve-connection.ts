@@ -59,6 +59,8 @@ export function serveConnection(
   }
 
   async function joinChannel(sessionId: string): Promise<Subscriber | null> {
+    // The server may have stopped, and closed its database, while the token was being verified.
+    if (!connection.isOpen) return null;
     const session = await findSession(services, sessionId);
     if (!session || !connection.isOpen) return null;
     const release = socketQuota.acquire(session.user.id);
