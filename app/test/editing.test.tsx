@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { Platform } from "react-native";
 import "../src/features/outline/outline-list";
 import { moveSection } from "../src/features/outline/sections";
 import { pressControl } from "./support/launch-app";
@@ -33,6 +34,15 @@ test("the keyboard bar follows the editor's selection", async () => {
 
   await sendMessage(createStatusMessage({ focus: null }));
   expect(screen.queryByRole("button", { name: "Bold" })).toBeNull();
+});
+
+test("a sheet blurs the editor on iOS, where it has no window of its own", async () => {
+  const { commands, sendMessage } = await openEditor();
+  await sendMessage(createStatusMessage());
+
+  await pressControl("button", "More actions");
+
+  expect(commands.some(({ name }) => name === "blur")).toBe(Platform.OS === "ios");
 });
 
 test("a keyboard bar button runs its editor action", async () => {
