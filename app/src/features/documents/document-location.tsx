@@ -20,7 +20,7 @@ import { createStyles, useTheme } from "../../ui/theme";
 import { Touchable, type TouchableProps } from "../../ui/touchable";
 import { defineActions, DOCUMENT_GROUP, useRegisterActions } from "../actions/action-registry";
 import { useSpaces } from "../spaces/use-spaces";
-import { NotSyncedChip } from "../sync/not-synced-chip";
+import { NotSyncedButton } from "../sync/not-synced-button";
 import { SyncIndicator } from "../sync/sync-indicator";
 import { useIsNotSynced } from "../sync/sync-status";
 import { useWorkspace } from "../workspace/workspace-store";
@@ -65,7 +65,7 @@ export function DocumentLocation({ documentId, breadcrumbs }: DocumentLocationPr
           {breadcrumbs ?? (document && <Breadcrumbs document={document} />)}
         </>
       )}
-      {isNotSynced && <NotSyncedChip />}
+      {isNotSynced && <NotSyncedButton documentId={documentId} />}
       <View style={styles.spacer} />
       {isPhone && !isNotSynced && <SyncIndicator />}
     </View>

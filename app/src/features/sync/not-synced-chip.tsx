@@ -1,20 +1,7 @@
 import type { ReactNode } from "react";
 import { Chip } from "../../ui/chip";
-import { createStyles } from "../../ui/theme";
-import { Touchable } from "../../ui/touchable";
-import { useSyncDialog } from "./sync-dialog";
+import { useIsNotSynced } from "./sync-status";
 
-/** Opens the sync dialog, which says why. */
-export function NotSyncedChip(): ReactNode {
-  const styles = useStyles();
-  const openSyncDialog = useSyncDialog();
-  return (
-    <Touchable feedback="opacity" onPress={openSyncDialog} style={styles.target}>
-      <Chip tone="danger" label="Not synced" />
-    </Touchable>
-  );
+export function NotSyncedChip({ documentId }: { documentId: string }): ReactNode {
+  return useIsNotSynced(documentId) && <Chip tone="danger" label="Not synced" />;
 }
-
-const useStyles = createStyles(({ sizes }) => ({
-  target: { justifyContent: "center", minHeight: sizes.iconTarget },
-}));
