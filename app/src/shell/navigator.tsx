@@ -25,10 +25,6 @@ function createInitialState(documentId: string | null) {
   return documentId ? { routes: [{ name: "Document", params: { documentId } }] } : undefined;
 }
 
-function formatWindowTitle(options?: { title?: string }): string {
-  return options?.title ? `${options.title} · Sheaf` : "Sheaf";
-}
-
 /** One navigator serves both layouts, so resizing the window remounts no screen. */
 export function Navigator({ initialDocumentId }: { initialDocumentId: string | null }): ReactNode {
   const { colors, isPhone } = useTheme();
@@ -45,7 +41,7 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
         linking={linking}
         onReady={Platform.OS === "web" ? preloadDocumentScreen : undefined}
         initialState={createInitialState(initialDocumentId)}
-        documentTitle={{ formatter: formatWindowTitle }}
+        documentTitle={{ enabled: false }}
       >
         <Tab.Navigator
           backBehavior="fullHistory"
@@ -57,13 +53,8 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
           layout={({ state, children }) => <ShellLayout state={state}>{children}</ShellLayout>}
           screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         >
-          {DESTINATIONS.map(({ name, label }) => (
-            <Tab.Screen
-              key={name}
-              name={name}
-              component={SCREENS[name]}
-              options={{ title: label }}
-            />
+          {DESTINATIONS.map(({ name }) => (
+            <Tab.Screen key={name} name={name} component={SCREENS[name]} />
           ))}
           <Tab.Screen
             name="Document"

@@ -1,5 +1,4 @@
-import { useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
-import { getDisplayTitle } from "@sheaf/core/blocks";
+import { useRoute, type RouteProp } from "@react-navigation/native";
 import { useEffect, useState, type ComponentType, type ReactNode } from "react";
 import { useRegisterActions } from "../features/actions/action-registry";
 import { DailyScreen } from "../features/daily/daily-screen";
@@ -67,16 +66,12 @@ function useIsFirstVisit(documentId: string | null): boolean {
   return !leftIds.has(documentId);
 }
 
-/** Offers the document's actions, names the window after it, and reveals it in the tree. */
+/** Offers the document's actions, and reveals it in the tree. */
 function DocumentEffects({ documentId }: { documentId: string }): ReactNode {
-  const navigation = useNavigation();
   const workspace = useWorkspace();
   const document = useDocument(documentId);
   const getDocumentActions = useDocumentActions();
   useRegisterActions(document ? getDocumentActions(document) : []);
-
-  const title = document ? getDisplayTitle(document.title) : undefined;
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const path = document?.path;
   useEffect(() => workspace.expandPages(path?.map(({ id }) => id) ?? []), [workspace, path]);

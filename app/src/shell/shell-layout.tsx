@@ -23,6 +23,7 @@ import { CurrentRouteContext, useCurrentRoute } from "./navigation";
 import { getVisitedRoute, type NavigationState } from "./routing";
 import { Sidebar } from "./sidebar";
 import { useGlobalActions } from "./use-global-actions";
+import { WindowTitle } from "./window-title";
 
 /** The frame around the screens. On the desktop it adds the sidebar and the tabs bar. */
 export function ShellLayout(props: { state: NavigationState; children: ReactNode }): ReactNode {
@@ -68,6 +69,7 @@ export function ShellLayout(props: { state: NavigationState; children: ReactNode
           </View>
         </FullScreenProvider>
         <ShellEffects />
+        <WindowTitle />
         <SyncNotices />
         <LimitNotices />
       </OverlayProvider>

@@ -16,6 +16,12 @@ import { useEditor, useEditorMessage, useEditorState } from "./editor-context";
 import { EditorPlaceholder } from "./editor-placeholder";
 import { EditorSurface } from "./host/editor-surface";
 
+/** A component of its own, so that the results of its queries don't render the pane again. */
+function PageToolEffects(): null {
+  usePageTools();
+  return null;
+}
+
 /** The editor of the surrounding EditorContext, or the reason why it shows no document. */
 export function EditorPane(): ReactNode {
   const host = useEditor();
@@ -23,7 +29,6 @@ export function EditorPane(): ReactNode {
   const { openDocument } = useAppNavigation();
   const styles = useStyles();
 
-  usePageTools();
   useWhiteboardScreen();
   useEditorMessage("openDocument", ({ target, isNew }) =>
     openDocument(target.documentId, {
@@ -36,6 +41,7 @@ export function EditorPane(): ReactNode {
 
   return (
     <KeyboardArea>
+      <PageToolEffects />
       <EditingEffects />
       <AssetEffects />
       <ErrorBoundary>

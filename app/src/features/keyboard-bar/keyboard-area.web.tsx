@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardBar } from "./keyboard-bar";
 
@@ -18,7 +18,9 @@ function getCoveredHeight(): number {
 
 /** Ends above the virtual keyboard. On a touch screen, the keyboard bar is its last row. */
 export function KeyboardArea({ children }: { children: ReactNode }): ReactNode {
-  const coveredHeight = useSyncExternalStore(subscribeToViewport, getCoveredHeight);
+  // Measured only when the viewport changes, because measuring forces a layout.
+  const [coveredHeight, setCoveredHeight] = useState(getCoveredHeight);
+  useEffect(() => subscribeToViewport(() => setCoveredHeight(getCoveredHeight())), []);
   return (
     <View style={{ flex: 1, paddingBottom: coveredHeight }}>
       {children}

@@ -1,6 +1,6 @@
 import type { SyncState } from "@sheaf/client";
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
-import { useEffect, useState, type ReactNode } from "react";
+import { memo, useEffect, useState, type ReactNode } from "react";
 import { Icon } from "../../ui/icon";
 import { IconButton } from "../../ui/icon-button";
 import { RelativeTime } from "../../ui/relative-time";
@@ -24,22 +24,37 @@ function useDrawnState(state: SyncState): SyncState {
   return state === "syncing" ? settledState : state;
 }
 
+const StatusText = memo(function StatusText({
+  state,
+  syncedAt,
+}: {
+  state: SyncState;
+  syncedAt: number | null;
+}) {
+  const { label, icon, color } = STATE_DESCRIPTIONS[state];
+  return (
+    <>
+      <Icon icon={icon} color={color} />
+      <Text variant="caption" color={color === "danger" ? color : "ink3"} numberOfLines={1}>
+        {label}{" "}
+        {state === "synced" && syncedAt !== null && <RelativeTime isInline time={syncedAt} />}
+      </Text>
+    </>
+  );
+});
+
 export function SyncIndicator({ hasText }: { hasText?: boolean }): ReactNode {
   const styles = useStyles();
   const openSyncDialog = useSyncDialog();
   const { state, syncedAt } = useSyncStatus();
   const drawnState = useDrawnState(state);
-  const { label, icon, color } = STATE_DESCRIPTIONS[drawnState];
+  const { icon, color } = STATE_DESCRIPTIONS[drawnState];
   const name = `Sync status: ${STATE_DESCRIPTIONS[state].label}`;
   if (!hasText)
     return <IconButton icon={icon} color={color} label={name} onPress={openSyncDialog} />;
   return (
     <Touchable aria-label={name} onPress={openSyncDialog} style={styles.row}>
-      <Icon icon={icon} color={color} />
-      <Text variant="caption" color={color === "danger" ? color : "ink3"} numberOfLines={1}>
-        {label}{" "}
-        {drawnState === "synced" && syncedAt !== null && <RelativeTime isInline time={syncedAt} />}
-      </Text>
+      <StatusText state={drawnState} syncedAt={syncedAt} />
     </Touchable>
   );
 }

@@ -1,0 +1,4 @@
+/** A phone has no window title. */
+export function WindowTitle(): null {
+  return null;
+}
