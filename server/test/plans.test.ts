@@ -6,7 +6,7 @@ import { describe, expect, test } from "vitest";
 import { createSmtpSender, parseProviderSettings } from "../src";
 import { DIALECTS } from "./support/databases";
 import { startServer, startWithPage } from "./support/server";
-import { startSmtpServer } from "./support/smtp";
+import { startSmtpServer } from "@sheaf/test/support/smtp";
 
 const publicUrl = "https://notes.example.com";
 

@@ -5,7 +5,7 @@ import { createPage, readBlockTexts } from "../support/pages";
 import { createTask, findFirstTask, listSections, readTaskList, TODAY } from "../support/tasks";
 
 let client, database;
-beforeEach(async () => void ({ client, database } = await createOfflineClient()));
+beforeEach(async () => void ({ client, database } = await createOfflineClient({ plan: "pro" })));
 afterEach(() => client.close());
 
 const captureTask = (date, text) =>

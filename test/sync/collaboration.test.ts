@@ -9,7 +9,8 @@ import { waitUntilPasses } from "../support/wait";
 
 /** "Trips", with the sub-page "Lisbon", is shared with Theo. */
 async function startSharedPage(role = "editor") {
-  const { addDevice } = await startCluster();
+  const settings = { publicUrl: "https://notes.example.com", defaultPlan: "pro" };
+  const { addDevice } = await startCluster({ settings });
   const [owner, member] = [await addDevice("maya"), await addDevice("theo")];
   const pageId = await createPage(owner.client, "Trips", { blocks: ["Pack"] });
   const childId = await createPage(owner.client, "Lisbon", { parentId: pageId, blocks: ["Tram"] });

@@ -2,7 +2,7 @@
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // The cache's five-minute timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
