@@ -58,5 +58,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // Each file loads the whole app. This also keeps Jest from running them all in its own process.
+  workerIdleMemoryLimit: "1500MB",
 };

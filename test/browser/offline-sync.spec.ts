@@ -138,6 +138,7 @@ test("a pasted 200 KB document is edited in the middle, reloads offline and reac
 }) => {
   const markdown = generateMarkdown(450);
   expect(markdown.length).toBeGreaterThan(200_000);
+  await account.subscribe();
   const id = await account.createDocument("Handbook");
   await openDocument(page, id);
   await waitUntilCached(page);

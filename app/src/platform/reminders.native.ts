@@ -77,7 +77,7 @@ export function useScheduledReminders(
       .run(async () => (isSuperseded ? undefined : replaceSchedule(reminders, prompt.current)))
       .catch(showErrorToast);
     return () => void (isSuperseded = true);
-  }, [reminders]);
+  }, [reminders, mutex]);
 
   const response = Notifications.useLastNotificationResponse();
   const openTarget = useStableCallback(handlers.onOpen);
