@@ -198,3 +198,23 @@ test("an upload resumes after one dropped request, although the socket stayed op
     .poll(() => device.query("select upload_state from assets"))
     .toEqual([{ upload_state: "uploaded" }]);
 });
+
+test("an unsent file is recovered if the deletion of its block was not sent either", async () => {
+  const { addDevice, phone, documentId } = await startWithPage();
+  const friend = await addDevice("jonas");
+  const memberId = await sharePage(phone, friend, documentId, "editor");
+  friend.interruptsFiles = () => true;
+  const editor = await friend.openEditor(documentId);
+  const { assetId } = await insertAsset(editor);
+  await expect.poll(() => friend.query("select id from pending_changes")).toEqual([]);
+
+  await friend.setOnline(false);
+  const blockId = editor.model.getBlockIds().find((id) => editor.model.readBlock(id).props.assetId);
+  await editor.edit((model) => model.deleteBlock(blockId));
+  await phone.client.sharing.removeMember(memberId);
+  friend.interruptsFiles = () => false;
+  await friend.setOnline(true);
+  await syncDevices(friend);
+  const recoveredId = friend.notices.find(({ kind }) => kind === "recovered").documentId;
+  expect(await readOriginal(friend, { documentId: recoveredId, assetId })).toEqual(PNG_BYTES);
+});

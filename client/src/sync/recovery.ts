@@ -60,6 +60,12 @@ async function readUnsentContent(
     (block) =>
       !confirmedBlocks.has(JSON.stringify(block)) || unsentAssetIds.has(block.props.assetId),
   );
+  // An unsent deletion is discarded, so the page keeps a block whose file only this device has.
+  const recoveredAssetIds = new Set(blocks.map(({ props }) => props.assetId));
+  for (const block of confirmed.blocks) {
+    const { assetId } = block.props;
+    if (unsentAssetIds.has(assetId) && !recoveredAssetIds.has(assetId)) blocks.push(block);
+  }
   const hasUnsentCover = unsentAssetIds.has(getCoverAssetId(current.page.cover));
   if (blocks.length === 0 && current.title === confirmed.title && !hasUnsentCover) return null;
   return { ...current, blocks };
