@@ -154,7 +154,8 @@ function assertProjectionsEqualRebuild({ devices }) {
         rows.map((row) => [row.id, row.type, row.sortKey, row.text, row.props]),
       );
       for (const row of storedRows) {
-        for (const word of findWords(row.text)) {
+        // Merged edits can leave two words without a space, which the index holds as one token.
+        for (const word of row.text.match(/\b(w\d+x)+\b/g) ?? []) {
           assert.equal(
             device.query("select 1 from block_search(?) where rowid = ?", word, BigInt(row.row_id))
               .length,
