@@ -4,8 +4,6 @@ export default defineConfig({
   test: {
     include: ["{core,formats,client,editor,server,dev}/test/**/*.test.ts", "test/**/*.test.ts"],
     globalSetup: ["server/test/support/report-databases.ts"],
-    // No module holds mutable state, and importing the server anew for each file costs minutes.
-    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000, interval: 10 } },

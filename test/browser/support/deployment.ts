@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { cp, mkdtemp, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { cp, mkdtemp, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect } from "@playwright/test";
@@ -47,9 +47,11 @@ export async function startDeployment() {
       await editFile("sw.js", (text) =>
         text.replace(/(?<="index.html",revision:")\w+/, String(newNumber)),
       );
-      const getWorkerPath = (buildNumber) =>
-        path.join(webDirectory, `workers/client-${buildNumber}.js`);
-      await rename(getWorkerPath(oldNumber), getWorkerPath(newNumber));
+      const workerDirectory = path.join(webDirectory, "workers");
+      for (const fileName of await readdir(workerDirectory)) {
+        const newFileName = fileName.replace(String(oldNumber), String(newNumber));
+        await rename(path.join(workerDirectory, fileName), path.join(workerDirectory, newFileName));
+      }
     },
     async close() {
       server.kill("SIGKILL");
