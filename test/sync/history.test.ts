@@ -72,6 +72,14 @@ test("a closing version that was missed is taken at the next launch", async () =
   expect(await readHistory(device, documentId)).toEqual(["edit: First"]);
 });
 
+test("a missed closing version includes the edits that are replayed at launch", async () => {
+  const { device, documentId, editor } = await startEditing();
+  await device.restart();
+  editor.client = device.client;
+  await editor.type(" and last");
+  expect(await readHistory(device, documentId)).toEqual(["edit: First and last"]);
+});
+
 test("what a page first held is kept before its first edit", async () => {
   const { device } = await startEditing();
   const editor = await device.openEditor(

@@ -68,6 +68,7 @@ export class ContentService {
     this.#documentIdsBySession.set(sessionId, documentId);
     this.#sync.joinRoom(documentId);
     this.#recorder.reportActivity();
+    scheduler.runInBackground(() => this.#recorder.captureUnclosed());
     // Queued as a write, so that it includes every edit that was handed in before it.
     const { document, confirmedUpdates, pendingUpdates } = await store.write((tx) =>
       readStoredContent(tx.db, documentId),

@@ -20,6 +20,7 @@ export class VersionRecorder {
   readonly #context: ClientContext;
   readonly #job: BackgroundJob;
   #hasRecentActivity = false;
+  #unclosedCapture: Promise<void> | null = null;
 
   constructor(context: ClientContext) {
     const { store, scheduler, server } = context;
@@ -33,7 +34,6 @@ export class VersionRecorder {
 
     // What the previous run left: unsent edits, documents that it never closed, and captures.
     this.#markOfflineEdits();
-    scheduler.runInBackground(() => this.#captureEdited());
     this.#job.requestAfter(IDLE_DELAY_MS);
     this.#scheduleIntervalCheck();
   }
@@ -43,12 +43,24 @@ export class VersionRecorder {
     this.#hasRecentActivity = true;
   }
 
+  /**
+   * Captures the documents that the previous run never closed, once. That waits for the first use,
+   * because a browser starts by replaying the last edits of a tab that closed.
+   */
+  captureUnclosed(): Promise<void> {
+    return (this.#unclosedCapture ??= this.#captureEdited().catch((error: unknown) => {
+      this.#unclosedCapture = null;
+      throw error;
+    }));
+  }
+
   captureClosed(documentId: string): Promise<void> {
     return this.#captureEdited(eq(documents.id, documentId));
   }
 
   /** Decodes the document's captures now. */
   async flushCaptures(documentId: string): Promise<void> {
+    await this.captureUnclosed();
     let hasMore = true;
     while (hasMore) hasMore = await this.#decodeOldest(eq(versionCaptures.documentId, documentId));
   }
@@ -83,6 +95,7 @@ export class VersionRecorder {
   }
 
   async #decodeWhenIdle(): Promise<void> {
+    await this.captureUnclosed();
     if (this.#hasRecentActivity) {
       this.#hasRecentActivity = false;
       this.#job.requestAfter(IDLE_DELAY_MS);
