@@ -145,6 +145,12 @@ export class DocumentModel {
     return this.transact(() => placeBlocks(this.store, items, afterId));
   }
 
+  /** Adds `blocks` at the end. Their ids, if they have any, must be unused and match `isOwnerId`. */
+  appendBlocksWithIds(blocks: readonly Block[]): string[] {
+    const lastId = this.store.layout.getVisibleBlocks().at(-1)?.id ?? null;
+    return this.transact(() => placeBlocks(this.store, blocks, lastId, true));
+  }
+
   deleteBlock(id: string): void {
     this.transact(() => deleteBlock(this.store, id));
   }

@@ -54,6 +54,7 @@ export function placeBlocks(
   store: RecordStore,
   items: readonly (string | Block)[],
   afterId: string | null,
+  keepsIds = false,
 ): string[] {
   storeInferredPlacements(store);
   const movedIds = new Set(items.filter((item) => typeof item === "string"));
@@ -67,15 +68,20 @@ export function placeBlocks(
 
   return items.map((item) => {
     key = store.keys.createKeyBetween(key, upperBound);
-    if (typeof item !== "string") return createBlock(store, item, key);
+    if (typeof item !== "string")
+      return createBlock(store, item, key, keepsIds ? item.id : undefined);
     store.setField(item, "at", key);
     return item;
   });
 }
 
-function createBlock(store: RecordStore, block: Block, key: string): string {
+function createBlock(
+  store: RecordStore,
+  block: Block,
+  key: string,
+  id: string = store.keys.createId(12),
+): string {
   const { type, props, runs, table, elements } = block;
-  const id = store.keys.createId(12);
   const fields: Record<string, unknown> = { type, key };
   if (runs) fields.text = createStream(runs);
   else fields.atom = type;
