@@ -46,6 +46,8 @@ export type EditorCommand =
   | { name: "blur" | "closePopup" | "closeWhiteboard" | "openFind" | "openPageStyle" | "countText" }
   /** "blank" is the body's first empty line, or else its end. */
   | { name: "focus"; target: "title" | "body" | "blank" }
+  /** Values of `KeyboardEvent.key` that were typed before the editor had the focus. */
+  | { name: "typeKeys"; keys: string[] }
   | { name: "watchOutline"; isWatched: boolean }
   | { name: "moveBlocks"; move: BlockMove }
   | { name: "setPageProps"; props: Partial<PageProps> }

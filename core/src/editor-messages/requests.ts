@@ -17,8 +17,8 @@ export interface EditorRequests extends AssetRequests, TaskRequests {
   pickMoveTarget: { params: null; result: string | null };
   /** Resolves once the blocks are stored on the device. */
   appendBlocks: { params: { documentId: string; blocks: Block[] }; result: null };
-  /** Creates a sub-page of the open document. */
-  createPage: { params: { id: string; title: string }; result: null };
+  /** Creates a sub-page of the open document. With `willOpen`, "openDocument" follows. */
+  createPage: { params: { id: string; title: string; willOpen: boolean }; result: null };
 }
 
 export type RequestName = keyof EditorRequests;

@@ -12,7 +12,7 @@ import { createLinkedPage, insertPageLink } from "./insert-links";
 import { PAGE_LINK_TRIGGER } from "./sources";
 
 async function addSubPage(context: EditorContext): Promise<void> {
-  const documentId = await createLinkedPage(context, "", insertPageLink);
+  const documentId = await createLinkedPage(context, "", insertPageLink, { willOpen: true });
   if (!documentId) return;
   context.send({ type: "openDocument", target: { documentId, blockId: null }, isNew: true });
 }

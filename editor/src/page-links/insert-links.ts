@@ -39,9 +39,10 @@ export async function createLinkedPage(
   context: EditorContext,
   title: string,
   insertLink: LinkInserter,
+  { willOpen = false } = {},
 ): Promise<string | null> {
   const id = createId();
-  const creation = context.host.sendRequest("createPage", { id, title });
+  const creation = context.host.sendRequest("createPage", { id, title, willOpen });
   context.pages.addPendingPage(id, title);
   insertLink(context, id);
   try {

@@ -5,6 +5,7 @@ import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import { runAction } from "../actions/action";
 import { runCollaborationCommand } from "../collaboration/commands";
+import { typeKeys } from "../commands/type-keys";
 import type { EditorContext } from "../context";
 import { findBlockById, listBlocks } from "../document/block-queries";
 import { countText } from "../document/word-count";
@@ -73,6 +74,8 @@ export function runHostCommand(
     case "focus":
       if (command.target === "blank") selectFirstBlank(view);
       return command.target === "title" ? context.focusTitle() : context.focusBody();
+    case "typeKeys":
+      return typeKeys(context, command.keys);
     case "closePopup":
       return context.overlays.closePopup();
     case "blur":

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useLayoutEffect, type ReactNode } from "react";
 import { ErrorState, LoadingState } from "../../ui/states";
 import { useTheme } from "../../ui/theme";
 import { useLiveQuery } from "../session/use-live-query";
+import { startKeyBuffer } from "../type-ahead/key-buffer";
 import { DesktopDaily } from "./desktop-daily";
 import { PhoneDaily } from "./phone-daily";
 import { useSelectedDay } from "./use-selected-day";
@@ -15,19 +16,27 @@ export function DailyScreen(): ReactNode {
     daily.getTemplateId(),
   );
   const {
-    data: noteId,
+    data: note,
     error,
     retry,
   } = useLiveQuery(
     [],
-    ({ daily }) => (date === today ? daily.createNote(date) : daily.prepareNote(date)),
+    async ({ daily }) => ({
+      date,
+      id: await (date === today ? daily.createNote(date) : daily.prepareNote(date)),
+    }),
     [date, today, templateId],
   );
+  // On the desktop the note takes the caret, so typing may begin before its editor exists.
+  useLayoutEffect(() => {
+    if (!isPhone && !note && !error) startKeyBuffer();
+  }, [isPhone, note, error]);
+
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (!noteId) return <LoadingState label="Opening today’s note" />;
+  if (!note) return <LoadingState label="Opening today’s note" />;
   return isPhone ? (
-    <PhoneDaily day={day} noteId={noteId} />
+    <PhoneDaily day={day} noteId={note.id} />
   ) : (
-    <DesktopDaily day={day} noteId={noteId} />
+    <DesktopDaily day={day} noteId={note.id} isSwitching={note.date !== date} />
   );
 }

@@ -11,6 +11,7 @@ import { showErrorToast, showToast } from "../../ui/toast";
 import { useClient } from "../session/client-context";
 import { useSession } from "../session/session-context";
 import { useSpaces } from "../spaces/use-spaces";
+import { bufferKeysDuring } from "../type-ahead/type-ahead";
 import { useWorkspace } from "../workspace/workspace-store";
 
 type Page = Pick<DocumentItem, "id" | "title"> & Partial<Pick<DocumentItem, "kind">>;
@@ -47,7 +48,9 @@ export function useDocumentCommands(): DocumentCommands {
     async createDocument({ parentId, title } = {}) {
       const id = createId();
       const content = title ? { title } : undefined;
-      await client.documents.create({ id, parentId, spaceId: currentSpace.id, content });
+      await bufferKeysDuring(
+        client.documents.create({ id, parentId, spaceId: currentSpace.id, content }),
+      );
       if (parentId) workspace.expandPages([parentId]);
       navigation.openDocument(id, { focusTarget: "title" });
     },

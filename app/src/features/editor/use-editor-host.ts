@@ -8,6 +8,7 @@ import { useClient } from "../session/client-context";
 import { useSession } from "../session/session-context";
 import { useRendersAllBlocks } from "../settings/use-renders-all-blocks";
 import { useTabs } from "../tabs/tabs-context";
+import { useTypeAhead } from "../type-ahead/type-ahead";
 import { EditorHost } from "./host/editor-host";
 import { useDocumentZoom } from "./use-document-zoom";
 
@@ -16,10 +17,13 @@ export interface EditorTarget {
   /** The block to scroll to. */
   blockId: string | null;
   focusTarget?: FocusTarget;
+  /** Another document, whose id is not known yet, is about to replace this one. */
+  isSwitching?: boolean;
 }
 
 /** Creates a screen's editor host, which holds the document open while the screen is focused. */
-export function useEditorHost({ documentId, blockId, focusTarget }: EditorTarget): EditorHost {
+export function useEditorHost(target: EditorTarget): EditorHost {
+  const { documentId, blockId, focusTarget, isSwitching = false } = target;
   const client = useClient();
   const tabs = useTabs();
   const host = useMemo(() => new EditorHost(client, tabs), [client, tabs]);
@@ -53,6 +57,8 @@ export function useEditorHost({ documentId, blockId, focusTarget }: EditorTarget
     if (blockId) host.runCommand({ name: "revealBlock", blockId });
     else if (focusTarget) host.runCommand({ name: "focus", target: focusTarget });
   }, [host, openDocumentId, blockId, focusTarget]);
+
+  useTypeAhead(host, openDocumentId, isSwitching);
 
   return host;
 }

@@ -7,6 +7,7 @@ import { useEditor, useEditorMessage, useEditorState } from "../editor/editor-co
 import { useEditorRequest } from "../editor/use-editor-request";
 import { useClient } from "../session/client-context";
 import { useLiveQuery } from "../session/use-live-query";
+import { bufferKeysDuring } from "../type-ahead/type-ahead";
 
 const SUGGESTION_COUNT = 6;
 
@@ -93,8 +94,9 @@ export function usePageLinks(): void {
       .slice(0, SUGGESTION_COUNT)
       .map(createSuggestion);
   });
-  useEditorRequest("createPage", async ({ id, title }) => {
-    await client.documents.create({ id, parentId: documentId, content: { title } });
+  useEditorRequest("createPage", async ({ id, title, willOpen }) => {
+    const creation = client.documents.create({ id, parentId: documentId, content: { title } });
+    await (willOpen ? bufferKeysDuring(creation) : creation);
     return null;
   });
 }

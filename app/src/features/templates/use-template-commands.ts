@@ -5,6 +5,7 @@ import { showToast } from "../../ui/toast";
 import { getToday } from "../../ui/use-today";
 import { useClient } from "../session/client-context";
 import { useSpaces } from "../spaces/use-spaces";
+import { bufferKeysDuring } from "../type-ahead/type-ahead";
 
 interface TemplateCommands {
   /** Creates a page in the current space, and opens it. */
@@ -28,12 +29,14 @@ export function useTemplateCommands(): TemplateCommands {
   return {
     async createFromTemplate(templateId) {
       const id = createId();
-      await client.templates.createDocument({
-        id,
-        templateId,
-        today: getToday(),
-        spaceId: currentSpace.id,
-      });
+      await bufferKeysDuring(
+        client.templates.createDocument({
+          id,
+          templateId,
+          today: getToday(),
+          spaceId: currentSpace.id,
+        }),
+      );
       navigation.openDocument(id, { focusTarget: "title" });
     },
     async saveAsTemplate(documentId) {

@@ -1,0 +1,41 @@
+import { Selection } from "prosemirror-state";
+import type { EditorView } from "prosemirror-view";
+import type { EditorContext } from "../context";
+
+/** Each Backspace removes the key before it, and never text that the user had not seen yet. */
+function applyBackspaces(keys: readonly string[]): string[] {
+  const remainingKeys: string[] = [];
+  for (const key of keys) {
+    if (key === "Backspace") remainingKeys.pop();
+    else remainingKeys.push(key);
+  }
+  return remainingKeys;
+}
+
+/** Runs the handlers of a real key press, so that Markdown shorthand and menus work. */
+function typeKey(view: EditorView, key: string): void {
+  const event = new KeyboardEvent("keydown", { key });
+  if (view.someProp("handleKeyDown", (handle) => handle(view, event)) || key === "Enter") return;
+  const { from, to } = view.state.selection;
+  const createInsertion = () =>
+    view.state.tr.insertText(key).setMeta("uiEvent", "input").scrollIntoView();
+  if (view.someProp("handleTextInput", (handle) => handle(view, from, to, key, createInsertion)))
+    return;
+  view.dispatch(createInsertion());
+}
+
+/** Types `keys`, which are values of `KeyboardEvent.key`, at the caret or else at the page's end. */
+export function typeKeys(context: EditorContext, keys: readonly string[]): void {
+  const { view, titleView, isEditable } = context;
+  const remainingKeys = applyBackspaces(keys);
+  const hasText = remainingKeys.some((key) => key !== "Enter" && key !== " ");
+  if (!isEditable) return;
+  if (!titleView.hasFocus()) {
+    // Enter or Space alone is a second press of the button that opened the document.
+    if (!hasText) return;
+    const { selection, doc } = view.state;
+    const isPlaced = view.hasFocus() || !selection.eq(Selection.atStart(doc));
+    context.focusBody(isPlaced && selection.empty ? undefined : "end");
+  }
+  for (const key of remainingKeys) typeKey(titleView.hasFocus() ? titleView : view, key);
+}

@@ -1,0 +1,69 @@
+import { getBody, getTitle, getTreeItem, openDocument } from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+/** Runs `action` while the database worker gets no calls, so that no document can open. */
+async function runWithDatabasePaused(page, action) {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    const calls = [];
+    Worker.prototype.postMessage = function (...parameters) {
+      calls.push(() => postMessage.apply(this, parameters));
+    };
+    window.resumeDatabase = () => {
+      Worker.prototype.postMessage = postMessage;
+      for (const sendCall of calls) sendCall();
+    };
+  });
+  await action();
+  await page.evaluate(() => window.resumeDatabase());
+}
+
+test("keys typed right after New document reach its title and body", async ({ page, account }) => {
+  await openDocument(page, await account.createDocument("Trips"));
+
+  await runWithDatabasePaused(page, async () => {
+    await page.keyboard.press("ControlOrMeta+Alt+N");
+    await page.keyboard.type("Lisbon trip\n- [ ] buy tickets");
+  });
+
+  await expect(getTitle(page)).toHaveText("Lisbon trip");
+  await expect(getBody(page).getByRole("checkbox", { name: "buy tickets" })).toBeVisible();
+});
+
+test("keys typed right after /page name the sub-page", async ({ page, account }) => {
+  await openDocument(page, await account.createDocument("Trips"));
+  await getBody(page).click();
+  await page.keyboard.type("/page");
+  await expect(page.getByRole("option", { name: "Page", exact: true })).toBeVisible();
+
+  await runWithDatabasePaused(page, () => page.keyboard.type("\nLisbon"));
+
+  await expect(getTitle(page)).toHaveText("Lisbon");
+});
+
+test("keys typed while a page without a caret opens go to its end", async ({ page, account }) => {
+  const id = await account.createDocument("Trips", { blocks: ["Pack"] });
+  await openDocument(page, id);
+  await page.keyboard.press("ControlOrMeta+Alt+G");
+  await expect(getTreeItem(page, "Trips")).toBeVisible();
+
+  await runWithDatabasePaused(page, async () => {
+    await getTreeItem(page, "Trips").click();
+    await page.keyboard.type(" light");
+  });
+
+  await expect(getBody(page)).toHaveText("Pack light");
+});
+
+test("keys typed while another day opens go to that day", async ({ page }) => {
+  await page.goto("/daily");
+  await expect(getBody(page)).toBeFocused();
+  await page.keyboard.type("This week");
+
+  await runWithDatabasePaused(page, async () => {
+    await page.getByRole("button", { name: "Next week" }).click();
+    await page.keyboard.type("Call the dentist");
+  });
+
+  await expect(getBody(page)).toHaveText("Call the dentist");
+});
