@@ -51,6 +51,16 @@ describe("select", () => {
     canvas.dragPointer([50, 50], [80, 90]);
     expect([...canvas.scene.takeChangedIds()]).toEqual(["left", "link"]);
   });
+
+  test("a drag under way redraws only the arrows that it stretches", () => {
+    const canvas = new TestCanvas([...BOXES, createArrow("link", "left", "right")]);
+    canvas.pressPointer([50, 50]);
+    canvas.movePointer([70, 50]);
+    canvas.scene.takeChangedIds();
+    canvas.movePointer([90, 50]);
+    expect([...canvas.scene.takeChangedIds()]).toEqual(["link"]);
+    expect(canvas.scene.findItem("link").element.start).toMatchObject({ x: 146, y: 50 });
+  });
 });
 
 describe("drawing", () => {

@@ -1,9 +1,7 @@
 import { compareOrder } from "@sheaf/core/model";
 import { findPartitionIndex } from "@sheaf/core/sequences";
-import type { Point, WhiteboardElement } from "@sheaf/core/whiteboard";
-import { formatPoint, renderElementContent, SVG_NAMESPACE } from "@sheaf/formats/whiteboard";
+import { renderElementContent, SVG_NAMESPACE } from "@sheaf/formats/whiteboard";
 import { containsBounds, expandBounds, uniteBounds, type Bounds } from "@sheaf/formats/whiteboard";
-import { subtractPoints } from "./canvas/camera";
 import type { Scene, SceneItem } from "./scene";
 
 /** Room for outlines, arrowheads and text whose width the layout underestimates. */
@@ -13,17 +11,10 @@ const BACKDROP_GROWTH = 500;
 interface DrawnItem {
   item: SceneItem;
   group: SVGGElement;
-  /** Where the item was when the group's content was rendered. */
-  origin: Point;
 }
 
 export function setAttributes(element: Element, attributes: object): void {
   for (const [name, value] of Object.entries(attributes)) element.setAttribute(name, String(value));
-}
-
-/** Each stored change gives an element a new `size` object, and a draft that moves it doesn't. */
-function isOnlyMoved(before: WhiteboardElement, after: WhiteboardElement): boolean {
-  return before.kind !== "arrow" && after.kind !== "arrow" && before.size === after.size;
 }
 
 /** Keeps one SVG group for each item, in order, and touches only those that change. */
@@ -55,15 +46,8 @@ export class SceneRenderer {
     if (!item) return;
     const drawn = isInOrder ? previous : this.#insertGroup(item);
     const { group } = drawn;
-    if (isInOrder && item.isDrafted && isOnlyMoved(drawn.item.element, item.element)) {
-      const offset = subtractPoints(item.bounds, drawn.origin);
-      group.setAttribute("transform", `translate(${formatPoint(offset)})`);
-    } else {
-      group.innerHTML = renderElementContent(item.element);
-      group.dataset.elementColor = item.element.color;
-      group.removeAttribute("transform");
-      drawn.origin = item.bounds;
-    }
+    group.innerHTML = renderElementContent(item.element);
+    group.dataset.elementColor = item.element.color;
     group.toggleAttribute("data-erased", item.isErased);
     drawn.item = item;
     this.#extendBackdrop(expandBounds(item.bounds, INK_MARGIN));
@@ -82,11 +66,7 @@ export class SceneRenderer {
   }
 
   #insertGroup(item: SceneItem): DrawnItem {
-    const drawn = {
-      item,
-      origin: item.bounds,
-      group: document.createElementNS(SVG_NAMESPACE, "g"),
-    };
+    const drawn = { item, group: document.createElementNS(SVG_NAMESPACE, "g") };
     const index = this.#findIndex(item);
     this.svg.insertBefore(drawn.group, this.#drawnInOrder[index]?.group ?? null);
     this.#drawnInOrder.splice(index, 0, drawn);

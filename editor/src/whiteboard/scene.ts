@@ -1,6 +1,7 @@
 import type { Whiteboard } from "@sheaf/core/model";
-import type { ElementProperties, WhiteboardElement } from "@sheaf/core/whiteboard";
+import type { ElementProperties, Point, WhiteboardElement } from "@sheaf/core/whiteboard";
 import { measureElement, resolveArrow, uniteBounds, type Bounds } from "@sheaf/formats/whiteboard";
+import { addPoints } from "./canvas/camera";
 
 /** Sorts after every order key. */
 const FRONT_KEY = "~";
@@ -14,6 +15,8 @@ export interface SceneItem {
   bounds: Bounds;
   /** The draft changes this element, or a box that it is attached to. */
   isDrafted: boolean;
+  /** The draft moves this element. `element` and `bounds` lack its offset, which views add. */
+  isMoved: boolean;
   isErased: boolean;
 }
 
@@ -22,6 +25,8 @@ export interface Draft {
   created?: WhiteboardElement;
   changes?: ReadonlyMap<string, ElementProperties>;
   erasedIds?: ReadonlySet<string>;
+  /** While `ids` stays the same object, a new `offset` recomputes none of those elements. */
+  move?: { ids: ReadonlySet<string>; offset: Point };
 }
 
 function listDraftIds({ created, changes, erasedIds }: Draft): string[] {
@@ -67,6 +72,9 @@ export class Scene {
 
   setDraft(draft: Draft): void {
     for (const id of [...listDraftIds(this.#draft), ...listDraftIds(draft)]) this.#staleIds.add(id);
+    const [oldIds, newIds] = [this.#draft.move?.ids, draft.move?.ids];
+    if (newIds && newIds === oldIds) this.#invalidateStretchedArrows(newIds);
+    else for (const id of [...(oldIds ?? []), ...(newIds ?? [])]) this.#staleIds.add(id);
     this.#draft = draft;
     this.#onChange();
   }
@@ -101,6 +109,14 @@ export class Scene {
     return ids;
   }
 
+  /** An arrow is stretched if it is attached to a moved element without being moved itself. */
+  #invalidateStretchedArrows(movedIds: ReadonlySet<string>): void {
+    for (const [targetId, arrowIds] of this.#arrowIdsByTarget) {
+      if (!movedIds.has(targetId)) continue;
+      for (const id of arrowIds) if (!movedIds.has(id)) this.#staleIds.add(id);
+    }
+  }
+
   #refresh(): void {
     if (this.#staleIds.size === 0) return;
     // The set grows during iteration, by the arrows of each stale element.
@@ -129,18 +145,30 @@ export class Scene {
     return entry && { ...entry.element, ...changes?.get(id) };
   };
 
+  readonly #findMovedElement = (id: string): WhiteboardElement | null => {
+    const { move } = this.#draft;
+    const element = this.#findElement(id);
+    if (!element || element.kind === "arrow" || !move?.ids.has(id)) return element;
+    return { ...element, position: addPoints(element.position, move.offset) };
+  };
+
   #buildItem(id: string): SceneItem | null {
     const stored = this.#findElement(id);
     if (!stored) return null;
-    const { created, changes, erasedIds } = this.#draft;
-    const element = stored.kind === "arrow" ? resolveArrow(stored, this.#findElement) : stored;
-    const isChanged = [id, ...listTargetIds(element)].some((each) => changes?.has(each));
+    const { created, changes, erasedIds, move } = this.#draft;
+    const isMoved = move?.ids.has(id) ?? false;
+    const findTarget = isMoved ? this.#findElement : this.#findMovedElement;
+    const element = stored.kind === "arrow" ? resolveArrow(stored, findTarget) : stored;
+    const isChanged = [id, ...listTargetIds(element)].some(
+      (each) => changes?.has(each) || move?.ids.has(each),
+    );
     return {
       id,
       key: this.#board.findEntry(id)?.key ?? FRONT_KEY,
       element,
       bounds: measureElement(element),
       isDrafted: isChanged || created?.id === id,
+      isMoved,
       isErased: erasedIds?.has(id) ?? false,
     };
   }

@@ -38,7 +38,10 @@ export function discardDraft({ scene }: Canvas): void {
 }
 
 export function commitDraft(canvas: Canvas): void {
-  writeChanges(canvas, canvas.scene.draft);
+  const { scene } = canvas;
+  const { move } = scene.draft;
+  const movedElements = [...(move?.ids ?? [])].flatMap((id) => scene.findItem(id)?.element ?? []);
+  writeChanges(canvas, move ? { changes: moveElements(movedElements, move.offset) } : scene.draft);
   discardDraft(canvas);
 }
 

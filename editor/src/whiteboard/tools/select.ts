@@ -3,17 +3,15 @@ import { containsPoint, enclosePoints, getCenter, uniteBounds } from "@sheaf/for
 import { getDistance } from "../../drag/pointer-drag";
 import { subtractPoints } from "../canvas/camera";
 import type { Canvas } from "../canvas/canvas";
-import { listSelectedElements } from "../canvas/edits";
 import { findItemAt, isItemInArea } from "../canvas/hit-testing";
 import { editSelectedText } from "../canvas/text-editing";
-import { moveElements } from "../canvas/transforms";
 import { createDraftGesture, createPressGesture, type Gesture, type PointerInput } from "./gesture";
 import { listHandles } from "./handles";
 
 function startMoving(canvas: Canvas, press: PointerInput): Gesture {
-  const elements = listSelectedElements(canvas);
+  const ids = canvas.state.selectedIds;
   return createDraftGesture(canvas, ({ point }) => ({
-    changes: moveElements(elements, subtractPoints(point, press.point)),
+    move: { ids, offset: subtractPoints(point, press.point) },
   }));
 }
 

@@ -1,6 +1,6 @@
 import { expandBounds, uniteBounds, type Bounds } from "@sheaf/formats/whiteboard";
 import type { ReactNode } from "react";
-import { toScreenBounds, toScreenPoint } from "../canvas/camera";
+import { addPoints, toScreenBounds, toScreenPoint } from "../canvas/camera";
 import type { Scene, SceneItem } from "../scene";
 import { listHandles, SELECTION_MARGIN } from "../tools/handles";
 import { useCanvasChanges, type CanvasProps } from "./use-canvas";
@@ -27,8 +27,12 @@ export function SelectionOverlay({ canvas }: CanvasProps): ReactNode {
   const frame = isOneArrow && !marquee ? null : uniteBounds(items.map(({ bounds }) => bounds));
   const outlinedItems = items.length > 1 && items.length <= MAX_OUTLINE_COUNT ? items : [];
   const handles = editedBox || marquee ? [] : listHandles(canvas, items);
+  const moveOffset = canvas.scene.draft.move?.offset ?? { x: 0, y: 0 };
   const getOutline = (bounds: Bounds) => ({
-    ...expandBounds(toScreenBounds(camera, bounds), SELECTION_MARGIN),
+    ...expandBounds(
+      toScreenBounds(camera, { ...bounds, ...addPoints(bounds, moveOffset) }),
+      SELECTION_MARGIN,
+    ),
     rx: FRAME_RADIUS,
   });
 
@@ -43,7 +47,7 @@ export function SelectionOverlay({ canvas }: CanvasProps): ReactNode {
       {frame && <rect {...getOutline(frame)} />}
       {marquee && <rect className="canvas-marquee" {...toScreenBounds(camera, marquee)} />}
       {handles.map(({ point }, index) => {
-        const { x, y } = toScreenPoint(camera, point);
+        const { x, y } = toScreenPoint(camera, addPoints(point, moveOffset));
         return <circle key={index} className="canvas-handle" cx={x} cy={y} r={HANDLE_RADIUS} />;
       })}
     </svg>

@@ -41,7 +41,8 @@ dialog.page${PHONE} { --canvas-margin: 8px; }
 /* Both values give the element a layer. Only "transform" reuses its pixels at another scale. */
 .canvas-layer { position: absolute; top: 0; left: 0; transform-origin: 0 0; pointer-events: none; will-change: opacity; }
 [data-moving] > .canvas-layer { will-change: transform; }
-.canvas-layer > svg { display: block; width: 1px; height: 1px; overflow: visible; }
+.canvas-moved { will-change: transform; }
+.canvas-layer .whiteboard-drawing { display: block; width: 1px; height: 1px; overflow: visible; }
 .canvas-layer [data-erased] { opacity: 0.25; }
 .canvas-layer [data-hides-text] text { visibility: hidden; }
 

@@ -9,17 +9,22 @@ const CAMERA_REST_MS = 150;
 
 /**
  * Draws the scene once per frame. Drafted and edited elements have a layer of their own, so a drag
- * or a key repaints only them, however many other elements there are.
+ * or a key repaints only them, however many other elements there are. Moved elements share a third
+ * layer, which is translated as a whole.
  */
 export class Surface {
   readonly element: HTMLElement;
   readonly #canvas: Canvas;
   readonly #restingLayer = new SceneRenderer();
+  readonly #movedLayer = new SceneRenderer();
   readonly #activeLayer = new SceneRenderer();
   readonly #grid = createElement("div", "canvas-grid");
-  readonly #layerElements = [this.#restingLayer, this.#activeLayer].map(({ svg }) =>
-    createElement("div", "canvas-layer", svg),
-  );
+  readonly #movedLayerElement = createElement("div", "canvas-moved", this.#movedLayer.svg);
+  readonly #layerElements = [
+    this.#restingLayer.svg,
+    this.#movedLayerElement,
+    this.#activeLayer.svg,
+  ].map((content) => createElement("div", "canvas-layer", content));
   /** It covers the elements, so the browser neither hit-tests them nor restyles their cursor. */
   readonly pointerTarget = createElement("div", "canvas-pointer-target");
   #drawnCamera: Camera | null = null;
@@ -60,8 +65,12 @@ export class Surface {
       const item = scene.findItem(id);
       const isActive = item?.isDrafted || id === editedId;
       this.#restingLayer.drawItem(id, isActive ? null : item);
-      this.#activeLayer.drawItem(id, isActive ? item : null);
+      this.#movedLayer.drawItem(id, item?.isMoved ? item : null);
+      this.#activeLayer.drawItem(id, isActive && !item?.isMoved ? item : null);
     }
+    const offset = scene.draft.move?.offset;
+    this.#movedLayerElement.hidden = !offset;
+    if (offset) this.#movedLayerElement.style.transform = `translate(${offset.x}px, ${offset.y}px)`;
     // The text field takes the place of the edited element's text.
     this.#activeLayer.svg.toggleAttribute("data-hides-text", editedId !== undefined);
     this.pointerTarget.dataset.tool = state.tool;
