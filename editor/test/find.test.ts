@@ -1,13 +1,11 @@
+import { readTitle, setTitle } from "@sheaf/core/model";
+import { createBox } from "@sheaf/test/support/whiteboards";
 import { expect, test } from "vitest";
 import { countText } from "../src/document/word-count";
-import {
-  findNext,
-  findPrevious,
-  replaceAll,
-  replaceCurrent,
-  setFindQuery,
-} from "../src/find/find-state";
-import { addMark, insertAfter, runCommand, undoEdit } from "./support/actions";
+import { findNext, findPrevious, setFindQuery } from "../src/find/find-state";
+import { replaceAll, replaceCurrent } from "../src/find/replace";
+import { addMark, insertAfter, runAt, undoEdit } from "./support/actions";
+import { TestCanvas } from "./support/canvas";
 import { formatDocument } from "./support/notation";
 import { expectEdit, openReplica, Replica, syncReplicas } from "./support/replica";
 
@@ -29,26 +27,54 @@ test.each([
   ],
   ["replaces with nothing", "|cat / a cat", [findCat, replaceAll("")], "| / a "],
 ])("find %s", (_name, source, commands, expected) => {
-  expectEdit(source, commands.map(runCommand), expected);
+  expectEdit(source, commands, expected);
 });
 
 test("a replacement keeps the match's marks", () => {
-  const commands = [findCat, replaceAll("ox")].map(runCommand);
+  const commands = [findCat, replaceAll("ox")];
   expectEdit("|cat", [addMark("cat", "bold"), ...commands], "|<bold>ox</bold>");
 });
 
 test("replace all is undone in one step", () => {
-  const commands = [findCat, replaceAll("ox")].map(runCommand);
-  expectEdit("|cat / cat", [...commands, undoEdit, runCommand(findCat)], "|cat| / cat");
+  const commands = [findCat, replaceAll("ox")];
+  expectEdit("|cat / cat", [...commands, undoEdit, findCat], "|cat| / cat");
 });
 
 test("replace all keeps another device's typing in its sentence", () => {
   const replica = openReplica("one cat two cat three / four");
   const other = new Replica(replica.encodeState(), { clientId: 3 });
-  for (const command of [findCat, replaceAll("ox")]) runCommand(command)(replica);
+  for (const command of [findCat, replaceAll("ox")]) command(replica);
   insertAfter("two", "!")(other);
   syncReplicas(replica, other);
   expect(formatDocument(other.state.doc)).toBe("one ox two! ox three / four");
+});
+
+test.each([
+  ["all matches", [replaceAll("ox")], ["ox ox", "a ox", "ox"]],
+  ["nothing after one undo", [replaceAll("ox"), undoEdit], ["cat cat", "a cat", "cat"]],
+  [
+    "the title's matches in turn",
+    [findNext, replaceCurrent("cats"), replaceCurrent("ox")],
+    ["cats ox", "a cat", "cat"],
+  ],
+  ["a whiteboard's match", [findPrevious, replaceCurrent("ox")], ["cat cat", "a ox", "cat"]],
+])("across the title, a whiteboard and the body, find replaces %s", (_name, commands, expected) => {
+  const canvas = new TestCanvas([createBox("note", 0, 0, { text: "a cat" })], {
+    editPage(model) {
+      setTitle(model, "cat cat");
+      model.insertText(model.getBlockIds()[1], 0, "cat");
+    },
+  });
+  const { replica } = canvas;
+  replica.showModelChanges();
+
+  for (const command of [runAt("cat", findCat), ...commands]) command(replica);
+
+  expect([
+    readTitle(replica.model),
+    canvas.elements[0].text,
+    replica.state.doc.textContent,
+  ]).toEqual(expected);
 });
 
 test.each([

@@ -95,7 +95,10 @@ function matchByMapping(source: Source, targets: Target[], mapping: Mapping): vo
   if (!source.node.isTextblock) return;
 
   let parts = [{ oldOffset: 0, newOffset: source.pos + 1, length: source.node.content.size }];
-  for (const map of mapping.maps) parts = parts.flatMap((part) => mapMatch(part, map));
+  for (const map of mapping.maps) {
+    parts = parts.flatMap((part) => mapMatch(part, map));
+    if (parts.length === 0) return;
+  }
   for (const part of parts) {
     const target = findTarget(part.newOffset);
     if (!target?.node.isTextblock || part.newOffset + part.length >= getBlockEnd(target)) continue;

@@ -2,7 +2,6 @@ import CaseSensitive from "@lucide/icons/icons/case-sensitive";
 import ChevronDown from "@lucide/icons/icons/chevron-down";
 import ChevronUp from "@lucide/icons/icons/chevron-up";
 import X from "@lucide/icons/icons/x";
-import type { Command } from "prosemirror-state";
 import {
   useEffectEvent,
   useLayoutEffect,
@@ -19,10 +18,11 @@ import {
   closeFind,
   findNext,
   findPrevious,
-  replaceAll,
-  replaceCurrent,
+  getCurrentMatch,
   setFindQuery,
+  type FindCommand,
 } from "./find-state";
+import { replaceAll, replaceCurrent } from "./replace";
 
 const MAX_PREFILL_LENGTH = 200;
 const INPUT_PROPS = {
@@ -36,28 +36,29 @@ const INPUT_PROPS = {
 interface FindBarProps {
   openCount: number;
   matchCount: number;
-  /** The title is a separate editor, so its matches are highlighted but never selected. */
-  hasTitleMatch: boolean;
   /** -1 if the selection is not a match. */
   matchIndex: number;
 }
 
+function findCurrentMatchDom({ view, frame }: EditorContext): Node | null {
+  const match = getCurrentMatch(view.state);
+  if (match.source === "whiteboard") return view.nodeDOM(match.blockPos);
+  return frame.paper.querySelector(".find-current");
+}
+
 /** ProseMirror scrolls only to a selection that has the focus. */
-function revealCurrentMatch(
-  { view, titleView, frame, config }: EditorContext,
-  bar: Element | null,
-): void {
-  const match =
-    view.dom.querySelector(".find-current") ?? titleView.dom.querySelector(".find-match");
-  if (!match || !bar) return;
+function revealCurrentMatch(context: EditorContext, bar: Element | null): void {
+  const { frame, config } = context;
+  const match = findCurrentMatchDom(context);
+  if (!(match instanceof Element) || !bar) return;
   const { top, bottom } = match.getBoundingClientRect();
   const visibleBottom = frame.scroller.getBoundingClientRect().bottom - config.bottomInset;
   const isVisible = top >= bar.getBoundingClientRect().bottom && bottom <= visibleBottom;
   match.scrollIntoView({ block: isVisible ? "nearest" : "center", inline: "nearest" });
 }
 
-function formatPosition({ matchCount, matchIndex, hasTitleMatch }: FindBarProps): string {
-  if (!matchCount) return hasTitleMatch ? "In the title" : "No results";
+function formatPosition({ matchCount, matchIndex }: FindBarProps): string {
+  if (!matchCount) return "No results";
   const total = matchCount.toLocaleString("en");
   return matchIndex < 0 ? `${total} found` : `${(matchIndex + 1).toLocaleString("en")} of ${total}`;
 }
@@ -71,8 +72,8 @@ export function FindBar(props: FindBarProps): ReactNode {
   const [isCaseSensitive, setIsCaseSensitive] = useState(false);
   const [replacement, setReplacement] = useState("");
 
-  function runCommand(command: Command): void {
-    command(binding.state, binding.dispatch);
+  function runCommand(command: FindCommand): void {
+    command(binding);
     revealCurrentMatch(context, barRef.current);
   }
 
@@ -105,11 +106,11 @@ export function FindBar(props: FindBarProps): ReactNode {
     if (context.config.layout === "desktop") context.focusBody();
   }
 
-  function runOnEnter(event: KeyboardEvent, command: Command): void {
+  function runOnEnter(event: KeyboardEvent, command: FindCommand): void {
     if (event.key === "Enter" && !event.nativeEvent.isComposing) runCommand(command);
   }
 
-  const getButtonProps = (command: Command) => ({
+  const getButtonProps = (command: FindCommand) => ({
     disabled: !props.matchCount,
     onMouseDown: keepFocus,
     onClick: () => runCommand(command),

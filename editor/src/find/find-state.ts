@@ -1,54 +1,73 @@
-// The current match is the selection, so closing the bar leaves the caret there.
+// The current match in the body is the selection, so closing the bar leaves the caret there.
 import {
+  NodeSelection,
   PluginKey,
+  Selection,
   TextSelection,
   type Command,
   type EditorState,
-  type Selection,
-  type Transaction,
 } from "prosemirror-state";
+import type { Binding } from "../binding/binding";
 import {
   createMatcher,
-  createPattern,
+  getMatchPosition,
+  isSameMatch,
   listMatches,
-  replaceAllMatches,
-  replaceMatch,
   type Match,
   type Matcher,
 } from "./matches";
 
 export interface FindState {
-  /** Both are null while the query is empty. */
-  pattern: RegExp | null;
+  /** Null while the query is empty. */
   matcher: Matcher | null;
+  /** The current match if it is in the title or a whiteboard, where the selection can't go. */
+  externalMatch: Match | null;
   /** Grows with each request to open the bar, which then takes the focus. */
   openCount: number;
 }
 
+export type FindCommand = (binding: Binding) => void;
+
 /** The state is null while the bar is closed. */
 export const findKey = new PluginKey<FindState | null>("find");
 
-export function isMatchSelected({ from, to }: Match, selection: Selection): boolean {
-  return from === selection.from && to === selection.to;
+export function getCurrentMatch(state: EditorState): Match {
+  const { from, to } = state.selection;
+  return findKey.getState(state)?.externalMatch ?? { source: "body", from, to };
 }
 
-export function getMatcher(state: EditorState): Matcher | null {
-  return findKey.getState(state)?.matcher ?? null;
+/** `currentIndex` is -1 if the selection is not a match. */
+export function searchPage({ model, state }: Binding): { matches: Match[]; currentIndex: number } {
+  const matcher = findKey.getState(state)?.matcher;
+  const matches = matcher ? listMatches(model, matcher, state.doc) : [];
+  const currentMatch = getCurrentMatch(state);
+  return { matches, currentIndex: matches.findIndex((match) => isSameMatch(match, currentMatch)) };
 }
 
-/** Selects the first match from `pos` on or, with a negative `direction`, the last before it. */
-function selectMatch(tr: Transaction, matcher: Matcher, pos: number, direction = 1): Transaction {
-  const matches = listMatches(tr.doc, matcher);
-  const match =
-    direction > 0
-      ? (matches.find(({ from }) => from >= pos) ?? matches[0])
-      : (matches.findLast(({ from }) => from < pos) ?? matches.at(-1));
-  return match ? tr.setSelection(TextSelection.create(tr.doc, match.from, match.to)) : tr;
+function createMatchSelection({ doc, selection }: EditorState, match: Match): Selection {
+  switch (match.source) {
+    case "body":
+      return TextSelection.create(doc, match.from, match.to);
+    case "whiteboard":
+      return NodeSelection.create(doc, match.blockPos);
+    case "title":
+      return Selection.near(selection.$from);
+  }
+}
+
+export function selectMatch({ state, dispatch }: Binding, match: Match | undefined): void {
+  const externalMatch = match && match.source !== "body" ? match : null;
+  const tr = state.tr.setMeta(findKey, { ...findKey.getState(state), externalMatch });
+  dispatch(match ? tr.setSelection(createMatchSelection(state, match)) : tr);
+}
+
+function findMatchFrom(matches: Match[], pos: number): Match | undefined {
+  return matches.find((match) => getMatchPosition(match) >= pos) ?? matches[0];
 }
 
 export const openFind: Command = (state, dispatch) => {
-  const { pattern = null, matcher = null, openCount = 0 } = findKey.getState(state) ?? {};
-  dispatch?.(state.tr.setMeta(findKey, { pattern, matcher, openCount: openCount + 1 }));
+  const { matcher = null, externalMatch = null, openCount = 0 } = findKey.getState(state) ?? {};
+  dispatch?.(state.tr.setMeta(findKey, { matcher, externalMatch, openCount: openCount + 1 }));
   return true;
 };
 
@@ -58,41 +77,30 @@ export const closeFind: Command = (state, dispatch) => {
   return true;
 };
 
-export function setFindQuery(query: string, isCaseSensitive = false): Command {
-  return (state, dispatch) => {
-    const pattern = query ? createPattern(query, isCaseSensitive) : null;
-    const matcher = pattern && createMatcher(pattern);
-    const tr = state.tr.setMeta(findKey, { ...findKey.getState(state), pattern, matcher });
-    dispatch?.(matcher ? selectMatch(tr, matcher, state.selection.from) : tr);
-    return true;
+export function setFindQuery(query: string, isCaseSensitive = false): FindCommand {
+  return (binding) => {
+    const { state } = binding;
+    const matcher = query ? createMatcher(query, isCaseSensitive) : null;
+    binding.dispatch(state.tr.setMeta(findKey, { ...findKey.getState(state), matcher }));
+    selectMatch(binding, findMatchFrom(searchPage(binding).matches, state.selection.from));
   };
 }
 
-function defineMatchCommand(edit: (tr: Transaction, matcher: Matcher) => Transaction): Command {
-  return (state, dispatch) => {
-    const matcher = getMatcher(state);
-    if (matcher) dispatch?.(edit(state.tr, matcher));
-    return matcher !== null;
-  };
-}
+export const findNext: FindCommand = (binding) => {
+  const { matches, currentIndex } = searchPage(binding);
+  const nextMatch =
+    currentIndex < 0
+      ? findMatchFrom(matches, binding.state.selection.to)
+      : matches[(currentIndex + 1) % matches.length];
+  selectMatch(binding, nextMatch);
+};
 
-export const findNext = defineMatchCommand((tr, matcher) =>
-  selectMatch(tr, matcher, tr.selection.to),
-);
-
-export const findPrevious = defineMatchCommand((tr, matcher) =>
-  selectMatch(tr, matcher, tr.selection.from, -1),
-);
-
-/** Replaces the current match, if there is one, and selects the next. */
-export function replaceCurrent(text: string): Command {
-  return defineMatchCommand((tr, matcher) => {
-    const match = listMatches(tr.doc, matcher).find((each) => isMatchSelected(each, tr.selection));
-    if (match) replaceMatch(tr, match, text);
-    return selectMatch(tr, matcher, tr.selection.to);
-  });
-}
-
-export function replaceAll(text: string): Command {
-  return defineMatchCommand((tr, matcher) => replaceAllMatches(tr, matcher, text));
-}
+export const findPrevious: FindCommand = (binding) => {
+  const { matches, currentIndex } = searchPage(binding);
+  const { from } = binding.state.selection;
+  const previousIndex =
+    currentIndex < 0
+      ? matches.findLastIndex((match) => getMatchPosition(match) < from)
+      : currentIndex - 1;
+  selectMatch(binding, matches.at(previousIndex));
+};

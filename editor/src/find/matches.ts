@@ -1,75 +1,112 @@
+import { readTitle, type DocumentModel } from "@sheaf/core/model";
+import { getElementText } from "@sheaf/core/whiteboard";
 import type { Node } from "prosemirror-model";
-import { Selection, type Transaction } from "prosemirror-state";
-import { Transform } from "prosemirror-transform";
+import { getBlockId } from "../document/block-queries";
 import { memoizeByNode } from "../document/chunks";
 import { getInlineText } from "../document/inline-text";
 
-export interface Match {
+export interface TextRange {
   from: number;
   to: number;
 }
 
-/** Lists the matches in a chunk, at positions within the chunk. Results are cached per chunk. */
-export type Matcher = (chunk: Node) => Match[];
+/** In the body the range holds document positions, and elsewhere offsets in that text. */
+export type Match = TextRange &
+  (
+    | { source: "body" }
+    | { source: "title" }
+    | { source: "whiteboard"; blockPos: number; boardId: string; elementId: string }
+  );
 
-export function createPattern(query: string, isCaseSensitive: boolean): RegExp {
-  const source = query.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replaceAll(" ", "[ \\u00a0]");
-  return new RegExp(source, isCaseSensitive ? "gu" : "giu");
+export interface Matcher {
+  pattern: RegExp;
+  /** The ranges in a chunk's text, at positions within the chunk. They are cached per chunk. */
+  listRanges(chunk: Node): TextRange[];
 }
 
-/** The matches in `text`, whose first character is at position `start`. */
-export function listTextMatches(text: string, pattern: RegExp, start = 0): Match[] {
+/** The ranges in `text`, whose first character is at position `start`. */
+export function listTextRanges(text: string, pattern: RegExp, start = 0): TextRange[] {
   return Array.from(text.matchAll(pattern), ({ 0: match, index }) => ({
     from: start + index,
     to: start + index + match.length,
   }));
 }
 
-export function createMatcher(pattern: RegExp): Matcher {
-  return memoizeByNode((chunk) => {
-    const matches: Match[] = [];
+export function createMatcher(query: string, isCaseSensitive: boolean): Matcher {
+  const source = query.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replaceAll(" ", "[ \\u00a0]");
+  const pattern = new RegExp(source, isCaseSensitive ? "gu" : "giu");
+  const listRanges = memoizeByNode((chunk) => {
+    const ranges: TextRange[] = [];
     chunk.descendants((node, pos) => {
       if (!node.isTextblock) return true;
-      for (const match of listTextMatches(getInlineText(node), pattern, pos + 1))
-        matches.push(match);
+      for (const range of listTextRanges(getInlineText(node), pattern, pos + 1)) ranges.push(range);
       return false;
     });
-    return matches;
+    return ranges;
   });
+  return { pattern, listRanges };
 }
 
-/** The matches in the chunk at `chunkPos`, at document positions. */
-export function listChunkMatches(matcher: Matcher, chunk: Node, chunkPos: number): Match[] {
+/** A whiteboard changes without its node, so its matches are not cached. */
+function listWhiteboardMatches(
+  model: DocumentModel,
+  pattern: RegExp,
+  node: Node,
+  blockPos: number,
+): Match[] {
+  const boardId = getBlockId(node);
+  if (!boardId) return [];
+  return model
+    .getWhiteboard(boardId)
+    .listElements()
+    .flatMap((element) =>
+      listTextRanges(getElementText(element), pattern).map((range): Match => ({
+        ...range,
+        source: "whiteboard",
+        blockPos,
+        boardId,
+        elementId: element.id,
+      })),
+    );
+}
+
+/** The document position that orders `match`. The title precedes every position. */
+export function getMatchPosition(match: Match): number {
+  if (match.source === "title") return -1;
+  return match.source === "whiteboard" ? match.blockPos : match.from;
+}
+
+/** The matches in the chunk at `chunkPos`, in reading order. */
+export function listChunkMatches(
+  model: DocumentModel,
+  matcher: Matcher,
+  chunk: Node,
+  chunkPos: number,
+): Match[] {
   const start = chunkPos + 1;
-  return matcher(chunk).map(({ from, to }) => ({ from: start + from, to: start + to }));
+  let matches = matcher
+    .listRanges(chunk)
+    .map(({ from, to }): Match => ({ source: "body", from: start + from, to: start + to }));
+  chunk.forEach((node, offset) => {
+    if (node.type.name !== "whiteboard") return;
+    matches = matches
+      .concat(listWhiteboardMatches(model, matcher.pattern, node, start + offset))
+      .sort((first, second) => getMatchPosition(first) - getMatchPosition(second));
+  });
+  return matches;
 }
 
-export function listMatches(doc: Node, matcher: Matcher): Match[] {
-  const matches: Match[][] = [];
-  doc.forEach((chunk, pos) => matches.push(listChunkMatches(matcher, chunk, pos)));
-  return matches.flat();
+/** Every match of the page, in reading order. */
+export function listMatches(model: DocumentModel, matcher: Matcher, doc: Node): Match[] {
+  const titleRanges = listTextRanges(readTitle(model), matcher.pattern);
+  const groups = [titleRanges.map((range): Match => ({ ...range, source: "title" }))];
+  doc.forEach((chunk, pos) => groups.push(listChunkMatches(model, matcher, chunk, pos)));
+  return groups.flat();
 }
 
-/** The new text takes the marks of the match's first character. */
-export function replaceMatch(tr: Transform, { from, to }: Match, text: string): void {
-  const { type, marks } = tr.doc.nodeAt(from)!;
-  tr.replaceWith(from, to, text ? type.schema.text(text, marks) : []);
-}
-
-/** One step per chunk: a step per match would take quadratic time to map. */
-export function replaceAllMatches(tr: Transaction, matcher: Matcher, text: string): Transaction {
-  const { from: caretPos } = tr.selection;
-  const newCaretPos = listMatches(tr.doc, matcher)
-    .filter(({ to }) => to <= caretPos)
-    .reduce((pos, { from, to }) => pos + text.length - (to - from), caretPos);
-  let chunkEnd = tr.doc.content.size;
-  for (const chunk of tr.doc.children.toReversed()) {
-    const edit = new Transform(chunk);
-    for (const match of matcher(chunk).toReversed()) replaceMatch(edit, match, text);
-    const chunkPos = chunkEnd - chunk.nodeSize;
-    if (edit.docChanged) tr.replaceWith(chunkPos + 1, chunkEnd - 1, edit.doc.content);
-    chunkEnd = chunkPos;
-  }
-  const $caret = tr.doc.resolve(Math.min(newCaretPos, tr.doc.content.size));
-  return tr.setSelection(Selection.near($caret));
+export function isSameMatch(first: Match, second: Match): boolean {
+  if (first.from !== second.from || first.to !== second.to) return false;
+  return first.source === "whiteboard" && second.source === "whiteboard"
+    ? first.boardId === second.boardId && first.elementId === second.elementId
+    : first.source === second.source;
 }

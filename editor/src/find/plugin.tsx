@@ -1,7 +1,9 @@
+import type { DocumentModel } from "@sheaf/core/model";
 import { keydownHandler } from "prosemirror-keymap";
 import { Plugin, type EditorState, type PluginView } from "prosemirror-state";
 import { Decoration, DecorationSet, type EditorView } from "prosemirror-view";
 import type { ReactNode } from "react";
+import { isFromModel, type Binding } from "../binding/binding";
 import type { EditorContext } from "../context";
 import { getRenderedChunks } from "../plugins/windowing";
 import { flushDomSelection } from "../session/dom-selection";
@@ -9,53 +11,53 @@ import { FindBar } from "./find-bar";
 import {
   closeFind,
   findKey,
-  getMatcher,
-  isMatchSelected,
+  getCurrentMatch,
   openFind,
+  searchPage,
   type FindState,
 } from "./find-state";
-import { listChunkMatches, listMatches, listTextMatches, type Match } from "./matches";
+import { isSameMatch, listChunkMatches, listTextRanges, type Match } from "./matches";
 
-function decorateMatches(state: EditorState): DecorationSet | null {
-  const matcher = getMatcher(state);
+function decorateText(match: Match, currentMatch: Match): Decoration {
+  const className = isSameMatch(match, currentMatch) ? "find-current" : "find-match";
+  return Decoration.inline(match.from, match.to, { class: className });
+}
+
+function decorateBody(model: DocumentModel, state: EditorState): DecorationSet | null {
+  const matcher = findKey.getState(state)?.matcher;
   if (!matcher) return null;
+  const currentMatch = getCurrentMatch(state);
   const decorations = getRenderedChunks(state)
-    .flatMap(({ node, pos }) => listChunkMatches(matcher, node, pos))
-    .map((match) => {
-      const className = isMatchSelected(match, state.selection) ? "find-current" : "find-match";
-      return Decoration.inline(match.from, match.to, { class: className });
-    });
+    .flatMap(({ node, pos }) => listChunkMatches(model, matcher, node, pos))
+    .filter(({ source }) => source === "body")
+    .map((match) => decorateText(match, currentMatch));
   return DecorationSet.create(state.doc, decorations);
 }
 
-function listTitleMatches(bodyState: EditorState, { doc }: EditorState): Match[] {
-  const pattern = findKey.getState(bodyState)?.pattern;
-  return pattern ? listTextMatches(doc.textContent, pattern) : [];
-}
-
-function decorateTitle(bodyState: EditorState, titleState: EditorState): DecorationSet {
-  const decorations = listTitleMatches(bodyState, titleState).map(({ from, to }) =>
-    Decoration.inline(from, to, { class: "find-match" }),
+function decorateTitle(bodyState: EditorState, { doc }: EditorState): DecorationSet | null {
+  const matcher = findKey.getState(bodyState)?.matcher;
+  if (!matcher) return null;
+  const decorations = listTextRanges(doc.textContent, matcher.pattern).map((range) =>
+    decorateText({ ...range, source: "title" }, getCurrentMatch(bodyState)),
   );
-  return DecorationSet.create(titleState.doc, decorations);
+  return DecorationSet.create(doc, decorations);
 }
 
-function renderBar(state: EditorState, titleState: EditorState): ReactNode {
-  const findState = findKey.getState(state);
+function renderBar(binding: Binding): ReactNode {
+  const findState = findKey.getState(binding.state);
   if (!findState) return null;
-  const matches = findState.matcher ? listMatches(state.doc, findState.matcher) : [];
+  const { matches, currentIndex } = searchPage(binding);
   return (
     <FindBar
       openCount={findState.openCount}
       matchCount={matches.length}
-      hasTitleMatch={listTitleMatches(state, titleState).length > 0}
-      matchIndex={matches.findIndex((match) => isMatchSelected(match, state.selection))}
+      matchIndex={currentIndex}
     />
   );
 }
 
 function createPluginView(
-  { frame, overlays, titleView }: EditorContext,
+  { binding, frame, overlays, titleView }: EditorContext,
   view: EditorView,
 ): PluginView {
   const handleShortcut = keydownHandler({
@@ -71,8 +73,8 @@ function createPluginView(
   frame.page.addEventListener("keydown", handleKeyDown);
   return {
     update({ state }, previousState) {
-      overlays.setOverlay("find", renderBar(state, titleView.state));
-      if (getMatcher(state) === getMatcher(previousState)) return;
+      overlays.setOverlay("find", renderBar(binding));
+      if (findKey.getState(state) === findKey.getState(previousState)) return;
       titleView.setProps({ decorations: (titleState) => decorateTitle(view.state, titleState) });
     },
     destroy: () => frame.page.removeEventListener("keydown", handleKeyDown),
@@ -87,10 +89,15 @@ export function createFindPlugin(context: EditorContext): Plugin {
       init: () => null,
       apply(tr, findState) {
         const requestedState: FindState | null | undefined = tr.getMeta(findKey);
-        return requestedState === undefined ? findState : requestedState;
+        if (requestedState !== undefined) return requestedState;
+        const leavesMatch = findState?.externalMatch && tr.selectionSet && !isFromModel(tr);
+        return leavesMatch ? { ...findState, externalMatch: null } : findState;
       },
     },
     view: (view) => createPluginView(context, view),
-    props: { decorations: decorateMatches, handleKeyDown: keydownHandler({ Escape: closeFind }) },
+    props: {
+      decorations: (state) => decorateBody(context.binding.model, state),
+      handleKeyDown: keydownHandler({ Escape: closeFind }),
+    },
   });
 }
