@@ -18,11 +18,18 @@ async function runWithDatabasePaused(page, action) {
   await page.evaluate(() => window.resumeDatabase());
 }
 
-test("keys typed right after New document reach its title and body", async ({ page, account }) => {
-  await openDocument(page, await account.createDocument("Trips"));
+test("keys typed right after New document reach its title and body @phone", async ({
+  page,
+  account,
+  hasTouch,
+}) => {
+  await account.createDocument("Trips");
+  await page.goto("/");
+  await expect(getTreeItem(page, "Trips")).toBeVisible();
+  const button = page.getByRole("button", { name: "New document", exact: true });
 
   await runWithDatabasePaused(page, async () => {
-    await page.keyboard.press("ControlOrMeta+Alt+N");
+    await (hasTouch ? button.tap() : button.click());
     await page.keyboard.type("Lisbon trip\n- [ ] buy tickets");
   });
 

@@ -28,7 +28,13 @@ function bufferKey(event: KeyboardEvent): void {
   if (!event.repeat || bufferedKeys.length > 0) bufferedKeys.push(key);
 }
 
+/** Releasing Space clicks a focused button that is still pressed, as after a tap. */
+function preventSpaceClick(event: KeyboardEvent): void {
+  if (event.key === " " && isTypedOutsideFields(event)) event.preventDefault();
+}
+
 export function startKeyBuffer(): void {
+  window.addEventListener("keyup", preventSpaceClick, { capture: true });
   window.addEventListener("keydown", bufferKey, { capture: true });
   clearTimeout(timer);
   timer = setTimeout(stopKeyBuffer, BUFFER_TIMEOUT_MS);
@@ -36,6 +42,7 @@ export function startKeyBuffer(): void {
 
 /** Returns the buffered keys, as values of `KeyboardEvent.key`. */
 export function stopKeyBuffer(): string[] {
+  window.removeEventListener("keyup", preventSpaceClick, { capture: true });
   window.removeEventListener("keydown", bufferKey, { capture: true });
   clearTimeout(timer);
   return bufferedKeys.splice(0);

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { subscribeKey } from "valtio/utils";
 import type { EditorHost } from "../editor/host/editor-host";
 import { startKeyBuffer, stopKeyBuffer, subscribeToUnhandledKeys } from "./key-buffer";
@@ -23,17 +23,23 @@ export function useTypeAhead(
   documentId: string | null,
   isSwitching: boolean,
 ): void {
+  const isBufferingRef = useRef(false);
+
   useLayoutEffect(() => {
-    if (documentId === null) return;
-    let isLoading = false;
+    if (documentId === null) {
+      // The user left the screen before its document opened.
+      if (isBufferingRef.current) stopKeyBuffer();
+      isBufferingRef.current = false;
+      return;
+    }
 
     function typeKeys(keys: string[]): void {
       const isOpen = host.state.status === "open";
       if (isOpen && keys.length > 0) host.runCommand({ name: "typeKeys", keys });
     }
     function updateBuffer(): void {
-      isLoading = !isSwitching && host.state.status === "loading";
-      if (isSwitching || isLoading) startKeyBuffer();
+      isBufferingRef.current = isSwitching || host.state.status === "loading";
+      if (isBufferingRef.current) startKeyBuffer();
       else typeKeys(stopKeyBuffer());
     }
 
@@ -44,8 +50,6 @@ export function useTypeAhead(
     ];
     return () => {
       for (const unsubscribe of subscriptions) unsubscribe();
-      // Keys for a document that never opened must not land in another.
-      if (isLoading) stopKeyBuffer();
     };
   }, [host, documentId, isSwitching]);
 }
