@@ -127,7 +127,7 @@ export async function createClient(options: ClientOptions): Promise<Client> {
     documents,
     exports: new ExportService(context, assets),
     history: new HistoryService(context, recorder),
-    imports: new ImportService(context, options.blobStore, assets, account),
+    imports: new ImportService(context, options.blobStore, account),
     inbox: new InboxService(context),
     lists: new ListService(context),
     plans: new PlanService(context, sync),

@@ -24,9 +24,4 @@ export type { TaskFilter, TaskItem, TaskPage, TaskSectionName } from "./tasks/qu
 export type { TaskQuery, TaskSection, TaskSectionRow } from "./tasks/sections";
 export type { TaskAddress } from "./tasks/task-service";
 export type { DocumentExportRequest, ExportRequest, ExportResult } from "./transfer/export-service";
-export type {
-  ImportChoices,
-  ImportFile,
-  ImportPreview,
-  ImportResult,
-} from "./transfer/prepared-import";
+export type { ImportChoices, ImportFile, ImportPreview, ImportResult } from "./transfer/types";

@@ -1,12 +1,12 @@
 import { formatAssetCover } from "@sheaf/core/assets";
 import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
 import { createId } from "@sheaf/core/ids";
-import { strToU8, unzipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
 import { createMarkdownExport } from "../src/exporter";
 import { readBytes } from "../src/importer";
 import { ignoreProgress, importFiles, PNG } from "./import-fixtures";
-import { block } from "./notation";
+import { block, mention } from "./notation";
 import { generateBlocks, toVisibleForm } from "./random-document";
 
 /** A page's id defaults to its index. */
@@ -35,11 +35,14 @@ test("any document survives export and import", async () => {
     title: `Seed ${seed}`,
     blocks: generateBlocks(seed),
   }));
+  // This one is written and read in slices.
+  const longBlocks = pages.flatMap(({ blocks }) => [...blocks, block("paragraph", {}, "End")]);
+  pages.push({ title: "Long", blocks: longBlocks });
   const { getBlocks, getPage } = await exportAndImport([
     ...pages,
     { id: "target", title: "A [b] #1 (c) & 100%" },
   ]);
-  // A link to a block comes back as a link to its page.
+  // A link to a block that is gone comes back as a link to its page.
   const replacements = { documentId: getPage("A [b] #1 (c) & 100%").id, blockId: null };
   for (const { title, blocks } of pages) {
     const expected = JSON.parse(JSON.stringify(blocks), (key, value) =>
@@ -98,7 +101,7 @@ test.each(["notes.md", "photos.zip"])(
       [assetId]: strToU8("data"),
     });
     expect(pages).toMatchObject([{ content: { blocks: [{ type: "file", props: { name } }] } }]);
-    expect(String(await readBytes([...attachments.values()][0].file))).toBe("data");
+    expect(strFromU8(await readBytes([...attachments.values()][0].file))).toBe("data");
   },
 );
 
@@ -116,4 +119,24 @@ test("a whiteboard and a scheduled task come back editable", async () => {
     block("checklist", { dueDate: "2027-02-01", repeat: "month" }, "Pay"),
   ];
   expect((await exportAndImport([{ title: "A", blocks }])).getBlocks("A")).toMatchObject(blocks);
+});
+
+test("column widths come back", async () => {
+  const columns = [{ width: 90 }, {}, { width: 320, align: "right" }];
+  const table = { columns, rows: [{ cells: columns.map(() => [{ insert: "Cell" }]) }] };
+  const blocks = [
+    block("bullet", {}, "Item"),
+    { type: "table", props: { indent: 1 }, runs: null, table },
+  ];
+  const { getBlocks } = await exportAndImport([{ title: "A", blocks }]);
+  expect(getBlocks("A")[1].table.columns).toEqual(columns);
+});
+
+test("a link to a block of a later page comes back", async () => {
+  const targetBlocks = ["first", "second"].map((id) => ({ ...block("paragraph", {}, id), id }));
+  const { getBlocks, getPage } = await exportAndImport([
+    { title: "A", blocks: [{ type: "paragraph", props: {}, runs: [mention("target", "second")] }] },
+    { id: "target", title: "B", blocks: targetBlocks },
+  ]);
+  expect(getBlocks("A")[0].runs).toEqual([mention(getPage("B").id, getPage("B").blockIds[1])]);
 });

@@ -1,7 +1,7 @@
 import { BLOCK_TYPES, HIGHLIGHT_COLORS } from "@sheaf/core/blocks";
 import { createBlock, createCodeBlock, createTableBlocks } from "../src/content/blocks";
 import { appendText } from "../src/content/runs";
-import { removeImpliedStarts } from "../src/html/reader/lists";
+import { createImpliedStartRemover } from "../src/html/reader/lists";
 import { mention } from "./notation";
 
 /** The other types are written as separate files. */
@@ -84,7 +84,7 @@ export function generateBlocks(seed) {
     return createBlock(type, props, hasText ? generateRuns() : null);
   }
 
-  return removeImpliedStarts(repeat(1 + nextInteger(8), generateBlock));
+  return repeat(1 + nextInteger(8), generateBlock).map(createImpliedStartRemover());
 }
 
 /** `blocks` with one run per character, and no bold or italic on whitespace, where neither shows. */

@@ -1,6 +1,6 @@
 import type { PlanLimitName } from "@sheaf/core/plans";
 import type { Presence } from "@sheaf/core/protocol";
-import type { Progress } from "@sheaf/formats/importer";
+import type { Progress } from "@sheaf/formats/progress";
 
 /** Names what a query depends on. A screen runs its query again when one of its topics changes. */
 export const TOPICS = [

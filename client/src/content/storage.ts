@@ -72,20 +72,21 @@ export async function readDocumentModel<Result>(
   documentId: string,
   read: (model: DocumentModel, document: DocumentRow) => Result,
 ): Promise<Result> {
-  return readStoredModel(await readStoredContent(db, documentId), read);
+  const { document, updates } = requireDownloadedContent(await readStoredContent(db, documentId));
+  return readModel(updates, (model) => read(model, document));
 }
 
 /** Throws a ClientError unless the document is on the device. */
-export function readStoredModel<Result>(
-  content: StoredContent | undefined,
-  read: (model: DocumentModel, document: DocumentRow) => Result,
-): Result {
+export function requireDownloadedContent(content: StoredContent | undefined): {
+  document: DocumentRow;
+  updates: Uint8Array[];
+} {
   if (!content?.document) throw new ClientError("gone", "This page is no longer available");
   const { document, confirmedUpdates, pendingUpdates } = content;
   if (!document.isDownloaded) {
     throw new ClientError("downloading", "This page hasn't finished downloading yet");
   }
-  return readModel([...confirmedUpdates, ...pendingUpdates], (model) => read(model, document));
+  return { document, updates: [...confirmedUpdates, ...pendingUpdates] };
 }
 
 export function updateDocumentRow(

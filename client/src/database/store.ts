@@ -53,14 +53,6 @@ export class Transaction {
     this.#deferredRows.set(sql, allRows);
   }
 
-  /** Takes over the writes of a transaction from `Store.createTransaction`. */
-  include(other: Transaction): void {
-    for (const statement of other.#statements) this.#statements.push(statement);
-    for (const [sql, rows] of other.#deferredRows) this.addDeferred(sql, rows);
-    for (const event of other.events) this.emit(event);
-    this.markChanged(...other.topics);
-  }
-
   listStatements(): SqlStatement[] {
     const deferredStatements = [...this.#deferredRows].flatMap(([sql, rows]) =>
       splitIntoChunks(rows, DEFERRED_ROWS_PER_STATEMENT).map((chunk) => ({
@@ -120,18 +112,13 @@ export class Store {
     retryKey = DEFAULT_RETRY_KEY,
   ): Promise<Result> {
     return this.#writeMutex.run(async () => {
-      const tx = this.createTransaction();
+      const tx = new Transaction(this.db, this.#statementCache);
       const result = await build(tx);
       await this.#commitTransaction(tx, retryKey);
       for (const event of tx.events) this.emit(event);
       if (tx.topics.size > 0) this.emit({ type: "changed", topics: [...tx.topics] });
       return result;
     });
-  }
-
-  /** Collects writes that depend on no stored state, without holding up other writes meanwhile. */
-  createTransaction(): Transaction {
-    return new Transaction(this.db, this.#statementCache);
   }
 
   subscribe(listener: (event: ClientEvent) => void): () => void {

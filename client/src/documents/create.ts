@@ -9,7 +9,7 @@ import type { Transaction } from "../database/store";
 import { LocalRecord } from "../records/local-record";
 import type { Position } from "./position";
 
-interface NewDocument {
+export interface NewDocument {
   /** Must not exist on the device. */
   id: string;
   kind?: DocumentKind;

@@ -54,6 +54,11 @@ async function readRows(
     .orderBy(pendingChanges.sequence);
 }
 
+/** It is already projected, and an import has cut it to sizes that are quick to handle. */
+export function isInitialContent({ entity, op, isCreate }: PendingChange): boolean {
+  return entity === "content" && op === "upsert" && isCreate;
+}
+
 /** Each group is one record change, or one document's content updates with nothing between them. */
 function groupRows(rows: OutboxRow[]): [OutboxRow, ...OutboxRow[]][] {
   const groups: [OutboxRow, ...OutboxRow[]][] = [];
@@ -63,7 +68,8 @@ function groupRows(rows: OutboxRow[]): [OutboxRow, ...OutboxRow[]][] {
     if (
       row.entity === "content" &&
       lastGroup?.[0].entity === "content" &&
-      lastGroup[0].op === row.op
+      lastGroup[0].op === row.op &&
+      !isInitialContent(row)
     ) {
       lastGroup.push(row);
     } else {

@@ -11,7 +11,7 @@ import type { Database, Transaction } from "../database/store";
 import { findDocumentRow } from "../documents/queries";
 import { loadRecords, type RecordLookup } from "../records/local-record";
 import { evictDocuments } from "./eviction";
-import type { OutgoingChange } from "./outbox";
+import { isInitialContent, type OutgoingChange } from "./outbox";
 import { deletePendingChange } from "./pending-changes";
 import { recoverRefusedComment } from "./recovery";
 
@@ -75,7 +75,7 @@ function confirmContent(
     serverRevision: sql`max(server_revision, ${revision})`,
     wasRefused: false,
     // The projector also compacts the log.
-    isProjectionStale: true,
+    isProjectionStale: rows.every(isInitialContent) ? undefined : true,
   });
 }
 

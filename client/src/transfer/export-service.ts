@@ -8,7 +8,7 @@ import type {
   PrintableDocument,
 } from "@sheaf/formats/exporter";
 import type { ResolvedPage } from "@sheaf/formats/html";
-import type { Checkpoint } from "@sheaf/formats/importer";
+import type { Checkpoint } from "@sheaf/formats/progress";
 import { ClientError } from "../api";
 import type { AssetService } from "../assets/asset-service";
 import type { ClientContext } from "../context";
@@ -120,6 +120,7 @@ export class ExportService {
         readContent: createContentReader(
           db,
           pages.map(({ id }) => id),
+          checkpoint,
         ),
         findLinkedPages: (content) => findLinkedPages(db, content, serverUrl),
         readAsset: async (address, variant) => {

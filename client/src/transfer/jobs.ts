@@ -1,14 +1,19 @@
-import type { Checkpoint, Progress } from "@sheaf/formats/importer";
+import type { Checkpoint, Progress } from "@sheaf/formats/progress";
 import { ClientError } from "../api";
 import { systemClock } from "../clock";
 import type { ClientContext } from "../context";
 
 /** On the phone a job shares its thread with the screen, so it works this long between yields. */
-const TIME_SLICE_MS = 40;
+const TIME_SLICE_MS = 30;
 
 export interface Job {
   checkpoint: Checkpoint;
   signal: AbortSignal;
+}
+
+/** Lets rendering, input and other calls run. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => systemClock.setTimeout(resolve, 0));
 }
 
 /** Runs long work that reports "progress" events and is cancelled by its id. */
@@ -26,13 +31,16 @@ export class JobRunner {
     const controller = new AbortController();
     const { signal } = controller;
     let sliceEnd = 0;
-    let stage: Progress["stage"] | null = null;
+    let stage: Progress["stage"] | undefined;
+    let unsentProgress: Progress | undefined;
 
-    async function checkpoint(progress: Progress): Promise<void> {
-      if (systemClock.now() >= sliceEnd || progress.stage !== stage) {
-        stage = progress.stage;
-        store.emit({ type: "progress", jobId, progress });
-        await new Promise<void>((resolve) => systemClock.setTimeout(resolve, 0));
+    async function checkpoint(progress: Progress | undefined = unsentProgress): Promise<void> {
+      unsentProgress = progress;
+      if (systemClock.now() >= sliceEnd || (progress && progress.stage !== stage)) {
+        stage = progress?.stage ?? stage;
+        unsentProgress = undefined;
+        if (progress) store.emit({ type: "progress", jobId, progress });
+        await yieldToEventLoop();
         sliceEnd = systemClock.now() + TIME_SLICE_MS;
       }
       if (signal.aborted || scheduler.isStopped) throw new ClientError("cancelled", "Cancelled");

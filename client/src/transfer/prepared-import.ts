@@ -1,69 +1,36 @@
 // Loaded on demand, with the readers and their libraries.
-import { listAssetReferences } from "@sheaf/core/assets";
 import { getDailyNoteId } from "@sheaf/core/ids";
 import {
   type Conversion,
   convertNotes,
-  forEachWithProgress,
   ImportLimitError,
-  type ImportReport,
   type ImportSources,
   type InputFile,
-  readBytes,
   readSources,
+  SegmentedSpool,
+  type Spool,
   UnreadableFileError,
 } from "@sheaf/formats/importer";
 import { ClientError } from "../api";
-import type { AssetService } from "../assets/asset-service";
-import type { BlobStore, LocalFile } from "../assets/blob-store";
-import { discardAssets } from "../assets/cleanup";
+import type { BlobStore } from "../assets/blob-store";
 import type { ClientContext } from "../context";
 import { requireRoomForBlocks } from "../plans/limits";
-import { type ImportReceipt, writePages } from "./import-pages";
 import type { Job } from "./jobs";
 import { downloadImages } from "./remote-images";
-
-export { removePages } from "./import-pages";
-
-export interface ImportFile {
-  /** Its name, after those of any directories that were chosen with it. */
-  path: string;
-  byteCount: number;
-  modifiedAt?: number;
-  source: LocalFile;
-}
-
-export interface ImportPreview {
-  /** Each page comes after its parent. */
-  pages: { id: string; parentId: string | null; title: string; blockCount: number }[];
-  /** How many notes could become daily notes. */
-  datedNoteCount: number;
-  remoteImageCount: number;
-  report: ImportReport;
-}
-
-export interface ImportChoices {
-  /** The default is the personal space. */
-  spaceId?: string;
-  /** Ids from the preview; the default is all. An ancestor that is left out stays, empty. */
-  pageIds?: string[];
-  createsDailyNotes?: boolean;
-  downloadsImages?: boolean;
-}
-
-export interface ImportResult {
-  report: ImportReport;
-  receipt: ImportReceipt;
-}
+import { stagePages } from "./stage-pages";
+import type { StagingArea } from "./staging-area";
+import type { ImportChoices, ImportFile, ImportPreview, ImportResult } from "./types";
 
 export interface ImportEnvironment {
   context: ClientContext;
   blobs: BlobStore;
-  assets: AssetService;
+  area: StagingArea;
   maxAssetBytes: number;
 }
 
+/** It holds names and counts. Content is in the chosen files and in `spool`. */
 export interface PreparedImport {
+  spool: Spool;
   sources: ImportSources;
   /** With the default choices, and the `maxAssetBytes` of that time. */
   conversion: Conversion;
@@ -81,25 +48,26 @@ function openInputFile({ source, ...file }: ImportFile, blobs: BlobStore): Input
 }
 
 export async function prepareImport(
-  { blobs, maxAssetBytes }: ImportEnvironment,
+  { blobs, area, maxAssetBytes }: ImportEnvironment,
   files: readonly ImportFile[],
   { checkpoint }: Job,
 ): Promise<PreparedImport> {
   const inputs = files.map((file) => openInputFile(file, blobs));
-  const sources = await readSources(inputs, checkpoint).catch((error: unknown) => {
+  const spool = new SegmentedSpool(area);
+  const sources = await readSources(inputs, { spool, checkpoint }).catch((error: unknown) => {
     throw error instanceof ImportLimitError ? new ClientError("too_large", error.message) : error;
   });
-  const conversion = await convertNotes(sources, { maxAssetBytes }, checkpoint);
-  return { sources, conversion, maxAssetBytes };
+  const conversion = await convertNotes(sources, { maxAssetBytes }, { spool, checkpoint });
+  return { spool, sources, conversion, maxAssetBytes };
 }
 
 export function createPreview({ pages, remoteImageUrls, report }: Conversion): ImportPreview {
   return {
-    pages: pages.map(({ id, parentId, content: { title, blocks } }) => ({
+    pages: pages.map(({ id, parentId, title, blockCount }) => ({
       id,
       parentId,
       title,
-      blockCount: blocks.length,
+      blockCount,
     })),
     datedNoteCount: pages.filter(({ date }) => date).length,
     remoteImageCount: remoteImageUrls.length,
@@ -114,7 +82,7 @@ async function applyChoices(
   { pageIds, createsDailyNotes, downloadsImages }: ImportChoices,
   job: Job,
 ): Promise<Conversion> {
-  const { sources, conversion } = prepared;
+  const { spool, sources, conversion } = prepared;
   const isDefault = !pageIds && !createsDailyNotes && !downloadsImages;
   if (isDefault && maxAssetBytes === prepared.maxAssetBytes) return conversion;
   const options = {
@@ -124,40 +92,24 @@ async function applyChoices(
       ? (date: string) => getDailyNoteId(context.userId, date)
       : undefined,
     remoteImages: downloadsImages
-      ? await downloadImages(conversion.remoteImageUrls, maxAssetBytes, job)
+      ? await downloadImages(conversion.remoteImageUrls, maxAssetBytes, { ...job, spool })
       : undefined,
   };
-  return convertNotes(sources, options, job.checkpoint);
+  return convertNotes(sources, options, { ...job, spool });
 }
 
-export async function commitImport(
+/** Writes every page and file to the staging area. */
+export async function stageImport(
   environment: ImportEnvironment,
   prepared: PreparedImport,
   choices: ImportChoices,
   job: Job,
 ): Promise<ImportResult> {
-  const { context, blobs, assets } = environment;
-  const { pages, attachments, report } = await applyChoices(environment, prepared, choices, job);
-  const blockCount = pages.reduce((total, { content }) => total + content.blocks.length, 0);
+  const { context, area } = environment;
+  const { checkpoint } = job;
+  const conversion = await applyChoices(environment, prepared, choices, job);
+  const blockCount = conversion.pages.reduce((total, page) => total + page.blockCount, 0);
   await requireRoomForBlocks(context, context.userId, blockCount);
-  const references = pages.flatMap(({ id: documentId, content }) =>
-    listAssetReferences(content.blocks, content.page.cover).map((reference) => ({
-      ...reference,
-      documentId,
-    })),
-  );
-  const storedIds = new Set<string>();
-  try {
-    // An asset uploads only once its document has synced, so these stay on the device until then.
-    await forEachWithProgress(references, "copying", job.checkpoint, async (reference) => {
-      const file = attachments.get(reference.assetId)?.file;
-      if (!file || storedIds.has(reference.assetId)) return;
-      storedIds.add(reference.assetId);
-      await assets.add({ ...reference, source: await readBytes(file), byteCount: file.byteCount });
-    });
-    return { report, receipt: await writePages(context, pages, choices.spaceId, job.checkpoint) };
-  } catch (error) {
-    await discardAssets(context, blobs, [...storedIds]);
-    throw error;
-  }
+  const receipt = await stagePages(conversion, choices.spaceId, { context, area, checkpoint });
+  return { report: conversion.report, receipt };
 }

@@ -1,4 +1,10 @@
-import { type Attachment, createAttachment, createMemoryFile } from "@sheaf/formats/importer";
+import {
+  type Attachment,
+  copyToSpool,
+  createAttachment,
+  createMemoryFile,
+  type ImportJob,
+} from "@sheaf/formats/importer";
 import { systemClock } from "../clock";
 import type { Job } from "./jobs";
 
@@ -39,15 +45,16 @@ async function downloadImage(
 export async function downloadImages(
   urls: readonly string[],
   maxBytes: number,
-  { checkpoint, signal }: Job,
+  job: Job & ImportJob,
 ): Promise<Map<string, Attachment>> {
+  const { checkpoint, signal } = job;
   const images = new Map<string, Attachment>();
   const queue = urls.entries();
   async function drainQueue(): Promise<void> {
     for (const [completedCount, url] of queue) {
       await checkpoint({ stage: "downloading", completedCount, totalCount: urls.length });
       const image = await downloadImage(url, maxBytes, signal);
-      if (image) images.set(url, image);
+      if (image) images.set(url, { ...image, file: await copyToSpool(image.file, job) });
     }
   }
   await Promise.all(Array.from({ length: CONCURRENCY }, drainQueue));

@@ -1,13 +1,18 @@
 import {
   closeSync,
   mkdirSync,
+  mkdtempSync,
   openSync,
   readdirSync,
+  readFileSync,
   readSync,
+  rmSync,
   statSync,
   writeFileSync,
 } from "node:fs";
+import { tmpdir } from "node:os";
 import path from "node:path";
+import type { Block } from "@sheaf/core/blocks";
 import { type ExportSource, writeMarkdownFiles } from "@sheaf/formats/exporter";
 import {
   type Conversion,
@@ -15,7 +20,10 @@ import {
   type ImportReport,
   type InputFile,
   readBytes,
+  readSlice,
   readSources,
+  SegmentedSpool,
+  type Spool,
 } from "@sheaf/formats/importer";
 
 const ignoreProgress = async (): Promise<void> => {};
@@ -54,19 +62,30 @@ function listInputFiles(inputPath: string): InputFile[] {
 }
 
 function createExportSource({ pages, attachments }: Conversion): ExportSource {
-  const contents = new Map(pages.map(({ id, content }) => [id, content]));
-  const linkedPages = new Map(
-    pages.map(({ id, content }) => [id, { title: content.title, href: null }]),
-  );
+  const pagesById = new Map(pages.map((page) => [page.id, page]));
+  const linkedPages = new Map(pages.map(({ id, title }) => [id, { title, href: null }]));
   return {
-    pages: pages.map((page) => ({ ...page, name: page.content.title })),
-    readContent: async (pageId) => contents.get(pageId)!,
+    pages: pages.map((page) => ({ ...page, name: page.title })),
+    async readContent(pageId) {
+      const { title, props, slices } = pagesById.get(pageId)!;
+      const blocks: Block[] = [];
+      for (const slice of slices) blocks.push(...(await readSlice(slice)));
+      return { title, page: props, blocks };
+    },
     async readAsset({ assetId }) {
       const attachment = attachments.get(assetId);
       return attachment ? readBytes(attachment.file) : null;
     },
     findLinkedPages: async () => linkedPages,
   };
+}
+
+function createSpool(directory: string): Spool {
+  const getPath = (index: number) => path.join(directory, String(index));
+  return new SegmentedSpool({
+    writeSegment: async (index, bytes) => writeFileSync(getPath(index), bytes),
+    readSegment: async (index) => readFileSync(getPath(index)),
+  });
 }
 
 /** Runs the app's importer on a file or directory, and then its Markdown export. */
@@ -77,17 +96,23 @@ export async function convertToMarkdown(
   if (path.relative(inputPath, outputDirectory) === "") {
     throw new Error("OUTDIR must differ from INPUT, whose notes it would overwrite");
   }
-  const sources = await readSources(listInputFiles(inputPath), ignoreProgress);
-  const conversion = await convertNotes(sources, {}, ignoreProgress);
-  await writeMarkdownFiles(createExportSource(conversion), {
-    hasFrontMatter: true,
-    checkpoint: ignoreProgress,
-    writeFile(relativePath, content) {
-      const filePath = path.join(outputDirectory, relativePath);
-      if (filePath === inputPath) throw new Error(`The output would overwrite ${inputPath}`);
-      mkdirSync(path.dirname(filePath), { recursive: true });
-      writeFileSync(filePath, content);
-    },
-  });
-  return conversion.report;
+  const spoolDirectory = mkdtempSync(path.join(tmpdir(), "sheaf-convert-"));
+  try {
+    const job = { spool: createSpool(spoolDirectory), checkpoint: ignoreProgress };
+    const sources = await readSources(listInputFiles(inputPath), job);
+    const conversion = await convertNotes(sources, {}, job);
+    await writeMarkdownFiles(createExportSource(conversion), {
+      hasFrontMatter: true,
+      checkpoint: ignoreProgress,
+      writeFile(relativePath, content) {
+        const filePath = path.join(outputDirectory, relativePath);
+        if (filePath === inputPath) throw new Error(`The output would overwrite ${inputPath}`);
+        mkdirSync(path.dirname(filePath), { recursive: true });
+        writeFileSync(filePath, Array.isArray(content) ? content.join("") : content);
+      },
+    });
+    return conversion.report;
+  } finally {
+    rmSync(spoolDirectory, { recursive: true });
+  }
 }

@@ -8,6 +8,9 @@ import {
 } from "@sheaf/core/blocks";
 import { LIMITS } from "@sheaf/core/limits";
 
+/** Parses as it is iterated. Each batch takes a short time to produce, and may be empty. */
+export type BlockBatches = Iterable<Block[]>;
+
 /** A block with valid props and no default values. An indent past the limit is flattened. */
 export function createBlock(type: BlockType, props: JsonObject, runs: Run[] | null): Block {
   const defaults: JsonObject = readProps(type);

@@ -30,6 +30,8 @@ export interface WriteOptions {
   resolvePage?: (target: DocumentTarget) => ResolvedPage | null;
   /** For Markdown: stores `svg` as a file and returns its URL. Without it, only text is written. */
   storeWhiteboard?: (svg: string, block: Block) => string;
+  /** For Markdown: writes column widths as a comment. */
+  keepsColumnWidths?: boolean;
   /** For a PDF: fits whiteboards into this many pixels, with their text as HTML over the SVG. */
   whiteboardWidth?: number;
   /** A trusted URL, so it may be relative. Of an asset that doesn't resolve, only text is shown. */

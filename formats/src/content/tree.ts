@@ -1,5 +1,6 @@
 import { type Block, type BlockType, isBlockType, readIndent, readProps } from "@sheaf/core/blocks";
 import { computeListNumbers } from "../page/numbering";
+import { getBlockWeight } from "./slices";
 
 export interface BlockNode {
   block: Block;
@@ -35,7 +36,12 @@ export function buildBlockTree(blocks: readonly Block[]): BlockNode[] {
   return roots;
 }
 
-function continuesList([first]: BlockGroup, { type, indent, block }: BlockNode): boolean {
+/** Including its descendants. */
+export function getNodeWeight({ block, children }: BlockNode): number {
+  return children.reduce((total, child) => total + getNodeWeight(child), getBlockWeight(block));
+}
+
+export function continuesList(first: BlockNode, { type, indent, block }: BlockNode): boolean {
   if (!LIST_TYPES.includes(type) || type !== first.type || indent !== first.indent) return false;
   return type !== "numbered" || readProps(type, block.props).start === null;
 }
@@ -44,7 +50,7 @@ export function groupListItems(siblings: readonly BlockNode[]): BlockGroup[] {
   const groups: BlockGroup[] = [];
   for (const node of siblings) {
     const group = groups.at(-1);
-    if (group && continuesList(group, node)) group.push(node);
+    if (group && continuesList(group[0], node)) group.push(node);
     else groups.push([node]);
   }
   return groups;

@@ -5,7 +5,7 @@ import { encodeBase64 } from "@sheaf/core/encoding";
 import { createBlock } from "../content/blocks";
 import { readImageHeader } from "../content/image-header";
 import type { WriteOptions } from "../content/options";
-import { type Checkpoint, forEachWithProgress } from "../content/progress";
+import { type Checkpoint, forEachWithProgress } from "../progress";
 import { serializePortableHtml } from "../html/writer/clipboard";
 import { renderElement } from "../html/writer/markup";
 import { renderPageFragment } from "../html/writer/page";

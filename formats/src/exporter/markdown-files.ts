@@ -1,6 +1,7 @@
 // Pages as Markdown: "Trips.md" beside a directory "Trips" of its sub-pages, and one of assets.
 import { type AssetReference, getCoverAssetId, listAssetReferences } from "@sheaf/core/assets";
 import {
+  type Block,
   DEFAULT_PAGE_PROPS,
   type DocumentContent,
   getDisplayTitle,
@@ -8,6 +9,7 @@ import {
   readProps,
 } from "@sheaf/core/blocks";
 import { stringify } from "yaml";
+import { formatBlockFragment } from "../content/block-links";
 import { createBlock } from "../content/blocks";
 import { readImageHeader } from "../content/image-header";
 import {
@@ -17,10 +19,10 @@ import {
   removeExtension,
   WHITEBOARD_SUFFIX,
 } from "../content/paths";
-import { type Checkpoint, forEachWithProgress } from "../content/progress";
+import { type Checkpoint, collectWithCheckpoints, forEachWithProgress } from "../progress";
 import { embedWhiteboard } from "../content/whiteboard-file";
 import { getFileName } from "../html/writer/media";
-import { serializeMarkdown } from "../markdown/writer/serialize-markdown";
+import { serializeMarkdownInChunks } from "../markdown/writer/serialize-markdown";
 import { formatRelativeUrl, PathAllocator } from "./file-names";
 import type { ExportPage, ExportSource, WriteFile } from "./types";
 
@@ -84,9 +86,18 @@ function formatFrontMatter(
   return Object.values(fields).some(Boolean) ? `---\n${stringify(fields)}---\n\n` : "";
 }
 
+/** The pages that hold the blocks which `block` links to. */
+function listBlockLinkPageIds({ runs, table }: Block): string[] {
+  return (runs ?? table?.rows.flatMap(({ cells }) => cells.flat()) ?? []).flatMap(({ insert }) =>
+    typeof insert === "object" && insert.attrs.blockId ? String(insert.attrs.documentId) : [],
+  );
+}
+
 class MarkdownWriter {
   readonly #allocator = new PathAllocator();
   readonly #assetPaths = new Map<string, string>();
+  /** By page id and block id, for the pages that a link to a block leads to. */
+  readonly #blockIndexes = new Map<string, Map<string | undefined, number>>();
   readonly #stems: Map<string, string>;
   readonly #positions: Map<string, number>;
   readonly #source: ExportSource;
@@ -100,11 +111,12 @@ class MarkdownWriter {
   }
 
   async writePage(page: ExportPage): Promise<void> {
-    const { hasFrontMatter, writeFile } = this.#options;
+    const { hasFrontMatter, writeFile, checkpoint } = this.#options;
     const stem = this.#stems.get(page.id) ?? "";
     const path = `${stem}.md`;
     const content = await this.#source.readContent(page.id);
     const linkedPages = await this.#source.findLinkedPages(content);
+    await this.#indexLinkedBlocks(content);
     const cover = hasFrontMatter ? content.page.cover : null;
     await this.#writeAssets(page.id, content, listAssetReferences(content.blocks, cover));
 
@@ -116,13 +128,16 @@ class MarkdownWriter {
     const heading = createBlock("heading", { level: 1 }, [
       { insert: getDisplayTitle(content.title) },
     ]);
-    const markdown = serializeMarkdown([heading, ...content.blocks], {
+    const chunks = serializeMarkdownInChunks([heading, ...content.blocks], {
+      keepsColumnWidths: true,
       resolveAsset: ({ assetId }) => getAssetUrl(assetId),
-      resolvePage: ({ documentId }) => {
+      resolvePage: ({ documentId, blockId }) => {
         const linkedPage = linkedPages.get(documentId) ?? null;
         const linkedStem = this.#stems.get(documentId);
         if (!linkedPage || !linkedStem) return linkedPage;
-        return { ...linkedPage, href: formatRelativeUrl(path, `${linkedStem}.md`) };
+        const blockIndex = this.#blockIndexes.get(documentId)?.get(blockId ?? "");
+        const fragment = blockIndex === undefined ? "" : formatBlockFragment(blockIndex);
+        return { ...linkedPage, href: formatRelativeUrl(path, `${linkedStem}.md`) + fragment };
       },
       storeWhiteboard: (svg, block) => {
         const svgPath = this.#allocator.allocatePath(
@@ -134,14 +149,26 @@ class MarkdownWriter {
         return formatRelativeUrl(path, svgPath);
       },
     });
-    for (const [svgPath, svg] of whiteboards) await writeFile(svgPath, svg);
+    const markdown = await collectWithCheckpoints(chunks, checkpoint);
+    for (const [svgPath, svg] of whiteboards) await writeFile(svgPath, [svg]);
 
     const coverAssetId = getCoverAssetId(cover);
     const props = { ...content.page, cover: coverAssetId ? getAssetUrl(coverAssetId) : cover };
     const frontMatter = hasFrontMatter
       ? formatFrontMatter(page, props, this.#positions.get(stem))
       : "";
-    await writeFile(path, frontMatter + markdown);
+    await writeFile(path, [frontMatter, ...markdown]);
+  }
+
+  async #indexLinkedBlocks({ blocks }: DocumentContent): Promise<void> {
+    for (const documentId of blocks.flatMap(listBlockLinkPageIds)) {
+      if (this.#blockIndexes.has(documentId) || !this.#stems.has(documentId)) continue;
+      const target = await this.#source.readContent(documentId);
+      this.#blockIndexes.set(
+        documentId,
+        new Map(target.blocks.map(({ id }, index) => [id, index])),
+      );
+    }
   }
 
   /** An image has no name of its own, so it takes its page's. */

@@ -25,4 +25,5 @@ export interface ExportSource {
   findLinkedPages(content: DocumentContent): Promise<ReadonlyMap<string, ResolvedPage>>;
 }
 
-export type WriteFile = (path: string, content: string | Uint8Array) => void | Promise<void>;
+/** Text comes as its consecutive chunks. */
+export type WriteFile = (path: string, content: string[] | Uint8Array) => void | Promise<void>;

@@ -3,6 +3,7 @@ import type { Block } from "@sheaf/core/blocks";
 import { createId } from "@sheaf/core/ids";
 import { readImageHeader } from "../content/image-header";
 import { WHITEBOARD_SUFFIX } from "../content/paths";
+import type { Checkpoint } from "../progress";
 import { extractWhiteboard } from "../content/whiteboard-file";
 import { readText } from "./input-files";
 import type { InputFile } from "./types";
@@ -27,9 +28,9 @@ export function createAttachment(file: InputFile, header: Uint8Array): Attachmen
   return { assetId: createId(), file, pixelSize };
 }
 
-export async function readAttachment(file: InputFile): Promise<Attachment> {
+export async function readAttachment(file: InputFile, checkpoint: Checkpoint): Promise<Attachment> {
   const header = await file.readRange(0, Math.min(file.byteCount, HEADER_BYTES));
   const attachment = createAttachment(file, header);
   if (!file.path.endsWith(WHITEBOARD_SUFFIX)) return attachment;
-  return { ...attachment, whiteboard: extractWhiteboard(await readText(file)) };
+  return { ...attachment, whiteboard: extractWhiteboard(await readText(file, checkpoint)) };
 }

@@ -1,31 +1,29 @@
 // The second pass of an import: turns notes into pages, with their links resolved.
-import { formatAssetCover } from "@sheaf/core/assets";
-import {
-  type Block,
-  DEFAULT_PAGE_PROPS,
-  type DocumentContent,
-  type PageProps,
-} from "@sheaf/core/blocks";
+import { type AssetKind, formatAssetCover, listAssetReferences } from "@sheaf/core/assets";
+import { type Block, DEFAULT_PAGE_PROPS, type PageProps } from "@sheaf/core/blocks";
 import { type CalendarDate, formatDailyTitle } from "@sheaf/core/dates";
 import { deriveId } from "@sheaf/core/ids";
-import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
+import { LIMITS } from "@sheaf/core/limits";
 import { createBlock } from "../content/blocks";
-import { type Checkpoint, forEachWithProgress } from "../content/progress";
+import { forEachWithProgress } from "../progress";
 import type { MarkdownReadOptions } from "../markdown";
 import type { Attachment } from "./attachments";
-import { buildHierarchy, type HierarchyOptions, type PageNode } from "./hierarchy";
+import { buildHierarchy, getBlockId, type HierarchyOptions, type PageNode } from "./hierarchy";
+import { copyToSpool, readText } from "./input-files";
 import { LinkIndex } from "./link-index";
 import { LinkResolver, type ResolverOptions } from "./link-resolver";
 import { parseDateName } from "./names";
+import { type PagePart, PartWriter } from "./page-parts";
 import type { ImportSources } from "./read-sources";
 import { createReport, type ImportReport } from "./report";
-import type { ImportIssue } from "./types";
+import type { ImportIssue, ImportJob } from "./types";
 
-export interface ImportedPage {
+export interface ImportedPage extends PagePart {
   /** Notes of one day that become daily notes share an id. */
   id: string;
   parentId: string | null;
-  content: DocumentContent;
+  title: string;
+  props: PageProps;
   /** The date that names the note. */
   date: CalendarDate | null;
   isDaily: boolean;
@@ -59,53 +57,84 @@ function restoreWhiteboard(block: Block, { usedAttachments }: LinkResolver): Blo
   return { ...whiteboard, ...createBlock("whiteboard", props, null) };
 }
 
-function readContent(node: PageNode, resolver: LinkResolver): DocumentContent {
-  const options = resolver.createReadOptions(node.note?.path ?? node.treePath);
-  const blocks = (node.note?.readBlocks(options) ?? []).map((block) =>
-    restoreWhiteboard(block, resolver),
-  );
+function readTitle(node: PageNode): { title: string; headings: Block[] } {
   const fullTitle = node.title.replaceAll("\n", " ");
   const dailyTitle = node.isDaily && node.date && formatDailyTitle(node.date);
   const title = dailyTitle || [...fullTitle].slice(0, LIMITS.titleLength).join("");
   // A title that the page can't have stays as its first heading.
-  if (fullTitle && title !== fullTitle && !parseDateName(fullTitle)) {
-    blocks.unshift(createBlock("heading", { level: 2 }, [{ insert: fullTitle }]));
-  }
-  return { title, page: readPageProps(node, options), blocks };
+  const isLost = fullTitle && title !== fullTitle && !parseDateName(fullTitle);
+  const headings = isLost ? [createBlock("heading", { level: 2 }, [{ insert: fullTitle }])] : [];
+  return { title, headings };
 }
 
-/** Blocks past the limit of one document continue in sub-pages. `idNamespace` must be unique. */
-function splitPage(page: ImportedPage, idNamespace: string): ImportedPage[] {
-  const { blocks } = page.content;
-  const size = LIMITS.blocksPerDocument;
-  return Array.from({ length: Math.ceil(blocks.length / size) || 1 }, (_value, index) => {
-    const content = { ...page.content, blocks: blocks.slice(index * size, (index + 1) * size) };
-    if (index === 0) return { ...page, content };
-    const id = deriveId(idNamespace, `${page.id}/${index}`);
-    content.title = `Part ${index + 1}`;
-    return { ...page, id, parentId: page.id, content, date: null, isDaily: false };
+interface ConversionContext extends ImportJob {
+  resolver: LinkResolver;
+  /** Of the assets that pages hold, by asset id. */
+  assetKinds: Map<string, AssetKind>;
+}
+
+/** The node's page and, for blocks that it can't hold, sub-pages. */
+async function convertNode(node: PageNode, context: ConversionContext): Promise<ImportedPage[]> {
+  const { id, noteId, parentId, date, isDaily, note } = node;
+  const { resolver, assetKinds, checkpoint } = context;
+  const options = resolver.createReadOptions(note?.path ?? node.treePath);
+  const { title, headings } = readTitle(node);
+  const props = readPageProps(node, options);
+  const writer = new PartWriter(context);
+
+  async function addBlocks(blocks: Block[]): Promise<void> {
+    for (const { assetId, kind } of listAssetReferences(blocks, props.cover)) {
+      assetKinds.set(assetId, kind);
+    }
+    for (const attachment of resolver.embeddedAttachments.splice(0)) {
+      attachment.file = await copyToSpool(attachment.file, context);
+    }
+    await writer.addBlocks(blocks);
+  }
+
+  await addBlocks(headings);
+  let blockIndex = 0;
+  for (const batch of note?.parseBlocks(await readText(note.textFile, checkpoint), options) ?? []) {
+    await checkpoint();
+    if (batch.length === 0) continue;
+    const blocks = batch.map((block) => restoreWhiteboard(block, resolver));
+    await addBlocks(blocks.map((block) => ({ ...block, id: getBlockId(node, blockIndex++) })));
+  }
+
+  const times = { createdAt: note?.createdAt, updatedAt: note?.updatedAt };
+  return (await writer.finish()).map((part, index) => {
+    const page = { id, parentId, title, props, date, isDaily, ...times, ...part };
+    if (index === 0) return page;
+    const partId = deriveId(noteId, `part/${index}`);
+    return {
+      ...page,
+      id: partId,
+      parentId: id,
+      title: `Part ${index + 1}`,
+      date: null,
+      isDaily: false,
+    };
   });
 }
 
 export async function convertNotes(
   sources: ImportSources,
   options: ConversionOptions,
-  checkpoint: Checkpoint,
+  job: ImportJob,
 ): Promise<Conversion> {
   const nodes = buildHierarchy(sources, options);
+  await job.checkpoint();
   const resolver = new LinkResolver(new LinkIndex(nodes, sources.attachments), options);
+  const assetKinds = new Map<string, AssetKind>();
   const pages: ImportedPage[] = [];
   const issues: ImportIssue[] = [...sources.issues];
 
-  await forEachWithProgress(nodes, "converting", checkpoint, (node) => {
-    const { id, parentId, date, isDaily, note } = node;
-    const times = { createdAt: note?.createdAt, updatedAt: note?.updatedAt };
-    const content = readContent(node, resolver);
-    const parts = splitPage({ id, parentId, content, date, isDaily, ...times }, sources.id);
+  await forEachWithProgress(nodes, "converting", job.checkpoint, async (node) => {
+    const parts = await convertNode(node, { ...job, resolver, assetKinds });
     pages.push(...parts);
-    if (note && parts.length > 1) {
-      const message = `${LIMIT_MESSAGES.blocksPerDocument}, so it continues in sub-pages`;
-      issues.push({ kind: "changed", path: note.path, message });
+    if (node.note && parts.length > 1) {
+      const message = "It is too long for one page, so it continues in sub-pages";
+      issues.push({ kind: "changed", path: node.note.path, message });
     }
   });
 
@@ -121,6 +150,10 @@ export async function convertNotes(
     pages,
     attachments: resolver.usedAttachments,
     remoteImageUrls: [...resolver.remoteImagePaths.keys()],
-    report: createReport(nodes, pages, [...issues, ...resolver.listIssues(sources.attachments)]),
+    report: createReport(
+      nodes,
+      [...assetKinds.values()],
+      [...issues, ...resolver.listIssues(sources.attachments)],
+    ),
   };
 }

@@ -27,6 +27,13 @@ export interface PageNode {
   /** The date that names the note. */
   date: CalendarDate | null;
   isDaily: boolean;
+  /** Differs between the notes of one day, unlike `id`. */
+  noteId: string;
+}
+
+/** Known before the note is read, so that an earlier note can link to the block. */
+export function getBlockId({ noteId }: PageNode, blockIndex: number): string {
+  return noteId.slice(-10) + blockIndex.toString(36);
 }
 
 function listNoteNodes(sources: ImportSources, options: HierarchyOptions): PageNode[] {
@@ -37,7 +44,8 @@ function listNoteNodes(sources: ImportSources, options: HierarchyOptions): PageN
     const date = parseDateName(getBaseName(treePath)) ?? parseDateName(title);
     const dailyId = date && options.getDailyNoteId?.(date);
     const isDaily = Boolean(dailyId);
-    return { id: dailyId || pageId, parentId: null, treePath, title, note, date, isDaily };
+    const id = dailyId || pageId;
+    return { id, noteId: pageId, parentId: null, treePath, title, note, date, isDaily };
   });
 }
 
@@ -72,7 +80,16 @@ export function buildHierarchy(sources: ImportSources, options: HierarchyOptions
   function addDirectory(treePath: string): PageNode {
     const id = deriveId(sources.id, `directory/${treePath}`);
     const title = convertNameToTitle(getBaseName(treePath));
-    const node = { id, parentId: null, treePath, title, note: null, date: null, isDaily: false };
+    const node = {
+      id,
+      noteId: id,
+      parentId: null,
+      treePath,
+      title,
+      note: null,
+      date: null,
+      isDaily: false,
+    };
     nodesByPath.set(treePath, node);
     attachNode(node);
     return node;

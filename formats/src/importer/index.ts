@@ -1,8 +1,9 @@
-export { type Checkpoint, forEachWithProgress, type Progress } from "../content/progress";
 export { type Attachment, createAttachment } from "./attachments";
 export { type Conversion, convertNotes, type ImportedPage } from "./convert-notes";
 export { ImportLimitError, UnreadableFileError } from "./errors";
-export { createMemoryFile, readBytes } from "./input-files";
+export { copyToSpool, createMemoryFile, readBytes } from "./input-files";
+export { readSlice } from "./page-parts";
 export { type ImportSources, readSources } from "./read-sources";
 export type { ImportReport } from "./report";
-export type { ImportIssue, InputFile } from "./types";
+export { SegmentedSpool, type SegmentStore } from "./spool";
+export type { ImportIssue, ImportJob, InputFile, Spool } from "./types";

@@ -1,7 +1,8 @@
 import { decodeBase64 } from "@sheaf/core/encoding";
+import type { Checkpoint } from "../progress";
 import { normalizeSource } from "../content/source";
 import { UnreadableFileError } from "./errors";
-import type { InputFile } from "./types";
+import type { ImportJob, InputFile } from "./types";
 
 // Browsers, Node and Expo all have it, but this workspace compiles without their type libraries.
 declare const TextDecoder: new (
@@ -9,6 +10,7 @@ declare const TextDecoder: new (
   options: { fatal: boolean },
 ) => { decode(bytes: Uint8Array, options: { stream: boolean }): string };
 
+const CHUNK_BYTES = 128 * 1024;
 const MAX_TEXT_BYTES = 64 * 1024 * 1024;
 const ENCODING_MESSAGE = "It isn’t UTF-8 text. Save it as UTF-8 and import it again";
 
@@ -38,9 +40,36 @@ export function createTextDecoder(): (chunk: Uint8Array, isLast: boolean) => str
   };
 }
 
-export async function readText(file: InputFile): Promise<string> {
+/** Visits the consecutive chunks of `file`, with a checkpoint before each. */
+export async function forEachChunk(
+  file: InputFile,
+  checkpoint: Checkpoint,
+  visit: (chunk: Uint8Array, end: number) => unknown,
+): Promise<void> {
+  for (let start = 0; start < file.byteCount; start += CHUNK_BYTES) {
+    await checkpoint();
+    const end = Math.min(start + CHUNK_BYTES, file.byteCount);
+    await visit(await file.readRange(start, end), end);
+  }
+}
+
+export function copyToSpool(file: InputFile, { spool, checkpoint }: ImportJob): Promise<InputFile> {
+  return spool.createFile(file.path, (append) => forEachChunk(file, checkpoint, append));
+}
+
+export async function readText(file: InputFile, checkpoint: Checkpoint): Promise<string> {
   if (file.byteCount > MAX_TEXT_BYTES) throw new UnreadableFileError("A note can be at most 64 MB");
-  return normalizeSource(createTextDecoder()(await readBytes(file), true));
+  const decodeChunk = createTextDecoder();
+  let text = "";
+  await forEachChunk(file, checkpoint, (chunk, end) => {
+    text += decodeChunk(chunk, end === file.byteCount);
+  });
+  return normalizeSource(text);
+}
+
+/** A deep copy. A string that was cut from a file's text keeps all of that text in memory. */
+export function detachStrings<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value));
 }
 
 /** Null if `base64`, less its whitespace, is not valid Base64. */

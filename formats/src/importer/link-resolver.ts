@@ -1,9 +1,10 @@
 import { formatByteCount } from "@sheaf/core/assets";
 import { getDisplayTitle, isSafeHref } from "@sheaf/core/blocks";
+import { parseBlockIndex } from "../content/block-links";
 import { foldName, getBaseName, getExtension } from "../content/paths";
 import type { MarkdownReadOptions } from "../markdown";
 import { type Attachment, createAttachment } from "./attachments";
-import type { PageNode } from "./hierarchy";
+import { getBlockId, type PageNode } from "./hierarchy";
 import { createMemoryFile, decodeEmbeddedFile } from "./input-files";
 import type { LinkIndex } from "./link-index";
 import { decodePercentEscapes } from "./names";
@@ -42,6 +43,8 @@ export class LinkResolver {
   readonly usedAttachments = new Map<string, Attachment>();
   /** The path of a note that shows each remote image that wasn't downloaded, by URL. */
   readonly remoteImagePaths = new Map<string, string>();
+  /** Decoded from data URLs, and in memory until the caller takes them. */
+  readonly embeddedAttachments: Attachment[] = [];
   readonly #issues = new Map<string, ImportIssue>();
   readonly #index: LinkIndex;
   readonly #options: ResolverOptions;
@@ -71,7 +74,9 @@ export class LinkResolver {
         }
         if (!target?.page) return null;
         const keepsText = text !== href && !namesPage(text, target.page);
-        return { documentId: target.page.id, blockId: null, keepsText };
+        const blockIndex = parseBlockIndex(href);
+        const blockId = blockIndex === null ? null : getBlockId(target.page, blockIndex);
+        return { documentId: target.page.id, blockId, keepsText };
       },
       resolveImage: (url) => {
         const attachment = this.#options.remoteImages?.get(url) ?? this.#findAttachment(url, path);
@@ -107,7 +112,9 @@ export class LinkResolver {
   }
 
   #findAttachment(href: string, path: string): Attachment | undefined {
-    return readDataUrl(href) ?? this.#index.findTarget(href, "", path)?.attachment;
+    const embedded = readDataUrl(href);
+    if (embedded) this.embeddedAttachments.push(embedded);
+    return embedded ?? this.#index.findTarget(href, "", path)?.attachment;
   }
 
   #isTooLarge({ file }: Attachment): boolean {

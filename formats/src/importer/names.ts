@@ -58,10 +58,10 @@ export function convertNameToTitle(name: string): string {
 }
 
 /** The fields of a note that is one file. */
-export function describeFile({
-  path,
-  modifiedAt,
-}: InputFile): Pick<Note, "path" | "treePath" | "title" | "updatedAt"> {
+export function describeFile(
+  file: InputFile,
+): Pick<Note, "path" | "treePath" | "title" | "updatedAt" | "textFile"> {
+  const { path, modifiedAt } = file;
   const title = convertNameToTitle(getStem(path));
-  return { path, treePath: removeExtension(path), title, updatedAt: modifiedAt };
+  return { path, treePath: removeExtension(path), title, updatedAt: modifiedAt, textFile: file };
 }

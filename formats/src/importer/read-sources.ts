@@ -1,10 +1,11 @@
 // The first pass of an import: finds every note and attachment.
 import { createId } from "@sheaf/core/ids";
 import { compareNames, foldName } from "../content/paths";
-import { type Checkpoint, forEachWithProgress } from "../content/progress";
+import { forEachWithProgress } from "../progress";
 import { type Attachment, readAttachment } from "./attachments";
 import { toSkippedIssue } from "./errors";
 import { isAttachmentPath } from "./file-kinds";
+import { detachStrings } from "./input-files";
 import { createCsvReader } from "./readers/csv";
 import { createEvernoteReader } from "./readers/evernote";
 import { createHtmlReader } from "./readers/html";
@@ -13,7 +14,7 @@ import { createNotionReader } from "./readers/notion";
 import { createObsidianReader } from "./readers/obsidian";
 import { createTextReader } from "./readers/text";
 import { createTextBundleReader } from "./readers/text-bundle";
-import type { ImportIssue, InputFile, Note, Reader, ReaderContext } from "./types";
+import type { ImportIssue, ImportJob, InputFile, Note, Reader, ReaderContext } from "./types";
 import { unpackFiles } from "./unpack";
 
 /** The first reader that accepts a file reads it. */
@@ -36,12 +37,17 @@ export interface ImportSources {
   issues: ImportIssue[];
 }
 
+function detachNote({ textFile, parseBlocks, ...fields }: Note): Note {
+  return { ...detachStrings(fields), textFile, parseBlocks };
+}
+
 /** Throws `ImportLimitError`. A file that can't be read is an issue, not an error. */
 export async function readSources(
   inputs: readonly InputFile[],
-  checkpoint: Checkpoint,
+  job: ImportJob,
 ): Promise<ImportSources> {
-  const { files, hiddenDirectories, issues } = await unpackFiles(inputs, checkpoint);
+  const { checkpoint } = job;
+  const { files, hiddenDirectories, issues } = await unpackFiles(inputs, job);
   files.sort((left, right) => compareNames(left.path, right.path));
   for (const path of hiddenDirectories) {
     issues.push({ kind: "skipped", path, message: "It is a hidden folder" });
@@ -51,7 +57,7 @@ export async function readSources(
   const context: ReaderContext = {
     files,
     hiddenDirectories,
-    checkpoint,
+    ...job,
     findFile: (path) => filesByPath.get(foldName(path)),
     addAttachment: (file) => otherFiles.set(file.path, file),
     reportIssue: (issue) => issues.push(issue),
@@ -72,12 +78,12 @@ export async function readSources(
     }
     const reader = readers.find(({ acceptsFile }) => acceptsFile(file));
     if (!reader || isAttachmentPath(path)) return context.addAttachment(file);
-    for (const note of await reader.readNotes(file)) notes.push(note);
+    for (const note of await reader.readNotes(file)) notes.push(detachNote(note));
   });
 
   const attachments: Attachment[] = [];
   await readEach([...otherFiles.values()], async (file) => {
-    attachments.push(await readAttachment(file));
+    attachments.push(await readAttachment(file, checkpoint));
   });
   return { id: createId(), notes, attachments, issues };
 }

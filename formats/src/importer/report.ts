@@ -1,5 +1,4 @@
-import { listAssetReferences } from "@sheaf/core/assets";
-import type { DocumentContent } from "@sheaf/core/blocks";
+import type { AssetKind } from "@sheaf/core/assets";
 import { hasFormat } from "./file-kinds";
 import type { PageNode } from "./hierarchy";
 import type { ImportIssue, SourceName } from "./types";
@@ -20,14 +19,10 @@ export interface ImportReport {
 
 export function createReport(
   nodes: readonly PageNode[],
-  pages: readonly { content: DocumentContent }[],
+  assetKinds: readonly AssetKind[],
   issues: ImportIssue[],
 ): ImportReport {
   const notes = nodes.flatMap(({ note }) => note ?? []);
-  const references = pages.flatMap(({ content }) =>
-    listAssetReferences(content.blocks, content.page.cover),
-  );
-  const assetKinds = [...new Map(references.map(({ assetId, kind }) => [assetId, kind])).values()];
   return {
     sources: [...new Set(notes.map(({ source }) => source))],
     noteCount: notes.length,

@@ -1,5 +1,6 @@
-import type { Block, PageProps } from "@sheaf/core/blocks";
-import type { Checkpoint } from "../content/progress";
+import type { PageProps } from "@sheaf/core/blocks";
+import type { BlockBatches } from "../content/blocks";
+import type { Checkpoint } from "../progress";
 import type { MarkdownReadOptions } from "../markdown";
 
 /** A file that is read only on demand, so that listing an archive loads none of its content. */
@@ -39,7 +40,10 @@ export interface Note {
   position?: number;
   /** `cover` may be the relative URL of an image. */
   page?: Partial<PageProps>;
-  readBlocks(options: MarkdownReadOptions): Block[];
+  /** It is read again for each conversion, so that no note's text stays in memory. */
+  textFile: InputFile;
+  /** `text` is that of `textFile`. */
+  parseBlocks(text: string, options: MarkdownReadOptions): BlockBatches;
 }
 
 export interface ImportIssue {
@@ -49,11 +53,25 @@ export interface ImportIssue {
   message: string;
 }
 
-export interface ReaderContext {
+/** Holds what an import has produced and needs later, outside memory. */
+export interface Spool {
+  /** The file holds what `write` appends. `write` must not create another file meanwhile. */
+  createFile(
+    path: string,
+    write: (append: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
+  ): Promise<InputFile>;
+}
+
+/** What every step of an import works with. */
+export interface ImportJob {
+  spool: Spool;
+  checkpoint: Checkpoint;
+}
+
+export interface ReaderContext extends ImportJob {
   files: readonly InputFile[];
   /** Directories whose name starts with a dot. `files` has none of their content. */
   hiddenDirectories: readonly string[];
-  checkpoint: Checkpoint;
   findFile(path: string): InputFile | undefined;
   /** Makes a file that is embedded in a note available to links. */
   addAttachment(file: InputFile): void;

@@ -1,12 +1,12 @@
 // Turns what the user chose into one flat list of files, within the import limits.
 import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
 import { getDirectory, getExtension, joinPaths } from "../content/paths";
-import type { Checkpoint } from "../content/progress";
 import { ImportLimitError, toSkippedIssue } from "./errors";
 import { isAttachmentPath, isNotePath } from "./file-kinds";
-import { readBytes } from "./input-files";
-import type { ImportIssue, InputFile } from "./types";
-import { findZipDirectory, listZipRecords, readZipRange } from "./zip";
+import { copyToSpool } from "./input-files";
+import type { ImportIssue, ImportJob, InputFile } from "./types";
+import { findZipDirectory, listZipRecords } from "./zip";
+import { ZipContentReader } from "./zip-content";
 
 const MAX_ARCHIVE_DEPTH = 3;
 /** A zip also has a record for each directory. */
@@ -22,12 +22,13 @@ interface UnpackedFiles {
   issues: ImportIssue[];
 }
 
-/** Inflating can't seek, so an inner archive is inflated once, when its content is first read. */
-function cacheContent(file: InputFile): InputFile {
-  let content: Promise<Uint8Array> | undefined;
+/** Inflating can't seek, so an inner archive is spooled when its content is first read. */
+function spoolOnFirstRead(file: InputFile, job: ImportJob): InputFile {
+  let copy: Promise<InputFile> | undefined;
   return {
     ...file,
-    readRange: async (start, end) => (await (content ??= readBytes(file))).subarray(start, end),
+    readRange: async (start, end) =>
+      (await (copy ??= copyToSpool(file, job))).readRange(start, end),
   };
 }
 
@@ -39,24 +40,29 @@ function shouldUnpack(path: string, isAmongNotes: boolean): boolean {
   return extension === "textpack" || extension === "bear2bk";
 }
 
-async function listArchive(archive: InputFile, isInner: boolean): Promise<InputFile[]> {
+/** `content` has the bytes of `archive`, and is quick to read in any order. */
+async function listArchive(
+  archive: InputFile,
+  content: InputFile,
+  reader: ZipContentReader,
+): Promise<InputFile[]> {
   const directory = await findZipDirectory(archive);
   if (directory.recordCount > MAX_ZIP_RECORDS)
     throw new ImportLimitError(LIMIT_MESSAGES.importFiles);
-  const content = isInner ? cacheContent(archive) : archive;
   const root = ARCHIVE_PART.test(archive.path) ? getDirectory(archive.path) : archive.path;
   return (await listZipRecords(archive, directory)).map((record) => ({
     path: joinPaths(root, joinPaths(record.name)).normalize("NFC"),
     byteCount: record.byteCount,
-    readRange: (start, end) => readZipRange(content, record, start, end),
+    readRange: (start, end) => reader.readRange(content, record, start, end),
   }));
 }
 
 /** Reads only archives' directories, so an import past the limits is refused before any content. */
 export async function unpackFiles(
   inputs: readonly InputFile[],
-  checkpoint: Checkpoint,
+  job: ImportJob,
 ): Promise<UnpackedFiles> {
+  const reader = new ZipContentReader(job.checkpoint);
   const files: InputFile[] = [];
   const issues: ImportIssue[] = [];
   const hiddenDirectories = new Set<string>();
@@ -77,13 +83,14 @@ export async function unpackFiles(
         archiveByteCount += depth > 0 ? file.byteCount : 0;
         if (archiveByteCount > LIMITS.importBytes)
           throw new ImportLimitError(LIMIT_MESSAGES.importBytes);
-        await checkpoint({
+        await job.checkpoint({
           stage: "unpacking",
           completedCount: index,
           totalCount: candidates.length,
         });
+        const content = depth > 0 ? spoolOnFirstRead(file, job) : reader.cacheReads(file);
         try {
-          await addFiles(await listArchive(file, depth > 0), depth + 1);
+          await addFiles(await listArchive(file, content, reader), depth + 1);
         } catch (error) {
           issues.push(toSkippedIssue(file.path, error));
         }

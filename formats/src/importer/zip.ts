@@ -1,6 +1,6 @@
 // Random access to a zip through its central directory. fflate's own readers need the whole
 // archive in memory, or inflate it from the start, so they can't check the limits first.
-import { Inflate, strFromU8 } from "fflate";
+import { strFromU8 } from "fflate";
 import { UnreadableFileError } from "./errors";
 import type { InputFile } from "./types";
 
@@ -16,11 +16,8 @@ const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_DIRECTORY_BYTES = 64 * 1024 * 1024;
 const ZIP64_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
-const METHODS = { stored: 0, deflated: 8 };
-/** Deflate expands at most about 1,000 times, so one chunk gives at most 64 MB. */
-const CHUNK_BYTES = 64 * 1024;
 
-const DAMAGED_MESSAGE = "The archive is damaged or incomplete";
+export const DAMAGED_MESSAGE = "The archive is damaged or incomplete";
 
 interface ZipDirectory {
   recordCount: number;
@@ -28,7 +25,7 @@ interface ZipDirectory {
   byteCount: number;
 }
 
-interface ZipRecord {
+export interface ZipRecord {
   name: string;
   isEncrypted: boolean;
   method: number;
@@ -117,43 +114,13 @@ export async function listZipRecords(
   }
 }
 
-/** Holds only the requested range in memory, and stops at a file that exceeds its declared size. */
-export async function readZipRange(
-  zip: InputFile,
-  record: ZipRecord,
-  start: number,
-  end: number,
-): Promise<Uint8Array> {
-  if (record.isEncrypted) throw new UnreadableFileError("It is protected by a password");
-  if (!Object.values(METHODS).includes(record.method)) {
-    throw new UnreadableFileError("Its compression isn’t supported. Unzip the archive first");
-  }
+/** The offset of the record's compressed data. */
+export async function findDataOffset(zip: InputFile, record: ZipRecord): Promise<number> {
   const header = await readView(zip, record.headerOffset, LOCAL_HEADER_LENGTH);
   const variableLength = header.getUint16(26, true) + header.getUint16(28, true);
-  const dataStart = record.headerOffset + LOCAL_HEADER_LENGTH + variableLength;
-  const dataEnd = dataStart + record.compressedByteCount;
-  const isStored = record.method === METHODS.stored;
-  if (dataEnd > zip.byteCount || (isStored && dataStart + end > dataEnd)) {
+  const offset = record.headerOffset + LOCAL_HEADER_LENGTH + variableLength;
+  if (offset + record.compressedByteCount > zip.byteCount) {
     throw new UnreadableFileError(DAMAGED_MESSAGE);
   }
-  if (isStored) return zip.readRange(dataStart + start, dataStart + end);
-
-  const output = new Uint8Array(end - start);
-  let position = 0;
-  const inflater = new Inflate((chunk) => {
-    const part = chunk.subarray(Math.max(start - position, 0), Math.max(end - position, 0));
-    if (part.length > 0) output.set(part, Math.max(position - start, 0));
-    position += chunk.length;
-  });
-  for (let offset = dataStart; offset < dataEnd && position < end; offset += CHUNK_BYTES) {
-    const chunkEnd = Math.min(offset + CHUNK_BYTES, dataEnd);
-    const chunk = await zip.readRange(offset, chunkEnd);
-    try {
-      inflater.push(chunk, chunkEnd === dataEnd);
-    } catch {
-      throw new UnreadableFileError(DAMAGED_MESSAGE);
-    }
-  }
-  if (position < end || position > record.byteCount) throw new UnreadableFileError(DAMAGED_MESSAGE);
-  return output;
+  return offset;
 }

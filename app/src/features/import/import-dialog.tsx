@@ -95,7 +95,8 @@ interface ImportButtonsProps {
 function ImportButtons({ flow, choices, canImport }: ImportButtonsProps): ReactNode {
   const { state, closeFlow } = flow;
   const navigation = useAppNavigation();
-  const cancelButton = <Button label="Cancel" onPress={closeFlow} />;
+  const isCommitted = flow.progress?.stage === "publishing";
+  const cancelButton = <Button label="Cancel" disabled={isCommitted} onPress={closeFlow} />;
   if (state.step === "reading" || state.step === "importing") return cancelButton;
   if (state.step === "previewing" && state.preview.pages.length > 0) {
     return (

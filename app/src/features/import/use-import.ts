@@ -1,6 +1,6 @@
 import type { ImportChoices, ImportFile, ImportPreview, ImportResult } from "@sheaf/client";
 import { ClientError } from "@sheaf/client/api";
-import type { Progress } from "@sheaf/formats/importer";
+import type { Progress } from "@sheaf/formats/progress";
 import { useState } from "react";
 import { showToast } from "../../ui/toast";
 import { useStableCallback } from "../../ui/use-stable-callback";

@@ -1,5 +1,5 @@
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
-import type { Progress } from "@sheaf/formats/importer";
+import type { Progress } from "@sheaf/formats/progress";
 import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { Text } from "../../ui/text";
@@ -10,9 +10,8 @@ const STAGE_LABELS: Record<Progress["stage"], string> = {
   reading: "Reading files",
   converting: "Converting notes",
   downloading: "Downloading images",
-  copying: "Copying images and files",
-  saving: "Creating pages",
-  committing: "Saving",
+  saving: "Saving pages and files",
+  publishing: "Adding pages",
   writing: "Preparing pages",
 };
 

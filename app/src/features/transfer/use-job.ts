@@ -1,5 +1,5 @@
 import { createId } from "@sheaf/core/ids";
-import type { Progress } from "@sheaf/formats/importer";
+import type { Progress } from "@sheaf/formats/progress";
 import { useEffect, useState } from "react";
 import { useClient } from "../session/client-context";
 

@@ -66,6 +66,11 @@ export class BlockBuilder {
     this.pushBlock(block);
   }
 
+  /** Removes and returns all blocks but the last, which may be an image that gets a caption. */
+  takeFinishedBlocks(): Block[] {
+    return this.blocks.splice(0, this.blocks.length - 1);
+  }
+
   finish(): Block[] {
     this.endLine();
     this.endCode();

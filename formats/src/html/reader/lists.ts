@@ -1,6 +1,5 @@
-import { type Block, readIndent } from "@sheaf/core/blocks";
+import { type Block, readIndent, readProps } from "@sheaf/core/blocks";
 import { type Element, isTag } from "domhandler";
-import { computeListNumbers } from "../../page/numbering";
 import type { BlockTemplate } from "./context";
 import {
   extractText,
@@ -59,17 +58,19 @@ export function readWordListItem(
   return { template: { type: "numbered", props: digits ? { start: Number(digits) } : {} }, level };
 }
 
-/** Drops each `start` that counting gives anyway, so that the list renumbers when it is edited. */
-export function removeImpliedStarts(blocks: readonly Block[]): Block[] {
-  const listNumbers = computeListNumbers(blocks);
+/**
+ * Returns a function for a document's consecutive blocks. It drops each `start` that counting gives
+ * anyway, so that the list renumbers when it is edited.
+ */
+export function createImpliedStartRemover(): (block: Block) => Block {
   const numberByIndent: number[] = [];
-  return blocks.map((block, index) => {
+  return (block) => {
     const indent = readIndent(block);
     const impliedNumber = (numberByIndent[indent] ?? 0) + 1;
     numberByIndent.length = indent;
-    numberByIndent.push(listNumbers[index] ?? 0);
-    if (block.props.start !== impliedNumber) return block;
+    if (block.type !== "numbered") return block;
+    numberByIndent.push(readProps("numbered", block.props).start ?? impliedNumber);
     const { start, ...props } = block.props;
-    return { ...block, props };
-  });
+    return start === impliedNumber ? { ...block, props } : block;
+  };
 }

@@ -7,7 +7,7 @@ import { getParentElement, parseStyle } from "./elements";
 
 const ALIGNMENTS: readonly ColumnAlignment[] = ["left", "center", "right"];
 
-interface Cell {
+export interface Cell {
   element: Element;
   blocks: Block[];
 }
@@ -35,18 +35,27 @@ export function splitTable(table: Element): { rows: Element[][]; otherNodes: Chi
 }
 
 /** A table of one cell, or around other tables, only lays out a page, so it gives its content. */
-export function convertTable(rows: Cell[][], indent: number): Block[] {
-  const cells = rows.flat();
-  const blocks = cells.flatMap((cell) => cell.blocks);
-  const isSingleCell = cells.length === 1 && cells[0]?.element.name === "td";
-  const isLayout = isSingleCell || blocks.some((block) => block.table);
-  return isLayout ? blocks : createTableBlocks(buildGrid(rows), indent);
+export function* convertTable(
+  rows: Cell[][],
+  columnWidths: (number | undefined)[],
+  indent: number,
+): Generator<void, Block[]> {
+  const isSingleCell =
+    rows.length === 1 && rows[0]?.length === 1 && rows[0][0]?.element.name === "td";
+  const hasTable = ({ blocks }: Cell) => blocks.some((block) => block.table);
+  const isLayout = isSingleCell || rows.some((cells) => cells.some(hasTable));
+  if (isLayout) return rows.flat().flatMap((cell) => cell.blocks);
+  return createTableBlocks(yield* buildGrid(rows, columnWidths), indent);
 }
 
-function buildGrid(cellRows: Cell[][]): Grid {
+/** Pauses after each row. */
+function* buildGrid(
+  cellRows: Cell[][],
+  columnWidths: (number | undefined)[],
+): Generator<void, Grid> {
   const rows: Grid["rows"] = cellRows.map(() => []);
   const columns: Grid["columns"] = [];
-  rows.forEach((row, rowIndex) => {
+  for (const [rowIndex, row] of rows.entries()) {
     let columnIndex = 0;
     for (const { element, blocks } of cellRows[rowIndex] ?? []) {
       while (row[columnIndex]) columnIndex++;
@@ -56,9 +65,10 @@ function buildGrid(cellRows: Cell[][]): Grid {
         for (let offset = 0; offset < columnSpan; offset++) spannedRow[columnIndex + offset] = [];
       }
       row[columnIndex] = joinBlocks(blocks);
-      columns[columnIndex] ??= readColumn(element);
+      columns[columnIndex] ??= readColumn(element, columnWidths[columnIndex]);
     }
-  });
+    yield;
+  }
   const firstRow = cellRows[0] ?? [];
   const hasHeader = firstRow.every(isHeaderCell);
   // Markdown requires a header row, so a table without one has a blank one.
@@ -80,9 +90,9 @@ function readAlignment(element: Element): ColumnAlignment | undefined {
 }
 
 /** Word and Google Docs align the paragraph in a cell, not the cell. */
-function readColumn(cell: Element): { align?: ColumnAlignment } {
+function readColumn(cell: Element, width?: number): { align?: ColumnAlignment; width?: number } {
   const align = readAlignment(cell) ?? readAlignment(cell.children.find(isTag) ?? cell);
-  return align ? { align } : {};
+  return { ...(align && { align }), ...(width && { width }) };
 }
 
 function getInlineContent({ type, props, runs }: Block): Run[] {

@@ -1,6 +1,7 @@
 import type { Block } from "@sheaf/core/blocks";
-import { type ChildNode, type Element, isTag, isText } from "domhandler";
+import { type ChildNode, type Element, isComment, isTag, isText } from "domhandler";
 import { createBlock } from "../../content/blocks";
+import { parseWidthsComment } from "../../content/column-widths";
 import type { ReadOptions } from "../../content/options";
 import { decodePayload, PAYLOAD_ATTRIBUTE } from "../clipboard-payload";
 import { BlockBuilder } from "./block-builder";
@@ -17,10 +18,11 @@ import { readCodeBlock, readFormula, readImage, readPageLink } from "./leaf-elem
 import { isList, isWordListMarker, readListItem, readWordListItem } from "./lists";
 import { readFileBlock, readImageBlock, readUnsupportedImage } from "./media";
 import { BLOCK_TAGS, IGNORED_TAGS } from "./tags";
-import { convertTable, splitTable } from "./tables";
+import { type Cell, convertTable, splitTable } from "./tables";
 
 /** Deeper elements give only their text, which bounds the recursion. */
 const MAX_ELEMENT_DEPTH = 200;
+const NODES_PER_STEP = 500;
 
 function isHidden({ name, attribs }: Element, style: Style): boolean {
   const isCheckboxImage = attribs["aria-roledescription"] === "checkbox";
@@ -35,17 +37,30 @@ export class TreeReader {
   private calloutIcon: Element | null = null;
   /** The last image of the current <figure>, which takes its <figcaption>. */
   private figureImage: Block | null = null;
+  /** For the next table. */
+  private columnWidths: (number | undefined)[] = [];
+  private nodeCount = 0;
 
   constructor(private readonly options: ReadOptions) {}
 
-  readBlocks(nodes: ChildNode[], context: Context): Block[] {
-    this.visitNodes(nodes, context);
+  /** Removes and returns the blocks that no later node can change. */
+  takeFinishedBlocks(): Block[] {
+    const blocks = this.builder.takeFinishedBlocks();
+    if (this.figureImage && blocks.includes(this.figureImage)) this.figureImage = null;
+    return blocks;
+  }
+
+  /** The blocks that haven't been taken. */
+  finish(): Block[] {
     return this.builder.finish();
   }
 
-  private visitNodes(nodes: ChildNode[], context: Context): void {
+  /** Pauses every `NODES_PER_STEP` nodes. */
+  *visitNodes(nodes: ChildNode[], context: Context): Generator<void> {
     for (const node of nodes) {
-      if (isTag(node)) this.visitElement(node, context);
+      if (++this.nodeCount % NODES_PER_STEP === 0) yield;
+      if (isComment(node)) this.columnWidths = parseWidthsComment(node.data);
+      if (isTag(node)) yield* this.visitElement(node, context);
       if (!isText(node)) continue;
       // Google Docs writes every line break as <br>, so a newline is only source formatting.
       const isFormatted =
@@ -54,7 +69,7 @@ export class TreeReader {
     }
   }
 
-  private visitElement(element: Element, parentContext: Context): void {
+  private *visitElement(element: Element, parentContext: Context): Generator<void> {
     const style = parseStyle(element);
     if (isHidden(element, style) || element === this.calloutIcon) return;
     const context = deriveContext(parentContext, element, style);
@@ -66,24 +81,24 @@ export class TreeReader {
       this.builder.addText(` ${extractText(element)}`, context);
     } else if (BLOCK_TAGS.has(element.name)) {
       this.builder.endLine();
-      this.visitBlock(element, style, context);
+      yield* this.visitBlock(element, style, context);
       this.builder.endLine();
     } else {
-      this.visitInline(element, context);
+      yield* this.visitInline(element, context);
     }
   }
 
-  private visitInline(element: Element, context: Context): void {
+  private *visitInline(element: Element, context: Context): Generator<void> {
     if (element.name === "br") {
       if (!hasClass(element, "Apple-interchange-newline")) this.builder.addBreak(context);
     } else if (element.name === "img") {
       this.visitImage(element, context);
     } else if (element.name === "a") {
-      this.visitAnchor(element, context);
+      yield* this.visitAnchor(element, context);
     } else if (hasClass(element, "katex")) {
       this.builder.addText(readFormula(element), { ...context, marks: { code: true } });
     } else {
-      this.visitNodes(element.children, context);
+      yield* this.visitNodes(element.children, context);
     }
   }
 
@@ -96,24 +111,25 @@ export class TreeReader {
     this.builder.addText(text, { ...context, marks });
   }
 
-  private visitCaption({ children }: Element, context: Context): void {
-    const image = this.figureImage;
-    if (!image) return this.visitNodes(children, context);
+  private *visitCaption({ children }: Element, context: Context): Generator<void> {
+    if (!this.figureImage) return yield* this.visitNodes(children, context);
+    const blocks = yield* readNestedBlocks(children, context, this.options);
+    // The image may have been taken during a pause.
+    const image: Block | null = this.figureImage;
     this.figureImage = null;
-    const blocks = new TreeReader(this.options).readBlocks(children, context);
     const [first] = blocks;
-    const isText = first?.type === context.template.type;
+    const isText = image && first?.type === context.template.type;
     if (isText) image.runs = first.runs;
     for (const block of blocks.slice(isText ? 1 : 0)) this.builder.addBlock(block);
   }
 
-  private visitAnchor(anchor: Element, context: Context): void {
+  private *visitAnchor(anchor: Element, context: Context): Generator<void> {
     const { href } = anchor.attribs;
     const resolvedLink = href ? this.options.resolveLink?.(href, extractText(anchor)) : null;
     if (!resolvedLink) {
       const file = readFileBlock(anchor, context.indent, this.options);
       const isFileName = file !== null && file.props.name === extractText(anchor);
-      if (!isFileName) this.visitNodes(anchor.children, context);
+      if (!isFileName) yield* this.visitNodes(anchor.children, context);
       if (file) this.builder.addBlock(file);
       return;
     }
@@ -124,48 +140,52 @@ export class TreeReader {
     const { link, ...marks } = context.marks;
     const textContext = { ...context, marks };
     if (keepsText) {
-      this.visitNodes(anchor.children, textContext);
+      yield* this.visitNodes(anchor.children, textContext);
       this.builder.addText(" (", textContext);
     }
     this.builder.getLine(context).addAtom({ inline: "page_mention", attrs: target }, marks);
     if (keepsText) this.builder.addText(")", textContext);
   }
 
-  private visitBlock(element: Element, style: Style, context: Context): void {
+  private *visitBlock(element: Element, style: Style, context: Context): Generator<void> {
     const { name, attribs, children } = element;
     const { indent } = context;
     if (/^h\d$/.test(name)) {
       const props = { level: Math.min(Number(name[1]), 3) };
-      return this.visitNodes(children, { ...context, template: { type: "heading", props } });
+      return yield* this.visitNodes(children, { ...context, template: { type: "heading", props } });
     }
     if (hasClass(element, "callout")) {
       this.calloutIcon = findDescendant(element, (span) => hasClass(span, "icon"), 2);
       const icon = attribs["data-icon"] ?? (this.calloutIcon && extractText(this.calloutIcon));
-      return this.visitItem(element, { type: "callout", props: { icon: icon || null } }, context);
+      return yield* this.visitItem(
+        element,
+        { type: "callout", props: { icon: icon || null } },
+        context,
+      );
     }
     const wordItem = name === "p" ? readWordListItem(element, style) : null;
     if (wordItem) {
       const itemContext = { ...context, indent: indent + wordItem.level - 1 };
-      return this.visitItem(element, wordItem.template, itemContext);
+      return yield* this.visitItem(element, wordItem.template, itemContext);
     }
     switch (name) {
       case "hr":
         return this.builder.addBlock(createBlock("divider", { indent }, null));
       case "figure":
         this.figureImage = null;
-        return this.visitNodes(children, context);
+        return yield* this.visitNodes(children, context);
       case "figcaption":
-        return this.visitCaption(element, context);
+        return yield* this.visitCaption(element, context);
       case "pre":
         return this.builder.addBlock(readCodeBlock(element, indent));
       case "table":
-        return this.visitTable(element, context);
+        return yield* this.visitTable(element, context);
       case "li":
-        return this.visitListItem(element, context);
+        return yield* this.visitListItem(element, context);
       case "details":
-        return this.visitItem(element, { type: "toggle", props: {} }, context);
+        return yield* this.visitItem(element, { type: "toggle", props: {} }, context);
       case "blockquote":
-        return this.visitNodes(children, {
+        return yield* this.visitNodes(children, {
           ...context,
           template: { type: "quote", props: {} },
           indent: context.template.type === "quote" ? indent + 1 : indent,
@@ -173,40 +193,60 @@ export class TreeReader {
       default: {
         // Google Docs nests a list directly in a list, not in an item.
         const isSublist = isList(element) && isList(getParentElement(element));
-        return this.visitNodes(children, isSublist ? { ...context, indent: indent + 1 } : context);
+        return yield* this.visitNodes(
+          children,
+          isSublist ? { ...context, indent: indent + 1 } : context,
+        );
       }
     }
   }
 
-  private visitListItem(item: Element, context: Context): void {
+  private *visitListItem(item: Element, context: Context): Generator<void> {
     const isNotionToggle = hasClass(getParentElement(item) ?? item, "toggle");
-    if (isNotionToggle) return this.visitNodes(item.children, context);
+    if (isNotionToggle) return yield* this.visitNodes(item.children, context);
     const template = readListItem(item);
     const ariaLevel = Number(item.attribs["aria-level"]) || 1;
-    this.visitItem(item, template, { ...context, indent: Math.max(context.indent, ariaLevel - 1) });
+    yield* this.visitItem(item, template, {
+      ...context,
+      indent: Math.max(context.indent, ariaLevel - 1),
+    });
   }
 
   /** The first line of `element` is the item's text, and the rest are its children. */
-  private visitItem(element: Element, template: BlockTemplate, context: Context): void {
+  private *visitItem(element: Element, template: BlockTemplate, context: Context): Generator<void> {
     const childContext = { ...context, template: PARAGRAPH_TEMPLATE, indent: context.indent + 1 };
     // In Google Docs an item's own style is that of its bullet.
     if (context.isGoogleDocs) childContext.marks = {};
     this.builder.startItem(template, context.indent);
-    this.visitNodes(element.children, childContext);
+    yield* this.visitNodes(element.children, childContext);
     this.builder.endItem();
   }
 
-  private visitTable(table: Element, context: Context): void {
+  private *visitTable(table: Element, context: Context): Generator<void> {
     const { rows, otherNodes } = splitTable(table);
-    this.visitNodes(otherNodes, context);
+    yield* this.visitNodes(otherNodes, context);
     // A cell holds only text.
     const { resolveImage, resolveFile, ...cellOptions } = this.options;
-    const cells = rows.map((row) =>
-      row.map((element) => ({
-        element,
-        blocks: new TreeReader(cellOptions).readBlocks([element], context),
-      })),
-    );
-    for (const block of convertTable(cells, context.indent)) this.builder.addBlock(block);
+    const cellRows: Cell[][] = [];
+    for (const row of rows) {
+      const cells: Cell[] = [];
+      for (const element of row) {
+        cells.push({ element, blocks: yield* readNestedBlocks([element], context, cellOptions) });
+      }
+      cellRows.push(cells);
+      yield;
+    }
+    const blocks = yield* convertTable(cellRows, this.columnWidths.splice(0), context.indent);
+    for (const block of blocks) this.builder.addBlock(block);
   }
+}
+
+function* readNestedBlocks(
+  nodes: ChildNode[],
+  context: Context,
+  options: ReadOptions,
+): Generator<void, Block[]> {
+  const reader = new TreeReader(options);
+  yield* reader.visitNodes(nodes, context);
+  return reader.finish();
 }

@@ -1,19 +1,22 @@
-import type { Block, Run } from "@sheaf/core/blocks";
+import type { Run } from "@sheaf/core/blocks";
 import { LIMITS } from "@sheaf/core/limits";
 import Papa from "papaparse";
-import { createBlock, createTableBlocks } from "../../content/blocks";
+import { type BlockBatches, createBlock, createTableBlocks } from "../../content/blocks";
+import { runWithCheckpoints } from "../../progress";
 import { UnreadableFileError } from "../errors";
 import { hasFormat } from "../file-kinds";
 import { readText } from "../input-files";
 import { describeFile } from "../names";
 import { readPlainRuns } from "../plain-runs";
-import type { Reader } from "../types";
+import type { Reader, ReaderContext } from "../types";
 
 /** Excel's way of naming the delimiter. */
 const DELIMITER_LINE = /^sep=(.)\n/i;
 
 const DELIMITERS = ["\t", ";", ",", "|"];
 const SAMPLE_ROW_COUNT = 50;
+const SAMPLE_LENGTH = 64 * 1024;
+const ROWS_PER_BATCH = 1000;
 
 /** The one that gives the most rows of equal width. Papa's own guess fails below a caption. */
 function detectDelimiter(text: string): string {
@@ -25,50 +28,78 @@ function detectDelimiter(text: string): string {
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
 }
 
-export function parseCsv(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, skipEmptyLines: "greedy" });
-  const error = errors.find(({ type }) => type === "Quotes");
-  if (error) {
-    throw new UnreadableFileError(`Row ${(error.row ?? 0) + 1} has an unmatched quotation mark`);
+function trimRow(row: string[]): string[] {
+  const cells = row.map((cell) => cell.trim());
+  // A delimiter at the end of every line would give an empty column.
+  while (cells.at(-1) === "") cells.pop();
+  return cells;
+}
+
+/** Lazy, and without empty rows. Throws `UnreadableFileError` at an unmatched quotation mark. */
+export function* parseCsv(text: string, delimiter: string): Generator<string[]> {
+  // Papa's fast mode would split all of the remaining text for each batch.
+  const config = { delimiter, newline: "\n", preview: ROWS_PER_BATCH, fastMode: false } as const;
+  for (let offset = 0, rowCount = 0; offset < text.length; rowCount += ROWS_PER_BATCH) {
+    const { data, errors, meta } = Papa.parse<string[]>(text.slice(offset), config);
+    const error = errors.find(({ type }) => type === "Quotes");
+    if (error) {
+      const rowNumber = rowCount + (error.row ?? 0) + 1;
+      throw new UnreadableFileError(`Row ${rowNumber} has an unmatched quotation mark`);
+    }
+    yield* data.map(trimRow).filter((row) => row.length > 0);
+    offset = data.length < ROWS_PER_BATCH ? text.length : offset + meta.cursor;
   }
-  return data.map((row) => {
-    const cells = row.map((cell) => cell.trim());
-    // A delimiter at the end of every line would give an empty column.
-    while (cells.at(-1) === "") cells.pop();
-    return cells;
-  });
 }
 
 /** As many tables as the row limit requires, each with the header row. */
-export function createHeadedTables([header, ...rows]: Run[][][]): Block[] {
-  if (!header) return [];
-  const rowsPerTable = LIMITS.tableRows - 1;
-  const tableCount = Math.max(Math.ceil(rows.length / rowsPerTable), 1);
-  return Array.from({ length: tableCount }).flatMap((_value, index) => {
-    const tableRows = rows.slice(index * rowsPerTable, (index + 1) * rowsPerTable);
-    return createTableBlocks({ rows: [header, ...tableRows], hasHeader: true }, 0);
-  });
+export function* createHeadedTables(
+  header: string[],
+  rows: Iterable<string[]>,
+  readCell: (text: string, columnIndex: number) => Run[] = (text) => readPlainRuns(text),
+): BlockBatches {
+  const tableRows = [header.map((text) => readPlainRuns(text))];
+  for (const row of rows) {
+    if (tableRows.length === LIMITS.tableRows) {
+      yield createTableBlocks({ rows: tableRows, hasHeader: true }, 0);
+      tableRows.length = 1;
+    }
+    tableRows.push(row.map(readCell));
+  }
+  yield createTableBlocks({ rows: tableRows, hasHeader: true }, 0);
+}
+
+function parseRows(text: string): Generator<string[]> {
+  const delimiter = DELIMITER_LINE.exec(text)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+  return parseCsv(text.replace(DELIMITER_LINE, ""), delimiter);
+}
+
+/** The first row of several cells, if there is one near the start. */
+function findHeaderIndex(rows: Iterable<string[]>): number {
+  let index = 0;
+  for (const row of rows) {
+    if (row.length > 1) return index;
+    if (++index === SAMPLE_ROW_COUNT) break;
+  }
+  return 0;
 }
 
 /** Rows of one cell above the header are a caption, and become paragraphs. */
-function convertRows(rows: string[][]): Block[] {
-  const isHeader = (row: string[]) => row.slice(1).some(Boolean);
-  const headerIndex = Math.max(rows.findIndex(isHeader), 0);
-  const cells = rows.map((row) => row.map((cell) => readPlainRuns(cell)));
-  return [
-    ...cells.slice(0, headerIndex).map(([runs = []]) => createBlock("paragraph", {}, runs)),
-    ...createHeadedTables(cells.slice(headerIndex)),
-  ];
+function* parseTables(text: string): BlockBatches {
+  let captionCount = findHeaderIndex(parseRows(text));
+  const rows = parseRows(text);
+  for (const row of rows) {
+    if (captionCount-- > 0) yield [createBlock("paragraph", {}, readPlainRuns(row.join("")))];
+    else yield* createHeadedTables(row, rows);
+  }
 }
 
-export function createCsvReader(): Reader {
+export function createCsvReader({ checkpoint }: ReaderContext): Reader {
   return {
     acceptsFile: ({ path }) => hasFormat(path, "csv"),
     async readNotes(file) {
-      const text = await readText(file);
-      const delimiter = DELIMITER_LINE.exec(text)?.[1] ?? detectDelimiter(text);
-      const rows = parseCsv(text.replace(DELIMITER_LINE, ""), delimiter);
-      return [{ ...describeFile(file), source: "CSV", readBlocks: () => convertRows(rows) }];
+      // Throws if a row is malformed.
+      await runWithCheckpoints(parseRows(await readText(file, checkpoint)), checkpoint);
+      return [{ ...describeFile(file), source: "CSV", parseBlocks: parseTables }];
     },
   };
 }

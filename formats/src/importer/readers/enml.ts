@@ -1,13 +1,16 @@
 // ENML is the XHTML of an Evernote note. Its own elements and styles are rewritten as plain HTML.
-import type { Block } from "@sheaf/core/blocks";
 import { Element, Text } from "domhandler";
-import { DomUtils, parseDocument } from "htmlparser2";
+import { DomUtils } from "htmlparser2";
+import type { BlockBatches } from "../../content/blocks";
 import type { ReadOptions } from "../../content/options";
+import { splitText } from "../../content/slices";
 import { getParentElement, parseStyle } from "../../html/reader/elements";
-import { readHtmlNodes } from "../../html/reader/parse-html";
+import { parseHtmlChunks } from "../../html/reader/parse-html";
 import { extractTaskFields } from "../../markdown/task-fields";
 
 export interface EnmlResource {
+  /** The MD5 hash of its content. */
+  hash: string;
   href: string;
   name: string;
   isImage: boolean;
@@ -20,10 +23,9 @@ export interface EnmlTask {
   isDone: boolean;
 }
 
-interface EnmlNote {
-  enml: string;
-  /** By the MD5 hash of their content. */
-  resources: ReadonlyMap<string, EnmlResource>;
+/** What the ENML refers to. */
+export interface EnmlNote {
+  resources: readonly EnmlResource[];
   tasks: readonly EnmlTask[];
 }
 
@@ -34,7 +36,7 @@ function replaceChildren(element: Element, children: (Element | Text)[]): void {
 
 function rewriteMedia(media: Element, { resources }: EnmlNote): void {
   const { hash = "" } = media.attribs;
-  const { href, name, isImage } = resources.get(hash.toLowerCase()) ?? {
+  const { href, name, isImage } = resources.find((each) => each.hash === hash.toLowerCase()) ?? {
     href: hash,
     name: "Missing file",
   };
@@ -84,13 +86,13 @@ function rewriteElement(element: Element, note: EnmlNote): void {
   }
 }
 
-export function parseEnml(note: EnmlNote, options: ReadOptions): Block[] {
-  const unplacedMedia = [...note.resources.keys()]
-    .filter((hash) => !note.enml.includes(hash))
-    .map((hash) => `<div><en-media hash="${hash}"/></div>`);
-  const { children } = parseDocument(note.enml + unplacedMedia.join(""), {
+export function* parseEnml(enml: string, note: EnmlNote, options: ReadOptions): BlockBatches {
+  const unplacedMedia = note.resources
+    .filter(({ hash }) => !enml.includes(hash))
+    .map(({ hash }) => `<div><en-media hash="${hash}"/></div>`);
+  const batches = parseHtmlChunks([...splitText(enml), ...unplacedMedia], options, {
     recognizeSelfClosing: true,
+    rewriteElement: (element) => rewriteElement(element, note),
   });
-  for (const element of DomUtils.findAll(() => true, children)) rewriteElement(element, note);
-  return readHtmlNodes(children, options).map(extractTaskFields);
+  for (const blocks of batches) yield blocks.map(extractTaskFields);
 }

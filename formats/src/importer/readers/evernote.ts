@@ -3,19 +3,19 @@ import { md5 } from "@noble/hashes/legacy.js";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { getLocalDate } from "@sheaf/core/dates";
 import { DomHandler, type Element } from "domhandler";
+import { strToU8 } from "fflate";
 import { DomUtils, Parser } from "htmlparser2";
 import mime from "mime/lite";
 import { getDirectory, joinPaths, removeExtension } from "../../content/paths";
+import { splitText } from "../../content/slices";
 import { normalizeSource } from "../../content/source";
 import { UnreadableFileError } from "../errors";
 import { hasFormat } from "../file-kinds";
-import { createMemoryFile, createTextDecoder, decodeEmbeddedFile } from "../input-files";
+import { createTextDecoder, decodeEmbeddedFile, detachStrings, forEachChunk } from "../input-files";
 import { parseTimestamp } from "../names";
 import { createPropertyTable } from "../plain-runs";
 import type { InputFile, Note, Reader, ReaderContext } from "../types";
-import { type EnmlResource, type EnmlTask, parseEnml } from "./enml";
-
-const CHUNK_BYTES = 256 * 1024;
+import { type EnmlNote, type EnmlResource, type EnmlTask, parseEnml } from "./enml";
 
 function listElements(parent: Element, name: string): Element[] {
   return DomUtils.getElementsByTagName(name, parent.children, false);
@@ -41,19 +41,42 @@ function readTask(task: Element): EnmlTask {
   };
 }
 
-function readResources(
+/** Decodes into the spool. Null if `base64` is damaged. */
+async function storeResource(
+  base64: string,
+  { spool, checkpoint }: ReaderContext,
+): Promise<{ file: InputFile; hash: string } | null> {
+  const hasher = md5.create();
+  /** Digits that haven't been decoded, because they don't fill a group of four or aren't valid. */
+  let digits = "";
+  const file = await spool.createFile("", async (append) => {
+    for (const chunk of splitText(base64)) {
+      await checkpoint();
+      digits += chunk.replace(/\s+/g, "");
+      const length = digits.length - (digits.length % 4);
+      const bytes = decodeEmbeddedFile(digits.slice(0, length));
+      if (!bytes) return;
+      digits = digits.slice(length);
+      hasher.update(bytes);
+      await append(bytes);
+    }
+  });
+  return digits === "" ? { file, hash: bytesToHex(hasher.digest()) } : null;
+}
+
+async function readResources(
   note: Element,
   notePath: string,
   context: ReaderContext,
-): Map<string, EnmlResource> {
-  const resources = new Map<string, EnmlResource>();
+): Promise<EnmlResource[]> {
+  const resources: EnmlResource[] = [];
   for (const resource of listElements(note, "resource")) {
     const mediaType = readField(resource, "mime");
     const extension = mime.getExtension(mediaType) ?? "bin";
     const fileName = readField(resource, "resource-attributes", "file-name");
-    const name = toPathSegment(fileName) || `Attachment.${extension}`;
-    const bytes = decodeEmbeddedFile(readField(resource, "data"));
-    if (!bytes) {
+    const name = detachStrings(toPathSegment(fileName)) || `Attachment.${extension}`;
+    const stored = await storeResource(readField(resource, "data"), context);
+    if (!stored) {
       context.reportIssue({
         kind: "skipped",
         path: `${notePath}/${name}`,
@@ -61,28 +84,35 @@ function readResources(
       });
       continue;
     }
-    const hash = bytesToHex(md5(bytes));
-    const path = joinPaths(getDirectory(notePath), hash, name);
-    context.addAttachment(createMemoryFile(path, bytes));
-    resources.set(hash, {
-      href: `${hash}/${encodeURIComponent(name)}`,
-      name,
-      isImage: mediaType.startsWith("image/"),
-    });
+    const { file, hash } = stored;
+    context.addAttachment({ ...file, path: joinPaths(getDirectory(notePath), hash, name) });
+    const href = `${hash}/${encodeURIComponent(name)}`;
+    resources.push({ hash, href, name, isImage: mediaType.startsWith("image/") });
   }
   return resources;
 }
 
-function readNote(element: Element, file: InputFile, context: ReaderContext): Note {
-  const title = readField(element, "title");
+function createParser(properties: string[][], note: EnmlNote): Note["parseBlocks"] {
+  return function* parseBlocks(enml, options) {
+    yield createPropertyTable(properties, options);
+    yield* parseEnml(enml, note, options);
+  };
+}
+
+async function readNote(element: Element, file: InputFile, context: ReaderContext): Promise<Note> {
+  const title = detachStrings(readField(element, "title"));
   const name = toPathSegment(title) || "Untitled";
   const path = `${file.path}/${name}`;
-  const content = {
-    enml: normalizeSource(readField(element, "content")),
-    resources: readResources(element, path, context),
-    tasks: listElements(element, "task").map(readTask),
-  };
-  if (content.enml.includes("<en-crypt")) {
+  const enml = normalizeSource(readField(element, "content"));
+  const textFile = await context.spool.createFile(path, async (append) => {
+    for (const chunk of splitText(enml)) {
+      await context.checkpoint();
+      await append(strToU8(chunk));
+    }
+  });
+  const resources = await readResources(element, path, context);
+  const tasks = listElements(element, "task").map(readTask);
+  if (enml.includes("<en-crypt")) {
     context.reportIssue({ kind: "changed", path, message: "Its encrypted text was left out" });
   }
   const properties = [
@@ -102,10 +132,8 @@ function readNote(element: Element, file: InputFile, context: ReaderContext): No
     aliases: [readField(element, "guid")],
     createdAt: parseTimestamp(readField(element, "created")),
     updatedAt: parseTimestamp(readField(element, "updated")),
-    readBlocks: (options) => [
-      ...createPropertyTable(properties, options),
-      ...parseEnml(content, options),
-    ],
+    textFile,
+    parseBlocks: createParser(detachStrings(properties), detachStrings({ resources, tasks })),
   };
 }
 
@@ -114,22 +142,30 @@ export function createEvernoteReader(context: ReaderContext): Reader {
     acceptsFile: ({ path }) => hasFormat(path, "enex"),
     async readNotes(file) {
       const notes: Note[] = [];
-      // Each note leaves the tree as it closes, so the XML is never in memory as a whole.
+      const closedElements: Element[] = [];
       const handler = new DomHandler(null, { xmlMode: true }, (element) => {
-        if (element.name !== "note") return;
-        notes.push(readNote(element, file, context));
-        element.children = [];
+        if (element.name === "note") closedElements.push(element);
       });
+      // Each note leaves the tree once it is read, so the XML is never in memory as a whole.
+      async function readClosedNotes(): Promise<void> {
+        for (const element of closedElements.splice(0)) {
+          notes.push(await readNote(element, file, context));
+          while (element.prev) DomUtils.removeElement(element.prev);
+          element.children = [];
+        }
+      }
+
       const parser = new Parser(handler, { xmlMode: true });
       const decodeChunk = createTextDecoder();
       const totalCount = file.byteCount;
-      for (let start = 0; start < totalCount; start += CHUNK_BYTES) {
-        await context.checkpoint({ stage: "reading", completedCount: start, totalCount });
-        const end = Math.min(start + CHUNK_BYTES, totalCount);
-        parser.write(decodeChunk(await file.readRange(start, end), end === totalCount));
-      }
+      await forEachChunk(file, context.checkpoint, async (chunk, end) => {
+        parser.write(decodeChunk(chunk, end === totalCount));
+        await readClosedNotes();
+        await context.checkpoint({ stage: "reading", completedCount: end, totalCount });
+      });
       const completeCount = notes.length;
       parser.end();
+      await readClosedNotes();
       if (notes.length === 0) throw new UnreadableFileError("It holds no Evernote notes");
       if (notes.length > completeCount) {
         const message = "The file is cut off, so its last note is incomplete";

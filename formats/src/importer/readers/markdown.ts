@@ -1,11 +1,13 @@
 import { getBlockText } from "@sheaf/core/blocks";
+import type { BlockBatches } from "../../content/blocks";
 import { foldName } from "../../content/paths";
-import { type MarkdownDialect, parseMarkdown } from "../../markdown";
+import { type MarkdownDialect, type MarkdownReadOptions, parseMarkdown } from "../../markdown";
+import { parseMarkdownInBatches } from "../../markdown/reader/parse-markdown";
 import { hasFormat } from "../file-kinds";
 import { splitFrontMatter } from "../front-matter";
 import { readText } from "../input-files";
 import { describeFile } from "../names";
-import type { InputFile, Note, Reader, SourceName } from "../types";
+import type { InputFile, Note, Reader, ReaderContext, SourceName } from "../types";
 import { CRAFT_DIALECT, hasCraftLinks } from "./craft";
 
 export interface NoteDialect extends MarkdownDialect {
@@ -26,41 +28,47 @@ function findLeadingHeading(body: string): { text: string; length: number } | nu
     : null;
 }
 
+/** `titleLength` is that of the heading which became the title, or 0. */
+function* parseNote(text: string, titleLength: number, options: MarkdownReadOptions): BlockBatches {
+  const frontMatter = splitFrontMatter(text);
+  yield frontMatter.readBlocks(options);
+  yield* parseMarkdownInBatches(frontMatter.body.slice(titleLength), options);
+}
+
 export function readMarkdownNote(file: InputFile, text: string, dialect: NoteDialect): Note {
   const { source, isTitledByName, ...syntax } = dialect;
   const description = describeFile(file);
-  const { fields, body, readBlocks: readProperties } = splitFrontMatter(text);
+  const { fields, body } = splitFrontMatter(text);
   const heading = findLeadingHeading(body);
   const title = fields.title ?? (heading && !isTitledByName ? heading.text : description.title);
   const repeatsTitle = heading && foldName(heading.text) === foldName(title);
-  const content = repeatsTitle ? body.slice(heading.length) : body;
+  const titleLength = repeatsTitle ? heading.length : 0;
   return {
     ...description,
     ...fields,
     source,
     title,
-    readBlocks: (options) => [
-      ...readProperties(options),
-      ...parseMarkdown(content, { ...options, ...syntax }),
-    ],
+    parseBlocks: (noteText, options) => parseNote(noteText, titleLength, { ...options, ...syntax }),
   };
 }
 
-export function createMarkdownReader(): Reader {
+export function createMarkdownReader({ checkpoint }: ReaderContext): Reader {
   // Only some notes of a Craft export give it away. Blocks are read after all notes have been seen.
   let isCraftExport = false;
   return {
     acceptsFile: ({ path }) => hasFormat(path, "markdown"),
     async readNotes(file) {
-      const text = await readText(file);
+      const text = await readText(file, checkpoint);
       if (hasCraftLinks(text)) {
         isCraftExport = true;
         return [readMarkdownNote(file, text, CRAFT_DIALECT)];
       }
-      const note = readMarkdownNote(file, text, { source: "Markdown" });
-      const readBlocks: Note["readBlocks"] = (options) =>
-        note.readBlocks({ ...options, hasIndentedBlocks: isCraftExport });
-      return [{ ...note, readBlocks }];
+      const { parseBlocks: parseNoteText, ...note } = readMarkdownNote(file, text, {
+        source: "Markdown",
+      });
+      const parseBlocks: Note["parseBlocks"] = (noteText, options) =>
+        parseNoteText(noteText, { ...options, hasIndentedBlocks: isCraftExport });
+      return [{ ...note, parseBlocks }];
     },
   };
 }

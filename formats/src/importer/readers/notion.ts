@@ -1,7 +1,9 @@
 // A page is "Title <id>.md" or ".html", beside a directory of its sub-pages and files. A database
 // is a CSV beside a directory with a page for each row.
 import type { Run } from "@sheaf/core/blocks";
+import type { BlockBatches } from "../../content/blocks";
 import { foldName, getBaseName, getDirectory, getStem, removeExtension } from "../../content/paths";
+import { runWithCheckpoints } from "../../progress";
 import type { MarkdownReadOptions } from "../../markdown";
 import { UnreadableFileError } from "../errors";
 import { hasFormat, isNotePath } from "../file-kinds";
@@ -10,27 +12,36 @@ import { describeFile, NOTION_ID_SUFFIX } from "../names";
 import { createMention, readPlainRuns } from "../plain-runs";
 import type { InputFile, Note, Reader, ReaderContext } from "../types";
 import { createHeadedTables, parseCsv } from "./csv";
-import { readHtmlNote } from "./html";
-import { readMarkdownNote } from "./markdown";
+import { parseHtmlNote, readHtmlNote } from "./html";
+import { type NoteDialect, readMarkdownNote } from "./markdown";
 
+const DIALECT: NoteDialect = { source: "Notion", preserveLineBreaks: true };
 const CALLOUT_START = /^([ \t]*)<aside>\n[ \t]*(\p{Extended_Pictographic}[^\s\p{L}]*)?[ \t]*/gmu;
+/** The blank line makes the callout's first line Markdown rather than HTML. */
+const CALLOUT_HTML = '$1<aside class="callout" data-icon="$2">\n\n$1';
 const PAGE_ICON = /<div class="page-header-icon[^"]*"><span class="icon">([^<]+)<\/span><\/div>/;
 
 function findPageId({ path }: InputFile): string | undefined {
   return isNotePath(path) ? NOTION_ID_SUFFIX.exec(getStem(path))?.[1] : undefined;
 }
 
-function readPage(file: InputFile, text: string): Note {
-  if (hasFormat(file.path, "html")) {
-    const icon = PAGE_ICON.exec(text)?.[1] ?? null;
-    return { ...readHtmlNote(file, text.replace(PAGE_ICON, "")), page: { icon } };
-  }
-  // The blank line makes the callout's first line Markdown rather than HTML.
-  const markdown = text.replace(CALLOUT_START, '$1<aside class="callout" data-icon="$2">\n\n$1');
-  return readMarkdownNote(file, markdown, { source: "Notion", preserveLineBreaks: true });
+function readHtmlPage(file: InputFile, html: string): Note {
+  return {
+    ...readHtmlNote(file, html),
+    page: { icon: PAGE_ICON.exec(html)?.[1] ?? null },
+    parseBlocks: (text, options) => parseHtmlNote(file, text.replace(PAGE_ICON, ""), options),
+  };
 }
 
-export function createNotionReader({ files, findFile }: ReaderContext): Reader {
+function readMarkdownPage(file: InputFile, markdown: string): Note {
+  const { parseBlocks, ...note } = readMarkdownNote(file, markdown, DIALECT);
+  return {
+    ...note,
+    parseBlocks: (text, options) => parseBlocks(text.replace(CALLOUT_START, CALLOUT_HTML), options),
+  };
+}
+
+export function createNotionReader({ files, findFile, checkpoint }: ReaderContext): Reader {
   const pageDirectories = new Set(files.filter(findPageId).map(({ path }) => getDirectory(path)));
   /** By directory and title. Complete by the time that blocks are read. */
   const rowPagePaths = new Map<string, string[]>();
@@ -45,11 +56,11 @@ export function createNotionReader({ files, findFile }: ReaderContext): Reader {
     return candidates.find((candidate) => pageDirectories.has(candidate)) ?? fullPath;
   }
 
-  function convertRows(
-    rows: string[][],
+  function* parseDatabase(
+    text: string,
     treePath: string,
     options: MarkdownReadOptions,
-  ): Run[][][] {
+  ): BlockBatches {
     const useCounts = new Map<string, number>();
     function readTitleCell(title: string): Run[] {
       // Rows with equal titles take the pages with that title in turn.
@@ -60,19 +71,24 @@ export function createNotionReader({ files, findFile }: ReaderContext): Reader {
       const target = path && options.resolveLink?.(encodeURIComponent(path), title);
       return target ? [createMention(target)] : readPlainRuns(title);
     }
-    return rows.map((row, rowIndex) =>
-      row.map((cell, index) =>
-        rowIndex > 0 && index === 0 ? readTitleCell(cell) : readPlainRuns(cell),
-      ),
+    const rows = parseCsv(text, ",");
+    const header = rows.next();
+    if (header.done) return;
+    yield* createHeadedTables(header.value, rows, (cell, columnIndex) =>
+      columnIndex === 0 ? readTitleCell(cell) : readPlainRuns(cell),
     );
   }
 
-  function readDatabase(file: InputFile, text: string, treePath: string): Note {
-    const rows = parseCsv(text, ",");
+  async function readNote(file: InputFile, treePath: string): Promise<Note> {
+    const source = await readText(file, checkpoint);
+    if (hasFormat(file.path, "html")) return readHtmlPage(file, source);
+    if (!hasFormat(file.path, "csv")) return readMarkdownPage(file, source);
+    // Throws if a row is malformed.
+    await runWithCheckpoints(parseCsv(source, ","), checkpoint);
     return {
       ...describeFile(file),
       source: "Notion",
-      readBlocks: (options) => createHeadedTables(convertRows(rows, treePath, options)),
+      parseBlocks: (text, options) => parseDatabase(text, treePath, options),
     };
   }
 
@@ -81,7 +97,11 @@ export function createNotionReader({ files, findFile }: ReaderContext): Reader {
     if (!files.some((page) => hasFormat(page.path, "html") && findPageId(page))) {
       throw new UnreadableFileError("It is only Notion’s list of the exported pages");
     }
-    return { ...readHtmlNote(file, await readText(file)), source: "Notion", title: "Notion index" };
+    return {
+      ...readHtmlNote(file, await readText(file, checkpoint)),
+      source: "Notion",
+      title: "Notion index",
+    };
   }
 
   return {
@@ -94,9 +114,8 @@ export function createNotionReader({ files, findFile }: ReaderContext): Reader {
       const isDatabase = hasFormat(file.path, "csv");
       // The other file has the same rows and more: this one is only the database's current view.
       if (isDatabase && findFile(`${removeExtension(file.path)}_all.csv`)) return [];
-      const text = await readText(file);
       const treePath = findTreePath(file.path, id);
-      const note = isDatabase ? readDatabase(file, text, treePath) : readPage(file, text);
+      const note = await readNote(file, treePath);
       const key = getRowKey(getDirectory(file.path), note.title);
       if (!rowPagePaths.has(key)) rowPagePaths.set(key, []);
       rowPagePaths.get(key)?.push(file.path);

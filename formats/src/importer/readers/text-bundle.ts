@@ -30,12 +30,16 @@ function readBearNote(bundle: InputFile, text: string, metadata: Metadata): Note
   };
 }
 
-export function createTextBundleReader({ findFile, reportIssue }: ReaderContext): Reader {
+export function createTextBundleReader({
+  findFile,
+  reportIssue,
+  checkpoint,
+}: ReaderContext): Reader {
   async function readMetadata(bundlePath: string): Promise<Metadata> {
     const file = findFile(`${bundlePath}/info.json`);
     if (!file) return {};
     try {
-      return { ...JSON.parse(await readText(file)) };
+      return { ...JSON.parse(await readText(file, checkpoint)) };
     } catch {
       reportIssue({ kind: "skipped", path: file.path, message: "It is damaged" });
       return {};
@@ -49,7 +53,7 @@ export function createTextBundleReader({ findFile, reportIssue }: ReaderContext)
       // The bundle names the note, but links start from the text file inside it.
       const bundle = { ...file, path: getDirectory(file.path) };
       const metadata = await readMetadata(bundle.path);
-      const text = await readText(file);
+      const text = await readText(file, checkpoint);
       const creator = String(metadata.creatorIdentifier);
       const isCraft = creator.startsWith(CRAFT_CREATOR_PREFIX) || hasCraftLinks(text);
       const note =

@@ -72,10 +72,12 @@ function readUnderline(state: StateInline, isSilent: boolean): boolean {
 function readIndentedBlocks(state: StateBlock, line: number, endLine: number): boolean {
   const isIndented = (state.sCount[line] ?? 0) - state.blkIndent >= INDENT_WIDTH;
   if (!isIndented || !getDialect(state.env).hasIndentedBlocks) return false;
-  state.push("indent_open", "div", 1).attrSet("class", "indent");
+  const opening = state.push("indent_open", "div", 1);
+  opening.attrSet("class", "indent");
   state.blkIndent += INDENT_WIDTH;
   state.md.block.tokenize(state, line, endLine);
   state.blkIndent -= INDENT_WIDTH;
+  opening.map = [line, state.line];
   state.push("indent_close", "div", -1);
   return true;
 }

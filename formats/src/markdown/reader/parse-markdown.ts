@@ -2,11 +2,13 @@ import "./plugin-modules";
 import type { Block } from "@sheaf/core/blocks";
 import MarkdownIt from "markdown-it";
 import markPlugin from "markdown-it-mark";
+import type { BlockBatches } from "../../content/blocks";
 import type { ReadOptions } from "../../content/options";
 import { normalizeSource } from "../../content/source";
-import { parseHtml } from "../../html/reader/parse-html";
+import { parseHtmlChunks } from "../../html/reader/parse-html";
 import { extractTaskFields } from "../task-fields";
 import { dialectPlugin, type MarkdownDialect } from "./dialect-plugin";
+import { renderInChunks } from "./render-in-chunks";
 import { renderPlugin } from "./render-plugin";
 import { syntaxPlugin } from "./syntax-plugin";
 
@@ -21,6 +23,11 @@ const PARSER = new MarkdownIt({ html: true, linkify: true })
 
 /** Reads GFM by way of HTML, so that Markdown and the HTML inside it follow one set of rules. */
 export function parseMarkdown(text: string, options: MarkdownReadOptions = {}): Block[] {
-  const html = PARSER.render(normalizeSource(text), { dialect: options });
-  return parseHtml(html, options).map(extractTaskFields);
+  return [...parseMarkdownInBatches(normalizeSource(text), options)].flat();
+}
+
+/** Like `parseMarkdown`, for a normalized `text`. */
+export function* parseMarkdownInBatches(text: string, options: MarkdownReadOptions): BlockBatches {
+  const chunks = renderInChunks(PARSER, text, { dialect: options });
+  for (const blocks of parseHtmlChunks(chunks, options)) yield blocks.map(extractTaskFields);
 }

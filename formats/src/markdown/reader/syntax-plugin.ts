@@ -19,7 +19,7 @@ function readLiteralLine(state: StateBlock, line: number): boolean {
   const isFootnote = FOOTNOTE_DEFINITION.test(state.src.slice(offset, state.eMarks[line]));
   const isIndentedCode = (state.sCount[line] ?? 0) - state.blkIndent >= 4;
   if (state.level < MAX_CONTAINER_LEVEL && (!isFootnote || isIndentedCode)) return false;
-  state.push("paragraph_open", "p", 1);
+  state.push("paragraph_open", "p", 1).map = [line, line + 1];
   const inline = state.push("inline", "", 0);
   inline.content = state.getLines(line, line + 1, state.blkIndent, false).trim();
   inline.children = [];

@@ -1,5 +1,6 @@
 import { type Block, type BlockType, getBlockText, readProps } from "@sheaf/core/blocks";
 import type { BlockContent, ListItem, Paragraph, PhrasingContent, Table } from "mdast";
+import { formatWidthsComment } from "../../content/column-widths";
 import type { WriteOptions } from "../../content/options";
 import { type BlockGroup, type BlockNode, groupListItems } from "../../content/tree";
 import { renderPortableRuns } from "../../html/writer/inline";
@@ -114,7 +115,12 @@ const CONVERTERS: Record<BlockType, Converter> = {
     value: getBlockText(block),
   })),
   divider: appendChildren(() => ({ type: "thematicBreak" })),
-  table: appendChildren(convertTable),
+  table: (group, options) => {
+    const columns = group[0].block.table?.columns ?? [];
+    const comment = options.keepsColumnWidths && formatWidthsComment(columns);
+    const nodes = appendChildren(convertTable)(group, options);
+    return comment ? [createHtml(comment), ...nodes] : nodes;
+  },
   image: appendChildren(convertImage),
   file: appendChildren(convertFile),
   whiteboard: appendChildren(convertWhiteboard),

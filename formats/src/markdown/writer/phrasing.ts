@@ -59,7 +59,8 @@ function convertInsert({ insert }: Run, options: WriteOptions): PhrasingContent 
 
 function convertMarked(runs: Run[], markIndex: number, options: WriteOptions): PhrasingContent[] {
   const name = MARK_NAMES[markIndex];
-  if (!name) return runs.map((run) => convertInsert(run, options));
+  if (!name || runs.every(({ attributes }) => !attributes))
+    return runs.map((run) => convertInsert(run, options));
   const nodes = groupRunsByMark(runs, name).flatMap((group, index, groups) => {
     const marks = group[0].attributes ?? {};
     const children = convertMarked(group, markIndex + 1, options);
