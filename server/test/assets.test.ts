@@ -142,6 +142,48 @@ describe("public pages", () => {
     expect((await fetch(url)).status).toBe(404);
   });
 
+  async function downloadPublicAttachment(body) {
+    const { server, ada, pageId } = await startWithPage("SQLite");
+    await addAsset(ada, pageId, { kind: "file", body });
+    return fetch(await findPublicAssetUrl(server, await ada.publish(pageId)));
+  }
+
+  const convertPhoto = async (format) =>
+    sharp(await createPhoto())
+      .keepMetadata()
+      .toFormat(format)
+      .toBuffer();
+
+  test.each(["jpeg", "png", "webp", "avif"])(
+    "a %s attachment is served without its location",
+    async (format) => {
+      const response = await downloadPublicAttachment(await convertPhoto(format));
+      expect(response.headers.get("Content-Disposition")).toMatch(/^attachment.*\.webp/);
+      const metadata = await sharp(await response.arrayBuffer()).metadata();
+      expect([metadata.format, metadata.exif]).toEqual(["webp", undefined]);
+    },
+  );
+
+  test.each([
+    ["a HEIC photo", () => Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic")],
+    ["a raw photo", () => "FUJIFILMCCD-RAW 0201"],
+    ["a TIFF photo", () => convertPhoto("tiff")],
+    ["a damaged photo", async () => (await createPhoto(400, 300)).subarray(0, -200)],
+    [
+      "an SVG that embeds a photo",
+      async () =>
+        `<?xml version="1.0"?><svg><image href="data:image/jpeg;base64,${(await createPhoto()).toString("base64")}"/></svg>`,
+    ],
+  ])("%s is withheld, since its location can't be removed", async (_name, createBody) => {
+    const response = await downloadPublicAttachment(await createBody());
+    expect(response.status).toBe(403);
+    expect(await response.text()).toContain("This image isn’t public");
+  });
+
+  test("an attachment that is not an image is served as uploaded", async () => {
+    expect(await (await downloadPublicAttachment("Ticket")).text()).toBe("Ticket");
+  });
+
   test("uploaded markup is only ever a download", async () => {
     const { server, ada, pageId } = await startWithPage("SQLite");
     const asset = await addAsset(ada, pageId, { kind: "file", body: SVG });
@@ -184,8 +226,62 @@ describe.each(DIALECTS)("lifetimes on %s", (dialect) => {
     expect((await downloadAsset(bob, copy, "original")).status).toBe(200);
 
     await bob.purgePage(copy.documentId);
+    for (const account of [ada, bob]) await account.requestOk("GET", "/sync");
     await server.runMaintenance();
     expect(listStoredFiles(server)).toEqual([]);
+  });
+
+  test("a purged page's file waits 30 days for a device that is offline", async () => {
+    const { server, ada, pageId, advanceDays } = await startWithAsset();
+    await ada.purgePage(pageId);
+    await advanceDays(29);
+    expect(listStoredFiles(server)).toHaveLength(2);
+    await advanceDays(1);
+    expect(listStoredFiles(server)).toEqual([]);
+  });
+
+  describe("a removed member", () => {
+    async function startWithRemovedMember() {
+      const fixture = await startWithAsset();
+      const { ada, bob, pageId } = fixture;
+      await ada.requestOk("DELETE", `/members/${await ada.share(pageId, bob)}`);
+      return fixture;
+    }
+
+    async function canCopy(account, { assetId }) {
+      const copy = { documentId: await account.createPage(), assetId };
+      return (await account.requestOk("PUT", getAssetPath(copy))).url !== null;
+    }
+
+    test("finishes a copy from a device that was offline", async () => {
+      const { bob, asset, advanceDays } = await startWithRemovedMember();
+      await advanceDays(29);
+      await bob.requestOk("GET", "/sync?hasUnsentCopies=true");
+      expect(await canCopy(bob, asset)).toBe(true);
+    });
+
+    test("gets no copy an hour after the device learned of the removal", async () => {
+      const { bob, asset, advanceDays } = await startWithRemovedMember();
+      await bob.requestOk("GET", "/sync?hasUnsentCopies=true");
+      await advanceDays(1 / 24);
+      expect(await canCopy(bob, asset)).toBe(false);
+    });
+
+    test("gets no copy once a device without unsent copies has synced", async () => {
+      const { bob, asset } = await startWithRemovedMember();
+      await bob.requestOk("GET", "/sync");
+      expect(await canCopy(bob, asset)).toBe(false);
+    });
+
+    test("gets no copy in a later session", async () => {
+      const { server, asset } = await startWithRemovedMember();
+      expect(await canCopy(await server.signIn("bob"), asset)).toBe(false);
+    });
+
+    test("gets no copy of a file that was added later", async () => {
+      const { ada, bob, pageId } = await startWithRemovedMember();
+      expect(await canCopy(bob, await addAsset(ada, pageId))).toBe(false);
+    });
   });
 
   test("someone who can't read the source gets no copy", async () => {

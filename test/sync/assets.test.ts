@@ -1,7 +1,11 @@
-import { formatAssetCover, UNREADABLE_IMAGE_MESSAGE } from "@sheaf/core/assets";
+import {
+  formatAssetCover,
+  LOST_SOURCE_MESSAGE,
+  UNREADABLE_IMAGE_MESSAGE,
+} from "@sheaf/core/assets";
 import { createId } from "@sheaf/core/ids";
 import { insertBlocks, setPageProps } from "@sheaf/core/model";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { insertAsset, PNG_BYTES } from "../support/assets";
 import { startCluster } from "../support/cluster";
 import { createPage, readBlockTexts } from "../support/pages";
@@ -121,6 +125,52 @@ test("an image pasted into another page outlives the access to its source", asyn
   await syncDevices(phone, friend);
   const copy = { documentId: friendEditor.documentId, assetId };
   expect(await readOriginal(friend, copy)).toEqual(PNG_BYTES);
+});
+
+describe("an attachment that was copied offline and never downloaded", () => {
+  async function startWithOfflineCopy() {
+    const fixture = await startWithPage();
+    const friend = await fixture.addDevice("jonas");
+    const { assetId, block } = await insertAsset(fixture.editor, { kind: "file" });
+    const memberId = await sharePage(fixture.phone, friend, fixture.documentId, "commenter");
+    await friend.setOnline(false);
+    const documentId = await createPage(friend.client, "Mine", { blocks: [block] });
+    return { ...fixture, friend, memberId, copy: { documentId, assetId } };
+  }
+
+  test("outlives the access to its source", async () => {
+    const { phone, friend, memberId, copy } = await startWithOfflineCopy();
+    await phone.client.sharing.removeMember(memberId);
+
+    await friend.setOnline(true);
+    await syncDevices(friend);
+    expect(await readOriginal(friend, copy)).toEqual(PNG_BYTES);
+  });
+
+  test("outlives the purge of its source", async () => {
+    const { server, phone, friend, documentId, copy } = await startWithOfflineCopy();
+    await phone.client.documents.trash(documentId);
+    await syncDevices(phone);
+    await phone.client.documents.purge(documentId);
+    await server.instance.runMaintenance();
+
+    await friend.setOnline(true);
+    await syncDevices(friend);
+    expect(await readOriginal(friend, copy)).toEqual(PNG_BYTES);
+  });
+
+  test("is reported as lost when the device returns more than 30 days later", async () => {
+    const { server, phone, friend, memberId, copy } = await startWithOfflineCopy();
+    await phone.client.sharing.removeMember(memberId);
+    server.clockOffsetMs = 31 * 24 * 60 * 60_000;
+
+    await friend.setOnline(true);
+    await expect.poll(() => friend.notices).toMatchObject([{ documentId: copy.documentId }]);
+    expect(await readStatus(friend, copy.documentId)).toMatchObject({
+      uploadState: "failed",
+      uploadError: LOST_SOURCE_MESSAGE,
+    });
+  });
 });
 
 test("a page that is created from another's content shares its stored files", async () => {

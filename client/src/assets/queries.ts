@@ -29,6 +29,18 @@ export async function listLocalVariants(db: Database, assetId: string): Promise<
   return rows.map(({ variant }) => variant);
 }
 
+/** Whether a document on this device has an asset with this id that is not itself an unsent copy. */
+export async function hasCopySource(db: Database, assetId: string): Promise<boolean> {
+  return (await db.$count(assets, and(eq(assets.assetId, assetId), not(isUnsent)))) > 0;
+}
+
+/** Whether an unsent asset depends on an original that only the server has. */
+export async function hasUnsentCopies(db: Database): Promise<boolean> {
+  const lacksOriginal = sql`not exists (select 1 from asset_files
+    where asset_id = assets.asset_id and variant = 'original')`;
+  return (await db.$count(assets, and(isUnsent, lacksOriginal))) > 0;
+}
+
 export function updateAsset(
   tx: Transaction,
   address: AssetAddress,

@@ -1,11 +1,13 @@
-import { getAssetPath, type AssetResponse } from "@sheaf/core/assets";
+import { getAssetPath, LOST_SOURCE_MESSAGE, type AssetResponse } from "@sheaf/core/assets";
+import { getDisplayTitle } from "@sheaf/core/blocks";
 import { and, sql } from "drizzle-orm";
 import type { ClientContext } from "../context";
+import { findDocumentRow } from "../documents/queries";
 import { getBackoffMs } from "../scheduler";
 import { evictDocuments } from "../sync/eviction";
 import { RequestError } from "../sync/server-connection";
 import type { BlobStore } from "./blob-store";
-import { getBlobName, isUnsent, listLocalVariants, updateAsset } from "./queries";
+import { getBlobName, hasCopySource, isUnsent, listLocalVariants, updateAsset } from "./queries";
 import type { AssetRow } from "./schema";
 import { getMissingFileDelayMs, startTransferQueue } from "./transfer-queue";
 
@@ -34,24 +36,45 @@ export class Uploader {
   }
 
   async #sendAsset(asset: AssetRow): Promise<void> {
-    const { server, store, clock } = this.#context;
+    const { server, store } = this.#context;
     // For a copied block, and after a lost response, the server needs no bytes.
     const { url } = await server.request<AssetResponse>({
       method: "PUT",
       path: getAssetPath(asset),
     });
     const isUploaded = url !== null || (await this.#uploadFile(asset));
-    // Otherwise this is a copy of a file that another device has yet to upload.
-    const failureCount = isUploaded ? 0 : asset.failureCount + 1;
+    if (!isUploaded) return this.#recordMissingFile(asset);
     await store.write((tx) =>
       updateAsset(tx, asset, {
-        uploadState: isUploaded ? "uploaded" : "pending",
+        uploadState: "uploaded",
         uploadError: null,
         wasSent: true,
-        failureCount,
-        dueAt: isUploaded ? 0 : clock.now() + getMissingFileDelayMs(failureCount),
+        failureCount: 0,
+        dueAt: 0,
       }),
     );
+  }
+
+  /** For a copy whose file neither side has. It is retried, since another device may upload it. */
+  async #recordMissingFile(asset: AssetRow): Promise<void> {
+    const { store, clock } = this.#context;
+    const failureCount = asset.failureCount + 1;
+    await store.write(async (tx) => {
+      const isSourceLost = !(await hasCopySource(tx.db, asset.assetId));
+      updateAsset(tx, asset, {
+        uploadState: isSourceLost ? "failed" : "pending",
+        uploadError: isSourceLost ? LOST_SOURCE_MESSAGE : null,
+        wasSent: true,
+        failureCount,
+        dueAt: clock.now() + getMissingFileDelayMs(failureCount),
+      });
+      if (!isSourceLost || asset.uploadError === LOST_SOURCE_MESSAGE) return;
+      const { documentId } = asset;
+      const document = await findDocumentRow(tx.db, documentId);
+      if (!document) return;
+      const message = `A file couldn’t be copied to “${getDisplayTitle(document.title)}”, because its original is gone`;
+      tx.emit({ type: "notice", notice: { kind: "refused", message, documentId } });
+    });
   }
 
   /** Returns false if the device has no file to send. */

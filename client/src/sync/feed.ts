@@ -2,6 +2,7 @@
 import { isAllowed } from "@sheaf/core/permissions";
 import type { FeedDocument, FeedPage } from "@sheaf/core/protocol";
 import { sendPendingDisplayName, writeUser } from "../account/user";
+import { hasUnsentCopies } from "../assets/queries";
 import { writeSummary } from "../content/projection";
 import { requeueContent, updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
@@ -65,7 +66,8 @@ export async function readFeedPage(context: ClientContext): Promise<boolean> {
   const { store, server, clock } = context;
   await sendPendingDisplayName(context);
   const cursor = await readDeviceValue<string>(store.db, CURSOR_KEY);
-  const path = cursor ? `/sync?since=${encodeURIComponent(cursor)}` : "/sync";
+  const since = encodeURIComponent(cursor ?? "");
+  const path = `/sync?since=${since}&hasUnsentCopies=${await hasUnsentCopies(store.db)}`;
   const page = await server.request<FeedPage>({ method: "GET", path });
 
   // Before the cursor moves: after a crash in between, removing again is harmless.

@@ -39,3 +39,6 @@ export function formatUploadLimitMessage(plan: keyof typeof PLAN_LIMITS): string
 
 export const UNREADABLE_IMAGE_MESSAGE =
   "This image is damaged or in a format that Sheaf can’t show";
+
+export const LOST_SOURCE_MESSAGE =
+  "This file couldn’t be copied: its original was deleted or is no longer shared with you";

@@ -1,9 +1,11 @@
 import type { AssetAddress } from "@sheaf/core/assets";
+import type { Session } from "../accounts/sessions";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
 import { authorizeDocument } from "../documents/authorization";
 import { incrementRevision } from "../records/announcements";
 import { UNUSED_ASSET_RETENTION_MS } from "./asset-uses";
+import { findAssetClaim } from "./claims";
 
 export function findAssetFile(
   queries: Queries,
@@ -35,26 +37,36 @@ export async function insertAsset(
   if (insertedRow) await incrementRevision(transaction, documentId);
 }
 
-/**
- * Creates the asset with the file of one that has the same id, in a document that `userId` can
- * read. Returns whether the asset exists now.
- */
-export async function copyAsset(
-  transaction: WriteTransaction,
+function findReadableAsset(
+  queries: Queries,
   userId: string,
-  address: AssetAddress,
-): Promise<boolean> {
-  const { queries } = transaction;
-  await authorizeDocument(queries, userId, address.documentId, "edit");
-  const source = await queries
+  assetId: string,
+): Promise<{ fileId: string } | undefined> {
+  return queries
     .selectFrom("assets")
     .innerJoin("access", "access.documentId", "assets.documentId")
     .select("fileId")
-    .where("assetId", "=", address.assetId)
+    .where("assetId", "=", assetId)
     .where("userId", "=", userId)
     .where("role", "is not", null)
     .limit(1)
     .executeTakeFirst();
+}
+
+/**
+ * Creates the asset with the file of one that has the same id, and that the user can read or the
+ * session has a claim to. Returns whether the asset exists now.
+ */
+export async function copyAsset(
+  transaction: WriteTransaction,
+  { user, sessionId }: Session,
+  address: AssetAddress,
+): Promise<boolean> {
+  const { queries } = transaction;
+  await authorizeDocument(queries, user.id, address.documentId, "edit");
+  const source =
+    (await findReadableAsset(queries, user.id, address.assetId)) ??
+    (await findAssetClaim(transaction, sessionId, address.assetId));
   if (source) await insertAsset(transaction, address, source.fileId);
   return source !== undefined;
 }

@@ -29,7 +29,8 @@ export async function sendAsset(
   const headers = {
     "Content-Length": String(byteCount),
     "Content-Type": isDisplayCopy ? "image/webp" : "application/octet-stream",
-    "Content-Disposition": isDisplayCopy ? "inline" : formatDisposition(fileName),
+    "Content-Disposition":
+      isDisplayCopy && fileName === undefined ? "inline" : formatDisposition(fileName),
   };
   // hono would drop the body without closing the file.
   if (context.req.method === "HEAD") return context.body(null, 200, headers);

@@ -61,7 +61,7 @@ export async function deleteExpiredAssets({ queries, now }: WriteTransaction): P
   return assets.length === ROWS_PER_TRANSACTION;
 }
 
-/** Some of the expired files that no asset shares. Such a file can't gain an asset. */
+/** Some of the expired files that no asset or claim names. Such a file can't gain an asset. */
 async function listOrphanedFiles({ queries, now }: WriteTransaction): Promise<{ id: string }[]> {
   await queries
     .updateTable("files")
@@ -75,6 +75,9 @@ async function listOrphanedFiles({ queries, now }: WriteTransaction): Promise<{ 
     .selectFrom("files")
     .select("id")
     .where("expiresAt", "<=", now)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom("assetClaims").select("fileId").whereRef("fileId", "=", "files.id"))),
+    )
     .limit(ROWS_PER_TRANSACTION)
     .execute();
 }

@@ -31,7 +31,7 @@ export function createAssetRoutes(services: Services): Hono {
   routes.put("/documents/:documentId/assets/:assetId", authenticate, async (context) => {
     const address = parseInput(addressSchema, context.req.param());
     const exists = await services.store.write((transaction) =>
-      copyAsset(transaction, context.var.user.id, address),
+      copyAsset(transaction, context.var, address),
     );
     const url = exists ? getAssetPath(address, "original") : null;
     return context.json({ url } satisfies AssetResponse);

@@ -1,5 +1,10 @@
 import { mkdir, open, writeFile } from "node:fs/promises";
-import { formatUploadLimitMessage, type AssetAddress, type AssetKind } from "@sheaf/core/assets";
+import {
+  formatUploadLimitMessage,
+  UNREADABLE_IMAGE_MESSAGE,
+  type AssetAddress,
+  type AssetKind,
+} from "@sheaf/core/assets";
 import { createId } from "@sheaf/core/ids";
 import { PLAN_LIMITS } from "@sheaf/core/limits";
 import type { User } from "@sheaf/core/records";
@@ -11,6 +16,7 @@ import { insertAsset } from "./assets";
 import { createDisplayCopy } from "./display-copy";
 import { deleteSpoolFiles, getFileKey, getSpoolPath } from "./file-keys";
 import type { FileStore } from "./file-store";
+import { isImageFile } from "./image-detection";
 
 interface Upload extends AssetAddress {
   kind: AssetKind;
@@ -48,9 +54,10 @@ async function spoolBody(request: Request, user: User, path: string): Promise<nu
   return byteCount;
 }
 
-/** Returns the copy's size in bytes. */
-async function storeDisplayCopy(fileStore: FileStore, fileId: string): Promise<number> {
+/** Returns the copy's size in bytes, or null if the original can't be decoded. */
+async function storeDisplayCopy(fileStore: FileStore, fileId: string): Promise<number | null> {
   const bytes = await createDisplayCopy(getSpoolPath(fileStore, fileId, "original"));
+  if (!bytes) return null;
   const path = getSpoolPath(fileStore, fileId, "display");
   await writeFile(path, bytes);
   await fileStore.put(getFileKey(fileId, "display"), path);
@@ -76,14 +83,18 @@ export async function uploadAsset(services: Services, user: User, upload: Upload
     await mkdir(fileStore.spoolDirectory, { recursive: true });
     const originalPath = getSpoolPath(fileStore, fileId, "original");
     const originalBytes = await spoolBody(request, user, originalPath);
-    const displayBytes = kind === "image" ? await storeDisplayCopy(fileStore, fileId) : null;
+    const isImage = kind === "image" || (await isImageFile(originalPath));
+    const displayBytes = isImage ? await storeDisplayCopy(fileStore, fileId) : null;
+    if (kind === "image" && displayBytes === null) {
+      throw new RequestError("invalid", UNREADABLE_IMAGE_MESSAGE);
+    }
     await fileStore.put(getFileKey(fileId, "original"), originalPath);
     await store.write(async (transaction) => {
       const { queries } = transaction;
       await authorizeDocument(queries, user.id, documentId, "edit");
       await queries
         .updateTable("files")
-        .set({ originalBytes, displayBytes })
+        .set({ originalBytes, displayBytes, isImage: isImage ? 1 : 0 })
         .where("id", "=", fileId)
         .execute();
       await insertAsset(transaction, upload, fileId);

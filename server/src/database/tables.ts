@@ -121,10 +121,14 @@ export interface Tables {
     id: string;
     originalBytes: number | null;
     displayBytes: number | null;
+    /** The original can hold a photo's location, whichever type of block names it. */
+    isImage: Generated<SqlBoolean>;
     expiresAt: number | null;
   };
   /** At `expiresAt`, an asset without uses is deleted. */
   assets: { documentId: string; assetId: string; fileId: string; expiresAt: number | null };
+  /** The assets that a session could read until it lost `documentId`, and may still copy. */
+  assetClaims: Tables["assets"] & { sessionId: string; expiresAt: number };
   /** `referrer` is "content/<document id>" or "version/<version id>". */
   assetUses: { referrer: string; documentId: string; assetId: string };
   versions: WritableRecordColumns &

@@ -1,5 +1,6 @@
 // The `access` table holds each user's effective role on each document, and indexes their feed.
 import { getStrongestRole, isAllowed, type Role } from "@sheaf/core/permissions";
+import { insertAssetClaims } from "../assets/claims";
 import { executeInChunks } from "../database/chunks";
 import { groupBy } from "../database/grouping";
 import type { WriteTransaction } from "../database/store";
@@ -46,6 +47,7 @@ async function saveAccess(transaction: WriteTransaction, rows: AccessRow[]): Pro
     const documentIds = userRows.filter((row) => row.role === null).map((row) => row.documentId);
     if (documentIds.length > 0) events.push({ type: "access_revoked", userId, documentIds });
     await deleteNotifications(transaction, documentIds, { userId });
+    await insertAssetClaims(transaction, userId, documentIds);
   }
 }
 

@@ -1,6 +1,7 @@
 // Each job finds its work in the database, so any process finishes what a crashed one left.
 import { deleteExpiredCodes } from "../accounts/codes";
 import { revokeExpiredSessions } from "../accounts/sessions";
+import { deleteExpiredAssetClaims } from "../assets/claims";
 import { deleteExpiredAssets, deleteOrphanedFiles } from "../assets/garbage-collection";
 import { settleDueSubscriptions } from "../billing/subscriptions";
 import { announceRevisions } from "../content/announce-revisions";
@@ -24,6 +25,7 @@ export async function runMaintenance(services: Services): Promise<void> {
     await deleteExpiredCodes(transaction);
     await revokeExpiredSessions(transaction);
     await deleteExpiredRateLimits(transaction.queries);
+    await deleteExpiredAssetClaims(transaction);
     await pruneCommitLog(transaction);
     await renewHistoryGrace(transaction);
   });

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { listAssetReferences } from "@sheaf/core/assets";
+import { listAssetReferences, type AssetAddress, type AssetKind } from "@sheaf/core/assets";
 import {
   DEFAULT_PAGE_PROPS,
   getBlockText,
@@ -11,7 +11,6 @@ import { getPublicPath } from "@sheaf/core/protocol";
 import { renderPageHtml } from "@sheaf/formats/html";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
 import { LRUCache } from "lru-cache";
-import type { Download } from "../assets/download";
 import { executeInChunks } from "../database/chunks";
 import { loadSubtree, parseSummary } from "../documents/tree";
 import type { Services } from "../services";
@@ -29,18 +28,19 @@ const HEAD_OPTIONS = {
     '<link rel="stylesheet" href="/fonts/fonts.css"><link rel="icon" href="/icons/logo.svg"><meta property="og:site_name" content="Sheaf">',
 };
 
+export interface PublicAsset extends AssetAddress {
+  kind: AssetKind;
+  fileName?: string;
+}
+
 interface DecodedDocument {
   content: DocumentContent;
   linkedIds: Set<string>;
 }
 
-export function renderInactivePage(): Promise<string> {
-  const insert = "Ask the person who shared this page for a new link.";
-  const blocks: Block[] = [{ type: "paragraph", props: {}, runs: [{ insert }] }];
-  return renderPageHtml(
-    { title: "Link no longer active", page: DEFAULT_PAGE_PROPS, blocks },
-    HEAD_OPTIONS,
-  );
+export function renderMessagePage(title: string, message: string): Promise<string> {
+  const blocks: Block[] = [{ type: "paragraph", props: {}, runs: [{ insert: message }] }];
+  return renderPageHtml({ title, page: DEFAULT_PAGE_PROPS, blocks }, HEAD_OPTIONS);
 }
 
 /** Each cache key holds everything that its value depends on, so no entry is ever stale. */
@@ -89,15 +89,14 @@ export class PublicPageRenderer {
     return html;
   }
 
-  /** Null unless the page shows the asset now. An image's original is never public. */
-  async findDownload(page: PublicPage, assetId: string): Promise<Download | null> {
+  /** Null unless the page shows the asset now. */
+  async findAsset(page: PublicPage, assetId: string): Promise<PublicAsset | null> {
     const { content } = await this.loadDocument(page);
     const blocks = content.blocks.filter(({ props }) => props.assetId === assetId);
     const references = listAssetReferences(blocks, content.page.cover);
-    const kind = references.find((reference) => reference.assetId === assetId)?.kind;
-    if (!kind) return null;
-    const variant = kind === "image" ? "display" : "original";
-    return { documentId: page.documentId, assetId, variant, fileName: blocks.map(getBlockText)[0] };
+    const reference = references.find((candidate) => candidate.assetId === assetId);
+    if (!reference) return null;
+    return { ...reference, documentId: page.documentId, fileName: blocks.map(getBlockText)[0] };
   }
 
   private loadDocument({ documentId, contentRevision }: PublicPage): Promise<DecodedDocument> {

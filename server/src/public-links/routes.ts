@@ -2,14 +2,15 @@ import { publicLinkRequestSchema } from "@sheaf/core/protocol";
 import { PAGE_STYLESHEET } from "@sheaf/formats/page";
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
-import { createMissingFileError, sendAsset } from "../assets/download";
+import { createMissingFileError } from "../assets/download";
 import { authorizeDocument } from "../documents/authorization";
 import { requireSession } from "../http/authentication";
 import { parseBody, parseIdParameter } from "../http/validation";
 import type { Services } from "../services";
 import { findPublicPage } from "./public-access";
+import { sendPublicAsset } from "./public-assets";
 import { setPublicLink } from "./public-links";
-import { PublicPageRenderer, renderInactivePage, STYLESHEET_PATH } from "./public-page-renderer";
+import { PublicPageRenderer, renderMessagePage, STYLESHEET_PATH } from "./public-page-renderer";
 
 /** The owner's commands. */
 export function createPublicLinkRoutes(services: Services): Hono {
@@ -76,17 +77,20 @@ export function createPublicPageRoutes(services: Services): Hono {
   routes.get("/p/:token/:id/assets/:assetId", async (context) => {
     const { token, id, assetId } = context.req.param();
     const page = await findPublicPage(services.database.queries, token, id);
-    const download = page && (await renderer.findDownload(page, assetId));
-    if (!download) throw createMissingFileError();
-    return sendAsset(context, services, download);
+    const asset = page && (await renderer.findAsset(page, assetId));
+    if (!asset) throw createMissingFileError();
+    return sendPublicAsset(context, services, asset);
   });
 
   routes.get("/p/:token/:id?", async (context) => {
     const { token, id } = context.req.param();
     const page = await findPublicPage(services.database.queries, token, id);
-    return page
-      ? context.html(await renderer.renderPage(page))
-      : context.html(await renderInactivePage(), 404);
+    if (page) return context.html(await renderer.renderPage(page));
+    const html = await renderMessagePage(
+      "Link no longer active",
+      "Ask the person who shared this page for a new link.",
+    );
+    return context.html(html, 404);
   });
 
   return routes;

@@ -4,6 +4,7 @@ import { counterSchema, idSchema } from "@sheaf/core/records";
 import { Hono } from "hono";
 import { compress } from "hono/compress";
 import { array, object } from "yup";
+import { expireAssetClaims } from "../assets/claims";
 import { requireSession, type SessionEnv } from "../http/authentication";
 import { ERROR_STATUSES } from "../http/errors";
 import { createSizedJsonResponse, limitLargeBodies } from "../http/large-bodies";
@@ -35,6 +36,10 @@ export function createSyncRoutes(services: Services): Hono<SessionEnv> {
     const page = await database.readSnapshot((queries) =>
       readFeedPage(queries, context.var.user, cursor, limits.feedPageSize),
     );
+    const removedIds = page.removedDocuments.map(({ id }) => id);
+    const { sessionId } = context.var;
+    const hasUnsentCopies = context.req.query("hasUnsentCopies") === "true";
+    await expireAssetClaims(services, { sessionId, hasUnsentCopies }, removedIds);
     return createSizedJsonResponse(context, page);
   });
 

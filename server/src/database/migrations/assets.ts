@@ -36,3 +36,29 @@ export async function createAssetTables({ schema }: Queries): Promise<void> {
     .columns(["documentId", "assetId"])
     .execute();
 }
+
+export async function createAssetClaimTables({ schema }: Queries): Promise<void> {
+  await schema
+    .createTable("assetClaims")
+    .addColumn("sessionId", "text", belongsTo("sessions"))
+    .addColumn("documentId", "text", required)
+    .addColumn("assetId", "text", required)
+    .addColumn("fileId", "text", (column) => column.notNull().references("files.id"))
+    .addColumn("expiresAt", "bigint", required)
+    .execute();
+  await schema
+    .createIndex("assetClaimsBySession")
+    .on("assetClaims")
+    .columns(["sessionId", "assetId"])
+    .execute();
+  await schema.createIndex("assetClaimsByFile").on("assetClaims").column("fileId").execute();
+  await schema.createIndex("assetClaimsByExpiry").on("assetClaims").column("expiresAt").execute();
+}
+
+/** A file that was never inspected counts as an image, so that its original isn't public. */
+export async function addImageFlag({ schema }: Queries): Promise<void> {
+  await schema
+    .alterTable("files")
+    .addColumn("isImage", "integer", (column) => column.notNull().defaultTo(1))
+    .execute();
+}

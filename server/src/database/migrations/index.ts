@@ -1,7 +1,7 @@
 import type { Database } from "../database";
 import type { Queries } from "../tables";
 import { createAccountTables } from "./accounts";
-import { createAssetTables } from "./assets";
+import { addImageFlag, createAssetClaimTables, createAssetTables } from "./assets";
 import { createCommentTables, createInboxTables, createPublicLinkTables } from "./collaboration";
 import { createContentTables } from "./content";
 import { createDocumentTables } from "./documents";
@@ -33,6 +33,8 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   assistant: createAssistantTables,
   support: createSupportTables,
   mail: createMailTables,
+  assetClaims: createAssetClaimTables,
+  imageFlag: addImageFlag,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */
