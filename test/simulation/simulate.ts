@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { ClientError } from "@sheaf/client";
 import { sharePage } from "../support/sharing";
-import { syncDevices } from "../support/test-device";
+import { assertRestoreReportsSent, syncDevices } from "../support/test-device";
+import { waitUntilPasses } from "../support/wait";
 import { ACTIONS } from "./actions";
 import { createSimulatedPage } from "./actions/pages";
 import { closeEditor } from "./actions/selection";
@@ -39,12 +40,28 @@ async function runRandomActions(environment, trace) {
   environment.hasNetworkFaults = false;
 }
 
-async function waitUntilSettled({ devices }) {
+/** Owners confirm the members that none of their devices knew at a restore. */
+async function confirmPausedMembers({ server, devices }) {
+  await waitUntilPasses(() => assertRestoreReportsSent(devices));
+  const members = await server.readTable("members");
+  for (const { id, documentId, role } of members.filter(({ isPaused }) => isPaused)) {
+    const owner = members.find((each) => each.documentId === documentId && each.role === "owner");
+    const { client } = devices.find(({ session }) => session.user.id === owner.userId);
+    await client.sharing.setRole(id, role).catch((error) => {
+      // A delayed request can still remove the member.
+      if (error.code !== "missing") throw error;
+    });
+  }
+}
+
+async function waitUntilSettled(environment) {
+  const { devices } = environment;
   for (const device of devices) {
     await closeEditor(device);
     device.openedDocumentIds.clear();
     await device.setOnline(true);
   }
+  await confirmPausedMembers(environment);
   await syncDevices(...devices);
 }
 

@@ -107,7 +107,15 @@ export class TestDevice {
   }
 }
 
+export function assertRestoreReportsSent(devices) {
+  for (const device of devices) {
+    const [report] = device.query("select value from device_values where key = 'restoreReport'");
+    assert.equal(JSON.parse(report?.value ?? "null"), null);
+  }
+}
+
 async function assertOutboxesEmpty(devices) {
+  assertRestoreReportsSent(devices);
   for (const device of devices) {
     const waitingIds = JSON.stringify(await device.listWaitingIds());
     assert.deepEqual(

@@ -195,7 +195,7 @@ export const members = sqliteTable(
     email: text().notNull(),
     displayName: text().notNull(),
     role: text().$type<Role>().notNull(),
-    status: text().$type<"invited" | "active">().notNull(),
+    status: text().$type<"invited" | "active" | "paused">().notNull(),
   },
   (table) => [index("members_document").on(table.documentId)],
 );

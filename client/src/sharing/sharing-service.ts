@@ -7,6 +7,7 @@ import type { Database } from "../database/store";
 import { listDocuments, readDocumentsWithPaths, type DocumentItem } from "../documents/queries";
 import { rethrowWithLimitEvent } from "../plans/limits";
 import { PreferenceService } from "../preferences/preference-service";
+import { recordDeletions } from "../sync/restore-report";
 import type { SyncEngine } from "../sync/sync-engine";
 import { parseInput } from "../validation";
 import { publicLinks } from "./schema";
@@ -146,5 +147,6 @@ export class SharingService {
   /** Removes a member, leaves a page or declines an invitation. */
   async removeMember(memberId: string): Promise<void> {
     await this.#sync.runCommand({ method: "DELETE", path: `/members/${memberId}` });
+    await this.#context.store.write((tx) => recordDeletions(tx, "member", [memberId]));
   }
 }

@@ -13,6 +13,7 @@ import { requeueContent } from "../content/storage";
 import { ENTITIES } from "../records/entities";
 import { resetFeedCursor } from "./feed";
 import { requeueRecords } from "./resent-records";
+import { queueRestoreReport } from "./restore-report";
 
 const EPOCH_KEY = "epoch";
 
@@ -68,7 +69,10 @@ export async function adoptEpoch(context: ClientContext, epoch: string): Promise
   await context.store.write(async (tx) => {
     const previousEpoch = await readDeviceValue<string>(tx.db, EPOCH_KEY);
     if (previousEpoch === epoch) return;
-    if (previousEpoch !== null) await requeueEverything(tx, context);
+    if (previousEpoch !== null) {
+      await queueRestoreReport(tx, previousEpoch);
+      await requeueEverything(tx, context);
+    }
     writeDeviceValue(tx, EPOCH_KEY, epoch);
   });
 }

@@ -12,6 +12,7 @@ import { documents, type DocumentRow } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
 import { loadRecords } from "../records/local-record";
 import { evictDocuments } from "./eviction";
+import { recordDeletions } from "./restore-report";
 
 const CURSOR_KEY = "feedCursor";
 const SYNCED_AT_KEY = "syncedAt";
@@ -55,6 +56,10 @@ async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Prom
     getRecord("document", entry.record.id).receiveState(entry.record);
     applyFeedDocument(tx, entry, storedById.get(entry.record.id), now);
   }
+  const purgedIds = page.removedDocuments.flatMap(({ id, reason }) =>
+    reason === "purged" ? id : [],
+  );
+  recordDeletions(tx, "document", purgedIds);
   await writeUser(tx, page.user);
   writeDeviceValue(tx, CURSOR_KEY, page.cursor);
   if (!page.hasMore) writeDeviceValue(tx, SYNCED_AT_KEY, now);

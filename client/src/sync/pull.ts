@@ -11,6 +11,7 @@ import { documents, type DocumentRow } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
 import { captureBeforeMerge } from "../history/capture";
 import { loadRecords } from "../records/local-record";
+import { recordDeletions } from "./restore-report";
 
 /** One response can hold a large document. */
 const PULL_TIMEOUT_MS = 120_000;
@@ -72,7 +73,10 @@ async function applyPullResponse(
     if (!state || state.generation !== generations.get(pulled.id)) continue;
     if (pulled.revision <= state.localRevision) continue;
     storeRevisions(tx, state, pulled.revision, pulled.updates, now);
-    for (const { entity, id, record } of pulled.records) getRecord(entity, id).receiveState(record);
+    for (const { entity, id, record } of pulled.records) {
+      getRecord(entity, id).receiveState(record);
+      if (entity === "member" && !record) recordDeletions(tx, entity, [id]);
+    }
   }
   // A finished upload is a revision too.
   retryMissingAssets(tx, [...generations.keys()], now);

@@ -11,6 +11,7 @@ import { readFeedPage } from "./feed";
 import { pullAllDocuments, pullDocument } from "./pull";
 import { Pusher } from "./pusher";
 import { ReconnectingSocket } from "./reconnecting-socket";
+import { startRestoreReport } from "./restore-report";
 import type { PushOutcome } from "./results";
 import { Room } from "./room";
 import type { ConnectionState, ServerRequest } from "./server-connection";
@@ -54,6 +55,7 @@ export class SyncEngine {
     server.onStateChange((previous) => this.#handleConnectionChange(previous));
     this.resume();
     this.#schedulePoll();
+    startRestoreReport(this.#context, () => this.requestFeed());
   }
 
   /** Syncs now, whatever backoff is running. */

@@ -56,7 +56,8 @@ export interface MemberRecord extends VersionedRecord {
   email: string;
   displayName: string;
   role: Role;
-  status: "invited" | "active";
+  /** "paused" gives no access. It lasts from a restore of the server until the owner confirms. */
+  status: "invited" | "active" | "paused";
 }
 
 /** What an invited user sees before accepting. Its id is the member's. */

@@ -5,7 +5,7 @@ import { beginEpoch } from "../backup/epoch";
 import type { AdminCommand } from "./command";
 
 const NEW_EPOCH_MESSAGE =
-  "Sessions have ended and public links are off. Devices resend their work at their next sign-in.";
+  "Sessions, passwords and public links have ended. At their next sign-in, by code, devices resend their work and confirm their members.";
 
 function formatFileCounts({ copiedCount, missingCount }: FileCounts): string {
   return `files: ${copiedCount} copied, ${missingCount} missing`;

@@ -40,6 +40,9 @@ export interface Tables {
     epoch: string;
     signingSecret: string;
     defaultPlan: Generated<Plan>;
+    /** The epoch of the backup that was last restored, and the system time of that restore. */
+    restoredEpoch: string | null;
+    restoredAt: Generated<number>;
   };
   /** The events of recent commits, for the other server processes. */
   commitLog: { commitNumber: number; events: string; createdAt: number };
@@ -165,6 +168,8 @@ export interface Tables {
   members: Omit<MemberRecord, "displayName" | "status"> & {
     documentTitle: string;
     inviterName: string;
+    /** It came from a backup and gives no access, since it may have been removed after that. */
+    isPaused: SqlBoolean;
     createdAt: number;
   };
   /** Users to whom the operator has given Pro. */

@@ -98,7 +98,8 @@ async function computeSubtreeRoles(
       queries
         .selectFrom("members")
         .select(["documentId", "userId", "role"])
-        .where("documentId", "in", ids),
+        .where("documentId", "in", ids)
+        .where("isPaused", "=", 0),
   );
   const membersByDocument = groupBy(members, (member) => member.documentId);
 

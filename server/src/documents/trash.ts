@@ -54,7 +54,7 @@ export async function trashSpaceDocuments(
 }
 
 /** The foreign keys delete everything that belongs to the documents. */
-async function purgeDocuments(
+export async function purgeDocuments(
   transaction: WriteTransaction,
   ownerId: string,
   documents: { id: string }[],

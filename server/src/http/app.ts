@@ -7,6 +7,7 @@ import type { Logger } from "pino";
 import { createAccountRoutes, createAuthRoutes } from "../accounts/routes";
 import { createAssetRoutes } from "../assets/routes";
 import { createAssistantRoutes } from "../assistant/routes";
+import { createRestoreRoutes } from "../backup/routes";
 import { createBillingRoutes } from "../billing/routes";
 import { createDocumentRoutes } from "../documents/routes";
 import { createHistoryRoutes } from "../history/routes";
@@ -51,6 +52,7 @@ export function createApp(services: Services, sockets: SocketRegistry): Hono {
   app.route("/", createAssetRoutes(services));
   app.route("/", createHistoryRoutes(services));
   app.route("/", createSharingRoutes(services));
+  app.route("/", createRestoreRoutes(services));
   app.route("/", createPublicLinkRoutes(services));
   return app;
 }

@@ -75,6 +75,7 @@ export const DEFAULT_RATE_LIMITS = {
   aiRequestsPerUser: { points: 120, duration: 60 * 60 },
   billingRequestsPerUser: { points: 30, duration: 60 * 60 },
   supportMessagesPerUser: { points: 10, duration: 60 * 60 },
+  restoreReportsPerUser: { points: 20, duration: 15 * 60 },
   requestsPerSession: { points: 6000, duration: 60 },
 };
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;

@@ -11,7 +11,7 @@ import { RequestError } from "../http/errors";
 import type { Mail } from "../mail/mail-queue";
 import { announceUserRecord } from "../records/announcements";
 import type { RecordLoader } from "../records/entity";
-import { announceMember, updateMember, type MemberRow } from "./members";
+import { announceMember, changeMemberRole, updateMember, type MemberRow } from "./members";
 
 export const loadInvitations: RecordLoader<"invitation"> = (queries, ids) =>
   queries
@@ -19,6 +19,7 @@ export const loadInvitations: RecordLoader<"invitation"> = (queries, ids) =>
     .select(["id", "version", "documentId", "documentTitle", "inviterName", "role", "createdAt"])
     .where("id", "in", ids)
     .where("userId", "is", null)
+    .where("isPaused", "=", 0)
     .execute();
 
 async function insertMember(
@@ -33,7 +34,7 @@ async function insertMember(
 
 /**
  * Returns the invitations to mail. Inviting an address again renews its waiting invitation,
- * and leaves a member who has accepted unchanged.
+ * confirms a paused member, and leaves any other member unchanged.
  */
 export async function inviteMembers(
   transaction: WriteTransaction,
@@ -49,6 +50,7 @@ export async function inviteMembers(
     documentTitle: title.slice(0, LIMITS.titleLength).replace(/\p{Cc}/gu, " "),
     inviterName: getDisplayName(owner),
     role,
+    isPaused: 0 as const,
   };
   const members = await transaction.queries
     .selectFrom("members")
@@ -72,6 +74,8 @@ export async function inviteMembers(
     } else if (member.userId === null) {
       await updateMember(transaction, member, columns);
       invitations.push({ ...member, ...columns });
+    } else if (member.isPaused) {
+      await changeMemberRole(transaction, member, role);
     }
   }
   return invitations;
@@ -82,6 +86,9 @@ export async function acceptInvitation(
   member: MemberRow,
   userId: string,
 ): Promise<void> {
+  if (member.isPaused) {
+    throw new RequestError("conflict", "The page’s owner has to confirm this invitation first");
+  }
   if (member.userId !== null) return;
   await updateMember(transaction, member, { userId });
   await rewriteAccess(transaction, member.documentId);

@@ -21,14 +21,14 @@ export const loadMembers: RecordLoader<"member"> = async (queries, ids) => {
       "members.email",
       "displayName",
       "role",
+      "isPaused",
     ])
     .where("members.id", "in", ids)
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    displayName: row.displayName ?? "",
-    status: row.userId === null ? "invited" : "active",
-  }));
+  return rows.map(({ isPaused, ...row }) => {
+    const status = row.userId === null ? "invited" : "active";
+    return { ...row, displayName: row.displayName ?? "", status: isPaused ? "paused" : status };
+  });
 };
 
 /** The member `id`. The owner's record is refused, since nobody can change it. */
@@ -78,12 +78,13 @@ export async function updateMember(
   await announceMember(transaction, member);
 }
 
+/** Also confirms a paused member. */
 export async function changeMemberRole(
   transaction: WriteTransaction,
   member: MemberRow,
   role: MemberRole,
 ): Promise<void> {
-  await updateMember(transaction, member, { role });
+  await updateMember(transaction, member, { role, isPaused: 0 });
   await rewriteAccess(transaction, member.documentId);
 }
 

@@ -27,7 +27,7 @@ const pullRequestSchema = object({
 }).strict();
 
 export function createSyncRoutes(services: Services): Hono<SessionEnv> {
-  const { database, changeQueue, limits } = services;
+  const { database, limits } = services;
   const routes = new Hono<SessionEnv>();
   routes.use(requireSession(services), limitLargeBodies(limits));
 
@@ -45,7 +45,7 @@ export function createSyncRoutes(services: Services): Hono<SessionEnv> {
 
   routes.post("/", async (context) => {
     const { changes } = await parseBody(context, pushRequestSchema, SYNC_LIMITS.requestBytes);
-    const results = await pushChanges(changeQueue, context.var.user.id, changes);
+    const results = await pushChanges(services, context.var.user.id, changes);
     return context.json({ results } satisfies PushResponse);
   });
 
@@ -64,9 +64,7 @@ export function createSyncRoutes(services: Services): Hono<SessionEnv> {
       ...context.req.param(),
       op: context.req.method === "PUT" ? "upsert" : "delete",
     };
-    const [result] = (await pushChanges(changeQueue, context.var.user.id, [change])) as [
-      ChangeResult,
-    ];
+    const [result] = (await pushChanges(services, context.var.user.id, [change])) as [ChangeResult];
     return context.json(result, result.status === "done" ? 200 : ERROR_STATUSES[result.code]);
   });
 

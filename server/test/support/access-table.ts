@@ -403,6 +403,24 @@ export const ACCESS_TABLE = [
     id: memberIds.commenter,
     body: { role: "editor" },
   })),
+  createRouteRow(
+    "POST /restore-report",
+    "remove someone else's invitation",
+    OWNER,
+    ({ memberIds }) => ({
+      body: {
+        previousEpoch: createId(),
+        members: [],
+        removedMemberIds: [memberIds.unregistered],
+        purgedDocumentIds: [],
+      },
+    }),
+    async (response, { owner, memberIds }) => {
+      const path = `/members/${memberIds.unregistered}`;
+      const { status } = await owner.request("PATCH", path, { role: "editor" });
+      return isSuccess(response) && status === 404;
+    },
+  ),
   createRouteRow("PATCH /members/:id", "demote the owner", NOBODY, ({ memberIds }) => ({
     id: memberIds.owner,
     body: { role: "commenter" },

@@ -5,6 +5,7 @@ import { isAllowed } from "@sheaf/core/permissions";
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
 import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
+import UserCheck from "lucide-react-native/icons/user-check";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -35,6 +36,7 @@ function findSourceTitle({ document, member }: MemberRowProps): string {
 function describeStatus({ member, isSelf, presence }: MemberRowProps): string {
   if (isSelf) return "You";
   if (member.status === "invited") return "Invited";
+  if (member.status === "paused") return "Paused until confirmed";
   if (!presence) return member.email;
   return presence.hasCursor && isAllowed(member.role, "edit") ? "Editing now" : "Viewing now";
 }
@@ -68,6 +70,17 @@ function useMemberItems(props: MemberRowProps): MenuItem[] {
   if (!isAllowed(document.role, "share") || documentId !== document.id) return [];
 
   const roleItems = listRoleItems(role, (newRole) => sharing.setRole(id, newRole));
+  if (member.status === "paused") {
+    return [
+      { label: "Confirm access", icon: UserCheck, run: () => sharing.setRole(id, role) },
+      {
+        label: "Remove",
+        icon: UserMinus,
+        isDestructive: true,
+        run: () => sharing.removeMember(id),
+      },
+    ];
+  }
   if (member.status === "active") {
     const run = () =>
       confirmRemoval(

@@ -10,6 +10,7 @@ import { createMailTables } from "./mail";
 import { createAssistantTables, createPlanTables, createSupportTables } from "./plans";
 import { createPreferenceTables } from "./preferences";
 import { createRecordTables } from "./records";
+import { addRestoreColumns } from "./restores";
 import { createServerTables } from "./server";
 import { createSharingTables } from "./sharing";
 import { createTaskTables } from "./tasks";
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   mail: createMailTables,
   assetClaims: createAssetClaimTables,
   imageFlag: addImageFlag,
+  restores: addRestoreColumns,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */
