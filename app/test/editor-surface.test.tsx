@@ -1,7 +1,7 @@
 import { decodeBase64 } from "@sheaf/core/encoding";
 import { openDocumentModel, readTitle } from "@sheaf/core/model";
 import { createPage } from "@sheaf/test/support/pages";
-import { act, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from "react";
 import { AppState, Linking, Platform } from "react-native";
 import { createPhone, launchApp, pressControl } from "./support/launch-app";
@@ -14,9 +14,9 @@ jest.mock("../src/features/editor/host/editor-page", () => (props) => (
 let webViews;
 
 /** Answers the host as the page inside the WebView does. */
-function MockEditorPage({ ref, onMessage, dom }) {
+function MockEditorPage({ ref, onMessage, onKeyPress, dom }) {
   const sendMessage = useEffectEvent((message) => onMessage(JSON.stringify(message)));
-  const [webView] = useState({ dom, sendMessage, titles: [], sessionId: null });
+  const [webView] = useState({ dom, sendMessage, onKeyPress, titles: [], sessionId: null });
   useImperativeHandle(ref, () => ({
     receiveMessage(json) {
       const { type, sessionId, updates } = JSON.parse(json);
@@ -84,4 +84,13 @@ test("only a link with a safe scheme is handed to the system", async () => {
   }
 
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual([["https://example.com"]]);
+});
+
+test("a shortcut pressed in the WebView runs the app's action", async () => {
+  const isApple = Platform.OS === "ios";
+  const modifiers = { metaKey: isApple, ctrlKey: !isApple, altKey: false, shiftKey: false };
+
+  await act(() => webViews[0].onKeyPress({ key: "k", code: "KeyK", ...modifiers }));
+
+  expect(await screen.findByLabelText("Command palette")).toBeOnTheScreen();
 });

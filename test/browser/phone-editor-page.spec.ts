@@ -15,16 +15,18 @@ const PAGE_DIRECTORY = path.join(import.meta.dirname, "../../app/dist/native/www
 
 function installBridge() {
   window.editorMessages = [];
+  window.forwardedKeys = [];
   window.ReactNativeWebView = {
     injectedObjectJson: () =>
       JSON.stringify({
         EXPO_DOM_HOST_OS: "android",
-        initialProps: { names: ["onMessage"], props: {} },
+        initialProps: { names: ["onMessage", "onKeyPress"], props: {} },
       }),
     postMessage(json) {
       const { type, data } = JSON.parse(json);
       if (type !== "$$native_action") return;
-      window.editorMessages.push(JSON.parse(data.args[0]));
+      if (data.actionId === "onKeyPress") window.forwardedKeys.push(data.args[0].key);
+      else window.editorMessages.push(JSON.parse(data.args[0]));
       const detail = { type: "$$native_action_result", data };
       window.dispatchEvent(new CustomEvent("$$dom_event", { detail }));
     },
@@ -86,6 +88,16 @@ test("the exported editor page edits a document through its bridge @phone-only",
   await appendToLine(page, "Pack", " light\nBook flights");
 
   await expect.poll(() => readStoredTexts(page)).toEqual(["Pack light", "Book flights"]);
+});
+
+test("the exported editor page forwards only the shortcuts that it doesn't handle @phone-only", async ({
+  page,
+}) => {
+  await appendToLine(page, "Pack", " light");
+  await page.keyboard.press("Control+b");
+  await page.keyboard.press("Control+j");
+
+  await expect.poll(() => page.evaluate(() => window.forwardedKeys)).toEqual(["j"]);
 });
 
 test("the exported editor page carries its fonts @phone-only", async ({ page }) => {

@@ -1,5 +1,6 @@
 import { createId } from "@sheaf/core/ids";
 import { LIMIT_MESSAGES, LIMITS } from "@sheaf/core/limits";
+import { getPresenceColorIndex } from "@sheaf/core/tokens";
 import { expect, test } from "vitest";
 import { startCluster } from "../support/cluster";
 import { createPage, readBlockTexts } from "../support/pages";
@@ -245,4 +246,19 @@ test("a listener that subscribes during a reset, as a reopened editor does, does
   await syncDevices(member);
   expect(resetEvent).toBeDefined();
   expect(laterEvents).not.toContain(resetEvent);
+});
+
+test("eight people in one document have eight colours", async () => {
+  const { addDevice, owner, member, pageId } = await startSharedPage();
+  for (const device of [owner, member]) await device.openEditor(pageId);
+  for (const name of ["ada", "bob", "cleo", "dan", "eve", "finn"]) {
+    const device = await addDevice(name);
+    await sharePage(owner, device, pageId, "editor");
+    await device.openEditor(pageId);
+  }
+  await expect.poll(() => owner.client.presence.list(pageId)).toHaveLength(7);
+
+  const others = await owner.client.presence.list(pageId);
+  const ownIndex = getPresenceColorIndex(owner.session.user.id);
+  expect(new Set([ownIndex, ...others.map(({ colorIndex }) => colorIndex)]).size).toBe(8);
 });

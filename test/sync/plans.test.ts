@@ -2,9 +2,10 @@ import { createId } from "@sheaf/core/ids";
 import { BUILT_IN_TEMPLATES } from "@sheaf/core/templates";
 import { createInstantPayments } from "@sheaf/dev/instant-payments";
 import { createRuleBasedAi } from "@sheaf/dev/rule-based-ai";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { startCluster } from "../support/cluster";
 import { createPage, createParagraph, readOutline } from "../support/pages";
+import { sharePage } from "../support/sharing";
 import { syncDevices } from "../support/test-device";
 import { waitUntilPasses } from "../support/wait";
 
@@ -12,10 +13,11 @@ const TODAY = "2030-01-07";
 const TEMPLATE_ID = BUILT_IN_TEMPLATES[0].id;
 const REWRITE = { action: "rewrite", tone: "formal", text: "[1] Hi, we're here to buy café" };
 
-async function startDevice() {
+async function startDevice(serverOptions = {}) {
   const cluster = await startCluster({
     payments: createInstantPayments(),
     ai: createRuleBasedAi(),
+    ...serverOptions,
   });
   const device = await cluster.addDevice("ada");
   return { ...cluster, device, client: device.client };
@@ -87,6 +89,41 @@ test("subscribing lifts the limit on another device, and it stays lifted offline
   await laptop.setOnline(false);
   await laptop.restart();
   expect(await laptop.client.plans.countAvailableBlocks()).toBe(Infinity);
+});
+
+describe("a collaborator", () => {
+  /** The owner has 997 private blocks, and 2 in the shared page. */
+  async function startNearLimit() {
+    const { device, client, addDevice } = await startDevice({ timings: { compactionDelayMs: 10 } });
+    const editor = await addDevice("bob");
+    const sharedId = await createPage(client, "Shared", { blocks: ["One", "Two"] });
+    await sharePage(device, editor, sharedId, "editor");
+    const privateId = await createPage(client, "Private", { blocks: Array(997).fill("Line") });
+    const getMaxBlockCount = () => editor.client.plans.getMaxBlockCount(sharedId);
+    await expect.poll(getMaxBlockCount).toBe(3);
+    return { owner: client, editor, sharedId, privateId, getMaxBlockCount };
+  }
+
+  test("stops at the owner's limit, also offline and on Pro", async () => {
+    const { editor, sharedId } = await startNearLimit();
+    await editor.client.plans.subscribe("monthly");
+    await editor.setOnline(false);
+    await expect(
+      createPage(editor.client, "Sub-page", { parentId: sharedId, blocks: ["Three", "Four"] }),
+    ).rejects.toMatchObject({ code: "owner_block_limit" });
+  });
+
+  test("gets the room that the owner frees in a private page", async () => {
+    const { owner, privateId, getMaxBlockCount } = await startNearLimit();
+    await owner.documents.trash(privateId);
+    await expect.poll(getMaxBlockCount).toBe(1000);
+  });
+
+  test("has no limit once the owner subscribes", async () => {
+    const { owner, getMaxBlockCount } = await startNearLimit();
+    await owner.plans.subscribe("monthly");
+    await expect.poll(getMaxBlockCount).toBeNull();
+  });
 });
 
 test("a page that the server has no room for waits on the device, and syncs after subscribing", async () => {

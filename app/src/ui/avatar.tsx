@@ -1,4 +1,4 @@
-import { getPresenceColor, RADIUS } from "@sheaf/core/tokens";
+import { getPresenceColor, getPresenceColorIndex, RADIUS } from "@sheaf/core/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "./text";
@@ -11,12 +11,14 @@ interface AvatarProps {
   id: string;
   name: string;
   size?: number;
+  /** The colour that the person has in the open document. */
+  colorIndex?: number;
 }
 
-export function Avatar({ id, name, size }: AvatarProps): ReactNode {
+export function Avatar({ id, name, size, colorIndex }: AvatarProps): ReactNode {
   const theme = useTheme();
   const diameter = size ?? theme.sizes.avatar;
-  const backgroundColor = getPresenceColor(id, theme.name);
+  const backgroundColor = getPresenceColor(colorIndex ?? getPresenceColorIndex(id), theme.name);
   const [initial = "?"] = name.trim();
   return (
     <View

@@ -1,5 +1,5 @@
 import type { PlanLimitName } from "@sheaf/core/plans";
-import type { Presence } from "@sheaf/core/protocol";
+import type { ColoredPresence } from "@sheaf/core/protocol";
 import type { Progress } from "@sheaf/formats/progress";
 
 /** Names what a query depends on. A screen runs its query again when one of its topics changes. */
@@ -56,7 +56,7 @@ export type ClientEvent =
   /** The bytes were discarded or first arrived, or the role changed. Open the document again, in a new session. */
   | { type: "reset"; documentId: string }
   /** The other people who are in an open document now. */
-  | { type: "presence"; documentId: string; people: Presence[] }
+  | { type: "presence"; documentId: string; people: ColoredPresence[] }
   /** How far an import or export has come. */
   | { type: "progress"; jobId: string; progress: Progress }
   /** Browser only: another tab's worker took over. Call `content.open` again for each session. */

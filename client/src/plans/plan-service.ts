@@ -5,7 +5,7 @@ import { readDeviceValue, writeDeviceValue } from "../database/device-values";
 import { findDocumentRow } from "../documents/queries";
 import { BackgroundJob } from "../scheduler";
 import type { SyncEngine } from "../sync/sync-engine";
-import { countAvailableBlocks, countOwnBlocks, requireRoomForBlocks } from "./limits";
+import { countAvailableBlocks, countOwnedBlocks, requireRoomForBlocks } from "./limits";
 
 const ENTITLEMENT_KEY = "entitlement";
 /** Counting reads every document's row, so typing repeats it only this often. */
@@ -52,7 +52,7 @@ export class PlanService {
 
   /** Topics: `USAGE_TOPICS`. */
   async countBlocks(): Promise<number> {
-    return countOwnBlocks(this.#context);
+    return countOwnedBlocks(this.#context.store.db, this.#context.userId);
   }
 
   /** How many more blocks fit. `Infinity` means no limit. Topics: `USAGE_TOPICS`. */
@@ -60,14 +60,14 @@ export class PlanService {
     return countAvailableBlocks(this.#context);
   }
 
-  /** The most blocks that the document may grow to, or null if the plan sets no limit. */
+  /** The most blocks that the document may grow to, or null if its owner's plan sets no limit. */
   async getMaxBlockCount(documentId: string): Promise<number | null> {
-    if ((await this.#findOwnerId(documentId)) !== this.#context.userId) return null;
-    const blockCount = await countAvailableBlocks(this.#context, documentId);
+    const ownerId = await this.#findOwnerId(documentId);
+    const blockCount = await countAvailableBlocks(this.#context, ownerId, documentId);
     return blockCount === Infinity ? null : blockCount;
   }
 
-  /** Rejects with "block_limit" unless the document can take `blockCount` more blocks. */
+  /** Rejects unless the document can take `blockCount` more blocks. */
   async requireRoom(documentId: string, blockCount: number): Promise<void> {
     await requireRoomForBlocks(this.#context, await this.#findOwnerId(documentId), blockCount);
   }

@@ -1,4 +1,4 @@
-import type { Cursor, Presence } from "@sheaf/core/protocol";
+import type { Cursor, ColoredPresence } from "@sheaf/core/protocol";
 import type { SyncEngine } from "../sync/sync-engine";
 
 /** Presence in the documents that are open. Changes arrive as "presence" events. */
@@ -10,7 +10,7 @@ export class PresenceService {
   }
 
   /** One entry for each device of each other person. */
-  async list(documentId: string): Promise<Presence[]> {
+  async list(documentId: string): Promise<ColoredPresence[]> {
     return this.#sync.findRoom(documentId)?.presence.listOthers() ?? [];
   }
 

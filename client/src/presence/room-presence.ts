@@ -1,4 +1,10 @@
-import { NO_CURSOR, type Cursor, type Presence, type PresenceMessage } from "@sheaf/core/protocol";
+import {
+  NO_CURSOR,
+  type Cursor,
+  type ColoredPresence,
+  type PresenceMessage,
+} from "@sheaf/core/protocol";
+import { choosePresenceColorIndex, getPresenceColorIndex } from "@sheaf/core/tokens";
 import type { ClientContext } from "../context";
 
 /** This device's cursor in one room, and the other people there. */
@@ -6,7 +12,7 @@ export class RoomPresence {
   readonly #context: ClientContext;
   readonly #documentId: string;
   readonly #send: (cursor: Cursor) => void;
-  readonly #othersByConnection = new Map<string, Presence>();
+  readonly #othersByConnection = new Map<string, ColoredPresence>();
   #cursor = NO_CURSOR;
 
   constructor(context: ClientContext, documentId: string, send: (cursor: Cursor) => void) {
@@ -15,7 +21,7 @@ export class RoomPresence {
     this.#send = send;
   }
 
-  listOthers(): Presence[] {
+  listOthers(): ColoredPresence[] {
     return [...this.#othersByConnection.values()];
   }
 
@@ -34,7 +40,8 @@ export class RoomPresence {
       this.#othersByConnection.delete(message.connectionId);
     } else if (message.userId !== this.#context.userId) {
       if (this.#othersByConnection.size === 0) this.announce();
-      this.#othersByConnection.set(message.connectionId, message);
+      const colorIndex = this.#getColorIndex(message.userId);
+      this.#othersByConnection.set(message.connectionId, { ...message, colorIndex });
     }
     this.#emitChange();
   }
@@ -42,6 +49,15 @@ export class RoomPresence {
   clear(): void {
     this.#othersByConnection.clear();
     this.#emitChange();
+  }
+
+  /** A person keeps their colour while they are here, on all of their devices. */
+  #getColorIndex(userId: string): number {
+    const others = this.listOthers();
+    const known = others.find((other) => other.userId === userId);
+    if (known) return known.colorIndex;
+    const ownIndex = getPresenceColorIndex(this.#context.userId);
+    return choosePresenceColorIndex(userId, [ownIndex, ...others.map((other) => other.colorIndex)]);
   }
 
   #emitChange(): void {

@@ -10,6 +10,7 @@ import { readDeviceValue, writeDeviceValue } from "../database/device-values";
 import { isInList } from "../database/expressions";
 import { documents, type DocumentRow } from "../database/schema";
 import type { Database, Transaction } from "../database/store";
+import { writeBlockAllowances } from "../plans/limits";
 import { loadRecords } from "../records/local-record";
 import { evictDocuments } from "./eviction";
 import { recordDeletions } from "./restore-report";
@@ -61,6 +62,7 @@ async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Prom
   );
   recordDeletions(tx, "document", purgedIds);
   await writeUser(tx, page.user);
+  await writeBlockAllowances(tx, page.blockAllowances);
   writeDeviceValue(tx, CURSOR_KEY, page.cursor);
   if (!page.hasMore) writeDeviceValue(tx, SYNCED_AT_KEY, now);
   tx.markChanged("sync");

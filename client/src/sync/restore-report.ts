@@ -84,7 +84,7 @@ export function startRestoreReport(
   { store, server, scheduler }: ClientContext,
   onSent: () => void,
 ): void {
-  const job = new BackgroundJob(scheduler, async () => {
+  const job = new BackgroundJob(scheduler, async (): Promise<void> => {
     const body = await readDeviceValue<RestoreReport>(store.db, REPORT_KEY);
     if (!body || server.isRejected) return;
     // Moves go first: a page may have left a shared or purged parent since the backup.

@@ -1,4 +1,4 @@
-import type { Cursor, Presence } from "../protocol";
+import type { Cursor, ColoredPresence } from "../protocol";
 import type { CommentAnchor } from "../records";
 
 /** The editor action that sends "commentRequested", for the selection or else the caret's block. */
@@ -13,7 +13,7 @@ export type CollaborationCommand =
   | { name: "setThreads"; threads: ThreadAnchor[] }
   /** Emphasises a thread's highlight, and scrolls to it if it is out of view. */
   | { name: "activateThread"; threadId: string | null }
-  | { name: "setPresence"; people: Presence[] }
+  | { name: "setPresence"; people: ColoredPresence[] }
   | { name: "revealPerson"; connectionId: string };
 
 export type CollaborationMessage =

@@ -62,6 +62,8 @@ export function findPlanLimit(error: unknown): PlanLimitName | undefined {
 }
 
 export const BLOCK_LIMIT_MESSAGE = "The free plan holds 1,000 blocks in all";
+export const OWNER_BLOCK_LIMIT_MESSAGE =
+  "The owner’s free plan holds 1,000 blocks in all. Ask them to make room or upgrade";
 export const COLLABORATOR_LIMIT_MESSAGE = `On the free plan, a page can have ${PLAN_LIMITS.free.collaboratorsPerDocument} collaborators`;
 export const HISTORY_LIMIT_MESSAGE = `The free plan keeps ${PLAN_LIMITS.free.historyDays} days of history`;
 

@@ -38,6 +38,11 @@ export interface FeedPage {
   cursor: string;
   hasMore: boolean;
   user: User;
+  /**
+   * By owner id, how many blocks the pages that the owner shares with the user may hold in all.
+   * An owner whose plan sets no limit is absent.
+   */
+  blockAllowances: Record<string, number>;
   documents: FeedDocument[];
   removedDocuments: RemovedDocument[];
   records: RecordState<keyof UserScopedRecords>[];

@@ -14,6 +14,11 @@ export interface Presence extends Cursor {
   name: string;
 }
 
+/** As one device shows it. */
+export interface ColoredPresence extends Presence {
+  colorIndex: number;
+}
+
 /** Sent only to sockets that have sent their own presence. */
 export type PresenceMessage =
   ({ type: "presence" } & Presence) | { type: "presence_left"; connectionId: string };

@@ -114,7 +114,7 @@ export const HIGHLIGHT_TOKENS: Record<HighlightColor, Record<ThemeName, string>>
   red: { light: "#FADBD2", dark: "#522E26" },
 };
 
-/** Each person keeps one index into these lists. */
+/** Each person has their own index into these lists, unless someone in the same document has it. */
 export const PRESENCE_COLORS = {
   light: ["#BC4630", "#94650C", "#5B7524", "#14777A", "#3565BD", "#7652B8", "#B03C76", "#566574"],
   dark: ["#F2A08E", "#E3BC68", "#B5CC7F", "#7CCBCB", "#9BBAF2", "#C2ABEE", "#EDA0C5", "#AEBBC8"],
@@ -125,8 +125,17 @@ export function getPresenceColorIndex(userId: string): number {
   return checksum % PRESENCE_COLORS.light.length;
 }
 
-/** The colour of a person's avatar, caret and name flag. It is the same on every device. */
-export function getPresenceColor(userId: string, theme: ThemeName): string {
+/** The first of the least used colours, counting from the person's own. */
+export function choosePresenceColorIndex(userId: string, usedIndexes: number[]): number {
+  const ownIndex = getPresenceColorIndex(userId);
+  const countUses = (index: number) => usedIndexes.filter((used) => used === index).length;
+  return PRESENCE_COLORS.light
+    .map((_color, offset, { length }) => (ownIndex + offset) % length)
+    .reduce((best, index) => (countUses(index) < countUses(best) ? index : best));
+}
+
+/** The colour of a person's avatar, caret and name flag. */
+export function getPresenceColor(colorIndex: number, theme: ThemeName): string {
   const colors = PRESENCE_COLORS[theme];
-  return colors[getPresenceColorIndex(userId)] ?? colors[0];
+  return colors[colorIndex] ?? colors[0];
 }

@@ -1,4 +1,4 @@
-import type { Presence } from "@sheaf/core/protocol";
+import type { ColoredPresence } from "@sheaf/core/protocol";
 import { getPresenceColor } from "@sheaf/core/tokens";
 import { Plugin, PluginKey } from "prosemirror-state";
 import { Decoration, DecorationSet } from "prosemirror-view";
@@ -17,7 +17,7 @@ interface RemoteSelection extends Caret {
 }
 
 class RemoteSelections {
-  people: Presence[] = [];
+  people: ColoredPresence[] = [];
   readonly #context: EditorContext;
   /** A caret can arrive before the text that it follows. Until then it stays where it was. */
   #resolvedByConnection = new Map<string, string>();
@@ -30,13 +30,18 @@ class RemoteSelections {
     const { binding, config } = this.#context;
     const previous = this.#resolvedByConnection;
     this.#resolvedByConnection = new Map();
-    return this.people.flatMap(({ connectionId, userId, name, selection }) => {
+    return this.people.flatMap(({ connectionId, colorIndex, name, selection }) => {
       if (selection === null) return [];
       for (const encoded of [selection, previous.get(connectionId) ?? selection]) {
         const { from, to } = decodeRange(binding.model, binding.state.doc, encoded);
         if (from === null || to === null) continue;
         this.#resolvedByConnection.set(connectionId, encoded);
-        return { anchorPos: from, pos: to, name, color: getPresenceColor(userId, config.theme) };
+        return {
+          anchorPos: from,
+          pos: to,
+          name,
+          color: getPresenceColor(colorIndex, config.theme),
+        };
       }
       return [];
     });

@@ -1,4 +1,5 @@
 import type { AssetAddress } from "@sheaf/core/assets";
+import type { Selectable } from "kysely";
 import type { Session } from "../accounts/sessions";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
@@ -10,7 +11,7 @@ import { findAssetClaim } from "./claims";
 export function findAssetFile(
   queries: Queries,
   { documentId, assetId }: AssetAddress,
-): Promise<Tables["files"] | undefined> {
+): Promise<Selectable<Tables["files"]> | undefined> {
   return queries
     .selectFrom("assets")
     .innerJoin("files", "files.id", "fileId")

@@ -15,7 +15,7 @@ export interface FileCounts {
 
 /** Returns false if `source` lacks the file. */
 async function copyFile(
-  { id, displayBytes }: Tables["files"],
+  { id, displayBytes }: Pick<Tables["files"], "id" | "displayBytes">,
   source: FileStore,
   target: FileStore,
 ): Promise<boolean> {

@@ -144,7 +144,7 @@ export async function saveSnapshot(
     .set({ summary: JSON.stringify(snapshot.summary) })
     .where("id", "=", documentId)
     .execute();
-  await saveBlockCount(queries, documentId, snapshot.summary);
+  await saveBlockCount(transaction, documentId, snapshot.summary);
   await notifyAssignees(transaction, documentId, snapshot.assignments);
   await replaceContentAssetUses(transaction, documentId, snapshot.assetIds);
   const columns = ["documentId", "revision", "data"] as const;

@@ -7,6 +7,7 @@ import type { WriteTransaction } from "../database/store";
 import type { Queries } from "../database/tables";
 import { RequestError } from "../http/errors";
 import { requireField } from "../records/entity";
+import { announceBlockAllowances } from "../plans/block-allowances";
 import { createAbsenceError, findTombstone } from "../records/tombstones";
 import { announceDocuments } from "./access";
 import { createForbiddenError, requireAllowed } from "./authorization";
@@ -121,6 +122,9 @@ export async function placeSubtree(
         }))
         .where("id", "in", ids),
     );
+  }
+  if (idsInTrash.has(root.id) !== (root.isInTrash === 1)) {
+    await announceBlockAllowances(transaction, root.ownerId);
   }
   if (spaceId !== root.spaceId) await announceDocuments(transaction, subtreeIds);
 }

@@ -1,23 +1,35 @@
 import type { DocumentSummary } from "@sheaf/core/blocks";
 import { PLAN_LIMITS } from "@sheaf/core/limits";
 import { BLOCK_LIMIT_MESSAGE } from "@sheaf/core/plans";
+import type { WriteTransaction } from "../database/store";
 import type { Queries } from "../database/tables";
 import type { DocumentRow } from "../documents/tree";
 import { RequestError } from "../http/errors";
+import { announceBlockAllowances } from "./block-allowances";
 import { readPlan } from "./plans";
 
-/** Devices stop at the limit themselves, but offline devices and collaborators can pass it. */
+/** Devices stop at the limit themselves, but offline devices and simultaneous edits can pass it. */
 const TOLERANCE_FACTOR = 2;
 
 export async function saveBlockCount(
-  queries: Queries,
+  transaction: WriteTransaction,
   documentId: string,
-  { blockCount, isUntouched }: DocumentSummary,
+  summary: DocumentSummary,
 ): Promise<void> {
+  const { queries } = transaction;
+  const blockCount = summary.isUntouched ? 0 : summary.blockCount;
+  const { ownerId, previousCount } = await queries
+    .selectFrom("documents")
+    .leftJoin("blockCounts", "documentId", "id")
+    .select(["documents.ownerId", "blockCount as previousCount"])
+    .where("id", "=", documentId)
+    .executeTakeFirstOrThrow();
+  if (blockCount === (previousCount ?? 0)) return;
   await queries.deleteFrom("blockCounts").where("documentId", "=", documentId).execute();
-  if (blockCount === 0 || isUntouched) return;
-  const ownerId = queries.selectFrom("documents").select("ownerId").where("id", "=", documentId);
-  await queries.insertInto("blockCounts").values({ documentId, ownerId, blockCount }).execute();
+  if (blockCount > 0) {
+    await queries.insertInto("blockCounts").values({ documentId, ownerId, blockCount }).execute();
+  }
+  await announceBlockAllowances(transaction, ownerId);
 }
 
 /** Throws "block_limit", which a device retries, if the owner is past twice the plan's blocks. */

@@ -4,6 +4,7 @@ import type { ExpressionBuilder } from "kysely";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
 import type { Services } from "../services";
+import { announceBlockAllowances } from "./block-allowances";
 
 export async function readPlan(queries: Queries, userId: string): Promise<Plan> {
   const { plan } = await queries
@@ -23,10 +24,8 @@ export async function readDefaultPlan(queries: Queries): Promise<Plan> {
 }
 
 /** Derives the plan of `userId`, or of every user, and tells the devices of those that changed. */
-export async function updatePlans(
-  { queries, feedUserIds }: WriteTransaction,
-  userId?: string,
-): Promise<void> {
+export async function updatePlans(transaction: WriteTransaction, userId?: string): Promise<void> {
+  const { queries, feedUserIds } = transaction;
   const defaultPlan = await readDefaultPlan(queries);
   const derivePlan = (eb: ExpressionBuilder<Tables, "users">) => {
     const grant = eb.selectFrom("proGrants").select("userId").whereRef("userId", "=", "users.id");
@@ -48,7 +47,10 @@ export async function updatePlans(
     .where("plan", "!=", derivePlan)
     .returning("id");
   const changedUsers = await (userId ? update.where("id", "=", userId) : update).execute();
-  for (const { id } of changedUsers) feedUserIds.add(id);
+  for (const { id } of changedUsers) {
+    feedUserIds.add(id);
+    await announceBlockAllowances(transaction, id);
+  }
 }
 
 export async function setDefaultPlan(

@@ -4,6 +4,7 @@ import type { WriteTransaction } from "../database/store";
 import type { Tables } from "../database/tables";
 import { trashSpaceDocuments } from "../documents/trash";
 import { RequestError } from "../http/errors";
+import { announceBlockAllowances } from "../plans/block-allowances";
 import { announceUserRecord } from "../records/announcements";
 import { requireField, type RecordLoader, type RecordWriter } from "../records/entity";
 import { insertTombstones } from "../records/tombstones";
@@ -65,6 +66,7 @@ export const spaceWriter: RecordWriter<"space"> = {
       throw new RequestError("forbidden", "The personal space can't be deleted");
     }
     await trashSpaceDocuments(transaction, id, personalSpaceId);
+    await announceBlockAllowances(transaction, userId);
     await transaction.queries.deleteFrom("spaces").where("id", "=", id).execute();
     await insertTombstones(transaction.queries, "space", userId, [id]);
     await announceUserRecord(transaction, userId, "space", id);

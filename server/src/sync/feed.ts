@@ -5,6 +5,7 @@ import { readEpoch } from "../backup/epoch";
 import { executeInChunks } from "../database/chunks";
 import type { Queries, Tables } from "../database/tables";
 import { parseSummary, presentDocument } from "../documents/tree";
+import { readBlockAllowances } from "../plans/block-allowances";
 import { loadRecordStates } from "../records/registry";
 
 interface FeedPosition {
@@ -69,6 +70,7 @@ export async function readFeedPage(
     cursor: `${epoch}.${end.commitNumber}.${end.id}`,
     hasMore: positions.length > pageSize,
     user,
+    blockAllowances: await readBlockAllowances(queries, user.id),
     ...(await loadFeedDocuments(queries, accessEntries.filter(isOnPage))),
     records: records.map(({ state }) => state),
   };

@@ -1,4 +1,6 @@
+import { matchesShortcut, type KeyPress } from "@sheaf/core/shortcuts";
 import { useEffect } from "react";
+import { HAS_APPLE_KEYBOARD } from "../../platform/apple-keyboard";
 import type { MenuItem } from "../../ui/menu";
 import { createRequiredContext } from "../../ui/required-context";
 import { useIsScreenVisible } from "../../ui/screen-visibility";
@@ -44,6 +46,13 @@ export class ActionRegistry {
 
   listActions(): Action[] {
     return this.listEntries().filter((entry) => "run" in entry);
+  }
+
+  findBoundAction(press: KeyPress): Action | undefined {
+    return this.listActions().find(
+      ({ shortcut, handlesOwnShortcut }) =>
+        shortcut && !handlesOwnShortcut && matchesShortcut(press, shortcut, HAS_APPLE_KEYBOARD),
+    );
   }
 }
 

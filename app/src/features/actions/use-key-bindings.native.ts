@@ -1,2 +1,2 @@
-/** React Native reports no hardware keys outside text inputs. The editor handles its own. */
+/** React Native reports no hardware keys outside text inputs. See `useForwardedKeys`. */
 export function useKeyBindings(): void {}

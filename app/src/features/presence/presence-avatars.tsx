@@ -78,7 +78,12 @@ export function PresenceAvatars({ documentId }: { documentId: string }): ReactNo
             onPress={opensMenu ? openPeopleMenu : () => revealPerson(person)}
             style={[styles.target, styles.ring]}
           >
-            <Avatar id={person.userId} name={person.name} size={AVATAR_SIZE} />
+            <Avatar
+              id={person.userId}
+              name={person.name}
+              colorIndex={person.colorIndex}
+              size={AVATAR_SIZE}
+            />
           </Touchable>
         ))}
         {shown.length < people.length && (

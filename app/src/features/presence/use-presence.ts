@@ -1,18 +1,21 @@
-import type { Presence } from "@sheaf/core/protocol";
+import type { ColoredPresence } from "@sheaf/core/protocol";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { runCommand } from "../../ui/toast";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import { useClient } from "../session/client-context";
 
-export interface PresentPerson extends Pick<Presence, "connectionId" | "userId" | "name"> {
+export interface PresentPerson extends Pick<
+  ColoredPresence,
+  "connectionId" | "userId" | "name" | "colorIndex"
+> {
   hasCursor: boolean;
 }
 
 /** Calls `listener` with the others in an open document: now, and whenever one of them moves. */
 export function usePresenceListener(
   documentId: string | null,
-  listener: (people: Presence[]) => void,
+  listener: (people: ColoredPresence[]) => void,
 ): void {
   const client = useClient();
   const reportPeople = useStableCallback(listener);
@@ -41,9 +44,10 @@ export function usePresentPeople(documentId: string): PresentPerson[] {
   const [people, setPeople] = useState<PresentPerson[]>([]);
   usePresenceListener(documentId, (presences) => {
     const peopleById = new Map<string, PresentPerson>();
-    for (const { connectionId, userId, name, cursorBlockId } of presences) {
+    for (const { connectionId, userId, name, colorIndex, cursorBlockId } of presences) {
       if (peopleById.get(userId)?.hasCursor) continue;
-      peopleById.set(userId, { connectionId, userId, name, hasCursor: cursorBlockId !== null });
+      const hasCursor = cursorBlockId !== null;
+      peopleById.set(userId, { connectionId, userId, name, colorIndex, hasCursor });
     }
     setPeople((previous) => replaceEqualDeep(previous, [...peopleById.values()]));
   });

@@ -121,7 +121,7 @@ export function MemberRow(props: MemberRowProps): ReactNode {
   return (
     <View role="listitem" style={styles.row}>
       {member.userId ? (
-        <Avatar id={member.userId} name={name} size={size} />
+        <Avatar id={member.userId} name={name} size={size} colorIndex={presence?.colorIndex} />
       ) : (
         <View style={[styles.invited, { width: size, height: size }]}>
           <Icon icon={Mail} color="ink3" size={sizes.smallIcon} />

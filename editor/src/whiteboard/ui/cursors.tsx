@@ -1,6 +1,6 @@
 // A pointer on a whiteboard travels as presence: the block's id, and the point as the selection.
 import MousePointer2 from "@lucide/icons/icons/mouse-pointer-2";
-import type { Cursor, Presence } from "@sheaf/core/protocol";
+import type { Cursor, ColoredPresence } from "@sheaf/core/protocol";
 import { getPresenceColor, type ThemeName } from "@sheaf/core/tokens";
 import type { Point } from "@sheaf/core/whiteboard";
 import type { ReactNode } from "react";
@@ -56,7 +56,7 @@ export class CursorReporter {
 }
 
 interface RemoteCursorsProps extends CanvasProps {
-  people: readonly Presence[];
+  people: readonly ColoredPresence[];
   theme: ThemeName;
 }
 
@@ -66,7 +66,7 @@ export function RemoteCursors({ canvas, people, theme }: RemoteCursorsProps): Re
     const point = person.cursorBlockId === canvas.board.id ? decodePoint(person) : null;
     if (!point) return null;
     const { x, y } = toScreenPoint(camera, point);
-    const color = getPresenceColor(person.userId, theme);
+    const color = getPresenceColor(person.colorIndex, theme);
     return (
       <div
         key={person.connectionId}

@@ -2,9 +2,11 @@
 
 import "../../../../generated/editor-fonts.css";
 import type { HostMessage } from "@sheaf/core/editor-messages";
+import type { KeyPress } from "@sheaf/core/shortcuts";
 import { createEditor } from "@sheaf/editor";
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from "expo/dom";
 import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from "react";
+import { readShortcutPress } from "../../actions/key-press";
 import { decodeMessage, encodeMessage } from "./bridge-codec";
 import { sendWithFiles } from "./inline-files";
 
@@ -17,6 +19,8 @@ interface EditorPageProps {
   ref: Ref<EditorPageHandle>;
   /** Receives an EditorMessage from `encodeMessage`. */
   onMessage(json: string): Promise<void>;
+  /** Receives each possible shortcut that the editor has not handled. */
+  onKeyPress(press: KeyPress): Promise<void>;
   dom: DOMProps;
 }
 
@@ -25,11 +29,12 @@ function cancelNavigation(event: NavigateEvent): void {
 }
 
 /** The page inside the phone's WebView. */
-export default function EditorPage({ ref, onMessage }: EditorPageProps): ReactNode {
+export default function EditorPage({ ref, onMessage, onKeyPress }: EditorPageProps): ReactNode {
   const elementRef = useRef<HTMLDivElement>(null);
   const editorRef = useRef<ReturnType<typeof createEditor>>(null);
   // The bridge gives function props a new identity on each render.
   const sendMessage = useEffectEvent(onMessage);
+  const sendKeyPress = useEffectEvent(onKeyPress);
 
   // This effect comes first, so the host can call the handle as soon as it receives "ready".
   useDOMImperativeHandle(
@@ -43,6 +48,15 @@ export default function EditorPage({ ref, onMessage }: EditorPageProps): ReactNo
 
   // Another page would inherit the bridge, and on Android the host can't refuse a navigation.
   useEffect(() => window.navigation?.addEventListener("navigate", cancelNavigation), []);
+
+  useEffect(() => {
+    function handleKeyDown(event: KeyboardEvent): void {
+      const press = readShortcutPress(event);
+      if (press) void sendKeyPress(press);
+    }
+    window.addEventListener("keydown", handleKeyDown);
+    return () => window.removeEventListener("keydown", handleKeyDown);
+  }, []);
 
   useEffect(() => {
     if (!elementRef.current) return;

@@ -1,6 +1,7 @@
 import type { EditorMessage } from "@sheaf/core/editor-messages";
 import { memo, useEffect, useRef, useState, type ReactNode } from "react";
 import { AppState, Platform, StyleSheet } from "react-native";
+import { useForwardedKeys } from "../../actions/use-forwarded-keys.native";
 import { decodeMessage, encodeMessage } from "./bridge-codec";
 import type { EditorHost } from "./editor-host";
 import EditorPage, { type EditorPageHandle } from "./editor-page";
@@ -13,6 +14,7 @@ interface EditorWebViewProps {
 function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
   const pageRef = useRef<EditorPageHandle>(null);
   const isLoadedRef = useRef(false);
+  const handleKeyPress = useForwardedKeys();
 
   useEffect(
     () => host.attachEditor((message) => pageRef.current?.receiveMessage(encodeMessage(message))),
@@ -28,6 +30,7 @@ function EditorWebView({ host, onProcessGone }: EditorWebViewProps): ReactNode {
     <EditorPage
       ref={pageRef}
       onMessage={handleMessage}
+      onKeyPress={handleKeyPress}
       dom={{
         // On Android, react-native-webview injects the initial props after the page has read them,
         // so the page never starts.
