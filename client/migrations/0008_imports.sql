@@ -18,4 +18,5 @@ CREATE TABLE `staged_updates` (
 	`projection` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `staged_updates_import` ON `staged_updates` (`import_id`);
+CREATE INDEX `staged_updates_import` ON `staged_updates` (`import_id`);--> statement-breakpoint
+CREATE INDEX `pending_changes_retried` ON `pending_changes` (`queue_id`) WHERE attempts > 0;

@@ -1,5 +1,5 @@
 // A document's bytes on the device: the updates that the server has, then the unsent ones.
-import { createId } from "@sheaf/core/ids";
+import { createOrderedId } from "@sheaf/core/ids";
 import { openDocumentModel, type DocumentModel } from "@sheaf/core/model";
 import { and, eq, sql } from "drizzle-orm";
 import type { SQLiteUpdateSetSource } from "drizzle-orm/sqlite-core";
@@ -110,7 +110,7 @@ export function enqueueUpdate(
   now: number,
 ): void {
   insertPendingChange(tx, {
-    id: createId(),
+    id: createOrderedId(),
     queueId: documentId,
     entity: "content",
     entityId: documentId,

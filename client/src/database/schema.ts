@@ -62,6 +62,9 @@ export const pendingChanges = sqliteTable(
   (table) => [
     index("pending_changes_queue").on(table.queueId),
     index("pending_changes_record").on(table.entityId, table.entity),
+    index("pending_changes_retried")
+      .on(table.queueId)
+      .where(sql`attempts > 0`),
   ],
 );
 

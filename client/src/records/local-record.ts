@@ -1,5 +1,6 @@
 import type { JsonObject } from "@sheaf/core/blocks";
-import { createId } from "@sheaf/core/ids";
+import { stringifyCanonically } from "@sheaf/core/encoding";
+import { createOrderedId } from "@sheaf/core/ids";
 import type { RecordEntity, Records, WritableEntity, WritableFields } from "@sheaf/core/records";
 import { and, eq, ne } from "drizzle-orm";
 import { isInList } from "../database/expressions";
@@ -77,6 +78,10 @@ export class LocalRecord<Entity extends RecordEntity> {
 
   /** Takes a state from the feed or a pull. Some server-set fields change within one version. */
   receiveState(record: Records[Entity] | null): void {
+    // The feed repeats each record that this device has sent, which adds up after an import.
+    if (record && stringifyCanonically(record) === stringifyCanonically(this.#base)) {
+      return this.#tx.markChanged(ENTITIES[this.#entity].topic);
+    }
     if (record) {
       if (record.version >= (this.#base?.version ?? 0)) this.#writeBase(record);
     } else if (this.#base && this.#pending.some((change) => change.isCreate)) {
@@ -107,7 +112,7 @@ export class LocalRecord<Entity extends RecordEntity> {
 
   #enqueue(values: Omit<QueuedChange, "id">): void {
     if (!this.#base) throw new Error(`Cannot change unknown ${this.#entity} ${this.#id}`);
-    const change = { id: createId(), ...values };
+    const change = { id: createOrderedId(), ...values };
     this.#pending.push(change);
     insertPendingChange(this.#tx, {
       ...change,

@@ -30,7 +30,7 @@ export function resetFeedCursor(tx: Transaction): void {
 function applyFeedDocument(
   tx: Transaction,
   entry: FeedDocument,
-  stored: DocumentRow | undefined,
+  stored: Pick<DocumentRow, "role" | "isDownloaded" | "serverRevision" | "needsResend"> | undefined,
   now: number,
 ): void {
   const { record, role, revision, updatedAt, summary } = entry;
@@ -46,8 +46,9 @@ function applyFeedDocument(
 async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Promise<void> {
   const documentIds = page.documents.map(({ record }) => record.id);
   const getRecord = await loadRecords(tx, [...documentIds, ...page.records.map(({ id }) => id)]);
+  const { id, role, isDownloaded, serverRevision, needsResend } = documents;
   const storedRows = await tx.db
-    .select()
+    .select({ id, role, isDownloaded, serverRevision, needsResend })
     .from(documents)
     .where(isInList(documents.id, documentIds));
   const storedById = new Map(storedRows.map((row) => [row.id, row]));

@@ -49,26 +49,31 @@ export class SyncService {
   async getStatus(): Promise<SyncStatus> {
     const { store, server } = this.#context;
     const { db } = store;
-    const [changeQueues, refused, [downloads]] = await db.batch([
-      db
-        .select({
-          id: pendingChanges.queueId,
-          length: count(),
-          attempts: max(pendingChanges.attempts),
-        })
-        .from(pendingChanges)
-        .groupBy(pendingChanges.queueId),
+    const selectQueues = () =>
+      db.selectDistinct({ id: pendingChanges.queueId }).from(pendingChanges);
+    // After an import the outbox has thousands of queues, which are listed only if they are blocked.
+    const [[changes], failingQueues, refused, [downloads]] = await db.batch([
+      db.select({ count: count() }).from(pendingChanges),
+      selectQueues().where(sql`attempts > 0 and attempts >= ${FAILURES_UNTIL_NOT_SYNCED}`),
       db
         .select({ id: documents.id })
         .from(documents)
         .where(sql`was_refused`),
       db.select({ count: count() }).from(documents).where(isBehindServer),
     ]);
-    const queues = [...changeQueues, ...(await listUploadQueues(db))];
-    const failing = queues.filter(({ attempts }) => (attempts ?? 0) >= FAILURES_UNTIL_NOT_SYNCED);
+    const uploadQueues = await listUploadQueues(db);
+    const failing = [
+      ...failingQueues,
+      ...uploadQueues.filter(({ attempts }) => (attempts ?? 0) >= FAILURES_UNTIL_NOT_SYNCED),
+    ];
+    const pendingChangeCount = uploadQueues.reduce(
+      (total, { length }) => total + length,
+      changes?.count ?? 0,
+    );
     // In an outage only the oldest changes are tried, and the others wait behind them.
     const isBlocked =
       server.isOffline || server.isRejected || (!server.state.isReachable && failing.length > 0);
+    const notSynced = isBlocked ? [...(await selectQueues()), ...uploadQueues] : failing;
     const downloadCount = downloads?.count ?? 0;
     const syncedAt = await readSyncedAt(db);
     // Until a downloaded document is projected, search misses it and its title may be missing.
@@ -78,15 +83,13 @@ export class SyncService {
       .where(sql`is_projection_stale and opened_at = 0`)
       .limit(1);
     const isBusy =
-      unprojected.length > 0 || queues.length > 0 || downloadCount > 0 || syncedAt === null;
+      unprojected.length > 0 || pendingChangeCount > 0 || downloadCount > 0 || syncedAt === null;
     return {
       state: this.#getState(failing.length > 0, isBusy),
-      pendingChangeCount: queues.reduce((total, { length }) => total + length, 0),
+      pendingChangeCount,
       downloadCount,
       syncedAt,
-      notSyncedIds: [
-        ...new Set([...(isBlocked ? queues : failing), ...refused].map(({ id }) => id)),
-      ],
+      notSyncedIds: [...new Set([...notSynced, ...refused].map(({ id }) => id))],
     };
   }
 

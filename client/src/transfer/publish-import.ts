@@ -5,6 +5,7 @@ import type { Progress } from "@sheaf/formats/progress";
 import { eq, sql } from "drizzle-orm";
 import { getBlobName } from "../assets/queries";
 import { enqueueCopiedAssets } from "../assets/references";
+import { systemClock } from "../clock";
 import { writeProjection } from "../content/projection";
 import { enqueueUpdate, updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
@@ -19,6 +20,16 @@ import { yieldToEventLoop } from "./jobs";
 import { stagedFiles, type StagedUpdate, stagedUpdates } from "./schema";
 import { BYTES_PER_TRANSACTION, UPDATES_PER_TRANSACTION } from "./staging-area";
 import type { StagedPage } from "./types";
+
+const MIN_BATCH_SIZE = 10;
+/** How long an edit may have to wait for its save. */
+const TARGET_TRANSACTION_MS = 200;
+
+/** A statement costs a phone several times what it costs a desktop. */
+function getNextBatchSize(batchSize: number, durationMs: number): number {
+  const size = Math.round(batchSize * Math.min(TARGET_TRANSACTION_MS / durationMs, 1.5));
+  return Math.min(Math.max(size, MIN_BATCH_SIZE), UPDATES_PER_TRANSACTION);
+}
 
 async function publishPage(
   tx: Transaction,
@@ -72,6 +83,7 @@ async function publishBatch(
   tx: Transaction,
   context: ClientContext,
   importId: string,
+  batchSize: number,
 ): Promise<number> {
   const { sequence } = stagedUpdates;
   const candidates = await tx.db
@@ -79,7 +91,7 @@ async function publishBatch(
     .from(stagedUpdates)
     .where(eq(stagedUpdates.importId, importId))
     .orderBy(sequence)
-    .limit(UPDATES_PER_TRANSACTION);
+    .limit(batchSize);
   const sequences = takeWithinSize(candidates, BYTES_PER_TRANSACTION).map((row) => row.sequence);
   const isInBatch = isInList(sequence, sequences);
   for (const update of await tx.db
@@ -102,9 +114,15 @@ export async function publishImport(
 ): Promise<void> {
   const { store } = context;
   const totalCount = await store.db.$count(stagedUpdates, eq(stagedUpdates.importId, importId));
+  let batchSize = MIN_BATCH_SIZE;
   for (let completedCount = 0; completedCount < totalCount;) {
     onProgress({ stage: "publishing", completedCount, totalCount });
     await yieldToEventLoop();
-    completedCount += await store.write((tx) => publishBatch(tx, context, importId), importId);
+    const startTime = systemClock.now();
+    completedCount += await store.write(
+      (tx) => publishBatch(tx, context, importId, batchSize),
+      importId,
+    );
+    batchSize = getNextBatchSize(batchSize, systemClock.now() - startTime);
   }
 }

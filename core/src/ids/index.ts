@@ -1,7 +1,12 @@
-import { v4, v5 } from "uuid";
+import { v4, v5, v7 } from "uuid";
 
 export function createId(): string {
   return v4();
+}
+
+/** Sorts after this device's earlier ones, so a bulk write touches few pages of each index. */
+export function createOrderedId(): string {
+  return v7();
 }
 
 /** An id that every device computes alike, so that records created apart merge into one. */

@@ -37,15 +37,14 @@ export function getBlockId({ noteId }: PageNode, blockIndex: number): string {
 }
 
 function listNoteNodes(sources: ImportSources, options: HierarchyOptions): PageNode[] {
-  return sources.notes.flatMap((note, index) => {
-    const pageId = deriveId(sources.id, `note/${index}`);
-    if (options.selectedPageIds?.has(pageId) === false) return [];
+  return sources.notes.flatMap((note) => {
+    if (options.selectedPageIds?.has(note.id) === false) return [];
     const { treePath, title } = note;
     const date = parseDateName(getBaseName(treePath)) ?? parseDateName(title);
     const dailyId = date && options.getDailyNoteId?.(date);
     const isDaily = Boolean(dailyId);
-    const id = dailyId || pageId;
-    return { id, noteId: pageId, parentId: null, treePath, title, note, date, isDaily };
+    const id = dailyId || note.id;
+    return { id, noteId: note.id, parentId: null, treePath, title, note, date, isDaily };
   });
 }
 

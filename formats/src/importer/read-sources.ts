@@ -1,5 +1,5 @@
 // The first pass of an import: finds every note and attachment.
-import { createId } from "@sheaf/core/ids";
+import { createId, createOrderedId } from "@sheaf/core/ids";
 import { compareNames, foldName } from "../content/paths";
 import { forEachWithProgress } from "../progress";
 import { type Attachment, readAttachment } from "./attachments";
@@ -30,9 +30,10 @@ const READER_FACTORIES: ((context: ReaderContext) => Reader)[] = [
 ];
 
 export interface ImportSources {
-  /** Page ids derive from it, so they are the same in every conversion of these sources. */
+  /** The ids of directories derive from it, so they are the same in every conversion of these sources. */
   id: string;
-  notes: Note[];
+  /** Each with the id of its page. */
+  notes: (Note & { id: string })[];
   attachments: Attachment[];
   issues: ImportIssue[];
 }
@@ -70,7 +71,7 @@ export async function readSources(
     );
   }
 
-  const notes: Note[] = [];
+  const notes: ImportSources["notes"] = [];
   await readEach(files, async (file) => {
     const { path } = file;
     if (path.includes("\ufffd")) {
@@ -78,7 +79,9 @@ export async function readSources(
     }
     const reader = readers.find(({ acceptsFile }) => acceptsFile(file));
     if (!reader || isAttachmentPath(path)) return context.addAttachment(file);
-    for (const note of await reader.readNotes(file)) notes.push(detachNote(note));
+    for (const note of await reader.readNotes(file)) {
+      notes.push({ ...detachNote(note), id: createOrderedId() });
+    }
   });
 
   const attachments: Attachment[] = [];

@@ -1,7 +1,7 @@
 import type { Client } from "@sheaf/client";
 import type { Topic } from "@sheaf/client/api";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { useEffect, useReducer, useState } from "react";
+import { startTransition, useEffect, useReducer, useState } from "react";
 import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import { useClient } from "./client-context";
@@ -46,6 +46,7 @@ export function useLiveQuery<Data>(
     let isCancelled = false;
     let isRunning = false;
     let isStale = false;
+    let followsBulkJob = false;
 
     async function refresh(): Promise<void> {
       isStale = true;
@@ -59,7 +60,12 @@ export function useLiveQuery<Data>(
           (error: unknown) => ({ data: undefined, error }),
         );
         if (isCancelled) return;
-        setState((previous) => replaceEqualDeep(previous, { ...outcome, key }));
+        const showOutcome = () =>
+          setState((previous) => replaceEqualDeep(previous, { ...outcome, key }));
+        // An import fills whole screens at once, and React renders a transition in short slices.
+        if (followsBulkJob) startTransition(showOutcome);
+        else showOutcome();
+        followsBulkJob &&= isStale;
         const delayMs = Math.min(
           (performance.now() - startTime) * THROTTLE_FACTOR,
           MAX_THROTTLE_MS,
@@ -70,6 +76,7 @@ export function useLiveQuery<Data>(
     }
 
     const unsubscribe = client.subscribe((event) => {
+      if (event.type === "progress") followsBulkJob = true;
       if (event.type === "changed" && event.topics.some(isAffectedBy)) void refresh();
     });
     void refresh();
