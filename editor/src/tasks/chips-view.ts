@@ -2,6 +2,7 @@ import { getLocalDate, watchLocalDate } from "@sheaf/core/dates";
 import { listTaskChips, type TaskChip } from "@sheaf/formats/page";
 import type { Node } from "prosemirror-model";
 import type { EditorContext } from "../context";
+import { placeChipsOnLastLine } from "./chip-layout";
 import { pickAssignee, pickSchedule, readTaskProps } from "./commands";
 
 const FIELD_NAMES: Record<TaskChip["field"], string> = {
@@ -17,6 +18,8 @@ export class TaskChipsView {
     contentEditable: "false",
   });
   readonly #context: EditorContext;
+  readonly #resizeObserver = new ResizeObserver(() => this.#scheduleLayout());
+  #animationFrameId = 0;
   #renderedAttrs: Node["attrs"] | null = null;
   #stopWatchingDate: (() => void) | null = null;
 
@@ -25,24 +28,37 @@ export class TaskChipsView {
   }
 
   update(block: HTMLElement, node: Node): void {
-    if (node.attrs === this.#renderedAttrs) return;
+    if (node.attrs === this.#renderedAttrs) return this.#scheduleLayout();
     this.#renderedAttrs = node.attrs;
     this.destroy();
     const task = readTaskProps(node);
     if (!task.dueDate && !task.repeat && !task.assignee) return;
 
-    const renderChips = (today: string) =>
+    const renderChips = (today: string) => {
       this.element.replaceChildren(
         ...listTaskChips(task, today).map((chip) => this.#createButton(chip, node)),
       );
+      this.#scheduleLayout();
+    };
+    block.append(this.element);
     renderChips(getLocalDate(Date.now()));
     this.#stopWatchingDate = watchLocalDate(renderChips, window);
-    block.append(this.element);
+    this.#resizeObserver.observe(block);
   }
 
   destroy(): void {
     this.#stopWatchingDate?.();
+    this.#resizeObserver.disconnect();
     this.element.remove();
+  }
+
+  #scheduleLayout(): void {
+    if (!this.element.parentElement) return;
+    cancelAnimationFrame(this.#animationFrameId);
+    this.#animationFrameId = requestAnimationFrame(() => {
+      const text = this.element.previousElementSibling;
+      if (text instanceof HTMLElement) placeChipsOnLastLine(text, this.element);
+    });
   }
 
   #createButton({ field, label, iconHtml, tone }: TaskChip, node: Node): HTMLElement {

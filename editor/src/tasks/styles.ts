@@ -13,6 +13,8 @@ export const TASK_STYLES = `
   user-select: none;
 }
 .page[data-layout="phone"] .ProseMirror .block-text:has(+ .task-chips) { flex-grow: 1000; }
+.ProseMirror .task-chips[data-on-last-line] { margin-top: calc(-1 * var(--body-line)); }
+.page[data-layout="phone"] .task-chips[data-on-last-line] { justify-content: flex-end; }
 .ProseMirror .task-chips > .task-chip { margin: 0; }
 .ProseMirror .task-chip:enabled { cursor: pointer; }
 .ProseMirror .task-chip:enabled:active { opacity: 0.75; }
