@@ -111,6 +111,7 @@ ${IMAGE_CONTROLS} { position: absolute; visibility: hidden; opacity: 0; transiti
   text-align: start;
   white-space: normal;
 }
+.upload-badge[hidden] { display: none; }
 .upload-badge > svg { flex: none; width: 14px; height: 14px; }
 .upload-badge > span { flex: 1; padding-block: 4px; }
 .upload-badge progress { width: 56px; height: 4px; border: 0; border-radius: var(--radius-full); background: color-mix(in srgb, var(--ink) 16%, transparent); overflow: hidden; appearance: none; }
