@@ -14,14 +14,7 @@ import type { EditorContext } from "../context";
 import { IconButton } from "../overlays/icon-button";
 import { useEditorContext } from "../overlays/layer";
 import { keepFocus } from "../overlays/popover";
-import {
-  closeFind,
-  findNext,
-  findPrevious,
-  getCurrentMatch,
-  setFindQuery,
-  type FindCommand,
-} from "./find-state";
+import { closeFind, findNext, findPrevious, setFindQuery, type FindCommand } from "./find-state";
 import { replaceAll, replaceCurrent } from "./replace";
 
 const MAX_PREFILL_LENGTH = 200;
@@ -40,17 +33,10 @@ interface FindBarProps {
   matchIndex: number;
 }
 
-function findCurrentMatchDom({ view, frame }: EditorContext): Node | null {
-  const match = getCurrentMatch(view.state);
-  if (match.source === "whiteboard") return view.nodeDOM(match.blockPos);
-  return frame.paper.querySelector(".find-current");
-}
-
 /** ProseMirror scrolls only to a selection that has the focus. */
-function revealCurrentMatch(context: EditorContext, bar: Element | null): void {
-  const { frame, config } = context;
-  const match = findCurrentMatchDom(context);
-  if (!(match instanceof Element) || !bar) return;
+function revealCurrentMatch({ frame, config }: EditorContext, bar: Element | null): void {
+  const match = frame.paper.querySelector(".find-current, .find-current-block");
+  if (!match || !bar) return;
   const { top, bottom } = match.getBoundingClientRect();
   const visibleBottom = frame.scroller.getBoundingClientRect().bottom - config.bottomInset;
   const isVisible = top >= bar.getBoundingClientRect().bottom && bottom <= visibleBottom;

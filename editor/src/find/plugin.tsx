@@ -1,6 +1,6 @@
 import type { DocumentModel } from "@sheaf/core/model";
 import { keydownHandler } from "prosemirror-keymap";
-import { Plugin, type EditorState, type PluginView } from "prosemirror-state";
+import { NodeSelection, Plugin, type EditorState, type PluginView } from "prosemirror-state";
 import { Decoration, DecorationSet, type EditorView } from "prosemirror-view";
 import type { ReactNode } from "react";
 import { isFromModel, type Binding } from "../binding/binding";
@@ -31,6 +31,10 @@ function decorateBody(model: DocumentModel, state: EditorState): DecorationSet |
     .flatMap(({ node, pos }) => listChunkMatches(model, matcher, node, pos))
     .filter(({ source }) => source === "body")
     .map((match) => decorateText(match, currentMatch));
+  if (currentMatch.source === "whiteboard" && state.selection instanceof NodeSelection) {
+    const { from, to } = state.selection;
+    decorations.push(Decoration.node(from, to, { class: "find-current-block" }));
+  }
   return DecorationSet.create(state.doc, decorations);
 }
 

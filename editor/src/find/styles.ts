@@ -1,6 +1,7 @@
 export const FIND_STYLES = `
 .find-match, .find-current { border-radius: 2px; background: var(--mark); }
 .find-current { background: var(--gold); color: var(--on-accent); }
+.find-current-block .whiteboard { box-shadow: 0 0 0 2px var(--gold); }
 .find-anchor { position: sticky; top: 8px; z-index: 10; order: -1; align-self: stretch; height: 0; }
 .find-bar {
   display: grid;
