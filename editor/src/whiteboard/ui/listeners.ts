@@ -46,8 +46,9 @@ function addPointerListeners(options: ListenerOptions, router: PointerRouter): v
   surface.addEventListener("pointerup", (event) => router.handleRelease(event), { signal });
   surface.addEventListener("pointercancel", (event) => router.handleCancel(event), { signal });
   // A tap's mousedown follows its release, and would take the focus from a new text field.
-  for (const type of ["mousedown", "contextmenu"]) {
-    surface.addEventListener(type, (event) => event.preventDefault(), { signal });
+  // Chromium treats an uncancelled quick touchmove as a fling, and then ignores the next tap.
+  for (const type of ["mousedown", "contextmenu", "touchmove"]) {
+    surface.addEventListener(type, (event) => event.preventDefault(), { signal, passive: false });
   }
 }
 
