@@ -45,6 +45,7 @@ export const CODE_STYLES = `
 .token-literal { color: var(--gold); }
 .token-deleted { color: var(--danger); }`;
 
+// On the phone, up to three columns wrap their text to fit, and more scroll sideways.
 export const TABLE_STYLES = `
 .block[data-type="table"] { padding-block: 12px; }
 .table-scroll {
@@ -59,6 +60,7 @@ export const TABLE_STYLES = `
   border-spacing: 0;
   font: 400 var(--interface-type) var(--font-sans);
 }
+@media screen { .block table:where(:not(:has(tr > :nth-child(4)))) { width: auto; } }
 .block table[data-fixed] { table-layout: fixed; width: 100%; }
 .block td, .block th {
   position: relative;
