@@ -1,5 +1,5 @@
 import { inviteRequestSchema, type MemberRole } from "@sheaf/core/protocol";
-import { and, desc, eq, inArray, ne } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, ne } from "drizzle-orm";
 import type { ClientContext } from "../context";
 import { isInList, isOutsideTrash } from "../database/expressions";
 import { documents, invitations, members } from "../database/schema";
@@ -120,6 +120,20 @@ export class SharingService {
       if ((await this.getPublicLink(ancestor.id))?.includesSubPages) return ancestor;
     }
     return null;
+  }
+
+  /** Those of `documentIds` that a public link shows. Topics: publicLinks, documents. */
+  async listPublicIds(documentIds: string[]): Promise<string[]> {
+    const links = await this.#db.select().from(publicLinks).where(isNotNull(publicLinks.token));
+    if (links.length === 0) return [];
+    const linksById = new Map(links.map((link) => [link.documentId, link]));
+    return (await readDocumentsWithPaths(this.#db, documentIds))
+      .filter(
+        ({ id, path }) =>
+          linksById.has(id) ||
+          path.some((ancestor) => linksById.get(ancestor.id)?.includesSubPages),
+      )
+      .map(({ id }) => id);
   }
 
   /** Null `options` turn the link off. */
