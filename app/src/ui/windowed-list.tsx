@@ -25,6 +25,8 @@ export interface WindowedListHandle {
   getRowPosition(point: Point): number | null;
   /** Scrolls by one frame's distance if `point` is near the top or bottom edge. */
   scrollAtEdge(point: Point): void;
+  /** Centres the row at `index`, unless some of it is already in view. */
+  revealRow(index: number): void;
 }
 
 export interface WindowedListProps<Item> {
@@ -81,6 +83,11 @@ export function WindowedList<Item>(props: WindowedListProps<Item>): ReactNode {
       const topDepth = Math.max(frame.top + EDGE_ZONE_HEIGHT - y, 0);
       const bottomDepth = Math.max(y - frame.bottom + EDGE_ZONE_HEIGHT, 0);
       scrollBy((bottomDepth - topDepth) * EDGE_SCROLL_SPEED);
+    },
+    revealRow(index) {
+      const height = viewport.current?.getBoundingClientRect().height;
+      const top = offsets.current.header + index * rowHeight - offsets.current.scroll;
+      if (height && (top + rowHeight <= 0 || top >= height)) scrollBy(top - height / 2);
     },
   }));
 

@@ -4,6 +4,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
 import { useAppNavigation, useCurrentRoute } from "../../shell/navigation";
 import type { MenuItem } from "../../ui/menu";
+import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { runCommand } from "../../ui/toast";
 import { useDocumentMenu } from "../documents/use-document-actions";
 import { useDocumentCommands } from "../documents/use-document-commands";
@@ -15,6 +16,7 @@ export function DocumentTree(props: TreeAppearance): ReactNode {
   const { rows } = props.tree;
   const navigation = useAppNavigation();
   const { documentId } = useCurrentRoute();
+  const isVisible = useIsScreenVisible();
   const { moveDocument } = useDocumentCommands();
   const openDocumentMenu = useDocumentMenu();
 
@@ -32,7 +34,7 @@ export function DocumentTree(props: TreeAppearance): ReactNode {
   return (
     <TreeView
       {...props}
-      selectedId={documentId}
+      selectedId={isVisible ? documentId : null}
       onPressRow={({ id }) => navigation.openDocument(id)}
       onOpenMenu={(row, anchor) => openDocumentMenu(row.id, anchor, listReorderItems(row))}
       onMoveRow={(row, destination) => runCommand(() => moveDocument(row, destination))}

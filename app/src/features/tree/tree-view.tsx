@@ -1,5 +1,5 @@
 import type { Destination, TreeRow } from "@sheaf/client";
-import { useRef, useState, type ComponentType, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ComponentType, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import {
@@ -62,6 +62,15 @@ export function TreeView(props: TreeViewProps): ReactNode {
     onDrop: (row, destination) => onMoveRow?.(row, destination),
     onHold: (row, point) => onOpenMenu?.(row, { ...point, width: 0, height: 0 }),
   });
+
+  // Once for each selection, so that expanding another row doesn't scroll back to it.
+  const revealedId = useRef<typeof selectedId>(null);
+  useEffect(() => {
+    if (selectedId === revealedId.current) return;
+    const selectedIndex = rows.findIndex(({ id }) => id === selectedId);
+    revealedId.current = selectedIndex < 0 ? null : selectedId;
+    if (selectedIndex >= 0) list.current?.revealRow(selectedIndex);
+  }, [rows, selectedId]);
 
   function toggleRow({ id, isExpanded }: TreeRow): void {
     if (isExpanded) workspace.collapsePage(id);
