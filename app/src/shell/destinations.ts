@@ -22,6 +22,8 @@ export interface Destination {
   /** On the phone it is a bottom tab, or an item in Home's space menu. */
   phone: "tab" | "menu";
   shortcut?: string;
+  /** Other words that find it in the command palette. */
+  keywords?: string;
 }
 
 /** Feeds the routes, sidebar, bottom tabs and command palette. `screens.tsx` has the screens. */
@@ -43,6 +45,7 @@ export const DESTINATIONS: readonly Destination[] = [
     sidebar: "main",
     phone: "tab",
     shortcut: "Mod+Alt+Y",
+    keywords: "today tasks journal calendar",
   },
   {
     name: "Search",
@@ -79,5 +82,6 @@ export const DESTINATIONS: readonly Destination[] = [
     sidebar: "footer",
     phone: "tab",
     shortcut: "Mod+,",
+    keywords: "account password subscription upgrade support help",
   },
 ];

@@ -40,6 +40,7 @@ export function useGlobalActions(): void {
       label: "Keyboard shortcuts",
       icon: Keyboard,
       shortcut: "Mod+/",
+      keywords: "help",
       run: () => showOverlay((close) => <ShortcutSheet onClose={() => close()} />),
     },
     {
@@ -52,12 +53,13 @@ export function useGlobalActions(): void {
   ]);
   useRegisterActions([
     ...generalActions,
-    ...DESTINATIONS.map(({ name, label, icon, shortcut }) => ({
+    ...DESTINATIONS.map(({ name, label, icon, shortcut, keywords }) => ({
       id: `go.${name}`,
       label: `Go to ${label}`,
       group: "Navigation",
       icon,
       shortcut,
+      keywords,
       run: () => navigation.goTo(name),
     })),
     ...useSpaceActions(),

@@ -14,6 +14,8 @@ export interface Action extends MenuItem {
   id: string;
   /** Its heading in the shortcut sheet. */
   group: string;
+  /** Other words, separated by spaces, that find it in the command palette. */
+  keywords?: string;
   /** `shortcut` is shown but not bound, because it applies only where its feature has the focus. */
   handlesOwnShortcut?: boolean;
 }

@@ -61,7 +61,13 @@ export function ExportButton({ documentId }: { documentId: string }): ReactNode 
   return (
     <ToolbarButton
       isSecondary
-      action={{ id: "export", label: "Export", icon: Download, run: openSheet }}
+      action={{
+        id: "export",
+        label: "Export",
+        keywords: "pdf markdown email download",
+        icon: Download,
+        run: openSheet,
+      }}
     />
   );
 }

@@ -16,7 +16,7 @@ export function HistoryButton({ documentId }: { documentId: string }): ReactNode
   return (
     <ToolbarButton
       isSecondary
-      action={{ id: "history", label: "Version history", icon: History, run }}
+      action={{ id: "history", label: "Version history", keywords: "restore", icon: History, run }}
     />
   );
 }

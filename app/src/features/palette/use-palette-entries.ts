@@ -62,6 +62,11 @@ export function usePaletteEntries(query: string): PaletteContent {
   const matchingActions = actions.filter(({ label }) => matchesLabel(label, query));
   // The shortest matching label is the closest to what was typed.
   if (query) matchingActions.sort((first, second) => first.label.length - second.label.length);
+  const keywordActions = actions.filter(
+    (action) =>
+      !matchingActions.includes(action) &&
+      matchesLabel(`${action.label} ${action.keywords ?? ""}`, query),
+  );
   const createAction = {
     id: "document.new-titled",
     label: `New document “${query}”`,
@@ -70,7 +75,7 @@ export function usePaletteEntries(query: string): PaletteContent {
   };
   const actionSection = {
     title: "Actions",
-    entries: query ? [...matchingActions, createAction] : matchingActions,
+    entries: query ? [...matchingActions, ...keywordActions, createAction] : matchingActions,
   };
 
   // An action's name is a better match than a word somewhere in a page's text.

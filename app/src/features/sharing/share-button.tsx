@@ -23,6 +23,7 @@ export function ShareButton({ documentId }: { documentId: string }): ReactNode {
         action={{
           id: "document.share",
           label: "Share",
+          keywords: "invite publish public link members",
           icon: UserPlus,
           run: () => setSharedId(documentId),
         }}
