@@ -41,7 +41,7 @@ export interface DialogProps extends SheetProps, PanelBodyProps {
   height?: number;
 }
 
-/** A centred dialog on the desktop and a bottom sheet on the phone. It is open while mounted. */
+/** A dialog on the desktop and a bottom sheet on the phone. It is open while mounted. */
 export function Dialog(props: DialogProps): ReactNode {
   const { footer, hasOwnScrolling, children, width = WIDTHS.dialog, ...frameProps } = props;
   const { isPhone } = useTheme();
@@ -75,8 +75,13 @@ function CenteredDialog(props: SheetProps & { width: number; height?: number }):
   }
   return (
     <ModalLayer label={props.title} onRequestClose={props.onClose}>
-      <View tabIndex={-1} dataSet={{ noOutline: true }} style={styles.layer}>
+      <View
+        tabIndex={-1}
+        dataSet={{ noOutline: true }}
+        style={[styles.layer, isTall && styles.centered]}
+      >
         <Scrim color="scrim" opacity={progress} onPress={handleScrimPress} />
+        {!isTall && <View style={styles.topGap} />}
         <Animated.View style={[styles.dialog, isTall && { height }, { width }, entrance]}>
           <PanelHeader {...headerProps} />
           {children}
@@ -89,7 +94,10 @@ function CenteredDialog(props: SheetProps & { width: number; height?: number }):
 const useStyles = createStyles(({ colors, shadows, isPhone }) => {
   const padding = isPhone ? SPACE[20] : SPACE[16];
   return {
-    layer: { flex: 1, alignItems: "center", justifyContent: "center", padding: SPACE[32] },
+    layer: { flex: 1, alignItems: "center", padding: SPACE[32] },
+    centered: { justifyContent: "center" },
+    // A fixed top edge keeps the controls under the pointer while the content grows.
+    topGap: { flexGrow: 1, maxHeight: "18%", pointerEvents: "none" },
     dialog: {
       flexShrink: 1,
       maxWidth: "100%",

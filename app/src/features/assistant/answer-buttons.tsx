@@ -1,8 +1,8 @@
 import { planInsertion, planReplacement } from "@sheaf/core/assistant";
 import type { Answer, AssistantEdit } from "@sheaf/core/assistant";
 import { SPACE } from "@sheaf/core/tokens";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, useRef, type ReactNode } from "react";
+import { Platform, View } from "react-native";
 import { Button } from "../../ui/button";
 import { createStyles } from "../../ui/theme";
 import type { Generation } from "./use-generation";
@@ -33,8 +33,16 @@ export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
   const styles = useStyles();
   const { insertion, replacement } = generation && answer ? planEdits(generation, answer) : {};
   const isRewrite = answer !== null && "rewrites" in answer;
+  const primaryButton = useRef<View>(null);
+  // Enter then accepts the answer. An instruction's field keeps the focus, for another try.
+  const takesFocus = insertion !== undefined && generation?.request.task.action !== "custom";
+  useEffect(() => {
+    if (takesFocus && Platform.OS === "web") primaryButton.current?.focus();
+  }, [takesFocus]);
+
   const renderButton = (label: string, edit: AssistantEdit | undefined, isPrimary: boolean) => (
     <Button
+      ref={isPrimary ? primaryButton : undefined}
       label={label}
       variant={isPrimary ? "primary" : "secondary"}
       disabled={!edit}

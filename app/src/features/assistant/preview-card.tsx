@@ -52,11 +52,15 @@ function ScopeButton({ scope, onScopeChange }: ScopeProps): ReactNode {
   );
 }
 
+function isUnchanged(answer: Answer): boolean {
+  return "rewrites" in answer && answer.rewrites.length === 0;
+}
+
 function describeStatus({ status }: Generation, answer: Answer | null): string {
   if (status === "running") return "Writing…";
   if (status === "stopped") return "Stopped";
   if (!answer) return "";
-  return "rewrites" in answer && answer.rewrites.length === 0 ? "Nothing to change" : "Done";
+  return isUnchanged(answer) ? "Nothing to change" : "Done";
 }
 
 interface PreviewCardProps extends ScopeProps {
@@ -85,7 +89,7 @@ export function PreviewCard(props: PreviewCardProps): ReactNode {
         </View>
         <ScopeButton {...scopeProps} />
       </View>
-      {answer ? (
+      {answer && !isUnchanged(answer) ? (
         <ScrollView
           ref={scroller}
           nestedScrollEnabled
@@ -102,6 +106,11 @@ export function PreviewCard(props: PreviewCardProps): ReactNode {
         <View style={[styles.placeholder, !generation && styles.idle]}>
           {!generation && children}
           {isRunning && <ActivityIndicator aria-hidden color={colors.accent} />}
+          {generation?.status === "done" && (
+            <Text color="ink3" align="center">
+              The assistant would leave this text as it is.
+            </Text>
+          )}
           {generation?.status === "failed" && (
             <Text role="alert" color="danger" align="center">
               {getErrorMessage(generation.error)}

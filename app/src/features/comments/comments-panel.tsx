@@ -13,6 +13,7 @@ import { EmptyState, ErrorState, LoadingState } from "../../ui/states";
 import { Text } from "../../ui/text";
 import { createStyles, useTheme } from "../../ui/theme";
 import type { DocumentPanelProps } from "../toolbar/side-panel-context";
+import { useEditorRefocus } from "../toolbar/use-editor-refocus";
 import { useComments, type Comments } from "./comments-context";
 import { NewThreadCard, ThreadCard } from "./thread-card";
 import { useMentionablePeople } from "./use-mentionable-people";
@@ -43,6 +44,7 @@ export function CommentsPanel({ documentId, onClose }: DocumentPanelProps): Reac
   const { isPhone } = useTheme();
   const styles = useStyles();
   const people = useMentionablePeople(documentId);
+  const refocusEditor = useEditorRefocus();
   const [filter, setFilter] = useFilter(comments);
   const [shownCount, setShownCount] = useState(BATCH_SIZE);
   const scrollView = useRef<ScrollView>(null);
@@ -94,6 +96,7 @@ export function CommentsPanel({ documentId, onClose }: DocumentPanelProps): Reac
               onClose={(threadId) => {
                 revealedId.current = null;
                 activateThread(threadId);
+                refocusEditor();
               }}
             />
           </View>

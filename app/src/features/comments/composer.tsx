@@ -19,8 +19,8 @@ import { IconButton } from "../../ui/icon-button";
 import { Text } from "../../ui/text";
 import { Input } from "../../ui/text-field";
 import { createStyles, useTheme } from "../../ui/theme";
+import { useDraft } from "../session/use-draft";
 import { listSuggestions, MentionList } from "./mention-list";
-import { useDraft } from "./use-draft";
 
 interface ComposerProps {
   label: string;
@@ -54,7 +54,11 @@ export function Composer(props: ComposerProps): ReactNode {
   const prefix = text.slice(0, Math.max(text.length - suffixLength, 0));
   const query = findMentionQuery(prefix);
   const suggestions = listSuggestions(people, query);
-  const selectedSuggestion = suggestions.at(suggestionIndex % suggestions.length);
+  // On the phone, Return starts a line and a suggestion is tapped, so none is preselected.
+  const handlesKeys = Platform.OS === "web" && !isPhone;
+  const selectedSuggestion = handlesKeys
+    ? suggestions.at(suggestionIndex % suggestions.length)
+    : undefined;
 
   const submission = useMutation({
     mutationFn: () => onSubmit({ body: text, mentions: findMentions(text, people) }),
@@ -110,7 +114,7 @@ export function Composer(props: ComposerProps): ReactNode {
               setForcedCaret(null);
               setSuffixLength(Math.max(text.length - nativeEvent.selection.end, 0));
             }}
-            onKeyPress={Platform.OS === "web" && !isPhone ? handleKeyPress : undefined}
+            onKeyPress={handlesKeys ? handleKeyPress : undefined}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             style={[styles.text, StyleSheet.absoluteFill]}

@@ -17,6 +17,7 @@ import { useStableCallback } from "../../ui/use-stable-callback";
 import { getToday } from "../../ui/use-today";
 import { useRegisterActions, type Action } from "../actions/action-registry";
 import { useClient } from "../session/client-context";
+import { useDraft } from "../session/use-draft";
 import { createCaptureBlocks, type CaptureKind } from "./capture-blocks";
 import { useScheduleHint } from "./use-schedule-hint";
 
@@ -64,11 +65,17 @@ function CaptureDialog({ initialText, date, onClose }: CaptureDialogProps): Reac
   const client = useClient();
   const confirm = useConfirm();
   const [id] = useState(createId);
-  const [text, setText] = useState(initialText);
+  // Text that another app shares must not replace the stored draft.
+  const [text, setText] = useDraft(initialText ? `capture/${id}` : "capture", initialText);
   const [kind, setKind] = useState<CaptureKind>("note");
   const [isConfirming, setIsConfirming] = useState(false);
   const scheduleHint = useScheduleHint(text, kind);
   const hasText = text.trim() !== "";
+
+  function closeAndClearDraft(): void {
+    setText(null);
+    onClose();
+  }
 
   const {
     mutate: saveCapture,
@@ -78,7 +85,7 @@ function CaptureDialog({ initialText, date, onClose }: CaptureDialogProps): Reac
     async mutationFn() {
       if (!hasText) throw new Error("Write something to add");
       await client.daily.capture({ id, date, blocks: await createCaptureBlocks(text, kind) });
-      onClose();
+      closeAndClearDraft();
       showToast(`Added to ${date === getToday() ? "today" : formatDailyTitle(date)}`);
     },
   });
@@ -91,7 +98,7 @@ function CaptureDialog({ initialText, date, onClose }: CaptureDialogProps): Reac
       confirmLabel: "Discard",
       isDestructive: true,
     };
-    if (!hasText || (await confirm(question))) onClose();
+    if (!hasText || (await confirm(question))) closeAndClearDraft();
     else setIsConfirming(false);
   }
 

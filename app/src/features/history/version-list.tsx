@@ -6,6 +6,7 @@ import { getDisplayName } from "@sheaf/core/accounts";
 import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 import { FlatList, View } from "react-native";
+import { moveFocusByArrowKey } from "../../ui/arrow-keys";
 import { Avatar } from "../../ui/avatar";
 import { Text } from "../../ui/text";
 import { createStyles } from "../../ui/theme";
@@ -37,6 +38,7 @@ export function VersionList({ versions, selectedId, onSelect }: VersionListProps
     <FlatList
       role="radiogroup"
       aria-label="Versions"
+      onKeyDown={(event) => moveFocusByArrowKey(event, "radio", "vertical")?.click()}
       data={versions}
       extraData={selectedId}
       contentContainerStyle={styles.list}
@@ -47,6 +49,7 @@ export function VersionList({ versions, selectedId, onSelect }: VersionListProps
           <Touchable
             role="radio"
             aria-checked={isSelected}
+            tabIndex={isSelected || selectedId === undefined ? 0 : -1}
             feedback={isSelected ? "opacity" : "fill"}
             onPress={() => onSelect(item.id)}
             style={[styles.row, isSelected && styles.selected]}

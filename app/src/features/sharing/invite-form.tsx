@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { Button } from "../../ui/button";
 import { getErrorMessage } from "../../ui/error-message";
 import { TextField } from "../../ui/text-field";
-import { createStyles } from "../../ui/theme";
+import { createStyles, useTheme } from "../../ui/theme";
 import { useClient } from "../session/client-context";
 import { listRoleItems, RoleButton } from "./role-button";
 
@@ -25,6 +25,7 @@ export function InviteForm({
   text,
   onChangeText,
 }: InviteFormProps): ReactNode {
+  const { isPhone } = useTheme();
   const styles = useStyles();
   const client = useClient();
   const [role, setRole] = useState<MemberRole>("editor");
@@ -48,6 +49,7 @@ export function InviteForm({
     <View style={styles.form}>
       <View style={styles.field}>
         <TextField
+          autoFocus={!isPhone}
           isLabelHidden
           label="Email addresses"
           placeholder="Email addresses"

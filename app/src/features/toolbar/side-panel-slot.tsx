@@ -3,6 +3,7 @@ import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { CommentsPanel } from "../comments/comments-panel";
 import { OutlinePanel } from "../outline/outline-panel";
 import { useOpenPanel, type DocumentPanelProps } from "./side-panel-context";
+import { useEditorRefocus } from "./use-editor-refocus";
 
 /** Each renders a `SidePanel`. */
 const SIDE_PANELS: Record<string, ComponentType<DocumentPanelProps>> = {
@@ -20,7 +21,12 @@ export function SidePanelSlot({
 }): ReactNode {
   const [name, setName] = useOpenPanel();
   const isVisible = useIsScreenVisible();
+  const refocusEditor = useEditorRefocus();
+  function closePanel(): void {
+    setName(null);
+    refocusEditor();
+  }
   const Panel = name === null ? undefined : SIDE_PANELS[name];
   if (!Panel || !isVisible) return fallback;
-  return <Panel key={documentId} documentId={documentId} onClose={() => setName(null)} />;
+  return <Panel key={documentId} documentId={documentId} onClose={closePanel} />;
 }

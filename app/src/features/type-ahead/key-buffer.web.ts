@@ -55,6 +55,8 @@ export function subscribeToUnhandledKeys(listener: (key: string) => void): () =>
     if (event.defaultPrevented || (target instanceof HTMLElement && target.isContentEditable))
       return;
     if (event.altKey || key === " " || !isCharacter(key) || !isTypedOutsideFields(event)) return;
+    // The focus falls out of a dialog when its focused control is removed.
+    if (document.querySelector('[aria-modal="true"]')) return;
     event.preventDefault();
     listener(key);
   }

@@ -8,7 +8,7 @@ export function useDraft(
   initialText: string,
 ): [string, (text: string | null) => void] {
   const { preferences } = useClient();
-  const storageKey = `comment-draft/${key}`;
+  const storageKey = `draft/${key}`;
   const [storedText, setStoredText] = useState<string>();
   const [typedText, setTypedText] = useState<string>();
 
