@@ -46,6 +46,23 @@ async function isPdfEngineCached() {
   return (await (await caches.open("pdf-files")).keys()).length > fonts.length;
 }
 
+/** Runs in the page. Headless Chromium has no share sheet. */
+function recordShares() {
+  navigator.canShare = () => true;
+  navigator.share = async ({ files = [], ...data }) => {
+    const headers = files.map(async (file) => [file.name, await file.slice(0, 4).text()]);
+    globalThis.lastShare = { ...data, files: await Promise.all(headers) };
+  };
+}
+
+/** Runs in the page. */
+function countPrintedElements(selector) {
+  dispatchEvent(new Event("beforeprint"));
+  const { length } = document.querySelector(".printed-page").querySelectorAll(selector);
+  dispatchEvent(new Event("afterprint"));
+  return length;
+}
+
 test("acceptance 9: a Markdown export has the heading, checklist and code block @phone", async ({
   page,
   account,
@@ -125,6 +142,57 @@ test("Ctrl+P and the browser's menu both print the whole document, and nothing e
 
   await page.keyboard.press("ControlOrMeta+p");
   await expect(page.frameLocator("#print-frame").getByText("Line 300")).toBeAttached();
+});
+
+test("once the mouse has left the page, the browser's menu prints distant images and highlighted code", async ({
+  page,
+}) => {
+  const lines = listNumbers(300).map((number) => `Line ${number}`);
+  const markdown = [...lines, "```js\nreturn;\n```", "![](a.png)", ...lines].join("\n\n");
+  await page.goto("/");
+  await importZip(page, { "Log.md": strToU8(markdown), "a.png": PNG_BYTES });
+  await getButton(page, "Done").click();
+  await getTreeItem(page, "Log").click();
+  await expect(getBody(page).getByText("Line 1", { exact: true })).toBeVisible();
+
+  await page.locator("html").dispatchEvent("pointerleave", { pointerType: "mouse" });
+  await expect.poll(() => page.evaluate(countPrintedElements, "img, .token-keyword")).toBe(2);
+});
+
+test("with Web Share, Email shares the PDF", async ({ page, account }) => {
+  await page.addInitScript(recordShares);
+  await openDocument(page, await account.createDocument("Trips", { blocks: ["Lisbon"] }));
+  await chooseExport(page, /^Email as attachment/);
+  const share = await page.waitForFunction("globalThis.lastShare");
+  expect(await share.jsonValue()).toEqual({ title: "Trips", files: [["Trips.pdf", "%PDF"]] });
+});
+
+test("with Web Share, Email as text shares the page's text", async ({ page, account }) => {
+  await page.addInitScript(recordShares);
+  await openDocument(page, await account.createDocument("Trips", { blocks: ["Lisbon"] }));
+  await chooseExport(page, /^Email as text/);
+  const share = await page.waitForFunction("globalThis.lastShare");
+  expect(await share.jsonValue()).toEqual({
+    title: "Trips",
+    text: "# Trips\n\nLisbon\n\n",
+    files: [],
+  });
+});
+
+test("without Web Share, Email as text opens the mail program", async ({ page, account }) => {
+  await page.addInitScript(() => {
+    delete Navigator.prototype.canShare;
+    navigation.addEventListener("navigate", (event) => {
+      if (!event.destination.url.startsWith("mailto:")) return;
+      event.preventDefault();
+      globalThis.mailUrl = event.destination.url;
+    });
+  });
+  await openDocument(page, await account.createDocument("R&D", { blocks: ["Lisbon"] }));
+  await chooseExport(page, /^Email as text/);
+  const url = new URL(await (await page.waitForFunction("globalThis.mailUrl")).jsonValue());
+  expect(url.searchParams.get("subject")).toBe("R&D");
+  expect(url.searchParams.get("body")).toContain("\r\nLisbon\r\n");
 });
 
 test("without Web Share, Email gives a draft with the PDF attached", async ({ page, account }) => {

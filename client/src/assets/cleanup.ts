@@ -1,6 +1,5 @@
 import { and, eq, lt, not, notInArray, sql } from "drizzle-orm";
 import type { ClientContext } from "../context";
-import { isInList } from "../database/expressions";
 import { BackgroundJob } from "../scheduler";
 import type { BlobStore } from "./blob-store";
 import { getBlobName, isNamedByContent, isOnDevice, isUnsent } from "./queries";
@@ -39,19 +38,6 @@ async function deleteUnusedFiles({ store }: ClientContext, blobs: BlobStore): Pr
       tx.add(db.delete(assetFiles).where(eq(assetFiles.assetId, id)));
     });
   }
-}
-
-/** Deletes files that were added for content that was never written. */
-export async function discardAssets(
-  context: ClientContext,
-  blobs: BlobStore,
-  assetIds: string[],
-): Promise<void> {
-  await context.store.write((tx) => {
-    tx.add(tx.db.delete(assets).where(isInList(assets.assetId, assetIds)));
-    tx.markChanged("assets", "sync");
-  });
-  await deleteUnusedFiles(context, blobs);
 }
 
 /** Deletes the files that no document names: after launch, and after a document is evicted. */

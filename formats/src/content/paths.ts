@@ -43,7 +43,19 @@ export function foldName(name: string): string {
   return name.normalize("NFC").toLowerCase().replace(/\s+/g, " ").trim();
 }
 
-/** Orders "Note 2" before "Note 10". */
-export const compareNames: (left: string, right: string) => number = new Intl.Collator("en", {
-  numeric: true,
-}).compare;
+/** Orders "Note 2" before "Note 10". A collator would hold the phone's thread for a long list. */
+export function getNameSortKey(name: string): string {
+  return name
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/\d+/g, (digits) => digits.padStart(16, "0"));
+}
+
+/** Stable. Computes each item's key once. */
+export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getNameSortKey(getName(item)) }))
+    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+    .map(({ item }) => item);
+}

@@ -5,11 +5,11 @@ import { encodeBase64 } from "@sheaf/core/encoding";
 import { createBlock } from "../content/blocks";
 import { readImageHeader } from "../content/image-header";
 import type { WriteOptions } from "../content/options";
-import { type Checkpoint, forEachWithProgress } from "../progress";
-import { serializePortableHtml } from "../html/writer/clipboard";
+import { type Checkpoint, collectWithCheckpoints, forEachWithProgress } from "../progress";
+import { serializePortableHtmlInChunks } from "../html/writer/clipboard";
 import { renderElement } from "../html/writer/markup";
 import { renderPageFragment } from "../html/writer/page";
-import { serializeMarkdown } from "../markdown/writer/serialize-markdown";
+import { serializeMarkdownInChunks } from "../markdown/writer/serialize-markdown";
 import { PRINT_CONTENT_WIDTH, type PrintableDocument } from "../print";
 import { toSafeFileName } from "./file-names";
 import type { ExportSource } from "./types";
@@ -24,11 +24,13 @@ export interface MailBody {
 async function readPage(
   source: ExportSource,
   documentId: string,
+  checkpoint: Checkpoint,
 ): Promise<{ content: DocumentContent; options: WriteOptions }> {
   const content = await source.readContent(documentId);
   const linkedPages = await source.findLinkedPages(content);
   const imageUrls = new Map<string, string>();
   for (const { assetId, kind } of listAssetReferences(content.blocks, content.page.cover)) {
+    await checkpoint();
     const bytes = kind === "image" && (await source.readAsset({ documentId, assetId }, "display"));
     const header = bytes && readImageHeader(bytes);
     if (header) imageUrls.set(assetId, `data:${header.mediaType};base64,${encodeBase64(bytes)}`);
@@ -48,19 +50,23 @@ export async function renderPrintableDocument(
   const pageIds = new Set(source.pages.map(({ id }) => id));
   const printable = { title: "", bodyHtml: "" };
   await forEachWithProgress(source.pages, "writing", checkpoint, async ({ id }) => {
-    const { content, options } = await readPage(source, id);
-    const html = await renderPageFragment(content, {
-      ...options,
-      theme: "light",
-      layout: "desktop",
-      whiteboardWidth: PRINT_CONTENT_WIDTH,
-      resolvePage(target) {
-        const page = options.resolvePage?.(target) ?? null;
-        return page && pageIds.has(target.documentId)
-          ? { ...page, href: `#page-${target.documentId}` }
-          : page;
+    const { content, options } = await readPage(source, id, checkpoint);
+    const html = await renderPageFragment(
+      content,
+      {
+        ...options,
+        theme: "light",
+        layout: "desktop",
+        whiteboardWidth: PRINT_CONTENT_WIDTH,
+        resolvePage(target) {
+          const page = options.resolvePage?.(target) ?? null;
+          return page && pageIds.has(target.documentId)
+            ? { ...page, href: `#page-${target.documentId}` }
+            : page;
+        },
       },
-    });
+      checkpoint,
+    );
     printable.title ||= getDisplayTitle(content.title);
     printable.bodyHtml += renderElement(
       "section",
@@ -78,12 +84,14 @@ export async function renderMailBody(
 ): Promise<MailBody> {
   const body = { subject: "", html: "", text: "" };
   await forEachWithProgress(source.pages, "writing", checkpoint, async ({ id }) => {
-    const { content, options } = await readPage(source, id);
+    const { content, options } = await readPage(source, id, checkpoint);
     const title = getDisplayTitle(content.title);
     const blocks = [createBlock("heading", { level: 1 }, [{ insert: title }]), ...content.blocks];
     body.subject ||= title;
-    body.html += serializePortableHtml(blocks, options);
-    body.text += `${serializeMarkdown(blocks, { resolvePage: options.resolvePage })}\n`;
+    const htmlChunks = serializePortableHtmlInChunks(blocks, options);
+    const textChunks = serializeMarkdownInChunks(blocks, { resolvePage: options.resolvePage });
+    body.html += (await collectWithCheckpoints(htmlChunks, checkpoint)).join("");
+    body.text += `${(await collectWithCheckpoints(textChunks, checkpoint)).join("")}\n`;
   });
   return body;
 }

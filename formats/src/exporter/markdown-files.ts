@@ -14,8 +14,8 @@ import { createBlock } from "../content/blocks";
 import { readImageHeader } from "../content/image-header";
 import {
   ASSET_DIRECTORY,
-  compareNames,
   getDirectory,
+  getNameSortKey,
   removeExtension,
   WHITEBOARD_SUFFIX,
 } from "../content/paths";
@@ -59,7 +59,7 @@ function findPositions(stems: Iterable<string>): Map<string, number> {
     siblings.push(stem);
   }
   const unsortedGroups = [...stemsByDirectory.values()].filter((siblings) =>
-    siblings.some((stem, index) => compareNames(siblings[index - 1] ?? "", stem) > 0),
+    siblings.map(getNameSortKey).some((key, index, keys) => (keys[index - 1] ?? "") >= key),
   );
   return new Map(
     unsortedGroups.flatMap((siblings) => siblings.map((stem, index) => [stem, index + 1])),
@@ -116,7 +116,9 @@ class MarkdownWriter {
     const path = `${stem}.md`;
     const content = await this.#source.readContent(page.id);
     const linkedPages = await this.#source.findLinkedPages(content);
+    await checkpoint();
     await this.#indexLinkedBlocks(content);
+    await checkpoint();
     const cover = hasFrontMatter ? content.page.cover : null;
     await this.#writeAssets(page.id, content, listAssetReferences(content.blocks, cover));
 

@@ -124,7 +124,9 @@ export async function convertNotes(
 ): Promise<Conversion> {
   const nodes = buildHierarchy(sources, options);
   await job.checkpoint();
-  const resolver = new LinkResolver(new LinkIndex(nodes, sources.attachments), options);
+  const index = new LinkIndex();
+  await index.addTargets(nodes, sources.attachments, job.checkpoint);
+  const resolver = new LinkResolver(index, options);
   const assetKinds = new Map<string, AssetKind>();
   const pages: ImportedPage[] = [];
   const issues: ImportIssue[] = [...sources.issues];

@@ -2,7 +2,7 @@
 import type { CalendarDate } from "@sheaf/core/dates";
 import { deriveId } from "@sheaf/core/ids";
 import { LIMITS } from "@sheaf/core/limits";
-import { compareNames, getBaseName, getDirectory } from "../content/paths";
+import { getBaseName, getDirectory, sortByName } from "../content/paths";
 import { convertNameToTitle, parseDateName } from "./names";
 import type { ImportSources } from "./read-sources";
 import type { Note } from "./types";
@@ -57,9 +57,10 @@ function getParentPath(treePath: string): string {
   return path;
 }
 
-function compareSiblings(left: PageNode, right: PageNode): number {
-  const positionOrder = (left.note?.position ?? 0) - (right.note?.position ?? 0);
-  return positionOrder || compareNames(getBaseName(left.treePath), getBaseName(right.treePath));
+function sortSiblings(nodes: PageNode[]): PageNode[] {
+  return sortByName(nodes, ({ treePath }) => getBaseName(treePath)).sort(
+    (left, right) => (left.note?.position ?? 0) - (right.note?.position ?? 0),
+  );
 }
 
 /** Depth first, so each page comes after its parent. */
@@ -98,7 +99,7 @@ export function buildHierarchy(sources: ImportSources, options: HierarchyOptions
     const children = childrenByParentId.get(parentId) ?? [];
     // Two notes of one day have the same id, and their sub-pages must be listed once.
     childrenByParentId.delete(parentId);
-    return children.sort(compareSiblings).flatMap((node) => [node, ...listSubtrees(node.id)]);
+    return sortSiblings(children).flatMap((node) => [node, ...listSubtrees(node.id)]);
   }
 
   nodes.forEach(attachNode);

@@ -1,5 +1,6 @@
 // Finds what a link refers to, in each source's way of linking.
 import { foldName, getDirectory, joinPaths } from "../content/paths";
+import type { Checkpoint } from "../progress";
 import type { Attachment } from "./attachments";
 import type { PageNode } from "./hierarchy";
 import { decodePercentEscapes, parseDateName } from "./names";
@@ -22,7 +23,11 @@ export class LinkIndex {
   /** By title, alias, id and each ending of the path, which is how wiki links name a note. */
   readonly #byName = new Map<string, LinkTarget>();
 
-  constructor(pages: readonly PageNode[], attachments: readonly Attachment[]) {
+  async addTargets(
+    pages: readonly PageNode[],
+    attachments: readonly Attachment[],
+    checkpoint: Checkpoint,
+  ): Promise<void> {
     const entries: [string, LinkTarget][] = [];
     for (const attachment of attachments) entries.push([attachment.file.path, { attachment }]);
     for (const page of pages) {
@@ -30,8 +35,12 @@ export class LinkIndex {
     }
     // Of two files with one name, the one nearer the root wins.
     entries.sort(([left], [right]) => left.length - right.length);
-    for (const [path, target] of entries) this.#addPath(path, target);
+    for (const [path, target] of entries) {
+      await checkpoint();
+      this.#addPath(path, target);
+    }
     for (const page of pages) {
+      await checkpoint();
       const names = page.note ? [page.title, page.date, ...(page.note.aliases ?? [])] : [];
       for (const name of names) if (name) this.#addName(name, { page });
     }

@@ -1,6 +1,6 @@
 // The first pass of an import: finds every note and attachment.
 import { createId, createOrderedId } from "@sheaf/core/ids";
-import { compareNames, foldName } from "../content/paths";
+import { foldName, sortByName } from "../content/paths";
 import { forEachWithProgress } from "../progress";
 import { type Attachment, readAttachment } from "./attachments";
 import { toSkippedIssue } from "./errors";
@@ -48,8 +48,10 @@ export async function readSources(
   job: ImportJob,
 ): Promise<ImportSources> {
   const { checkpoint } = job;
-  const { files, hiddenDirectories, issues } = await unpackFiles(inputs, job);
-  files.sort((left, right) => compareNames(left.path, right.path));
+  const { hiddenDirectories, issues, ...unpacked } = await unpackFiles(inputs, job);
+  await checkpoint();
+  const files = sortByName(unpacked.files, ({ path }) => path);
+  await checkpoint();
   for (const path of hiddenDirectories) {
     issues.push({ kind: "skipped", path, message: "It is a hidden folder" });
   }

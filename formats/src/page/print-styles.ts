@@ -15,6 +15,7 @@ export const PRINT_STYLES = `
   .page-cover { margin: 0 0 24px; border-radius: var(--radius-card); }
   .block[data-type="heading"], .code-header { break-after: avoid; }
   .block[data-type="checklist"], .block tr, .callout, .page-link, .file-card { break-inside: avoid; }
+  .code[data-short] { break-inside: avoid; }
   .page details::details-content { content-visibility: visible; }
   .block .block-toggle { --chevron-angle: 135deg; }
   .code pre { display: block; padding-inline: 16px; }

@@ -6,6 +6,7 @@ import { Button } from "../../ui/button";
 import { formatCount } from "../../ui/format-count";
 import { ListGroup } from "../../ui/list";
 import { Heading, Text } from "../../ui/text";
+import { shortenMessage, shortenPath } from "./readable-names";
 
 const ISSUE_TITLES: Record<ImportIssue["kind"], string> = {
   skipped: "Skipped",
@@ -42,15 +43,6 @@ export function ReportSummary({
   );
 }
 
-/** The file and its directory, without the ids that Notion adds to names. */
-function shortenPath(path: string): string {
-  return path
-    .split("/")
-    .slice(-2)
-    .join("/")
-    .replace(/ [\da-f]{32}|^Export-[\da-f-]{36}\//g, "");
-}
-
 function IssueGroup({ title, issues }: { title: string; issues: ImportIssue[] }): ReactNode {
   const [shownCount, setShownCount] = useState(FIRST_ISSUE_COUNT);
   if (issues.length === 0) return null;
@@ -65,7 +57,7 @@ function IssueGroup({ title, issues }: { title: string; issues: ImportIssue[] })
             </Text>
           )}
           <Text selectable variant="caption" color="ink3">
-            {message}
+            {shortenMessage(message)}
           </Text>
         </View>
       ))}

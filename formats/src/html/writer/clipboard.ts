@@ -1,10 +1,12 @@
 import { type Block, type BlockType, getBlockText, readProps } from "@sheaf/core/blocks";
 import type { WriteOptions } from "../../content/options";
 import { resolveLinkedPage } from "../../content/page-links";
+import { splitIntoSlices } from "../../content/slices";
 import {
   type BlockGroup,
   type BlockNode,
   buildBlockTree,
+  getNodeWeight,
   groupListItems,
 } from "../../content/tree";
 import { encodePayload, PAYLOAD_ATTRIBUTE } from "../clipboard-payload";
@@ -88,9 +90,14 @@ function renderSiblings(siblings: BlockNode[], options: WriteOptions): string {
     .join("");
 }
 
-/** Semantic HTML for other apps. */
-export function serializePortableHtml(blocks: readonly Block[], options: WriteOptions): string {
-  return renderSiblings(buildBlockTree(blocks), options);
+/** Semantic HTML for other apps. Each chunk takes a short time to produce. */
+export function* serializePortableHtmlInChunks(
+  blocks: readonly Block[],
+  options: WriteOptions,
+): Generator<string> {
+  for (const nodes of splitIntoSlices(buildBlockTree(blocks), getNodeWeight)) {
+    yield renderSiblings(nodes, options);
+  }
 }
 
 /** Portable HTML that `parseHtml` reads back exactly, without ids. */
@@ -98,6 +105,6 @@ export function serializeClipboardHtml(
   blocks: readonly Block[],
   options: WriteOptions = {},
 ): string {
-  const html = serializePortableHtml(blocks, options);
+  const html = renderSiblings(buildBlockTree(blocks), options);
   return renderElement("div", { [PAYLOAD_ATTRIBUTE]: encodePayload(blocks) }, html);
 }

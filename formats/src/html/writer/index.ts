@@ -1,3 +1,3 @@
 // For hosts that only show or copy pages, and have no use for the HTML parser.
 export { serializeClipboardHtml } from "./clipboard";
-export { renderPageFragment, renderPageFragmentSync } from "./page";
+export { loadHighlighters, renderPageFragment, renderPageFragmentSync } from "./page";

@@ -116,7 +116,7 @@ function renderNode(node: BlockNode, pairPosition: PairPosition, options: BlockO
     ...markup.attributes,
   };
   const element = renderElement(markup.tag ?? "div", attributes, markup.html);
-  const html = element + renderBlockNodes(node.children, options);
+  const html = element + [...renderBlockNodes(node.children, options)].join("");
   return type === "toggle" ? renderElement("details", { open: !options.foldToggles }, html) : html;
 }
 
@@ -124,14 +124,14 @@ function isPairableCard(node: BlockNode | undefined): boolean {
   return node?.type === "page_link" && node.block.props.display === "card" && node.indent === 0;
 }
 
-export function renderBlockNodes(siblings: BlockNode[], options: BlockOptions): string {
+/** Lazy: the HTML of each sibling, with its descendants. */
+export function* renderBlockNodes(siblings: BlockNode[], options: BlockOptions): Generator<string> {
   let pairPosition: PairPosition = null;
-  const elements = siblings.map((node, index) => {
+  for (const [index, node] of siblings.entries()) {
     const startsPair =
       isPairableCard(node) && node.children.length === 0 && isPairableCard(siblings[index + 1]);
     if (pairPosition === "start") pairPosition = "end";
     else pairPosition = startsPair ? "start" : null;
-    return renderNode(node, pairPosition, options);
-  });
-  return elements.join("");
+    yield renderNode(node, pairPosition, options);
+  }
 }

@@ -10,6 +10,8 @@ import { renderTableSections } from "./table";
 const DEFAULT_COLUMN_WIDTH = 140;
 /** From each of these column counts, a table prints in smaller type. */
 const DENSE_COLUMN_COUNTS = [8, 13];
+/** Code below both limits is printed on one page. */
+const SHORT_CODE = { length: 1000, lineCount: 12 };
 
 function renderTokens(code: string, tokens: CodeToken[]): string {
   let html = "";
@@ -32,7 +34,8 @@ export function renderCodeFrame(
   const header = renderTextElement("div", { class: "code-header" }, getLanguageLabel(language));
   const code = renderElement("code", {}, renderTokens(text, tokens));
   const pre = renderElement("pre", { "data-lines": formatLineNumbers(text) }, code);
-  return renderElement("div", { class: "code" }, header + pre);
+  const isShort = text.length < SHORT_CODE.length && text.split("\n").length < SHORT_CODE.lineCount;
+  return renderElement("div", { class: "code", "data-short": isShort }, header + pre);
 }
 
 export function renderTableFrame(block: Block, options: InlineOptions): string {

@@ -11,6 +11,7 @@ import { buildBlockTree } from "../../content/tree";
 import { type Highlighter, loadHighlighter } from "../../highlight";
 import { isEmojiIcon } from "../../icons";
 import { PAGE_STYLESHEET } from "../../page";
+import { type Checkpoint, collectWithCheckpoints } from "../../progress";
 import { renderElement, renderStartTag, renderTextElement } from "./markup";
 import { renderCover } from "./media";
 import { renderBlockNodes } from "./page-blocks";
@@ -31,7 +32,8 @@ interface PageHtmlOptions extends WriteOptions {
 
 const DESCRIPTION_LENGTH = 200;
 
-async function loadHighlighters(blocks: Block[]): Promise<Map<string, Highlighter>> {
+/** By the `language` prop of each code block. */
+export async function loadHighlighters(blocks: Block[]): Promise<Map<string, Highlighter>> {
   const languages = blocks
     .filter(({ type }) => type === "code_block")
     .map(({ props }) => readProps("code_block", props).language);
@@ -55,14 +57,21 @@ function renderHeader(
   ].join("");
 }
 
+function renderBlocks(
+  { blocks }: DocumentContent,
+  highlighters: ReadonlyMap<string, Highlighter>,
+  options: PageHtmlOptions,
+): Generator<string> {
+  return renderBlockNodes(buildBlockTree(blocks), { ...options, highlighters, renderMention });
+}
+
 function renderRoot(
   tag: "body" | "div",
   content: DocumentContent,
   options: PageHtmlOptions,
-  highlighters: ReadonlyMap<string, Highlighter>,
+  blockElements: Iterable<string>,
 ): string {
-  const tree = buildBlockTree(content.blocks);
-  const blocks = renderBlockNodes(tree, { ...options, highlighters, renderMention });
+  const blocks = [...blockElements].join("");
   const paperAttributes = { class: "page-paper", "data-leaves": options.hasLeaves };
   const paper = renderElement("article", paperAttributes, renderHeader(content, options) + blocks);
   const attributes = {
@@ -107,13 +116,20 @@ function renderHead(
 export async function renderPageFragment(
   content: DocumentContent,
   options: PageHtmlOptions = {},
+  checkpoint?: Checkpoint,
 ): Promise<string> {
-  return renderRoot("div", content, options, await loadHighlighters(content.blocks));
+  const blocks = renderBlocks(content, await loadHighlighters(content.blocks), options);
+  const elements = checkpoint ? await collectWithCheckpoints(blocks, checkpoint) : blocks;
+  return renderRoot("div", content, options, elements);
 }
 
-/** Like `renderPageFragment`, but code isn't highlighted, since grammars load asynchronously. */
-export function renderPageFragmentSync(content: DocumentContent, options: PageHtmlOptions): string {
-  return renderRoot("div", content, options, new Map());
+/** Like `renderPageFragment`. Code in a language that `highlighters` lacks stays plain. */
+export function renderPageFragmentSync(
+  content: DocumentContent,
+  highlighters: ReadonlyMap<string, Highlighter>,
+  options: PageHtmlOptions,
+): string {
+  return renderRoot("div", content, options, renderBlocks(content, highlighters, options));
 }
 
 /** A complete, read-only HTML document, without scripts, style attributes or remote resources. */
@@ -121,6 +137,7 @@ export async function renderPageHtml(
   content: DocumentContent,
   options: PageHtmlOptions = {},
 ): Promise<string> {
-  const body = renderRoot("body", content, options, await loadHighlighters(content.blocks));
+  const blocks = renderBlocks(content, await loadHighlighters(content.blocks), options);
+  const body = renderRoot("body", content, options, blocks);
   return `<!doctype html>${renderElement("html", {}, renderHead(content, options) + body)}`;
 }

@@ -36,7 +36,12 @@ function trimRow(row: string[]): string[] {
 }
 
 /** Lazy, and without empty rows. Throws `UnreadableFileError` at an unmatched quotation mark. */
-export function* parseCsv(text: string, delimiter: string): Generator<string[]> {
+export function* parseCsv(source: string, expectedDelimiter?: string): Generator<string[]> {
+  const text = source.replace(DELIMITER_LINE, "");
+  const delimiter =
+    DELIMITER_LINE.exec(source)?.[1] ??
+    expectedDelimiter ??
+    detectDelimiter(text.slice(0, SAMPLE_LENGTH));
   // Papa's fast mode would split all of the remaining text for each batch.
   const config = { delimiter, newline: "\n", preview: ROWS_PER_BATCH, fastMode: false } as const;
   for (let offset = 0, rowCount = 0; offset < text.length; rowCount += ROWS_PER_BATCH) {
@@ -68,11 +73,6 @@ export function* createHeadedTables(
   yield createTableBlocks({ rows: tableRows, hasHeader: true }, 0);
 }
 
-function parseRows(text: string): Generator<string[]> {
-  const delimiter = DELIMITER_LINE.exec(text)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
-  return parseCsv(text.replace(DELIMITER_LINE, ""), delimiter);
-}
-
 /** The first row of several cells, if there is one near the start. */
 function findHeaderIndex(rows: Iterable<string[]>): number {
   let index = 0;
@@ -85,8 +85,8 @@ function findHeaderIndex(rows: Iterable<string[]>): number {
 
 /** Rows of one cell above the header are a caption, and become paragraphs. */
 function* parseTables(text: string): BlockBatches {
-  let captionCount = findHeaderIndex(parseRows(text));
-  const rows = parseRows(text);
+  let captionCount = findHeaderIndex(parseCsv(text));
+  const rows = parseCsv(text);
   for (const row of rows) {
     if (captionCount-- > 0) yield [createBlock("paragraph", {}, readPlainRuns(row.join("")))];
     else yield* createHeadedTables(row, rows);
@@ -98,7 +98,7 @@ export function createCsvReader({ checkpoint }: ReaderContext): Reader {
     acceptsFile: ({ path }) => hasFormat(path, "csv"),
     async readNotes(file) {
       // Throws if a row is malformed.
-      await runWithCheckpoints(parseRows(await readText(file, checkpoint)), checkpoint);
+      await runWithCheckpoints(parseCsv(await readText(file, checkpoint)), checkpoint);
       return [{ ...describeFile(file), source: "CSV", parseBlocks: parseTables }];
     },
   };

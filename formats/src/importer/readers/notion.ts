@@ -16,13 +16,19 @@ import { parseHtmlNote, readHtmlNote } from "./html";
 import { type NoteDialect, readMarkdownNote } from "./markdown";
 
 const DIALECT: NoteDialect = { source: "Notion", preserveLineBreaks: true };
-const CALLOUT_START = /^([ \t]*)<aside>\n[ \t]*(\p{Extended_Pictographic}[^\s\p{L}]*)?[ \t]*/gmu;
+const CALLOUT_START =
+  /^([ \t]*)<aside>[ \t]*\n[ \t]*(\p{Extended_Pictographic}[^\s\p{L}]*)?[ \t]*/gmu;
 /** The blank line makes the callout's first line Markdown rather than HTML. */
 const CALLOUT_HTML = '$1<aside class="callout" data-icon="$2">\n\n$1';
 const PAGE_ICON = /<div class="page-header-icon[^"]*"><span class="icon">([^<]+)<\/span><\/div>/;
 
 function findPageId({ path }: InputFile): string | undefined {
   return isNotePath(path) ? NOTION_ID_SUFFIX.exec(getStem(path))?.[1] : undefined;
+}
+
+/** Notion writes commas, but a spreadsheet may have saved the file again. */
+function parseDatabaseRows(text: string): Generator<string[]> {
+  return parseCsv(text, /^[^,\n]*[;\t]/.test(text) ? undefined : ",");
 }
 
 function readHtmlPage(file: InputFile, html: string): Note {
@@ -71,7 +77,7 @@ export function createNotionReader({ files, findFile, checkpoint }: ReaderContex
       const target = path && options.resolveLink?.(encodeURIComponent(path), title);
       return target ? [createMention(target)] : readPlainRuns(title);
     }
-    const rows = parseCsv(text, ",");
+    const rows = parseDatabaseRows(text);
     const header = rows.next();
     if (header.done) return;
     yield* createHeadedTables(header.value, rows, (cell, columnIndex) =>
@@ -84,7 +90,7 @@ export function createNotionReader({ files, findFile, checkpoint }: ReaderContex
     if (hasFormat(file.path, "html")) return readHtmlPage(file, source);
     if (!hasFormat(file.path, "csv")) return readMarkdownPage(file, source);
     // Throws if a row is malformed.
-    await runWithCheckpoints(parseCsv(source, ","), checkpoint);
+    await runWithCheckpoints(parseDatabaseRows(source), checkpoint);
     return {
       ...describeFile(file),
       source: "Notion",

@@ -18,10 +18,10 @@ const BEAR_DIALECT: NoteDialect = {
 type Metadata = Record<string, unknown>;
 
 function readBearNote(bundle: InputFile, text: string, metadata: Metadata): Note {
-  if (metadata.encrypted) {
+  if (Number(metadata.encrypted)) {
     throw new UnreadableFileError("It is encrypted. Remove its password in Bear and export again");
   }
-  if (metadata.trashed) throw new UnreadableFileError("It is in Bear’s trash");
+  if (Number(metadata.trashed)) throw new UnreadableFileError("It is in Bear’s trash");
   return {
     ...readMarkdownNote(bundle, text, BEAR_DIALECT),
     aliases: typeof metadata.uniqueIdentifier === "string" ? [metadata.uniqueIdentifier] : [],

@@ -94,6 +94,10 @@ function adaptElement(element: Element): void {
       style: "width:100%",
     });
   }
+  // The engine ignores the margin of an inline icon.
+  if (name === "svg" && hasClass(getParentElement(element) ?? element, "page-mention")) {
+    DomUtils.append(element, new Text(NO_BREAK_SPACE));
+  }
   if (hasClass(element, "block")) adaptBlock(element);
 }
 
