@@ -6,7 +6,9 @@ import {
   createAnchor,
   createSeededRandom,
   createUndoManager,
+  encodeCompactState,
   encodeContent,
+  FIRST_SEED_CLIENT_ID,
   insertBlocks,
   MALFORMED_TYPE,
   openDocumentModel,
@@ -33,6 +35,33 @@ const BASE_UPDATE = encodeBlocks(["one two", "three"].map(createParagraph), "Pla
 const openBase = (clientId = 2) =>
   openDocumentModel([BASE_UPDATE], { clientId, random: createSeededRandom(clientId) });
 const sendState = (from, to) => to.applyUpdate(Y.encodeStateAsUpdate(from.doc));
+
+describe("a compact state", () => {
+  function createEditedModel() {
+    const model = openBase(FIRST_SEED_CLIENT_ID + 5);
+    const [id] = model.getBlockIds();
+    model.insertText(id, 3, " 😀 日本", { link: { href: "tel:1" } });
+    model.deleteText(id, 0, 1);
+    model.splitBlock(id, 2);
+    return model;
+  }
+
+  test("opens as the same document", () => {
+    const model = createEditedModel();
+    const opened = openDocumentModel([encodeCompactState(model.doc)]);
+    expect(opened.encodeState()).toEqual(model.encodeState());
+  });
+
+  test("merges into an open document", () => {
+    const [model, replica] = [createEditedModel(), openBase()];
+    replica.applyUpdate(encodeCompactState(model.doc));
+    expect(readContent(replica)).toEqual(readContent(model));
+  });
+
+  test("is refused as an update from another device", () => {
+    expect(validateUpdate(encodeCompactState(openBase().doc))).toMatch(/not in the Yjs format/);
+  });
+});
 
 describe("content", () => {
   test("round-trips through an update", () => {

@@ -176,3 +176,15 @@ test("an expired session keeps its edits, and sends them after signing in again"
   await phone.restart();
   await expect.poll(() => readBlockTexts(laptop.client, pageId)).toEqual(["Pack light"]);
 });
+
+test("a long page opens from its compact copy, and edits to it sync", async () => {
+  const { phone, laptop } = await startTwoDevices();
+  const text = "word ".repeat(4000);
+  const pageId = await createPage(phone.client, "Long", { blocks: [text] });
+  await syncDevices(phone, laptop);
+  const countCopies = () =>
+    laptop.query("select 1 from content_updates where compact_bytes not null").length;
+  await expect.poll(countCopies).toBe(1);
+  await (await laptop.openEditor(pageId)).type("end");
+  await expect.poll(() => readBlockTexts(phone.client, pageId)).toEqual([`${text}end`]);
+});

@@ -71,7 +71,7 @@ export class ContentService {
     scheduler.runInBackground(() => this.#recorder.captureUnclosed());
     // Queued as a write, so that it includes every edit that was handed in before it.
     const { document, confirmedUpdates, pendingUpdates } = await store.write((tx) =>
-      readStoredContent(tx.db, documentId),
+      readStoredContent(tx.db, documentId, "compact"),
     );
     if (!document) {
       const draft = await findLatestDraft(store.db, documentId);

@@ -1,4 +1,4 @@
-import { projectDocument } from "@sheaf/core/model";
+import { encodeCompactState, projectDocument } from "@sheaf/core/model";
 import { and, desc, eq, not, sql } from "drizzle-orm";
 import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
@@ -19,6 +19,8 @@ const IDLE_DELAY_MS = 100;
 /** Edits wait while a transaction runs, so these keep it short. */
 const DOCUMENTS_PER_TRANSACTION = 100;
 const BYTES_PER_TRANSACTION = 200_000;
+/** A smaller document opens too quickly to be worth a second copy. */
+const MIN_COMPACT_COPY_BYTES = 16_000;
 
 /** Projects a document, and replaces its confirmed log by a snapshot. */
 function projectAndCompact(
@@ -27,10 +29,13 @@ function projectAndCompact(
   { confirmedUpdates, pendingUpdates }: StoredContent,
 ) {
   return readModel([...confirmedUpdates, ...pendingUpdates], (model) => {
+    const byteCount = confirmedUpdates.reduce((total, { length }) => total + length, 0);
+    const isLarge = byteCount >= MIN_COMPACT_COPY_BYTES;
     // Recovery compares confirmed with unsent content, so a snapshot must hold nothing unsent.
-    if (pendingUpdates.length === 0 && confirmedUpdates.length > 1) {
+    if (pendingUpdates.length === 0 && (confirmedUpdates.length > 1 || isLarge)) {
+      const compactBytes = isLarge ? encodeCompactState(model.doc) : undefined;
       tx.add(tx.db.delete(contentUpdates).where(eq(contentUpdates.documentId, documentId)));
-      appendConfirmedUpdate(tx, documentId, model.encodeState());
+      appendConfirmedUpdate(tx, documentId, model.encodeState(), compactBytes);
     }
     return { documentId, ...projectDocument(model) };
   });

@@ -15,15 +15,24 @@ export interface StoredContent {
   pendingUpdates: Uint8Array[];
 }
 
+/** With "compact", only `openDocumentModel` and `applyUpdate` can read the confirmed updates. */
+type Encoding = "update" | "compact";
+
+const BYTES_BY_ENCODING = {
+  update: contentUpdates.bytes,
+  compact: sql`coalesce(compact_bytes, bytes)`.mapWith(contentUpdates.bytes),
+};
+
 /** One transaction, since an acknowledgement moves an update from one list to the other. */
 export async function readStoredContents(
   db: Database,
   documentIds: string[],
+  encoding: Encoding = "update",
 ): Promise<Map<string, StoredContent>> {
   const [documentRows, confirmedRows, pendingRows] = await db.batch([
     db.select().from(documents).where(isInList(documents.id, documentIds)),
     db
-      .select({ id: contentUpdates.documentId, bytes: contentUpdates.bytes })
+      .select({ id: contentUpdates.documentId, bytes: BYTES_BY_ENCODING[encoding] })
       .from(contentUpdates)
       .where(isInList(contentUpdates.documentId, documentIds))
       .orderBy(contentUpdates.sequence),
@@ -46,8 +55,12 @@ export async function readStoredContents(
   return contents;
 }
 
-export async function readStoredContent(db: Database, documentId: string): Promise<StoredContent> {
-  const contents = await readStoredContents(db, [documentId]);
+export async function readStoredContent(
+  db: Database,
+  documentId: string,
+  encoding?: Encoding,
+): Promise<StoredContent> {
+  const contents = await readStoredContents(db, [documentId], encoding);
   return (
     contents.get(documentId) ?? { document: undefined, confirmedUpdates: [], pendingUpdates: [] }
   );
@@ -138,8 +151,9 @@ export function appendConfirmedUpdate(
   tx: Transaction,
   documentId: string,
   bytes: Uint8Array,
+  compactBytes?: Uint8Array,
 ): void {
-  tx.addCached("append update", { documentId, bytes }, (row) =>
+  tx.addCached("append update", { documentId, bytes, compactBytes }, (row) =>
     tx.db.insert(contentUpdates).values(row),
   );
 }

@@ -156,6 +156,8 @@ export const contentUpdates = sqliteTable(
     sequence: integer().primaryKey(),
     documentId: text().notNull(),
     bytes: bytes().notNull(),
+    /** For a large snapshot, the same content from `encodeCompactState`. Only editors read it. */
+    compactBytes: bytes(),
   },
   (table) => [index("content_updates_document").on(table.documentId)],
 );

@@ -131,6 +131,6 @@ export function readProps<Type extends BlockType>(
 ): BlockProps<Type> {
   const readers: Record<string, PropReader<Json>> = BLOCK_DEFINITIONS[type].props;
   const props: JsonObject = { indent: readIndent({ props: stored }) };
-  for (const [name, read] of Object.entries(readers)) props[name] = read(stored[name]);
+  for (const name in readers) props[name] = readers[name]!(stored[name]);
   return props as BlockProps<Type>;
 }

@@ -1,4 +1,5 @@
 export * from "./anchors";
+export { encodeCompactState } from "./compact-state";
 export * from "./content";
 export * from "./document-model";
 export * from "./fork";

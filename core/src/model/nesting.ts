@@ -1,6 +1,7 @@
 // Yjs deletes and encodes recursively, so deep nesting overflows the stack and leaves a Y.Doc
 // broken. No editor writes such content, but an update from another device can hold anything.
 import * as Y from "yjs";
+import { applyUpdateOrState } from "./compact-state";
 
 const MAX_DEPTH = 64;
 
@@ -60,7 +61,7 @@ export function applyAndPrune(doc: Y.Doc, updates: readonly Uint8Array[], origin
   const deepItems = Y.transact(
     doc,
     (transaction) => {
-      for (const update of updates) Y.applyUpdate(doc, update);
+      for (const update of updates) applyUpdateOrState(doc, update);
       return listDeepItems(transaction);
     },
     origin,

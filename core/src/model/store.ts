@@ -75,7 +75,8 @@ export class RecordStore {
   }
 
   readBlock(id: string): Block {
-    const hasText = this.getBlock(id).pieces[0]!.segment !== null;
+    const { pieces } = this.getBlock(id);
+    const hasText = pieces[0]!.segment !== null;
     const record = readRecord(this.records, id);
     // Undoing a block's creation removes `type`, while a collaborator's text keeps it visible.
     const storedType = hasText ? (record?.get("type") ?? "paragraph") : record?.get("atom");
@@ -86,7 +87,7 @@ export class RecordStore {
       id,
       type: isValid ? storedType : MALFORMED_TYPE,
       props: readStoredProps(record),
-      runs: hasText ? concatenateRuns(this.getSegments(id)) : null,
+      runs: hasText ? concatenateRuns(pieces.map((piece) => piece.segment!)) : null,
     };
     if (record && block.type === "table") block.table = this.layout.tables.getContent(id, record);
     if (block.type === "whiteboard") block.elements = this.elements.getCache(id).listElements();

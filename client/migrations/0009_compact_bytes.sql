@@ -1,0 +1,1 @@
+ALTER TABLE `content_updates` ADD `compact_bytes` blob;
