@@ -30,7 +30,7 @@ function MockEditorPage({ ref, onMessage }) {
       sendMessage({ type: "opened", sessionId });
     },
   }));
-  useEffect(() => void sendMessage({ type: "ready" }), []);
+  useEffect(() => void sendMessage({ type: "ready", actions: [] }), []);
   return null;
 }
 

@@ -38,7 +38,7 @@ beforeEach(async () => {
   messages = [];
   host = new EditorHost(client);
   host.attachEditor((message) => messages.push(message));
-  host.receiveMessage({ type: "ready" });
+  host.receiveMessage({ type: "ready", actions: [] });
   host.openDocument(documentId);
 });
 

@@ -28,7 +28,7 @@ function MockEditorPage({ ref, onMessage, onKeyPress, dom }) {
   }));
   useEffect(() => {
     webViews.push(webView);
-    sendMessage({ type: "ready" });
+    sendMessage({ type: "ready", actions: [] });
   }, [webView]);
   return null;
 }

@@ -24,7 +24,7 @@ function MockEditorPage({ ref, onMessage }) {
       if (hostMessages.at(-1).type === "open") sendToHost({ type: "opened" });
     },
   }));
-  useEffect(() => void sendToHost({ type: "ready" }), []);
+  useEffect(() => void sendToHost({ type: "ready", actions: [] }), []);
   return null;
 }
 

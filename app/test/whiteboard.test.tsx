@@ -23,7 +23,7 @@ function MockEditorSurface({ host }) {
       sessionId = message.sessionId;
       host.receiveMessage({ type: "opened", sessionId });
     });
-    host.receiveMessage({ type: "ready" });
+    host.receiveMessage({ type: "ready", actions: [] });
     return detachEditor;
   }, [host]);
   return null;
@@ -55,7 +55,7 @@ test("the hardware back button closes the whiteboard and stays in the document",
 });
 
 test("the bars return when the WebView restarts", async () => {
-  await act(async () => editor.host.receiveMessage({ type: "ready" }));
+  await act(async () => editor.host.receiveMessage({ type: "ready", actions: [] }));
 
   await waitFor(() => expect(editor.host.state.status).toBe("open"));
   expect(queryTab()).toBeSelected();

@@ -1,4 +1,6 @@
 import type { EditorConfig, EditorMessage, HostMessage } from "@sheaf/core/editor-messages";
+import { EDITOR_ACTIONS } from "./actions";
+import { describeAction } from "./actions/host-reporter";
 import { EditOutbox } from "./session/edit-outbox";
 import { PageFrame } from "./session/page-frame";
 import { preserveScrollPosition } from "./session/scroll-anchor";
@@ -82,6 +84,6 @@ export function createEditor(element: HTMLElement, send: (message: EditorMessage
   }
 
   frame.applyConfig(config);
-  queueMicrotask(() => sendMessage({ type: "ready" }));
+  queueMicrotask(() => sendMessage({ type: "ready", actions: EDITOR_ACTIONS.map(describeAction) }));
   return { receive, destroy };
 }

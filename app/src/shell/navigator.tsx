@@ -9,7 +9,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useSession } from "../features/session/session-context";
 import { useTabs } from "../features/tabs/tabs-context";
 import { ErrorBoundary } from "../ui/error-boundary";
-import { ScreenVisibilityContext } from "../ui/screen-visibility";
+import { ScreenVisibilityProvider } from "../ui/screen-visibility";
 import { useTheme } from "../ui/theme";
 import { BottomTabs } from "./bottom-tabs";
 import { createAppNavigation } from "./create-navigation";
@@ -70,11 +70,11 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
 function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
   const isVisible = useIsFocused();
   return (
-    <ScreenVisibilityContext value={isVisible}>
+    <ScreenVisibilityProvider isVisible={isVisible}>
       <View dataSet={{ hidden: !isVisible }} style={styles.frame}>
         <ErrorBoundary>{children}</ErrorBoundary>
       </View>
-    </ScreenVisibilityContext>
+    </ScreenVisibilityProvider>
   );
 }
 

@@ -61,27 +61,45 @@ export const Sidebar = memo(function Sidebar() {
   );
 });
 
-function DestinationLinks(props: { section: Destination["sidebar"]; trailing?: ReactNode }) {
+interface DestinationLinkProps {
+  destination: Destination;
+  isCurrent: boolean;
+  trailing: ReactNode;
+}
+
+const DestinationLink = memo(function DestinationLink({
+  destination,
+  isCurrent,
+  trailing,
+}: DestinationLinkProps): ReactNode {
   const navigation = useAppNavigation();
-  const route = useCurrentRoute();
-  return DESTINATIONS.filter(({ sidebar }) => sidebar === props.section).map(
-    ({ name, label, icon }) => (
-      <NavigationRow
-        key={name}
-        label={label}
-        leading={<Icon icon={icon} color={route.name === name ? "accent" : "ink2"} />}
-        trailing={BADGES[name] ?? props.trailing}
-        isCurrent={route.name === name}
-        onPress={() => navigation.goTo(name)}
-      />
-    ),
+  return (
+    <NavigationRow
+      label={destination.label}
+      leading={<Icon icon={destination.icon} color={isCurrent ? "accent" : "ink2"} />}
+      trailing={trailing}
+      isCurrent={isCurrent}
+      onPress={() => navigation.goTo(destination.name)}
+    />
   );
+});
+
+function DestinationLinks(props: { section: Destination["sidebar"]; trailing?: ReactNode }) {
+  const route = useCurrentRoute();
+  return DESTINATIONS.filter(({ sidebar }) => sidebar === props.section).map((destination) => (
+    <DestinationLink
+      key={destination.name}
+      destination={destination}
+      isCurrent={route.name === destination.name}
+      trailing={BADGES[destination.name] ?? props.trailing}
+    />
+  ));
 }
 
 function SidebarTree(): ReactNode {
   const { sizes } = useTheme();
   const tree = useTree(useSpaces().currentSpace.id);
-  const { createDocument } = useDocumentCommands();
+  const { documentId } = useCurrentRoute();
   return (
     <DocumentTree
       label="Pages"
@@ -89,22 +107,28 @@ function SidebarTree(): ReactNode {
       Row={OutlineRow}
       rowHeight={sizes.navigationRow}
       contentStyle={styles.section}
-      header={
-        <>
-          <Favourites />
-          <SectionTitle title="Documents">
-            <IconButton
-              isCompact
-              icon={Plus}
-              label="Add a page"
-              onPress={() => runCommand(createDocument)}
-            />
-          </SectionTitle>
-        </>
-      }
+      selectedId={documentId}
+      header={<TreeHeader />}
     />
   );
 }
+
+const TreeHeader = memo(function TreeHeader(): ReactNode {
+  const { createDocument } = useDocumentCommands();
+  return (
+    <>
+      <Favourites />
+      <SectionTitle title="Documents">
+        <IconButton
+          isCompact
+          icon={Plus}
+          label="Add a page"
+          onPress={() => runCommand(createDocument)}
+        />
+      </SectionTitle>
+    </>
+  );
+});
 
 function Favourites(): ReactNode {
   const favourites = useFavourites();

@@ -1,5 +1,5 @@
 import { RADIUS, SPACE, type ColorName } from "@sheaf/core/tokens";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Icon, type IconSource } from "./icon";
 import { createStyles, useTheme } from "./theme";
 import { setTooltip } from "./tooltip";
@@ -15,7 +15,7 @@ interface IconButtonProps extends Omit<TouchableProps, "children" | "ref"> {
   isCompact?: boolean;
 }
 
-export function IconButton(props: IconButtonProps): ReactNode {
+export const IconButton = memo(function IconButton(props: IconButtonProps): ReactNode {
   const { icon, label, color, isActive, isCompact, style, ...touchableProps } = props;
   const { sizes } = useTheme();
   const styles = useStyles();
@@ -33,7 +33,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
       />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, sizes, isPhone }) => ({
   button: {

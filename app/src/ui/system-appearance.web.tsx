@@ -21,7 +21,8 @@ export function SystemAppearance({ followsSystem }: { followsSystem: boolean }):
       [data-burnt-icon="x"] { color: ${colors.danger}; }
       [data-burnt-icon="check"] { color: ${colors.accent}; }
       [data-no-outline] { outline: none; }
-      [data-hidden="true"] { visibility: hidden; opacity: 0; }
+      [data-hidden="true"] { content-visibility: hidden; opacity: 0; }
+      @supports not (content-visibility: hidden) { [data-hidden="true"] { visibility: hidden; } }
       @media (hover: hover) {
         [data-hover-group]:not(:hover, :has(:focus-visible)) [data-hover-reveal] { opacity: 0; }
       }

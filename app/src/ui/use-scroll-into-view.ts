@@ -16,7 +16,7 @@ export function useScrollIntoView(axis: "x" | "y"): ScrollIntoView {
   const offset = useRef(0);
   const scrollIntoView = useCallback(
     (view: View | null | undefined) => {
-      const viewport = ref.current?.getNativeScrollRef()?.getBoundingClientRect();
+      const viewport = view && ref.current?.getNativeScrollRef()?.getBoundingClientRect();
       if (!view || !viewport) return;
       const frame = view.getBoundingClientRect();
       const size = axis === "x" ? "width" : "height";

@@ -7,6 +7,8 @@ export const TOPICS = [
   "user",
   "spaces",
   "preferences",
+  /** Preferences of this device only. */
+  "localPreferences",
   "invitations",
   "members",
   "versions",

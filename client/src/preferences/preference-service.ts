@@ -24,7 +24,7 @@ export async function listFavouriteIds(db: Database): Promise<string[]> {
   return rows.map(({ key }) => key.slice(FAVOURITE_PREFIX.length));
 }
 
-/** Settings, synced or for this device only. Null means unset. Topic: preferences. */
+/** Settings, synced or for this device only. Null means unset. Topics: preferences, localPreferences. */
 export class PreferenceService {
   readonly #context: ClientContext;
 
@@ -62,7 +62,7 @@ export class PreferenceService {
   async setLocal(key: string, value: Json): Promise<void> {
     await this.#context.store.write((tx) => {
       writeDeviceValue(tx, `preference/${key}`, value);
-      tx.markChanged("preferences");
+      tx.markChanged("localPreferences");
     });
   }
 }

@@ -80,7 +80,7 @@ export type HostMessage =
 
 export type EditorMessage =
   /** The editor accepts messages. Sent again if its page was reloaded. */
-  | { type: "ready" }
+  | { type: "ready"; actions: ActionDescription[] }
   | { type: "opened"; sessionId: string }
   /** A remote update broke the editor's model. Opening the document again leaves that update out. */
   | { type: "modelFailed"; sessionId: string }
@@ -98,7 +98,6 @@ export type EditorMessage =
   | RequestMessage
   | AssistantMessage
   | CollaborationMessage
-  | { type: "actions"; sessionId: string; actions: ActionDescription[] }
   | { type: "selectionStatus"; sessionId: string; status: SelectionStatus }
   | { type: "outline"; sessionId: string; patch: OutlinePatch }
   /** Asks for another zoom. Null is the default zoom. */

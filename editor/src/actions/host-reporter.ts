@@ -5,7 +5,7 @@ import { buildIconSvg } from "../overlays/icon";
 import { createListenerPlugin } from "../plugins/listeners";
 import { listEnabledActions, type EditorAction } from "./action";
 
-function describeAction(action: EditorAction): ActionDescription {
+export function describeAction(action: EditorAction): ActionDescription {
   const { id, label, group, surfaces, shortcut, allowsReadOnly, swatch, icon } = action;
   return {
     id,
@@ -36,16 +36,13 @@ function readSelectionStatus(context: EditorContext): SelectionStatus {
   };
 }
 
-/** Describes the actions to the host once, and their status whenever it changes. */
+/** Sends the host the status of the actions whenever it changes. */
 export function createActionReporterPlugin(context: EditorContext): Plugin {
   let frameId = 0;
   let reportedJson: string | null = null;
 
   function sendReport(): void {
     frameId = 0;
-    if (reportedJson === null) {
-      context.send({ type: "actions", actions: context.actions.map(describeAction) });
-    }
     const status = readSelectionStatus(context);
     const json = JSON.stringify(status);
     if (json !== reportedJson) context.send({ type: "selectionStatus", status });

@@ -13,6 +13,11 @@ interface HighlightState {
   decorations: DecorationSet;
 }
 
+const EMPTY_STATE: HighlightState = { blocks: new Map(), decorations: DecorationSet.empty };
+
+/** By language. They outlive a document, so that the next one opens already highlighted. */
+const highlighters = new Map<string, Highlighter>();
+
 function listCodeBlocks(state: EditorState): BlockEntry[] {
   return listRenderedBlocks(state).filter(({ node }) => node.type.spec.code && node.attrs.language);
 }
@@ -25,8 +30,7 @@ function createTokenDecorations({ node, pos }: BlockEntry, highlight: Highlighte
 
 /** Highlights the rendered code blocks. A block is tokenized again only when it changed. */
 export function createHighlightingPlugin(): Plugin {
-  const highlighters = new Map<string, Highlighter>();
-  const requestedLanguages = new Set<string>();
+  const requestedLanguages = new Set(highlighters.keys());
 
   function updateState(tr: Transaction, old: HighlightState, state: EditorState): HighlightState {
     const entries = listCodeBlocks(state).filter(({ node }) =>
@@ -68,7 +72,7 @@ export function createHighlightingPlugin(): Plugin {
 
   return new Plugin<HighlightState>({
     state: {
-      init: () => ({ blocks: new Map(), decorations: DecorationSet.empty }),
+      init: (_config, state) => updateState(state.tr, EMPTY_STATE, state),
       apply: (tr, old, _oldState, state) => updateState(tr, old, state),
     },
     props: {

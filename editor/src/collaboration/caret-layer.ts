@@ -30,6 +30,7 @@ export class CaretLayer {
   }
 
   scheduleDraw(): void {
+    if (!this.#element.hasChildNodes() && this.#listCarets().length === 0) return;
     cancelAnimationFrame(this.#frameRequest);
     this.#frameRequest = requestAnimationFrame(() => this.#drawCarets());
   }

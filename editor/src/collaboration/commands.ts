@@ -30,16 +30,19 @@ export function runCollaborationCommand(
 
   switch (command.name) {
     case "setThreads":
+      if (comments.index.isEmpty && command.threads.length === 0) return null;
       comments.setThreads(command.threads);
       view.dispatch(view.state.tr);
       return null;
     case "activateThread": {
+      if (comments.activeThreadId === null && command.threadId === null) return null;
       comments.activeThreadId = command.threadId;
       view.dispatch(view.state.tr);
       const blockId = command.threadId && comments.index.findBlockId(command.threadId);
       return blockId && !isBlockInView(context, view, blockId) ? blockId : null;
     }
     case "setPresence":
+      if (presence.people.length === 0 && command.people.length === 0) return null;
       presence.people = command.people;
       view.dispatch(view.state.tr);
       return null;

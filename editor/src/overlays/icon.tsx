@@ -1,14 +1,15 @@
 import type { LucideIconData } from "@lucide/icons";
 import { buildLucideSvg } from "@lucide/icons/build";
 import { memo } from "react";
+import { memoizeByIdentity } from "../document/chunks";
 
 /** The default export of `@lucide/icons/icons/<name>`. The package root would bundle every icon. */
 export type IconData = LucideIconData;
 
 /** SVG markup in `currentColor`. */
-export function buildIconSvg(icon: IconData): string {
-  return buildLucideSvg(icon, { strokeWidth: 1.75, includeDefaultClasses: false });
-}
+export const buildIconSvg = memoizeByIdentity((icon: IconData): string =>
+  buildLucideSvg(icon, { strokeWidth: 1.75, includeDefaultClasses: false }),
+);
 
 // Rendering again would replace the SVG, and so cancel a click that is in progress on it.
 export const Icon = memo(function Icon({ icon }: { icon: IconData }) {

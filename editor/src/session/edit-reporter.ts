@@ -4,6 +4,9 @@ import type { EditorContext } from "../context";
 
 type ReporterContext = Pick<EditorContext, "binding" | "isEditable" | "send">;
 
+/** The host has stored a remote update already, so a collaborator's keys can share a commit. */
+const REMOTE_REPORT_DELAY_MS = 250;
+
 /** Sends the host each local update, and the projection of every change. */
 export class EditReporter {
   readonly #context: ReporterContext;
@@ -11,6 +14,7 @@ export class EditReporter {
   readonly #updates: Uint8Array[] = [];
   #sequence = 0;
   #isScheduled = false;
+  #remoteTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(context: ReporterContext) {
     const { model } = context.binding;
@@ -30,8 +34,14 @@ export class EditReporter {
     this.#isScheduled = true;
   }
 
+  scheduleRemoteReport(): void {
+    this.#remoteTimer ??= setTimeout(() => this.flushReport(), REMOTE_REPORT_DELAY_MS);
+  }
+
   flushReport(): void {
-    if (!this.#isScheduled) return;
+    if (!this.#isScheduled && this.#remoteTimer === undefined) return;
+    clearTimeout(this.#remoteTimer);
+    this.#remoteTimer = undefined;
     this.#isScheduled = false;
     this.#context.send({
       type: "edit",

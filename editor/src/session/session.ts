@@ -162,7 +162,7 @@ export class Session implements EditorContext {
       onModelFailure: () => this.send({ type: "modelFailed" }),
       wrapRemoteChange: (apply) => {
         preserveScrollPosition(frame.scroller, apply);
-        this.#reporter.scheduleReport();
+        this.#reporter.scheduleRemoteReport();
       },
     };
     this.#resizeObserver.observe(frame.scroller);

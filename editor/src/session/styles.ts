@@ -11,7 +11,8 @@ import { WHITEBOARD_PREVIEW_STYLES } from "../whiteboard/styles";
 /** Rules that only the editor needs. They include what ProseMirror requires of its host. */
 export const EDITOR_STYLESHEET = `
 .editor-scroller {
-  position: relative;
+  /* Without offsets this equals "relative", but ProseMirror then measures no ancestor on a key. */
+  position: sticky;
   width: 100%;
   height: 100%;
   overflow: hidden auto;
@@ -22,6 +23,8 @@ export const EDITOR_STYLESHEET = `
 .editor-scroller .page ::selection {
   background: color-mix(in srgb, var(--page-accent) 24%, transparent);
 }
+/* The browser reuses the paint of a transformed element, even after Enter has moved it. */
+.editor-chunk { translate: 0; }
 .editor-spacer { contain: strict; overflow-anchor: none; }
 
 .ProseMirror {

@@ -1,9 +1,9 @@
 import { matchesShortcut, type KeyPress } from "@sheaf/core/shortcuts";
-import { useEffect } from "react";
+import { useCallback } from "react";
 import { HAS_APPLE_KEYBOARD } from "../../platform/apple-keyboard";
 import type { MenuItem } from "../../ui/menu";
 import { createRequiredContext } from "../../ui/required-context";
-import { useIsScreenVisible } from "../../ui/screen-visibility";
+import { useVisibleEffect } from "../../ui/screen-visibility";
 import { useStableCallback } from "../../ui/use-stable-callback";
 
 /** The actions of this group also make up the menu of the document on screen. */
@@ -64,10 +64,6 @@ export const [ActionRegistryContext, useActionRegistry] =
 /** Offers `entries` while the caller is mounted and its screen visible. They need no memoising. */
 export function useRegisterActions(entries: (Action | ListedShortcut)[]): void {
   const registry = useActionRegistry();
-  const isVisible = useIsScreenVisible();
   const getEntries = useStableCallback(() => entries);
-  useEffect(
-    () => (isVisible ? registry.addSource(getEntries) : undefined),
-    [registry, isVisible, getEntries],
-  );
+  useVisibleEffect(useCallback(() => registry.addSource(getEntries), [registry, getEntries]));
 }

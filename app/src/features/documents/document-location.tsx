@@ -6,7 +6,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import PanelLeft from "lucide-react-native/icons/panel-left";
-import { Fragment, type ReactNode } from "react";
+import { Fragment, memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSnapshot } from "valtio";
 import { DESTINATIONS } from "../../shell/destinations";
@@ -89,7 +89,7 @@ function BackButton(): ReactNode {
   );
 }
 
-function SidebarToggle(): ReactNode {
+const SidebarToggle = memo(function SidebarToggle(): ReactNode {
   const { state } = useWorkspace();
   const { isSidebarHidden } = useSnapshot(state);
   const label = isSidebarHidden ? "Show sidebar" : "Hide sidebar";
@@ -103,7 +103,7 @@ function SidebarToggle(): ReactNode {
       {isSidebarHidden && <SyncIndicator />}
     </>
   );
-}
+});
 
 function Breadcrumbs({ document }: { document: DocumentWithPath }): ReactNode {
   const styles = useStyles();

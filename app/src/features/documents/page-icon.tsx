@@ -2,7 +2,7 @@ import type { PageProps } from "@sheaf/core/blocks";
 import { isDailyNoteId } from "@sheaf/core/ids";
 import { PAGE_STYLE_TOKENS, RADIUS, SIZES, SPACE, type PageColors } from "@sheaf/core/tokens";
 import { getIconSvg, isEmojiIcon } from "@sheaf/formats/icons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { Text } from "../../ui/text";
@@ -19,7 +19,7 @@ export function usePageColors({ style }: Pick<PageProps, "style">): PageColors {
   return PAGE_STYLE_TOKENS[style][useTheme().name];
 }
 
-export function PageIcon({
+export const PageIcon = memo(function PageIcon({
   page,
   isSmall,
 }: {
@@ -44,10 +44,10 @@ export function PageIcon({
       )}
     </View>
   );
-}
+});
 
 /** The icon on a square of the page's colour. */
-export function PageTile({
+export const PageTile = memo(function PageTile({
   page,
   isLarge,
 }: {
@@ -63,7 +63,7 @@ export function PageTile({
       <PageIcon page={page} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: { alignItems: "center", justifyContent: "center" },

@@ -33,7 +33,12 @@ export function useDocumentActions(): (document: DocumentWithPath) => Action[] {
   const favourites = useFavourites();
   const showOverlay = useOverlay();
   const { saveAsTemplate } = useTemplateCommands();
-  const hiddenIds = useLiveQuery(["preferences"], () => client.tasks.listHiddenPageIds()).data;
+  const { data: hiddenIds } = useLiveQuery(
+    ["preferences"],
+    ({ tasks }) => tasks.listHiddenPageIds(),
+    [],
+    { sharedName: "hiddenTaskPages" },
+  );
   return (document) => {
     const { id, kind, role, isSharedRoot } = document;
     const isAllowedTo = (action: DocumentAction): boolean =>

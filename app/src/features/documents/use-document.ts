@@ -7,12 +7,15 @@ export function useDocument(id: string | null): DocumentWithPath | null | undefi
     ["documents"],
     async (client) => (id === null ? null : client.documents.get(id)),
     [id],
+    { sharedName: "document" },
   );
   return isCurrent ? data : undefined;
 }
 
 export function useFavourites(): DocumentItem[] {
   return (
-    useLiveQuery(["documents", "preferences"], (client) => client.lists.getFavourites()).data ?? []
+    useLiveQuery(["documents", "preferences"], (client) => client.lists.getFavourites(), [], {
+      sharedName: "favourites",
+    }).data ?? []
   );
 }

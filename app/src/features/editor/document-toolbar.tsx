@@ -1,5 +1,5 @@
 import { SPACE } from "@sheaf/core/tokens";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStyles } from "../../ui/theme";
 import { DocumentLocation, type DocumentLocationProps } from "../documents/document-location";
@@ -7,7 +7,10 @@ import { DocumentMenuButton } from "../documents/document-menu-button";
 import { useDocument } from "../documents/use-document";
 import { TOOLBAR_ITEMS } from "../toolbar/toolbar-items";
 
-export function DocumentToolbar({ documentId, breadcrumbs }: DocumentLocationProps): ReactNode {
+export const DocumentToolbar = memo(function DocumentToolbar({
+  documentId,
+  breadcrumbs,
+}: DocumentLocationProps): ReactNode {
   const styles = useStyles();
   const hasDocument = useDocument(documentId) !== null;
   return (
@@ -18,7 +21,7 @@ export function DocumentToolbar({ documentId, breadcrumbs }: DocumentLocationPro
       <DocumentMenuButton documentId={documentId} />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, sizes, isPhone }) => ({
   toolbar: {

@@ -1,5 +1,5 @@
 import { SPACE } from "@sheaf/core/tokens";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { openLink } from "../../platform/open-link";
 import { useAppNavigation } from "../../shell/navigation";
@@ -16,14 +16,22 @@ import { useEditor, useEditorMessage, useEditorState } from "./editor-context";
 import { EditorPlaceholder } from "./editor-placeholder";
 import { EditorSurface } from "./host/editor-surface";
 
-/** A component of its own, so that the results of its queries don't render the pane again. */
 function PageToolEffects(): null {
   usePageTools();
   return null;
 }
 
+/** A constant element, so that these components and the pane don't render each other again. */
+const EFFECTS = (
+  <>
+    <PageToolEffects />
+    <EditingEffects />
+    <AssetEffects />
+  </>
+);
+
 /** The editor of the surrounding EditorContext, or the reason why it shows no document. */
-export function EditorPane(): ReactNode {
+export const EditorPane = memo(function EditorPane(): ReactNode {
   const host = useEditor();
   const { status, saveError } = useEditorState();
   const { openDocument } = useAppNavigation();
@@ -41,9 +49,7 @@ export function EditorPane(): ReactNode {
 
   return (
     <KeyboardArea>
-      <PageToolEffects />
-      <EditingEffects />
-      <AssetEffects />
+      {EFFECTS}
       <ErrorBoundary>
         {saveError !== null && (
           <View role="alert" style={styles.saveError}>
@@ -65,7 +71,7 @@ export function EditorPane(): ReactNode {
       </ErrorBoundary>
     </KeyboardArea>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   pane: { flex: 1 },

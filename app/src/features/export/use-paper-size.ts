@@ -13,7 +13,7 @@ function getRegionalPaperSize(): PaperSize {
 /** The size last chosen on this device, or else the one of the user's region. */
 export function usePaperSize(): [PaperSize, (size: PaperSize) => void] {
   const client = useClient();
-  const { data } = useLiveQuery(["preferences"], ({ preferences }) =>
+  const { data } = useLiveQuery(["localPreferences"], ({ preferences }) =>
     preferences.getLocal(PREFERENCE_KEY),
   );
   return [

@@ -1,26 +1,37 @@
 import type { Client } from "@sheaf/client";
 import type { Topic } from "@sheaf/client/api";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { startTransition, useEffect, useReducer, useState } from "react";
-import { useIsScreenVisible } from "../../ui/screen-visibility";
+import { useCallback, useRef, useState } from "react";
+import { useVisibleEffect } from "../../ui/screen-visibility";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import { useClient } from "./client-context";
+import { QueryRunner, type QueryDefinition, type QueryOutcome } from "./query-runner";
 
-/** While changes keep coming, as in a first sync, a query waits this many times its own duration. */
-const THROTTLE_FACTOR = 4;
-const MAX_THROTTLE_MS = 250;
-
-interface QueryState<Data> {
-  /** Undefined until the first result. After `keys` change it is the previous result for a while. */
-  data: Data | undefined;
-  error: unknown;
-  key: string | null;
-}
-
-export interface LiveQuery<Data> extends Omit<QueryState<Data>, "key"> {
+/** `data` is undefined until the first result. After `keys` change it is the previous result for a while. */
+export interface LiveQuery<Data> extends QueryOutcome<Data> {
   /** Whether `data` or `error` belongs to the current `keys`. */
   isCurrent: boolean;
   retry(): void;
+}
+
+interface LiveQueryOptions<Data> extends Pick<QueryDefinition<Data>, "getPauseMs"> {
+  /** Components that pass the same name and `keys` share each run of the query. */
+  sharedName?: string;
+}
+
+const sharedRunners = new WeakMap<Client, Map<string, unknown>>();
+
+function getSharedRunner<Data>(
+  client: Client,
+  definition: QueryDefinition<Data>,
+  id: string,
+): QueryRunner<Data> {
+  const runners = sharedRunners.get(client) ?? new Map<string, unknown>();
+  sharedRunners.set(client, runners);
+  if (!runners.has(id)) {
+    runners.set(id, new QueryRunner(client, definition, () => runners.delete(id)));
+  }
+  return runners.get(id) as QueryRunner<Data>;
 }
 
 /**
@@ -32,59 +43,32 @@ export function useLiveQuery<Data>(
   topics: readonly Topic[],
   query: (client: Client) => Promise<Data>,
   keys: readonly unknown[] = [],
+  { sharedName, getPauseMs }: LiveQueryOptions<Data> = {},
 ): LiveQuery<Data> {
   const client = useClient();
-  const isVisible = useIsScreenVisible();
   const key = JSON.stringify(keys);
-  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-  const [state, setState] = useState<QueryState<Data>>({ data: undefined, error: null, key: null });
-  const runQuery = useStableCallback(query);
-  const isAffectedBy = useStableCallback((topic: Topic) => topics.includes(topic));
+  const [state, setState] = useState<QueryOutcome<Data> & { key: string | null }>({
+    data: undefined,
+    error: null,
+    key: null,
+  });
+  // Compared outside `setState`, which can render the component although nothing changed.
+  const latestState = useRef(state);
+  const runner = useRef<QueryRunner<Data>>(null);
+  const getDefinition = useStableCallback(() => ({ topics, query, getPauseMs }));
 
-  useEffect(() => {
-    if (!isVisible) return;
-    let isCancelled = false;
-    let isRunning = false;
-    let isStale = false;
-    let followsBulkJob = false;
+  useVisibleEffect(
+    useCallback(() => {
+      runner.current = sharedName
+        ? getSharedRunner(client, getDefinition(), sharedName + key)
+        : new QueryRunner(client, getDefinition());
+      return runner.current.addListener((outcome) => {
+        const nextState = replaceEqualDeep(latestState.current, { ...outcome, key });
+        if (nextState !== latestState.current) setState((latestState.current = nextState));
+      });
+    }, [client, key, sharedName, getDefinition]),
+  );
 
-    async function refresh(): Promise<void> {
-      isStale = true;
-      if (isRunning) return;
-      isRunning = true;
-      while (isStale && !isCancelled) {
-        isStale = false;
-        const startTime = performance.now();
-        const outcome = await runQuery(client).then(
-          (data) => ({ data, error: null }),
-          (error: unknown) => ({ data: undefined, error }),
-        );
-        if (isCancelled) return;
-        const showOutcome = () =>
-          setState((previous) => replaceEqualDeep(previous, { ...outcome, key }));
-        // An import fills whole screens at once, and React renders a transition in short slices.
-        if (followsBulkJob) startTransition(showOutcome);
-        else showOutcome();
-        followsBulkJob &&= isStale;
-        const delayMs = Math.min(
-          (performance.now() - startTime) * THROTTLE_FACTOR,
-          MAX_THROTTLE_MS,
-        );
-        if (isStale) await new Promise((resolve) => setTimeout(resolve, delayMs));
-      }
-      isRunning = false;
-    }
-
-    const unsubscribe = client.subscribe((event) => {
-      if (event.type === "progress") followsBulkJob = true;
-      if (event.type === "changed" && event.topics.some(isAffectedBy)) void refresh();
-    });
-    void refresh();
-    return () => {
-      isCancelled = true;
-      unsubscribe();
-    };
-  }, [client, key, attempt, isVisible, runQuery, isAffectedBy]);
-
+  const retry = useCallback(() => void runner.current?.refresh(), []);
   return { data: state.data, error: state.error, isCurrent: state.key === key, retry };
 }

@@ -4,7 +4,10 @@ import { useLiveQuery } from "./use-live-query";
 
 export function useUser(): User {
   const { session } = useSession();
-  return useLiveQuery(["user"], (client) => client.account.getUser()).data ?? session.user;
+  const { data } = useLiveQuery(["user"], ({ account }) => account.getUser(), [], {
+    sharedName: "user",
+  });
+  return data ?? session.user;
 }
 
 /** Empty until the user has given a name. */

@@ -5,7 +5,7 @@ export const DEFAULT_ZOOM_KEY = "defaultZoom";
 
 /** The zoom, in percent, at which documents open. */
 export function useDefaultZoom(): number {
-  const { data } = useLiveQuery(["preferences"], (client) =>
+  const { data } = useLiveQuery(["localPreferences"], (client) =>
     client.preferences.getLocal(DEFAULT_ZOOM_KEY),
   );
   return typeof data === "number" ? data : 100;

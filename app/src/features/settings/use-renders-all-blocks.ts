@@ -19,7 +19,7 @@ function useIsScreenReaderEnabled(): boolean {
 /** The setting or, until the user has chosen, whether VoiceOver or TalkBack is on. */
 export function useRendersAllBlocks(): boolean {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const { data } = useLiveQuery(["preferences"], (client) =>
+  const { data } = useLiveQuery(["localPreferences"], (client) =>
     client.preferences.getLocal(RENDERS_ALL_BLOCKS_KEY),
   );
   return typeof data === "boolean" ? data : isScreenReaderEnabled;

@@ -15,19 +15,21 @@ interface Space extends SpaceItem {
 export function useSpaces(): { spaces: Space[]; currentSpace: Space } {
   const user = useUser();
   const { spaceId } = useSnapshot(useWorkspace().state);
-  const { data = [] } = useLiveQuery(["spaces"], (client) => client.spaces.list());
+  const { data = [] } = useLiveQuery(["spaces"], (client) => client.spaces.list(), [], {
+    sharedName: "spaces",
+  });
   const personalLabel = user.displayName ? `${getFirstName(user)}’s space` : "My space";
   const spaces = data.map((space) => ({
     ...space,
     label: space.isPersonal && space.name === INITIAL_PERSONAL_NAME ? personalLabel : space.name,
   }));
   // While the list loads, the id is enough for the tree to start loading too.
-  const loadingSpace = {
-    id: spaceId ?? getPersonalSpaceId(user.id),
-    name: "",
-    label: "",
-    isPersonal: true,
-  };
-  const currentSpace = spaces.find(({ id }) => id === spaceId) ?? spaces[0] ?? loadingSpace;
+  const currentSpace = spaces.find(({ id }) => id === spaceId) ??
+    spaces[0] ?? {
+      id: spaceId ?? getPersonalSpaceId(user.id),
+      name: "",
+      label: "",
+      isPersonal: true,
+    };
   return { spaces, currentSpace };
 }

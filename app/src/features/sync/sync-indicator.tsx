@@ -12,7 +12,7 @@ import { useSyncDialog } from "./sync-dialog";
 import { useSyncStatus } from "./sync-status";
 
 /** Every keystroke syncs for a moment. Drawing each of those would flicker. */
-const SYNCING_DELAY_MS = 800;
+const SYNCING_DELAY_MS = 1500;
 
 function useDrawnState(state: SyncState): SyncState {
   const [settledState, setSettledState] = useState(state);

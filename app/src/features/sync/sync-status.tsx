@@ -10,12 +10,22 @@ const INITIAL_STATUS: SyncStatus = {
   notSyncedIds: [],
 };
 
+/** Otherwise every keystroke would query and render the status twice. */
+const SYNCING_PAUSE_MS = 400;
+
 const SyncStatusContext = createContext(INITIAL_STATUS);
-// The status changes with every keystroke, so rows read this context instead.
+// The status changes while someone types, so rows read this context instead.
 const NotSyncedIdsContext = createContext<ReadonlySet<string>>(new Set());
 
 export function SyncStatusProvider({ children }: { children: ReactNode }): ReactNode {
-  const status = useLiveQuery(["sync"], (client) => client.sync.getStatus()).data ?? INITIAL_STATUS;
+  const { data: status = INITIAL_STATUS } = useLiveQuery(
+    ["sync"],
+    ({ sync }) => sync.getStatus(),
+    [],
+    {
+      getPauseMs: ({ state }) => (state === "syncing" ? SYNCING_PAUSE_MS : 0),
+    },
+  );
   const notSyncedIds = useMemo(() => new Set(status.notSyncedIds), [status.notSyncedIds]);
   return (
     <SyncStatusContext value={status}>

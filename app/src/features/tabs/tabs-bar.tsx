@@ -43,7 +43,10 @@ export function TabsBar({ leading }: { leading?: ReactNode }): ReactNode {
   const { handlers, draggedId, getOffset } = useTabDrag(views, openTabMenu);
   const { scrollProps, scrollIntoView } = useScrollIntoView("x");
   useEffect(() => {
-    if (activeId) scrollIntoView(views.get(activeId));
+    if (!activeId) return;
+    // Measuring sooner would lay out the screen before its document has opened, and then again.
+    const frameId = requestAnimationFrame(() => scrollIntoView(views.get(activeId)));
+    return () => cancelAnimationFrame(frameId);
   }, [activeId, pages.length, views, scrollIntoView]);
 
   return (

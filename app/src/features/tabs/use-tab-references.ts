@@ -10,5 +10,6 @@ export function useTabReferences(): LiveQuery<PageReference[]> {
     ["documents"],
     (client) => client.lists.getReferences(documentIds),
     documentIds,
+    { sharedName: "tabs" },
   );
 }

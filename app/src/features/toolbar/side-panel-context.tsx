@@ -1,4 +1,4 @@
-import { useState, type Dispatch, type ReactNode, type SetStateAction } from "react";
+import { useMemo, useState, type Dispatch, type ReactNode, type SetStateAction } from "react";
 import { createRequiredContext } from "../../ui/required-context";
 
 export interface DocumentPanelProps {
@@ -19,7 +19,9 @@ const [OpenPanelContext, useOpenPanel] = createRequiredContext<OpenPanelState>("
 export { useOpenPanel };
 
 export function SidePanelProvider({ children }: { children: ReactNode }): ReactNode {
-  return <OpenPanelContext value={useState<string | null>(null)}>{children}</OpenPanelContext>;
+  const [name, setName] = useState<string | null>(null);
+  const state = useMemo((): OpenPanelState => [name, setName], [name]);
+  return <OpenPanelContext value={state}>{children}</OpenPanelContext>;
 }
 
 /** Controls the panel `name` of SIDE_PANELS. Opening it closes any other. */

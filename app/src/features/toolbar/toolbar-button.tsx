@@ -1,5 +1,5 @@
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../ui/button";
 import { Icon, type IconSource } from "../../ui/icon";
@@ -9,6 +9,7 @@ import { createStyles, useTheme } from "../../ui/theme";
 import { runCommand } from "../../ui/toast";
 import { setTooltip } from "../../ui/tooltip";
 import { Touchable } from "../../ui/touchable";
+import { useStableCallback } from "../../ui/use-stable-callback";
 import { DOCUMENT_GROUP, useRegisterActions, type Action } from "../actions/action-registry";
 import { useIsToolbarCompact } from "./use-is-toolbar-compact";
 
@@ -26,15 +27,25 @@ interface ToolbarButtonProps {
 
 /** A button of the document toolbar. It also registers its action for the palette and the keys. */
 export function ToolbarButton(props: ToolbarButtonProps): ReactNode {
-  const { action, text, isActive, isPrimary, isSecondary } = props;
-  const { icon, label } = action;
-  const { isPhone } = useTheme();
-  const styles = useStyles();
+  const { action, isSecondary, ...appearance } = props;
+  const runAction = useStableCallback(() => runCommand(action.run));
   const isInMenu = useIsToolbarCompact() && isSecondary;
   useRegisterActions([{ section: "tools", ...action, group: isInMenu ? DOCUMENT_GROUP : "Tools" }]);
   if (isInMenu) return null;
+  return <ButtonView {...appearance} icon={action.icon} label={action.label} onPress={runAction} />;
+}
 
-  const buttonProps = { "aria-expanded": isActive, onPress: () => runCommand(action.run) };
+interface ButtonViewProps extends Omit<ToolbarButtonProps, "action" | "isSecondary"> {
+  icon: IconSource;
+  label: string;
+  onPress: () => void;
+}
+
+const ButtonView = memo(function ButtonView(props: ButtonViewProps): ReactNode {
+  const { icon, label, text, isActive, isPrimary, onPress } = props;
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const buttonProps = { "aria-expanded": isActive, onPress };
   if (isPrimary && !isPhone)
     return <Button variant="primary" icon={icon} label={label} {...buttonProps} />;
   if (isPhone || !text)
@@ -53,7 +64,7 @@ export function ToolbarButton(props: ToolbarButtonProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Drawn on the desktop only. */
 export function ToolbarDivider(): ReactNode {

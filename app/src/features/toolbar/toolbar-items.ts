@@ -1,4 +1,4 @@
-import type { ComponentType } from "react";
+import { memo, type ComponentType } from "react";
 import { AssistantButton } from "../assistant/assistant-button";
 import { CommenterChip, CommentsButton } from "../comments/comments-button";
 import { ExportButton } from "../export/export-button";
@@ -21,4 +21,4 @@ export const TOOLBAR_ITEMS: readonly ComponentType<{ documentId: string }>[] = [
   ToolbarDivider,
   ZoomControl,
   ShareButton,
-];
+].map((Item) => memo<{ documentId: string }>(Item));

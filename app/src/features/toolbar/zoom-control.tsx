@@ -3,7 +3,7 @@ import { RADIUS, SPACE } from "@sheaf/core/tokens";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Dialog } from "../../ui/dialog";
 import { IconButton } from "../../ui/icon-button";
@@ -36,7 +36,7 @@ export function ZoomControl(): ReactNode {
   );
 }
 
-function ZoomStepper(): ReactNode {
+const ZoomStepper = memo(function ZoomStepper(): ReactNode {
   const editor = useEditor();
   const { zoomPercent } = useEditorState();
   const { isPhone } = useTheme();
@@ -69,7 +69,7 @@ function ZoomStepper(): ReactNode {
       />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, sizes, isPhone }) => ({
   stepper: {

@@ -2,9 +2,8 @@ import type { TreeRow } from "@sheaf/client";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
-import { useAppNavigation, useCurrentRoute } from "../../shell/navigation";
+import { useAppNavigation } from "../../shell/navigation";
 import type { MenuItem } from "../../ui/menu";
-import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { runCommand } from "../../ui/toast";
 import { useDocumentMenu } from "../documents/use-document-actions";
 import { useDocumentCommands } from "../documents/use-document-commands";
@@ -12,11 +11,9 @@ import { findSibling } from "./drop-target";
 import { TreeView, type TreeAppearance } from "./tree-view";
 
 /** The tree whose rows open their pages, have a menu and can be dragged. */
-export function DocumentTree(props: TreeAppearance): ReactNode {
+export function DocumentTree(props: TreeAppearance & { selectedId?: string | null }): ReactNode {
   const { rows } = props.tree;
   const navigation = useAppNavigation();
-  const { documentId } = useCurrentRoute();
-  const isVisible = useIsScreenVisible();
   const { moveDocument } = useDocumentCommands();
   const openDocumentMenu = useDocumentMenu();
 
@@ -34,7 +31,6 @@ export function DocumentTree(props: TreeAppearance): ReactNode {
   return (
     <TreeView
       {...props}
-      selectedId={isVisible ? documentId : null}
       onPressRow={({ id }) => navigation.openDocument(id)}
       onOpenMenu={(row, anchor) => openDocumentMenu(row.id, anchor, listReorderItems(row))}
       onMoveRow={(row, destination) => runCommand(() => moveDocument(row, destination))}

@@ -146,6 +146,7 @@ export class EditorHost {
   receiveMessage(message: EditorMessage): void {
     if (message.type === "ready") {
       this.isEditorReady = true;
+      this.state.actions = ref(message.actions);
       return this.startEditor();
     }
     if (message.type === "edit") this.sessions.get(message.sessionId)?.storeEdit(message);
@@ -154,7 +155,6 @@ export class EditorHost {
     }
     if (message.sessionId !== this.session?.id) return;
     if (message.type === "modelFailed") return this.restartSession();
-    if (message.type === "actions") this.state.actions = ref(message.actions);
     if (message.type === "selectionStatus") this.state.selection = ref(message.status);
     if (message.type === "opened") this.handleOpened(this.session);
     for (const listener of this.listeners) listener(message);
