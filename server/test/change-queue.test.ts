@@ -2,12 +2,12 @@ import { expect, test } from "vitest";
 import { createLogger } from "../src";
 import { parseContentChange } from "../src/content/parse-update";
 import { Store } from "../src/database/store";
-import { DEFAULT_LIMITS, DEFAULT_TIMINGS } from "../src/settings/tuning";
+import { DAY_MS, DEFAULT_LIMITS, DEFAULT_TIMINGS } from "../src/settings/tuning";
 import { ChangeQueue } from "../src/sync/change-queue";
 import { createUpdate } from "./support/content";
 import { startWithPage } from "./support/server";
 
-async function createQueue(limits = {}) {
+async function createQueue(limits = {}, timings = {}) {
   const { server, ada, bob, pageId } = await startWithPage("SQLite");
   await ada.share(pageId, bob);
   const logger = createLogger("error");
@@ -15,7 +15,7 @@ async function createQueue(limits = {}) {
   const queue = new ChangeQueue({
     store,
     logger,
-    timings: DEFAULT_TIMINGS,
+    timings: { ...DEFAULT_TIMINGS, ...timings },
     limits: { ...DEFAULT_LIMITS, ...limits },
   });
   async function submitEdit({ user }) {
@@ -31,6 +31,11 @@ test("edits submitted together share one transaction", async () => {
   const [{ commitNumber }] = await server.readTable("serverState");
   await Promise.all([ada, bob, ada].map(submitEdit));
   expect(await server.readTable("serverState")).toMatchObject([{ commitNumber: commitNumber + 1 }]);
+});
+
+test("edits submitted one after another wait for no commit window", async () => {
+  const { ada, submitEdit } = await createQueue({}, { commitWindowMs: DAY_MS });
+  expect([await submitEdit(ada), await submitEdit(ada)]).toEqual(["done", "done"]);
 });
 
 test("a full queue answers with a retry", async () => {

@@ -62,43 +62,42 @@ export function findDocument(
     .executeTakeFirst();
 }
 
-/** The document `rootId` and its descendants, parents first. */
-export function loadSubtree(queries: Queries, rootId: string): Promise<TreeNode[]> {
+const JOIN_COLUMNS = {
+  descendants: ["documents.parentId", "nodes.id"],
+  ancestors: ["documents.id", "nodes.parentId"],
+} as const;
+
+function loadNodes(
+  queries: Queries,
+  startId: string,
+  direction: keyof typeof JOIN_COLUMNS,
+): Promise<TreeNode[]> {
+  const [documentColumn, nodeColumn] = JOIN_COLUMNS[direction];
   return queries
-    .withRecursive("subtree", (builder) =>
+    .withRecursive("nodes", (builder) =>
       builder
         .selectFrom("documents")
         .select(NODE_COLUMNS)
-        .where("id", "=", rootId)
+        .where("id", "=", startId)
         .unionAll(
           builder
-            .selectFrom("subtree")
-            .innerJoin("documents", "documents.parentId", "subtree.id")
+            .selectFrom("nodes")
+            .innerJoin("documents", documentColumn, nodeColumn)
             .select(NODE_COLUMNS),
         ),
     )
-    .selectFrom("subtree")
+    .selectFrom("nodes")
     .selectAll()
     .orderBy("depth")
     .execute();
 }
 
-/** The document `documentId` and its ancestors. */
+/** The document `rootId` and its descendants, parents first. */
+export function loadSubtree(queries: Queries, rootId: string): Promise<TreeNode[]> {
+  return loadNodes(queries, rootId, "descendants");
+}
+
+/** The document `documentId` and its ancestors, parents first. */
 export function loadAncestry(queries: Queries, documentId: string): Promise<TreeNode[]> {
-  return queries
-    .withRecursive("ancestry", (builder) =>
-      builder
-        .selectFrom("documents")
-        .select(NODE_COLUMNS)
-        .where("id", "=", documentId)
-        .unionAll(
-          builder
-            .selectFrom("ancestry")
-            .innerJoin("documents", "documents.id", "ancestry.parentId")
-            .select(NODE_COLUMNS),
-        ),
-    )
-    .selectFrom("ancestry")
-    .selectAll()
-    .execute();
+  return loadNodes(queries, documentId, "ancestors");
 }

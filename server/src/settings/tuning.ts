@@ -12,7 +12,7 @@ export interface Clock {
 }
 
 export const DEFAULT_TIMINGS = {
-  /** The shortest time between the starts of two group commits. */
+  /** The shortest time from the start of a commit of several submissions to that of the next. */
   commitWindowMs: 10,
   /** From an edit until its readers' feeds announce it. */
   feedDelayMs: 500,

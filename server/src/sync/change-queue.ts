@@ -21,12 +21,12 @@ function presentUnavailable({ changes }: Submission): ChangeResult[] {
   return changes.map(({ changeId }) => ({ changeId, status: "retry", code: "unavailable" }));
 }
 
-/** The group commit: everything submitted within one commit window shares one transaction. */
+/** The group commit: everything that is submitted before a commit starts shares its transaction. */
 export class ChangeQueue {
   private readonly entries: QueueEntry[] = [];
   private changeCount = 0;
   private byteCount = 0;
-  private lastCommitTime = -Infinity;
+  private nextCommitTime = 0;
   private commitLoop: Promise<void> | null = null;
   private isClosed = false;
 
@@ -77,12 +77,13 @@ export class ChangeQueue {
 
   private async commitUntilEmpty(): Promise<void> {
     while (this.entries.length > 0) {
-      // After an idle period the window has already passed, so a lone change does not wait.
-      const delayMs =
-        this.lastCommitTime + this.dependencies.timings.commitWindowMs - performance.now();
+      const delayMs = this.nextCommitTime - performance.now();
       await (delayMs > 0 ? sleep(delayMs) : yieldToEventLoop());
-      this.lastCommitTime = performance.now();
-      await this.commitGroup(this.takeGroup());
+      const group = this.takeGroup();
+      // Submissions pile up only under load, and only then does a window save commits.
+      const windowMs = group.length > 1 ? this.dependencies.timings.commitWindowMs : 0;
+      this.nextCommitTime = performance.now() + windowMs;
+      await this.commitGroup(group);
     }
     this.commitLoop = null;
   }
