@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from "vitest";
+import { describe, expect, test } from "vitest";
 import { DAY_MS } from "../src/settings/tuning";
 import { createEchoAi, startModelServer } from "./support/ai";
 import { DIALECTS } from "./support/databases";
@@ -57,8 +57,8 @@ describe.each([
     const reader = await openStream();
     expect((await reader.read()).value).toContain("First");
     await reader.cancel();
-    await expect.poll(() => requests[0].isClosed, { timeout: 10_000 }).toBe(true);
-    await expect.poll(readCount, { timeout: 10_000 }).toBe(1);
+    await expect.poll(() => requests[0].isClosed).toBe(true);
+    await expect.poll(readCount).toBe(1);
   });
 
   test.each([
@@ -142,10 +142,7 @@ test("a request that is stopped before any text is not counted", async () => {
   const { ai } = await startModelServer("openai", () => {});
   const { server, openStream, readCount } = await startAssistant(ai);
   await (await openStream()).cancel();
-  await vi.waitFor(
-    async () => expect(await server.readTable("aiReservations")).toEqual([]),
-    10_000,
-  );
+  await expect.poll(() => server.readTable("aiReservations")).toEqual([]);
   expect(await readCount()).toBe(0);
 });
 

@@ -72,7 +72,9 @@ test.describe("signed in", () => {
     await tabTo(page, getTreeItem(page, "Trips"));
     await pressKeys(page, "ArrowRight");
     await expect(getTreeItem(page, "Lisbon")).toBeVisible();
-    await pressKeys(page, "ArrowDown", "Tab", "Enter");
+    await pressKeys(page, "ArrowDown");
+    await expect(getTreeItem(page, "Lisbon")).toBeFocused();
+    await pressKeys(page, "Tab", "Enter");
     await expect(page.getByRole("menuitem").first()).toBeFocused();
     await tabTo(page, page.getByRole("menuitem", { name: "Rename" }));
     await pressKeys(page, "ArrowUp", "ArrowDown", "Enter");
@@ -90,6 +92,7 @@ test.describe("signed in", () => {
     await page.keyboard.type("Ideas");
     await expect(page).toHaveTitle("Ideas · Sheaf");
     await pressKeys(page, "ControlOrMeta+k");
+    await expect(page.getByRole("combobox")).toBeFocused();
     await page.keyboard.type("delete");
     await pressKeys(page, "Enter");
     await expect(page.getByText("Moved “Ideas” to Trash")).toBeVisible();
@@ -106,6 +109,7 @@ test.describe("signed in", () => {
     await pressKeys(page, "ControlOrMeta+,");
     await tabTo(page, page.getByRole("radio", { name: "System" }));
     await pressKeys(page, "ArrowLeft");
+    await expect(page.getByRole("radio", { name: "Dark" })).toBeChecked();
     await page.reload();
 
     await expect(page.getByRole("radio", { name: "Dark" })).toBeChecked();

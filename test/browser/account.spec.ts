@@ -53,6 +53,11 @@ test("after signing out, the next account finds nothing of the last, in any tab"
   await expect(getBody(secondTab)).toHaveText("Secret text");
   await page.goto("/");
   await chooseRowAction(page, "Secret draft", "Delete");
+  // With the deletion unsent, signing out would ask first.
+  const hasTrashedPage = async () =>
+    (await account.sendRequest("GET", "/sync")).documents.some(({ record }) => record.deletedAt);
+  await expect.poll(hasTrashedPage).toBe(true);
+  await waitUntilSynced(page);
   await goTo(page, "Settings");
   await getButton(page, "Sign out").click();
 

@@ -154,10 +154,9 @@ test("signing out in one tab signs out the owner too, and erases the database", 
 
   await expect(secondTab.getByRole("button", { name: "Send code" })).toBeVisible();
   await expect(page.getByRole("button", { name: "Send code" })).toBeVisible();
-  const storedNames = await page.evaluate(async () =>
-    Array.fromAsync((await navigator.storage.getDirectory()).keys()),
-  );
-  expect(storedNames).toEqual([]);
+  const listStoredNames = () =>
+    page.evaluate(async () => Array.fromAsync((await navigator.storage.getDirectory()).keys()));
+  await expect.poll(listStoredNames).toEqual([]);
 });
 
 test("a frozen tab that missed a sign-out is signed out when it resumes", async ({ page }) => {

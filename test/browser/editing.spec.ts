@@ -69,6 +69,7 @@ test("a tab keeps its scroll position and caret through a switch and a relaunch"
   await page.getByRole("tab", { name: "Reading" }).click();
 
   await expect(getBody(page).getByText("Line 155.")).toBeInViewport();
+  await expect(getBody(page)).toBeFocused();
   await page.keyboard.type("!");
   await expect(getBody(page).getByText("Line 2.!")).toBeInViewport();
 });

@@ -36,8 +36,12 @@ test("choosing a language highlights code, also while it is typed", async ({ hos
 
 test("a reader can copy code", async ({ host, page }) => {
   await host.openDocument([createTextBlock("code_block", "a\n  b")], { isEditable: false });
-  await getButton(page, "Copy code").click();
-  await expect(getButton(page, "Copy code")).toHaveText("Copied");
+  // Read in the click's own task, since a timer resets the text.
+  const confirmation = await getButton(page, "Copy code").evaluate((button) => {
+    button.click();
+    return button.textContent;
+  });
+  expect(confirmation).toBe("Copied");
   expect(await host.listMessages("copy")).toMatchObject([{ text: "a\n  b" }]);
 });
 

@@ -1,4 +1,4 @@
-import { appendToLine, getBody, openDocument, waitUntilSynced } from "./support/app";
+import { appendToLine, getBody, openDocument } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { chooseMenuItem } from "./support/shell";
 
@@ -23,9 +23,10 @@ test("acceptance 8: restoring the older of two edits, 10 minutes apart, keeps th
   account,
   isMobile,
 }) => {
-  await openDocument(page, await account.createDocument("Trips", { blocks: ["Take"] }));
+  const id = await account.createDocument("Trips", { blocks: ["Take"] });
+  await openDocument(page, id);
   await appendToLine(page, "Take", " the tram");
-  await waitUntilSynced(page);
+  await expect.poll(() => account.readBlockTexts(id)).toEqual(["Take the tram"]);
   await advanceClientClock(page, TEN_MINUTES_MS);
   await page.keyboard.type(" home");
 

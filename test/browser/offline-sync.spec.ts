@@ -12,8 +12,6 @@ import {
 import { expect, test } from "./support/fixtures";
 
 const HOUR_MS = 60 * 60 * 1000;
-/** A device without sockets polls every 15 s. */
-const POLL_TIMEOUT_MS = 25_000;
 
 test("acceptance 4: an offline edit reaches a second device after reconnecting @phone", async ({
   page,
@@ -31,7 +29,7 @@ test("acceptance 4: an offline edit reaches a second device after reconnecting @
   await expect(getBody(second.page)).toHaveText("Pack");
   await device.setOffline(false);
 
-  await expect(getBody(second.page)).toHaveText("Pack light", { timeout: 10_000 });
+  await expect(getBody(second.page)).toHaveText("Pack light");
   await expect(getNotSyncedBadge(page)).toBeHidden();
 });
 
@@ -95,7 +93,7 @@ test("edits arrive with WebSockets refused", async ({ page, device, account, ope
 
   await appendToLine(page, "Pack", " light");
 
-  await expect(getBody(second.page)).toHaveText("Pack light", { timeout: POLL_TIMEOUT_MS });
+  await expect(getBody(second.page)).toHaveText("Pack light");
 });
 
 test("five failed tries show Not synced, which clears when the server is back", async ({
@@ -107,10 +105,10 @@ test("five failed tries show Not synced, which clears when the server is back", 
 
   device.setFault("server");
   await appendToLine(page, "Pack", " light");
-  await expect(getNotSyncedBadge(page)).toBeVisible({ timeout: POLL_TIMEOUT_MS });
+  await expect(getNotSyncedBadge(page)).toBeVisible();
   device.setFault("none");
 
-  await expect(getNotSyncedBadge(page)).toBeHidden({ timeout: POLL_TIMEOUT_MS });
+  await expect(getNotSyncedBadge(page)).toBeHidden();
   await waitUntilSynced(page);
 });
 
@@ -121,13 +119,15 @@ function generateMarkdown(sectionCount: number) {
   return Array.from({ length: sectionCount }, (_, index) => formatSection(index)).join("\n");
 }
 
-/** Only the blocks near the viewport are rendered, so this scrolls down until `text` is. */
+/** Only the blocks near the viewport are rendered, so this jumps to `text` with the find bar. */
 async function scrollToText(page, text: string) {
-  await getTitle(page).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 1500);
-    expect(await getBody(page).getByText(text).count()).toBe(1);
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  await getTitle(page).press("ControlOrMeta+f");
+  const field = page.getByRole("textbox", { name: "Find" });
+  await field.fill(text);
+  await expect(page.getByRole("search").getByRole("status")).toHaveText(/^1 (found|of 1)$/);
+  await field.press("Enter");
+  await expect(getBody(page).getByText(text)).toBeInViewport();
+  await field.press("Escape");
 }
 
 test("a pasted 200 KB document is edited in the middle, reloads offline and reaches a second device", async ({

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { createEmail, listMails, readSignInCode } from "./support/account";
+import { createEmail, readMail, readSignInCode } from "./support/account";
 import { appendToLine, getBody, getTitle, openDocument } from "./support/app";
 import { test as base, expect } from "./support/fixtures";
 
@@ -68,7 +68,7 @@ test("acceptance 6: an invited newcomer follows the mail's link, and the owner s
   await expect(page.getByRole("list", { name: "People" })).toContainText(email);
   await getButton(page, "Close").click();
 
-  const [mail] = await listMails(account.serverUrl, email);
+  const mail = await readMail(account.serverUrl, email, "invited you");
   const guest = (await openDevice(null)).page;
   await guest.goto(mail.text.match(/\/doc\/\S+/)[0]);
   await expect(guest.getByRole("textbox", { name: "Email" })).toHaveValue(email);
@@ -82,8 +82,8 @@ test("acceptance 6: an invited newcomer follows the mail's link, and the owner s
   await getButton(guest, "Accept invitation").click();
   await appendToLine(guest, "Book the flat", " today");
 
-  // Shorter than the 15 s polling interval, so the socket has to deliver it.
-  await expect(getBody(page)).toHaveText("Book the flat today", { timeout: 10_000 });
+  await expect(getBody(page)).toHaveText("Book the flat today");
+  // Only a socket carries presence, so this also rules out delivery by polling.
   await expect(getButton(page, "Go to Rita")).toBeVisible();
   await expect(page.locator(".presence-caret")).toHaveText("Rita");
 });

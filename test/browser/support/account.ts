@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
-import { DEFAULT_PAGE_PROPS, type Block, type PageProps } from "@sheaf/core/blocks";
-import { encodeBase64 } from "@sheaf/core/encoding";
+import { DEFAULT_PAGE_PROPS, getBlockText, type Block, type PageProps } from "@sheaf/core/blocks";
+import { decodeBase64, encodeBase64 } from "@sheaf/core/encoding";
 import { createId, getPersonalSpaceId } from "@sheaf/core/ids";
 import { PLAN_LIMITS } from "@sheaf/core/limits";
-import { encodeContent } from "@sheaf/core/model";
+import { encodeContent, openDocumentModel, readContent } from "@sheaf/core/model";
 import type { User } from "@sheaf/core/records";
 import { generateKeyBetween } from "fractional-indexing";
 import { createParagraph } from "../../support/pages";
@@ -38,9 +38,16 @@ export function listMails(serverUrl: string, email: string) {
   return fetchJson(`${serverUrl}/dev/mail.json?to=${encodeURIComponent(email)}`);
 }
 
+/** Waits for a mail whose subject has `subjectText`, and returns the newest such mail. */
+export async function readMail(serverUrl: string, email: string, subjectText: string) {
+  const findMail = async () =>
+    (await listMails(serverUrl, email)).find(({ subject }) => subject.includes(subjectText));
+  await expect.poll(findMail).toBeDefined();
+  return findMail();
+}
+
 export async function readSignInCode(serverUrl: string, email: string): Promise<string> {
-  await expect.poll(() => listMails(serverUrl, email)).not.toEqual([]);
-  const [mail] = await listMails(serverUrl, email);
+  const mail = await readMail(serverUrl, email, "sign-in code");
   return mail.text.match(/\b\d{6}\b/)[0];
 }
 
@@ -76,6 +83,13 @@ export class Account {
   /** Resolves with the JSON answer, and rejects unless its status is 2xx. */
   sendRequest(method: string, path: string, body?: object) {
     return fetchJson(this.serverUrl + path, method, body, this.token);
+  }
+
+  /** The text of each block, as the server has it. */
+  async readBlockTexts(id: string) {
+    const request = { documents: [{ id, afterRevision: 0 }] };
+    const [{ updates }] = (await this.sendRequest("POST", "/sync/pull", request)).documents;
+    return readContent(openDocumentModel(updates.map(decodeBase64))).blocks.map(getBlockText);
   }
 
   async subscribe() {

@@ -5,11 +5,13 @@ import { showErrorToast } from "../../ui/toast";
 import type { EditorHost } from "../editor/host/editor-host";
 import { useClient } from "../session/client-context";
 import { useLiveQuery } from "../session/use-live-query";
+import { useUser } from "../session/use-user";
 import { usePaywall } from "./use-paywall";
 
 /** Returns the editor's `maxBlockCount`, and tells the user when that refuses an edit. */
 export function useBlockLimit(host: EditorHost, documentId: string | null): number | undefined {
   const client = useClient();
+  const { plan } = useUser();
   const openPaywall = usePaywall();
   useEffect(
     () =>
@@ -26,7 +28,8 @@ export function useBlockLimit(host: EditorHost, documentId: string | null): numb
   const { data, isCurrent } = useLiveQuery(
     USAGE_TOPICS,
     async ({ plans }) => (documentId ? plans.getMaxBlockCount(documentId) : null),
-    [documentId],
+    // The paywall closes as soon as the plan changes, so the old limit has to end then too.
+    [documentId, plan],
   );
   return isCurrent ? (data ?? undefined) : undefined;
 }
