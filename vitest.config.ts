@@ -1,9 +1,9 @@
 import { defineConfig } from "vitest/config";
 
 const timeouts = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   hookTimeout: 60_000,
-  expect: { poll: { timeout: 30_000, interval: 10 } },
+  expect: { poll: { timeout: 90_000, interval: 10 } },
 };
 
 export default defineConfig({

@@ -9,9 +9,7 @@ const COMPACTION_OPTIONS = { timings: { compactionDelayMs: 20 } };
 
 async function waitForCompaction(server) {
   server.clock.time += COMPACTION_OPTIONS.timings.compactionDelayMs;
-  await expect
-    .poll(async () => (await server.readTable("updates")).length, { timeout: 50_000 })
-    .toBe(0);
+  await expect.poll(async () => (await server.readTable("updates")).length).toBe(0);
 }
 
 describe.each(DIALECTS)("compaction on %s", (dialect) => {

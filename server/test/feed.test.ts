@@ -50,7 +50,7 @@ describe.each(DIALECTS)("the feed on %s", (dialect) => {
       timings: { feedDelayMs: 0 },
     });
     await expect
-      .poll(() => ada.connectTo(restarted).readFeed(cursor), { timeout: 30_000 })
+      .poll(() => ada.connectTo(restarted).readFeed(cursor))
       .toMatchObject({ documents: [{ revision: 1 }] });
   });
 

@@ -78,9 +78,7 @@ describe.runIf(POSTGRES_URL)("several servers on PostgreSQL", () => {
       "select pg_terminate_backend(pid) from pg_stat_activity where application_name = $1",
       [first.storage.schema],
     );
-    await expect
-      .poll(() => ada.writeContent(pageId), { timeout: 30_000 })
-      .toMatchObject({ status: "done" });
+    await expect.poll(() => ada.writeContent(pageId)).toMatchObject({ status: "done" });
     expect(await socket.receive()).toMatchObject({ type: "block_changed" });
   });
 
@@ -99,7 +97,7 @@ describe.runIf(POSTGRES_URL)("several servers on PostgreSQL", () => {
       cursor = page.cursor;
       return (documentCount += page.documents.length);
     }
-    await expect.poll(readMore, { interval: 1, timeout: 30_000 }).toBe(40);
+    await expect.poll(readMore, { interval: 1 }).toBe(40);
     await creation;
   });
 

@@ -55,7 +55,8 @@ export async function startServer(dialect, { storage, expectsErrors, ...options 
 
   async function requestCode(email) {
     await request("POST", "/auth/otp", { email });
-    return mails.at(-1).text.match(/\d{6}/)[0];
+    const mail = mails.findLast(({ subject }) => subject.includes("sign-in code"));
+    return mail.text.match(/\d{6}/)[0];
   }
 
   async function signIn(name) {
