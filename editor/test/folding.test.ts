@@ -28,7 +28,7 @@ describe.each([1, 32])("in chunks of %i, folding", (chunkSize) => {
     [
       "opens every level for a match",
       "toggle:a / .toggle:b| / ..c",
-      [toggleFold, runAt("a", toggleFold), runCommand(setFindQuery("c"))],
+      [toggleFold, runAt("a", toggleFold), setFindQuery("c")],
       "a b c",
     ],
     [

@@ -26,7 +26,7 @@ export async function appendBlocks(
 }
 
 /** Returns the new blocks' ids. */
-export function appendToModel(model: DocumentModel, blocks: readonly Block[]): string[] {
+function appendToModel(model: DocumentModel, blocks: readonly Block[]): string[] {
   if (model.getBlockCount() + blocks.length > LIMITS.blocksPerDocument) {
     throw new ClientError("too_large", LIMIT_MESSAGES.blocksPerDocument);
   }

@@ -6,7 +6,7 @@ import type { Services } from "../services";
 import { findAssetFile } from "./assets";
 import { getFileKey } from "./file-keys";
 
-export interface Download extends AssetAddress {
+interface Download extends AssetAddress {
   variant: AssetVariant;
   fileName?: string;
 }
