@@ -163,20 +163,22 @@ test("with Web Share, Email shares the PDF", async ({ page, account }) => {
   await page.addInitScript(recordShares);
   await openDocument(page, await account.createDocument("Trips", { blocks: ["Lisbon"] }));
   await chooseExport(page, /^Email as attachment/);
-  const share = await page.waitForFunction("globalThis.lastShare");
-  expect(await share.jsonValue()).toEqual({ title: "Trips", files: [["Trips.pdf", "%PDF"]] });
+  await expect
+    .poll(() => page.evaluate(() => globalThis.lastShare))
+    .toEqual({ title: "Trips", files: [["Trips.pdf", "%PDF"]] });
 });
 
 test("with Web Share, Email as text shares the page's text", async ({ page, account }) => {
   await page.addInitScript(recordShares);
   await openDocument(page, await account.createDocument("Trips", { blocks: ["Lisbon"] }));
   await chooseExport(page, /^Email as text/);
-  const share = await page.waitForFunction("globalThis.lastShare");
-  expect(await share.jsonValue()).toEqual({
-    title: "Trips",
-    text: "# Trips\n\nLisbon\n\n",
-    files: [],
-  });
+  await expect
+    .poll(() => page.evaluate(() => globalThis.lastShare))
+    .toEqual({
+      title: "Trips",
+      text: "# Trips\n\nLisbon\n\n",
+      files: [],
+    });
 });
 
 test("without Web Share, Email as text opens the mail program", async ({ page, account }) => {
@@ -190,9 +192,9 @@ test("without Web Share, Email as text opens the mail program", async ({ page, a
   });
   await openDocument(page, await account.createDocument("R&D", { blocks: ["Lisbon"] }));
   await chooseExport(page, /^Email as text/);
-  const url = new URL(await (await page.waitForFunction("globalThis.mailUrl")).jsonValue());
-  expect(url.searchParams.get("subject")).toBe("R&D");
-  expect(url.searchParams.get("body")).toContain("\r\nLisbon\r\n");
+  await expect
+    .poll(() => page.evaluate(() => globalThis.mailUrl))
+    .toMatch(/^mailto:\?subject=R%26D&body=.*%0D%0ALisbon%0D%0A/);
 });
 
 test("without Web Share, Email gives a draft with the PDF attached", async ({ page, account }) => {
