@@ -33,13 +33,16 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
   const container = useNavigationContainerRef<RouteParams>();
   const navigation = useMemo(() => createAppNavigation(container, tabs), [container, tabs]);
   const [linking] = useState(() => createLinking(session.serverUrl));
+  const [isEditorWarm, setIsEditorWarm] = useState(Platform.OS !== "web");
   const sceneStyle = { backgroundColor: isPhone ? colors.canvas : colors.surface };
   return (
     <AppNavigationContext value={navigation}>
       <NavigationContainer
         ref={container}
         linking={linking}
-        onReady={Platform.OS === "web" ? preloadDocumentScreen : undefined}
+        onReady={
+          isEditorWarm ? undefined : () => preloadDocumentScreen(() => setIsEditorWarm(true))
+        }
         initialState={createInitialState(initialDocumentId)}
         documentTitle={{ enabled: false }}
       >
@@ -59,7 +62,7 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
           <Tab.Screen
             name="Document"
             component={SCREENS.Document}
-            options={{ lazy: Platform.OS === "web" }}
+            options={{ lazy: !isEditorWarm }}
           />
         </Tab.Navigator>
       </NavigationContainer>

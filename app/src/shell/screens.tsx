@@ -30,10 +30,10 @@ export const SCREENS: Record<keyof RouteParams, ComponentType> = {
 };
 
 /** Loads the editor once the first screen is drawn, so that a new document takes keys at once. */
-export function preloadDocumentScreen(): void {
+export function preloadDocumentScreen(onLoaded: () => void): void {
   // Safari has no requestIdleCallback. The route reports a failed load when it is opened.
   const schedule = globalThis.requestIdleCallback ?? setTimeout;
-  schedule(() => void importDocumentScreen().catch(() => {}));
+  schedule(() => void importDocumentScreen().then(onLoaded, () => {}));
 }
 
 /** Stays mounted while the document changes, so the phone keeps one warm editor. */

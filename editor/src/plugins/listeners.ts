@@ -1,9 +1,9 @@
-import { Plugin } from "prosemirror-state";
+import { Plugin, type PluginView } from "prosemirror-state";
 
 /** For listeners outside the body's element. `signal` aborts when the document closes. */
 export function createListenerPlugin(
   addListeners: (signal: AbortSignal) => void,
-  onUpdate?: () => void,
+  onUpdate?: PluginView["update"],
 ): Plugin {
   return new Plugin({
     view() {

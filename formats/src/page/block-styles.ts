@@ -16,13 +16,15 @@ const HOLLOW_BULLET_SELECTORS = INDENTS.filter((indent) => indent % 2 === 1).map
   (indent) => `.block[data-type="bullet"][data-indent="${indent}"]::after`,
 );
 
-// Markers are ::after elements, which leaves ::before to the placeholder.
+// Markers are ::after elements, which leaves ::before to the placeholder. The common blocks without
+// a marker are not positioned, because each positioned element adds to the cost of every frame.
 const STYLES_BY_TYPE: Record<BlockType, string> = {
   paragraph: `
-.block[data-type="paragraph"] { padding-block: 5px; }`,
+.block[data-type="paragraph"] { position: static; padding-block: 5px; }`,
 
   heading: `
 .block[data-type="heading"] {
+  position: static;
   padding-block: var(--heading-gap) 4px;
   font: 600 var(--heading1-type) var(--page-font);
   letter-spacing: -0.01em;
