@@ -29,6 +29,7 @@ export class PageFrame {
       DRAG_STYLES;
     document.head.append(this.#style);
     this.scroller = appendElement(parent, "editor-scroller");
+    this.scroller.tabIndex = -1;
     this.page = appendElement(this.scroller, "page");
     this.paper = appendElement(this.page, "page-paper");
     this.page.dataset.style = DEFAULT_PAGE_PROPS.style;

@@ -18,7 +18,7 @@ import { OverlayLayer } from "../overlays/layer";
 import { PageDirectory } from "../page-links/page-directory";
 import { setPageCaption } from "../page-style/page-caption";
 import { schema } from "../schema";
-import { restoreViewState, ViewStateReporter } from "../view/view-state";
+import { focusScroller, restoreViewState, ViewStateReporter } from "../view/view-state";
 import { getLauncher } from "../whiteboard/launcher";
 import { createBodyView, getScrollProps } from "./body-view";
 import { handleBrowserPrint } from "./browser-print";
@@ -81,6 +81,7 @@ export class Session implements EditorContext {
     this.#viewReporter = new ViewStateReporter(this, this.#listeners.signal, message.viewState);
     this.#addListeners();
     if (message.viewState) restoreViewState(this, message.viewState);
+    focusScroller(this);
   }
 
   get view(): EditorView {

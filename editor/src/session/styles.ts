@@ -13,6 +13,7 @@ export const EDITOR_STYLESHEET = `
 .editor-scroller {
   /* Without offsets this equals "relative", but ProseMirror then measures no ancestor on a key. */
   position: sticky;
+  outline: none;
   width: 100%;
   height: 100%;
   overflow: hidden auto;

@@ -28,21 +28,38 @@ function readViewState({ binding, frame: { scroller }, view }: EditorContext): V
   };
 }
 
+/** On a touch screen, the focus would raise the keyboard. */
+function canTakeFocus({ config }: EditorContext): boolean {
+  const hasMouse = config.layout === "desktop" && matchMedia("(pointer: fine)").matches;
+  return hasMouse && !document.activeElement?.matches("input, textarea");
+}
+
+/** Lets the keys scroll a document that opens without a caret, unless they are moving in a list. */
+export function focusScroller(context: EditorContext): void {
+  const focusOwners = '.editor-scroller, [role="tree"], [role="tablist"], [aria-modal="true"]';
+  const owner = document.activeElement?.closest(focusOwners);
+  // A list that has just been hidden keeps the focus until the next frame.
+  const isOwnerVisible = owner && getComputedStyle(owner).visibility === "visible";
+  if (isOwnerVisible || !canTakeFocus(context)) return;
+  context.frame.scroller.focus({ preventScroll: true });
+}
+
 /** `json` is from a "viewState" message. Blocks that no longer exist are ignored. */
 export function restoreViewState(context: EditorContext, json: string): void {
-  const { binding, config, frame, view } = context;
+  const { binding, frame, view } = context;
   const viewState: ViewState = JSON.parse(json);
   const { doc, tr } = binding.state;
   const selection =
     viewState.selection && resolveSelection(binding.model, doc, viewState.selection);
   const block = viewState.scroll && findBlockById(doc, viewState.scroll.blockId);
-  if (selection) tr.setSelection(selection);
+  const takesFocus = canTakeFocus(context);
+  // Without the focus a range is invisible, yet the assistant would work on it.
+  const restoredSelection =
+    selection && !takesFocus ? Selection.findFrom(selection.$head, 1, true) : selection;
+  if (restoredSelection) tr.setSelection(restoredSelection);
   binding.dispatch(block ? renderChunkAt(tr, block.pos) : tr);
 
-  // On a touch screen, the focus would raise the keyboard.
-  const hasMouse = config.layout === "desktop" && matchMedia("(pointer: fine)").matches;
-  const isTypingElsewhere = document.activeElement?.matches("input, textarea");
-  if (selection && hasMouse && !isTypingElsewhere) context.focusBody();
+  if (selection && takesFocus) context.focusBody();
   if (!block || !viewState.scroll || isBlockHidden(binding.state, block.pos)) return;
   const offset = getBlockRect(view, block).top - frame.scroller.getBoundingClientRect().top;
   frame.scroller.scrollTop += offset - viewState.scroll.offset;
