@@ -1,4 +1,4 @@
-import { MOTION } from "@sheaf/core/tokens";
+import { MOTION, SPACE } from "@sheaf/core/tokens";
 import { useEffect, type ReactNode } from "react";
 import { useTheme } from "./theme";
 
@@ -25,6 +25,7 @@ export function SystemAppearance({ followsSystem }: { followsSystem: boolean }):
       @supports not (content-visibility: hidden) { [data-hidden="true"] { visibility: hidden; } }
       @media (hover: hover) {
         [data-hover-group]:not(:hover, :has(:focus-visible)) [data-hover-reveal] { opacity: 0; }
+        [data-hover-group]:not(:hover, :has(:focus-visible)) [data-hover-expand] { margin-left: -${SPACE[24]}px; }
       }
     `}</style>
   );

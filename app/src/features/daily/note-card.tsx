@@ -119,10 +119,18 @@ export function NoteCard({ date }: { date: CalendarDate }): ReactNode {
 
 function BlockText({ block, pageStyle }: { block: Block; pageStyle: PageStyle }): ReactNode {
   const styles = useStyles();
+  const { accent } = PAGE_STYLE_TOKENS[pageStyle][useTheme().name];
+  if (block.type === "heading") {
+    return (
+      <Text variant="label" numberOfLines={2} style={[styles.heading, { color: accent }]}>
+        {getBlockText(block)}
+      </Text>
+    );
+  }
   const isDone = block.props.checked === true;
   const variant = PAGE_STYLE_TOKENS[pageStyle].font === "serif" ? "serifBody" : "query";
   const getRunProps = ({ attributes: marks }: Run): TextProps => ({
-    weight: marks?.bold || block.type === "heading" ? 600 : 400,
+    weight: marks?.bold ? 600 : 400,
     isItalic: marks?.italic || block.type === "quote",
     color: isDone ? "ink3" : marks?.link && "accent",
     style: (isDone || marks?.strike) && styles.struck,
@@ -168,6 +176,7 @@ const useStyles = createStyles(({ colors, shadows, sizes }) => ({
     minHeight: sizes.iconTarget,
     paddingVertical: SPACE[8],
   },
+  heading: { paddingTop: SPACE[4] },
   struck: { textDecorationLine: "line-through" },
   addRow: {
     minHeight: sizes.button,

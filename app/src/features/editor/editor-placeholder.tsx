@@ -50,7 +50,7 @@ function UnavailableDocument({ isKnown }: { isKnown: boolean }): ReactNode {
   const invitation = invitations.find((candidate) => candidate.documentId === documentId);
   if (invitation) return <InvitationPage invitation={invitation} />;
 
-  const homeButton = <Button label="Go to Home" onPress={() => goTo("Home")} />;
+  const homeButton = <Button variant="link" label="Go to Home" onPress={() => goTo("Home")} />;
   const retryButton = (
     <Button
       label="Try again"

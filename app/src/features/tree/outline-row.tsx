@@ -25,7 +25,14 @@ export function OutlineRow(props: TreeRowProps): ReactNode {
           <PageIcon page={row} />
         </>
       }
-      trailing={<RowMenuButton {...props} />}
+      trailing={
+        // While the button is invisible, the title may use its room.
+        itemProps.onOpenMenu && (
+          <View dataSet={{ hoverExpand: true }}>
+            <RowMenuButton {...props} />
+          </View>
+        )
+      }
     />
   );
 }
