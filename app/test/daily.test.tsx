@@ -35,6 +35,19 @@ test("quick capture shows a typed date's meaning, and adds the task", async () =
   ).toBeTruthy();
 });
 
+test("quick capture keeps unfinished text across a relaunch", async () => {
+  await createPhone();
+  await launchApp();
+  await pressControl("button", "Quick capture");
+  await fillField("Note or task", "Half a thought");
+
+  screen.unmount();
+  await launchApp();
+  await pressControl("button", "Quick capture");
+
+  expect(await screen.findByDisplayValue("Half a thought")).toBeTruthy();
+});
+
 test("a task with a time schedules a notification, which ticking cancels", async () => {
   await createPhoneWithTask();
   await launchApp();

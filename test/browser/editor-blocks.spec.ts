@@ -205,3 +205,31 @@ test.describe("while no page matches", () => {
     expect(await host.readStoredText()).toEqual(["", "ask @sam about lunch", "next"]);
   });
 });
+
+test("a wrapped task's chips follow its last line @phone", async ({ page, host }) => {
+  await host.setConfig({ layout: test.info().project.name });
+  await host.openDocument([createTextBlock("checklist", "Book", { dueDate: "2099-03-03" })]);
+  const text = page.locator(".block-text");
+  await text.click();
+  await page.keyboard.press("End");
+  const { height: lineHeight } = await text.boundingBox();
+
+  while ((await text.boundingBox()).height === lineHeight)
+    await page.keyboard.insertText(" trains");
+
+  await expect
+    .poll(
+      async () =>
+        (await page.locator(".task-chips").boundingBox()).y - (await text.boundingBox()).y,
+    )
+    .toBeCloseTo(lineHeight, 0);
+});
+
+test("a table of three columns fits the screen @phone-only", async ({ page, host }) => {
+  await host.setConfig({ layout: "phone" });
+  await host.openDocument([
+    createTable("Friday,Port cellars in Gaia and sunset at the bridge,€40"),
+  ]);
+
+  await expect(page.locator("td").last()).toBeInViewport({ ratio: 0.95 });
+});

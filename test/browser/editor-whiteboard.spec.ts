@@ -1,5 +1,6 @@
 import { createBox, createWhiteboard } from "../support/whiteboards";
 import { expect, test } from "./editor-host/fixtures";
+import { createTouchscreen } from "./support/gestures";
 import { getCanvas, getTextField, openWhiteboard } from "./support/whiteboard";
 
 test.beforeEach(async ({ page, host }) => {
@@ -74,4 +75,16 @@ test("two fingers zoom the canvas and not the page @phone-only", async ({ page, 
   await dispatchTouch("touchEnd");
   await expect(page.getByRole("button", { name: "200%, reset zoom" })).toBeVisible();
   expect(await host.listMessages("zoom")).toEqual([]);
+});
+
+test("a tap right after a quick stroke chooses the next tool @phone-only", async ({ page }) => {
+  await page.getByRole("button", { name: "Arrow" }).tap();
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.press({ x: 100, y: 120 });
+  for (const y of [280, 440, 600]) await touchscreen.move({ x: 100, y });
+  await touchscreen.release();
+
+  await page.getByRole("button", { name: "Pen", exact: true }).tap();
+
+  await expect(page.getByRole("button", { name: "Pen", pressed: true })).toBeVisible();
 });

@@ -147,6 +147,7 @@ test("an image cover shows on the page and in Home's miniature", async ({ page, 
   await (await chooser).setFiles(await createPhoto());
   const cover = page.getByRole("button", { name: "Change cover" }).locator("img");
   await expect(cover).toHaveJSProperty("naturalWidth", 300);
+  await expect(page.locator(".upload-badge")).toBeHidden();
 
   await page.goto("/");
   await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty("naturalWidth", 300);

@@ -27,3 +27,15 @@ test("a drag that rests at the edge scrolls to the end of a long, windowed tree"
   await expect(getRows(page).last()).toHaveAccessibleName(titles[0]);
   expect(await getRows(page).count()).toBeLessThan(60);
 });
+
+test("the sidebar scrolls to the open page", async ({ page, account }) => {
+  const titles = Array.from({ length: 30 }, (_, index) => `Note ${index}.`);
+  await Promise.all(titles.map((title) => account.createDocument(title)));
+  await page.goto("/");
+  await waitUntilSynced(page);
+
+  await getTreeItem(page, titles.at(-1)).click();
+
+  const sidebarTree = page.getByRole("tree", { name: "Pages" });
+  await expect(sidebarTree.getByRole("treeitem", { name: titles.at(-1) })).toBeInViewport();
+});

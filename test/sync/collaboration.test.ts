@@ -262,3 +262,15 @@ test("eight people in one document have eight colours", async () => {
   const ownIndex = getPresenceColorIndex(owner.session.user.id);
   expect(new Set([ownIndex, ...others.map(({ colorIndex }) => colorIndex)]).size).toBe(8);
 });
+
+test.each([
+  [false, ["pageId"]],
+  [true, ["pageId", "childId"]],
+])("a link with includesSubPages %s makes %j public", async (includesSubPages, expectedKeys) => {
+  const { owner, ...ids } = await startSharedPage();
+  await owner.client.sharing.setPublicLink(ids.pageId, { includesSubPages });
+
+  const publicIds = await owner.client.sharing.listPublicIds([ids.pageId, ids.childId]);
+
+  expect(publicIds).toEqual(expectedKeys.map((key) => ids[key]));
+});
