@@ -41,10 +41,20 @@ export function renderCodeFrame(
 export function renderTableFrame(block: Block, options: InlineOptions): string {
   const columns = block.table?.columns ?? [];
   const isFixed = columns.some(({ width }) => width !== undefined);
-  const cols = columns.map(({ width = DEFAULT_COLUMN_WIDTH }) => renderStartTag("col", { width }));
+  const widths = columns.map(({ width = DEFAULT_COLUMN_WIDTH }) => width);
+  const totalWidth = widths.reduce((total, width) => total + width, 0);
+  // On paper, a table drops its pixel widths and keeps these proportions.
+  const shares = isFixed
+    ? widths.map((width) => `${((100 * width) / totalWidth).toFixed(2)}%`)
+    : [];
+  const cols = widths.map((width) => renderStartTag("col", { width }));
   const colgroup = isFixed ? renderElement("colgroup", {}, cols.join("")) : "";
-  const sections = renderTableSections(block, (tag, runs, align) =>
-    renderElement(tag, { "data-align": align }, renderRuns(runs, options)),
+  const sections = renderTableSections(block, (tag, runs, align, columnIndex) =>
+    renderElement(
+      tag,
+      { "data-align": align, width: shares[columnIndex] },
+      renderRuns(runs, options),
+    ),
   );
   const density = DENSE_COLUMN_COUNTS.filter((count) => columns.length >= count).length;
   const attributes = { "data-fixed": isFixed, "data-density": density > 0 && density };

@@ -8,6 +8,7 @@ import { PRINT_CONTENT_WIDTH, PRINT_IMAGE_HEIGHT } from "..";
 const INDENT_WIDTH = 28;
 const MAX_INDENT_WIDTH = PRINT_CONTENT_WIDTH / 2;
 const COVER_HEIGHT = 156;
+const TABLE_BORDER_WIDTH = 1;
 const MARK_TAG = /^(a|code|em|mark|s|strong|u)$/;
 const RIGHT_TO_LEFT_START = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
@@ -72,6 +73,15 @@ function fitImage({ attribs }: Element): void {
   attribs.style = `width:${Math.round(width * scale)}px;height:${Math.round(height * scale)}px`;
 }
 
+/** The engine applies a percentage to the column, and then again to the cell within it. */
+function fitCell(cell: Element): void {
+  const { width = "", ...attributes } = cell.attribs;
+  cell.attribs = {
+    ...attributes,
+    style: `width:${(PRINT_CONTENT_WIDTH * parseFloat(width)) / 100}px`,
+  };
+}
+
 function endsBlock(element: Element): boolean {
   const parent = getParentElement(element);
   if (element.next || !parent) return false;
@@ -86,6 +96,11 @@ function adaptElement(element: Element): void {
   // A final <br> only keeps an empty line open, but the engine starts another line after it.
   if (name === "br" && endsBlock(element))
     DomUtils.replaceElement(element, new Text(NO_BREAK_SPACE));
+  if (/^t[dh]$/.test(name) && attribs.width) fitCell(element);
+  if (name === "table" && "data-fixed" in attribs) {
+    getParentElement(element)!.attribs.style =
+      `width:${PRINT_CONTENT_WIDTH + 2 * TABLE_BORDER_WIDTH}px`;
+  }
   if (name === "img" && attribs.width && attribs.height) fitImage(element);
   if (name === "svg" && hasClass(getParentElement(element) ?? element, "page-cover")) {
     Object.assign(attribs, {
