@@ -39,6 +39,7 @@ function listMalformedRequests({ spaceId }, pageId) {
     ["PUT", "/account/password"],
     ["POST", "/sync"],
     ["POST", "/sync/pull"],
+    ["POST", "/restore-report"],
     ["PUT", `/sync/content/${pageId}`],
     ["DELETE", `/sync/space/${spaceId}`],
     ["POST", `/documents/${pageId}/members`],

@@ -1,8 +1,7 @@
 // POST /restore-report: what a device knew of its user's own pages before the server was restored
 // from a backup. It can only confirm or take away what the backup has, and never adds a member.
-import { validate as isUuid } from "uuid";
 import { array, mixed, object, string, type InferType } from "yup";
-import { counterSchema, idSchema } from "../records";
+import { counterSchema, ID_PATTERN, idSchema } from "../records";
 import { roleRequestSchema } from "./sharing";
 
 export const RESTORE_REPORT_LIMITS = { members: 5000, ids: 50_000, bytes: 5 * 1024 * 1024 };
@@ -10,7 +9,9 @@ export const RESTORE_REPORT_LIMITS = { members: 5000, ids: 50_000, bytes: 5 * 10
 // A schema for each item would block the server for too long.
 const idListSchema = mixed(
   (value): value is string[] =>
-    Array.isArray(value) && value.length <= RESTORE_REPORT_LIMITS.ids && value.every(isUuid),
+    Array.isArray(value) &&
+    value.length <= RESTORE_REPORT_LIMITS.ids &&
+    value.every((id) => typeof id === "string" && ID_PATTERN.test(id)),
 ).required();
 
 export const restoreReportSchema = object({

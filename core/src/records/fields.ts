@@ -1,10 +1,12 @@
 // Field schemas that several records and requests share.
 import { number, string } from "yup";
 
+export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
 export const idSchema = string()
   .strict()
   .required()
-  .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, "${path} must be a lower-case UUID");
+  .matches(ID_PATTERN, "${path} must be a lower-case UUID");
 
 /** A fractional index. Compare by code unit, then by id. */
 export const sortKeySchema = string()
