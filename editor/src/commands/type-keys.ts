@@ -1,6 +1,7 @@
 import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import type { EditorContext } from "../context";
+import { insertParagraph } from "./split";
 
 /** Each Backspace removes the key before it, and never text that the user had not seen yet. */
 function applyBackspaces(keys: readonly string[]): string[] {
@@ -24,6 +25,13 @@ function typeKey(view: EditorView, key: string): void {
   view.dispatch(createInsertion());
 }
 
+function focusEmptyLastLine(context: EditorContext): void {
+  context.focusBody("end");
+  const { selection, doc, tr } = context.view.state;
+  if (selection.$from.parent.content.size === 0) return;
+  context.view.dispatch(insertParagraph(tr, doc.content.size - 1));
+}
+
 /** Types `keys`, which are values of `KeyboardEvent.key`, at the caret or else at the page's end. */
 export function typeKeys(context: EditorContext, keys: readonly string[]): void {
   const { view, titleView, isEditable } = context;
@@ -35,7 +43,8 @@ export function typeKeys(context: EditorContext, keys: readonly string[]): void 
     if (!hasText) return;
     const { selection, doc } = view.state;
     const isPlaced = view.hasFocus() || !selection.eq(Selection.atStart(doc));
-    context.focusBody(isPlaced && selection.empty ? undefined : "end");
+    if (isPlaced && selection.empty) context.focusBody();
+    else focusEmptyLastLine(context);
   }
   for (const key of remainingKeys) typeKey(titleView.hasFocus() ? titleView : view, key);
 }
