@@ -1,8 +1,8 @@
 // The text stays a box of its own: browsers misplace the caret in inline text beside a button.
 export const TASK_STYLES = `
-.ProseMirror .block:has(> .task-chips) { display: flex; flex-wrap: wrap; column-gap: 8px; }
-.ProseMirror .block:has(> .task-chips) > .block-text { min-width: 44px; }
-.ProseMirror .task-chips {
+.editor-scroller .block:has(> .task-chips) { display: flex; flex-wrap: wrap; column-gap: 8px; }
+.editor-scroller .block:has(> .task-chips) > .block-text { min-width: 44px; }
+.editor-scroller .task-chips {
   display: flex;
   flex: 1 1 auto;
   flex-wrap: wrap;
@@ -12,13 +12,13 @@ export const TASK_STYLES = `
   -webkit-user-select: none;
   user-select: none;
 }
-.page[data-layout="phone"] .ProseMirror .block-text:has(+ .task-chips) { flex-grow: 1000; }
-.ProseMirror .task-chips[data-on-last-line] { margin-top: calc(-1 * var(--body-line)); }
+.page[data-layout="phone"] .block-text:has(+ .task-chips) { flex-grow: 1000; }
+.editor-scroller .task-chips[data-on-last-line] { margin-top: calc(-1 * var(--body-line)); }
 .page[data-layout="phone"] .task-chips[data-on-last-line] { justify-content: flex-end; }
-.ProseMirror .task-chips > .task-chip { margin: 0; }
-.ProseMirror .task-chip:enabled { cursor: pointer; }
-.ProseMirror .task-chip:enabled:active { opacity: 0.75; }
-.ProseMirror .task-chip::before {
+.editor-scroller .task-chips > .task-chip { margin: 0; }
+.editor-scroller .task-chip:enabled { cursor: pointer; }
+.editor-scroller .task-chip:enabled:active { opacity: 0.75; }
+.editor-scroller .task-chip::before {
   content: "";
   position: absolute;
   inset: calc((22px - var(--checklist-row)) / 2) -2px;
