@@ -39,7 +39,8 @@ export function focusScroller(context: EditorContext): void {
   const focusOwners = '.editor-scroller, [role="tree"], [role="tablist"], [aria-modal="true"]';
   const owner = document.activeElement?.closest(focusOwners);
   // A list that has just been hidden keeps the focus until the next frame.
-  const isOwnerVisible = owner && getComputedStyle(owner).visibility === "visible";
+  // Older WebKit lacks `checkVisibility`.
+  const isOwnerVisible = owner && owner.checkVisibility?.({ visibilityProperty: true }) !== false;
   if (isOwnerVisible || !canTakeFocus(context)) return;
   context.frame.scroller.focus({ preventScroll: true });
 }

@@ -12,6 +12,7 @@ import { createStyles } from "../../ui/theme";
 import { runCommand } from "../../ui/toast";
 import { Touchable } from "../../ui/touchable";
 import { useClient } from "../session/client-context";
+import { useEditorRefocus } from "../toolbar/use-editor-refocus";
 import { CommentView } from "./comment-view";
 import { Composer } from "./composer";
 
@@ -87,6 +88,7 @@ export function ThreadCard(props: ThreadCardProps): ReactNode {
   const { thread, people, isActive, isDetached, onActivate } = props;
   const styles = useStyles();
   const client = useClient();
+  const refocusEditor = useEditorRefocus();
   const [firstComment, ...replies] = thread.comments;
   const quote = <Quote anchor={thread} isDetached={isDetached} />;
 
@@ -115,7 +117,10 @@ export function ThreadCard(props: ThreadCardProps): ReactNode {
       <IconButton
         icon={thread.resolved ? RotateCcw : CircleCheck}
         label={thread.resolved ? "Reopen" : "Resolve"}
-        onPress={() => runCommand(() => client.comments.setResolved(thread.id, !thread.resolved))}
+        onPress={() => {
+          refocusEditor(); // The card leaves the list.
+          void runCommand(() => client.comments.setResolved(thread.id, !thread.resolved));
+        }}
         style={styles.resolve}
       />
     </View>
