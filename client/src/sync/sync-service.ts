@@ -1,4 +1,4 @@
-import { count, max, sql } from "drizzle-orm";
+import { count, sql } from "drizzle-orm";
 import { listUploadQueues } from "../assets/queries";
 import { updateDocumentRow } from "../content/storage";
 import type { ClientContext } from "../context";
