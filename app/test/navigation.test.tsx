@@ -1,5 +1,5 @@
-import { createPage } from "@sheaf/test/support/pages";
-import { act, screen } from "@testing-library/react-native";
+import { createPage, readOutline } from "@sheaf/test/support/pages";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { BackHandler } from "react-native";
 import { createPhone, launchApp, listNames, pressControl } from "./support/launch-app";
@@ -55,4 +55,16 @@ test("the hardware back button returns to the previous document", async () => {
   await act(async () => pressBack());
 
   expect(await screen.findByRole("tab", { name: "Reading" })).toBeSelected();
+});
+
+test("a link to a trashed page offers to restore it", async () => {
+  const { client } = await createPhone();
+  const id = await createPage(client, "Trips");
+  await client.documents.trash(id);
+  jest.mocked(getLinkingURL).mockReturnValue(`sheaf://doc/${id}`);
+  await launchApp();
+
+  await pressControl("button", "Restore");
+
+  await waitFor(async () => expect(await readOutline(client)).toEqual(["Trips"]));
 });

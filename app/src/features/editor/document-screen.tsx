@@ -11,6 +11,7 @@ import { useLiveQuery } from "../session/use-live-query";
 import { TabsBar } from "../tabs/tabs-bar";
 import { SidePanelProvider } from "../toolbar/side-panel-context";
 import { SidePanelSlot } from "../toolbar/side-panel-slot";
+import { TrashNotice } from "../trash/trash-notice";
 import { HiddenInFullScreen, useIsFullScreen } from "../whiteboard/full-screen";
 import { DocumentToolbar } from "./document-toolbar";
 import { EditorContext } from "./editor-context";
@@ -54,6 +55,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
               )}
               {isPhone && <TabsBar />}
               {isPhone && <CommenterNotice documentId={documentId} />}
+              <TrashNotice documentId={documentId} />
             </HiddenInFullScreen>
             <View style={styles.columns}>
               <View style={styles.screen}>
