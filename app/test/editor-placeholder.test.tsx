@@ -19,7 +19,7 @@ async function openUndownloadedPage(syncState) {
   const host = attachEditor.mock.contexts.at(-1);
   await act(async () => {
     host.attachEditor(() => {});
-    host.receiveMessage({ type: "ready" });
+    host.receiveMessage({ type: "ready", actions: [] });
   });
 }
 
