@@ -1,6 +1,7 @@
 import {
   appendToLine,
   getBody,
+  getTreeItem,
   openDocument,
   waitUntilCached,
   waitUntilSynced,
@@ -90,6 +91,24 @@ test("edits that the worker never received are stored at the next launch", async
 
   const relaunched = await device.openTab(`/doc/${documentId}`);
   await expect(getBody(relaunched)).toHaveText("First and lastSecond");
+});
+
+test("open tabs that the worker never received are restored at the next launch", async ({
+  page,
+  device,
+  account,
+}) => {
+  const id = await account.createDocument("Trips");
+  await page.goto("/");
+  await expect(getTreeItem(page, "Trips")).toBeVisible();
+  await stallWorker(page);
+
+  await getTreeItem(page, "Trips").click();
+  await expect(page).toHaveURL(`/doc/${id}`);
+  await page.close();
+
+  const relaunched = await device.openTab("/");
+  await expect(relaunched.getByRole("tab")).toHaveText("Trips");
 });
 
 test("edits that the worker never received reach a tab that stays open", async ({

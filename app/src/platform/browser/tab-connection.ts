@@ -4,8 +4,8 @@ import type { ClientConnection } from "../client-connection";
 import { getDatabaseName, type Session } from "../session";
 import { loadSession } from "../session-store";
 import { reloadIntoLatestBuild } from "./build";
+import { clearJournal, journalEdits, journalState, replayJournal } from "./call-journal";
 import { createClientProxy } from "./client-proxy";
-import { clearJournal, replayJournal, writeJournal } from "./edit-journal";
 import { removeAccountDirectory } from "./opfs";
 import type { WorkerMessage } from "./protocol";
 import { RemoteClient } from "./remote-client";
@@ -62,6 +62,7 @@ export class TabConnection implements ClientConnection {
     const options = { signal: this.listeners.signal };
     const suspend = (): void => {
       this.savePendingEdits();
+      journalState(this.databaseName, this.remote.getPendingCalls());
       this.leaveGroup();
     };
     window.addEventListener("pagehide", suspend, options);
@@ -73,7 +74,7 @@ export class TabConnection implements ClientConnection {
     window.addEventListener("online", () => this.reportNetworkState(), options);
     window.addEventListener("offline", () => this.reportNetworkState(), options);
     document.addEventListener("visibilitychange", () => this.resumeSync(), options);
-    window.addEventListener("storage", () => this.replaySavedEdits(), options);
+    window.addEventListener("storage", () => void this.replaySavedCalls(), options);
   }
 
   private joinGroup(): void {
@@ -111,9 +112,11 @@ export class TabConnection implements ClientConnection {
   private receiveMessage(message: WorkerMessage): void {
     this.remote.receiveMessage(message);
     if (message.type !== "connected") return;
-    this.replaySavedEdits();
-    this.startup?.resolve(this);
-    this.startup = null;
+    // The screens start after the replay, so that they read what the last tab left.
+    void this.replaySavedCalls().then(() => {
+      this.startup?.resolve(this);
+      this.startup = null;
+    });
   }
 
   private handleConnectTimeout(): void {
@@ -142,15 +145,16 @@ export class TabConnection implements ClientConnection {
   }
 
   private savePendingEdits(): boolean {
-    return writeJournal(this.databaseName, this.remote.getPendingCalls());
+    return journalEdits(this.databaseName, this.remote.getPendingCalls());
   }
 
   private confirmUnload(event: BeforeUnloadEvent): void {
     if (!this.savePendingEdits()) event.preventDefault();
   }
 
-  private replaySavedEdits(): void {
-    if (this.group?.isOwner()) replayJournal(this.databaseName, this.client).catch(console.warn);
+  private async replaySavedCalls(): Promise<void> {
+    if (!this.group?.isOwner()) return;
+    await replayJournal(this.databaseName, this.remote.invokeCall).catch(console.warn);
   }
 
   private reportNetworkState(): void {
