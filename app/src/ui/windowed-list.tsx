@@ -85,9 +85,12 @@ export function WindowedList<Item>(props: WindowedListProps<Item>): ReactNode {
       scrollBy((bottomDepth - topDepth) * EDGE_SCROLL_SPEED);
     },
     revealRow(index) {
-      const height = viewport.current?.getBoundingClientRect().height;
-      const top = offsets.current.header + index * rowHeight - offsets.current.scroll;
-      if (height && (top + rowHeight <= 0 || top >= height)) scrollBy(top - height / 2);
+      // Measuring sooner would lay out the screen before its document has opened, and then again.
+      requestAnimationFrame(() => {
+        const height = viewport.current?.getBoundingClientRect().height;
+        const top = offsets.current.header + index * rowHeight - offsets.current.scroll;
+        if (height && (top + rowHeight <= 0 || top >= height)) scrollBy(top - height / 2);
+      });
     },
   }));
 

@@ -3,7 +3,13 @@ import { createAnchor, formatCellId, parseCellId, resolveAnchor } from "@sheaf/c
 import type { Anchor, DocumentModel } from "@sheaf/core/model";
 import type { Node, ResolvedPos } from "prosemirror-model";
 import { NodeSelection, TextSelection, type Selection } from "prosemirror-state";
-import { BLOCK_DEPTH, findBlockById, getBlockId } from "../document/block-queries";
+import {
+  BLOCK_DEPTH,
+  findBlockById,
+  findBlockByIndex,
+  getBlockId,
+  type BlockEntry,
+} from "../document/block-queries";
 import { BlockSelection } from "../selection/block-selection";
 
 const ROW_DEPTH = BLOCK_DEPTH + 1;
@@ -29,6 +35,12 @@ export function createAnchorAt(
   return createAnchor(model, { id, offset: $pos.parentOffset }, side);
 }
 
+/** The model's index is the quick way, and it is right unless `doc` is behind the model. */
+function findModelBlock(model: DocumentModel, doc: Node, id: string): BlockEntry | null {
+  const block = findBlockByIndex(doc, model.getBlockIndex(id));
+  return block && getBlockId(block.node) === id ? block : findBlockById(doc, id);
+}
+
 /** Null if the anchor's block or cell is not in `doc`. `followsUndo` is as in `resolveAnchor`. */
 export function findAnchorPos(
   model: DocumentModel,
@@ -39,7 +51,7 @@ export function findAnchorPos(
   const position = resolveAnchor(model, anchor, followsUndo);
   if (!position) return null;
   const cell = parseCellId(position.id);
-  const block = findBlockById(doc, cell?.tableId ?? position.id);
+  const block = findModelBlock(model, doc, cell?.tableId ?? position.id);
   if (!block) return null;
   if (!cell) return block.node.isTextblock ? block.pos + 1 + position.offset : null;
   let pos: number | null = null;

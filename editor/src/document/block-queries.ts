@@ -59,6 +59,19 @@ export function findBlockById(doc: Node, id: string): BlockEntry | null {
   return null;
 }
 
+/** Unlike `findBlockById`, it looks inside one chunk only. */
+export function findBlockByIndex(doc: Node, index: number): BlockEntry | null {
+  let chunkPos = 0;
+  let indexInChunk = index;
+  for (const chunk of doc.children) {
+    const node = chunk.maybeChild(indexInChunk);
+    if (node) return { node, pos: doc.resolve(chunkPos + 1).posAtIndex(indexInChunk) };
+    indexInChunk -= chunk.childCount;
+    chunkPos += chunk.nodeSize;
+  }
+  return null;
+}
+
 /** The block that contains `$pos`, or that directly follows it in the same chunk. */
 export function findBlockAt($pos: ResolvedPos): BlockEntry | null {
   if ($pos.depth >= BLOCK_DEPTH)
