@@ -63,7 +63,7 @@ test("an unsent reply is still there after its thread was resolved", async () =>
 
 test.each([
   ["rita@example.com, theo", "“theo” isn’t a valid email address"],
-  ["rita@example.com", "Can't reach the server. Check your connection."],
+  ["rita@example.com", "Can’t reach the server. Check your connection."],
 ])("inviting %s while offline says: %s", async (text, expected) => {
   await launchOnPage();
 

@@ -39,7 +39,7 @@ async function requireComment(tx: Transaction, id: string) {
   if (record.isLost) {
     throw new ClientError(
       "missing",
-      "That comment isn't back on the server until its author signs in",
+      "That comment isn’t back on the server until its author signs in",
     );
   }
   return { record, comment: record.current };

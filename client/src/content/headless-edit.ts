@@ -24,7 +24,7 @@ export async function editDocument(
     documentId,
     (model, row) => {
       if (!isAllowed(row.role, "edit"))
-        throw new ClientError("forbidden", "You can't edit this page");
+        throw new ClientError("forbidden", "You can’t edit this page");
       const takeDelta = trackProjection(model);
       return {
         document: row,

@@ -97,7 +97,7 @@ export function requireDownloadedContent(content: StoredContent | undefined): {
   if (!content?.document) throw new ClientError("gone", "This page is no longer available");
   const { document, confirmedUpdates, pendingUpdates } = content;
   if (!document.isDownloaded) {
-    throw new ClientError("downloading", "This page hasn't finished downloading yet");
+    throw new ClientError("downloading", "This page hasn’t finished downloading yet");
   }
   return { document, updates: [...confirmedUpdates, ...pendingUpdates] };
 }

@@ -100,7 +100,7 @@ export class DailyService {
     date: CalendarDate,
     storeDraft: (tx: Transaction, draft: DailyDraft) => void,
   ): Promise<string> {
-    if (!isCalendarDate(date)) throw new ClientError("invalid", "This date doesn't exist");
+    if (!isCalendarDate(date)) throw new ClientError("invalid", "This date doesn’t exist");
     const { store, userId } = this.#context;
     const noteId = getDailyNoteId(userId, date);
     await store.write(async (tx) => {

@@ -34,7 +34,7 @@ export async function planMove(
 ): Promise<MovePlan> {
   const document = await requireDocument(db, id);
   if (document.kind !== "page") {
-    throw new ClientError("forbidden", "Daily notes and templates can't be moved");
+    throw new ClientError("forbidden", "Daily notes and templates can’t be moved");
   }
   const descendants = await listDescendants(db, id);
   const height = 1 + (descendants.at(-1)?.depth ?? 0);
@@ -43,7 +43,7 @@ export async function planMove(
   if (position.ownerId !== document.ownerId) {
     throw new ClientError(
       "forbidden",
-      "Pages can't be moved between owners. Duplicate it instead.",
+      "Pages can’t be moved between owners. Duplicate it instead.",
     );
   }
 

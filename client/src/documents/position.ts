@@ -50,10 +50,10 @@ async function resolveParent(
     return { parentId: null, spaceId, ownerId: userId, role: "owner", ancestorIds: [] };
   const parent = await requireDocument(db, parentId);
   if (!isAllowed(parent.role, "addSubPage")) {
-    throw new ClientError("forbidden", "You can't add pages here");
+    throw new ClientError("forbidden", "You can’t add pages here");
   }
   if (parent.kind === "template")
-    throw new ClientError("invalid", "A template can't have sub-pages");
+    throw new ClientError("invalid", "A template can’t have sub-pages");
   const ancestorIds = [...parent.path.map(({ id }) => id), parentId];
   return {
     parentId,
@@ -73,7 +73,7 @@ export async function resolvePosition(
 ): Promise<Position> {
   const parent = await resolveParent(db, userId, destination);
   if (parent.ancestorIds.includes(page.id)) {
-    throw new ClientError("cycle", "A page can't be moved inside itself or one of its sub-pages");
+    throw new ClientError("cycle", "A page can’t be moved inside itself or one of its sub-pages");
   }
   if (parent.ancestorIds.length + page.height > LIMITS.pageDepth) {
     throw new ClientError("too_deep", LIMIT_MESSAGES.pageDepth);

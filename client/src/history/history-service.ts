@@ -40,7 +40,7 @@ export class HistoryService {
       .where(eq(versions.id, versionId));
     if (!version) throw new ClientError("gone", "This version is no longer kept");
     const content = decodeSnapshot(version.snapshot ?? (await this.#fetchSnapshot(versionId)));
-    if (!content) throw new ClientError("invalid", "This version is damaged and can't be shown");
+    if (!content) throw new ClientError("invalid", "This version is damaged and can’t be shown");
     return content;
   }
 

@@ -60,7 +60,7 @@ export class SpaceService {
   async delete(id: string): Promise<void> {
     const { store, clock } = this.#context;
     if (id === this.#personalSpaceId) {
-      throw new ClientError("forbidden", "Your personal space can't be deleted");
+      throw new ClientError("forbidden", "Your personal space can’t be deleted");
     }
     await store.write(async (tx) => {
       const roots = await tx.db

@@ -100,7 +100,7 @@ async function writeRecoveredPage(
     clock.now(),
   );
   if (recoveredParentId) return;
-  const message = `Some changes couldn't be synced. They are safe in “${title}”.`;
+  const message = `Some changes couldn’t be synced. They are safe in “${title}”.`;
   tx.emit({ type: "notice", notice: { kind: "recovered", message, documentId: id } });
 }
 

@@ -38,10 +38,10 @@ export class RequestError extends ClientError {
   }
 }
 
-const NO_RESPONSE = { code: "offline", message: "Can't reach the server. Check your connection." };
+const NO_RESPONSE = { code: "offline", message: "Can’t reach the server. Check your connection." };
 const UNEXPECTED_RESPONSE = {
   code: "unavailable",
-  message: "The server isn't available. Try again.",
+  message: "The server isn’t available. Try again.",
 };
 
 function parseResponse(status: number, body: string): unknown {

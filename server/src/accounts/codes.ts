@@ -17,12 +17,12 @@ function composeCodeMail(to: string, code: string): Mail {
     text:
       `Your sign-in code is ${code}\n\n` +
       `It works once, for ${CODE_LIFETIME_MINUTES} minutes. ` +
-      "If you didn't ask for it, you can ignore this mail.\n",
+      "If you didn’t ask for it, you can ignore this mail.\n",
   };
 }
 
 function composeRefusalMail(to: string): Mail {
-  return { to, subject: "You can't sign in to Sheaf yet", text: `${SIGN_UP_REFUSED_MESSAGE}\n` };
+  return { to, subject: "You can’t sign in to Sheaf yet", text: `${SIGN_UP_REFUSED_MESSAGE}\n` };
 }
 
 /** Replaces the address's code. Only the mail tells whether the address may sign in. */

@@ -5,7 +5,7 @@ import { findUserByEmail } from "./users";
 export const INVITED_ENTRY = "invited";
 
 export const SIGN_UP_REFUSED_MESSAGE =
-  "This address can't create an account on this server. Ask its administrator for access.";
+  "This address can’t create an account on this server. Ask its administrator for access.";
 
 /** Whether `email` has an account, or `signUpList` lets it create one. */
 export async function canSignIn(

@@ -10,7 +10,7 @@ import { createAbsenceError, findTombstone } from "../records/tombstones";
 import { findDocument, type DocumentWithRole } from "./tree";
 
 export function createForbiddenError(): RequestError {
-  return new RequestError("forbidden", "You don't have permission to do that");
+  return new RequestError("forbidden", "You don’t have permission to do that");
 }
 
 export function requireAllowed(

@@ -46,7 +46,7 @@ export async function resolvePlacement(
   if (!parent) return resolveAbsentTarget(queries, userId, "document", parentId);
   requireAllowed(parent.role, "addSubPage");
   if (parent.kind === "template")
-    throw new RequestError("invalid", "A template can't have sub-pages");
+    throw new RequestError("invalid", "A template can’t have sub-pages");
   return getChildPlacement(parent);
 }
 
@@ -87,12 +87,12 @@ export async function placeSubtree(
   const { queries } = transaction;
   const { parentId, spaceId } = placement;
   if (placement.ownerId !== root.ownerId) {
-    throw new RequestError("forbidden", "A page can't be moved to another person's space");
+    throw new RequestError("forbidden", "A page can’t be moved to another person’s space");
   }
   const subtree = await loadSubtree(queries, root.id);
   const subtreeIds = subtree.map((node) => node.id);
   if (parentId !== null && subtreeIds.includes(parentId)) {
-    throw new RequestError("cycle", "A page can't be moved into itself or one of its sub-pages");
+    throw new RequestError("cycle", "A page can’t be moved into itself or one of its sub-pages");
   }
 
   const depthChange = placement.depth - root.depth;

@@ -80,7 +80,7 @@ export const versionWriter: RecordWriter<"version"> = {
   },
 
   update() {
-    throw new RequestError("invalid", "A version can't be changed");
+    throw new RequestError("invalid", "A version can’t be changed");
   },
 
   async delete(transaction, { userId }, version) {

@@ -58,7 +58,7 @@ export class MailQueue {
   async enqueue(transaction: WriteTransaction, mail: Mail, lifetimeMs?: number): Promise<void> {
     const { queries, commitCallbacks } = transaction;
     if ((await countQueuedMails(queries)) >= this.dependencies.limits.queuedMails) {
-      throw new RequestError("unavailable", "Mail can't be sent right now, try again later");
+      throw new RequestError("unavailable", "Mail can’t be sent right now, try again later");
     }
     const isSentAtOnce = this.deliveries.size + commitCallbacks.length < MAX_CONCURRENT_DELIVERIES;
     const row: QueuedMail = {

@@ -34,5 +34,5 @@ export function findTombstone(
 export function createAbsenceError(tombstone: Tombstone | undefined): RequestError {
   return tombstone
     ? new RequestError("gone", "This was deleted for good")
-    : new RequestError("missing", "This hasn't synced yet");
+    : new RequestError("missing", "This hasn’t synced yet");
 }

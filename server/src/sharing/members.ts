@@ -40,7 +40,7 @@ export async function getChangeableMember(queries: Queries, id: string): Promise
     .executeTakeFirst();
   if (!member) throw new RequestError("missing", "That invitation or member no longer exists");
   if (member.role === "owner")
-    throw new RequestError("forbidden", "The owner can't be changed or removed");
+    throw new RequestError("forbidden", "The owner can’t be changed or removed");
   return member;
 }
 

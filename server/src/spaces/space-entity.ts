@@ -63,7 +63,7 @@ export const spaceWriter: RecordWriter<"space"> = {
   async delete(transaction, { userId, id }) {
     const personalSpaceId = getPersonalSpaceId(userId);
     if (id === personalSpaceId) {
-      throw new RequestError("forbidden", "The personal space can't be deleted");
+      throw new RequestError("forbidden", "The personal space can’t be deleted");
     }
     await trashSpaceDocuments(transaction, id, personalSpaceId);
     await announceBlockAllowances(transaction, userId);
