@@ -25,12 +25,3 @@ export function limitLargeBodies(limits: Limits): MiddlewareHandler<SessionEnv> 
     await next().finally(release);
   };
 }
-
-/** Like `context.json`, with the length by which `compress` leaves a small body alone. */
-export function createSizedJsonResponse(context: Context, value: object): Response {
-  const json = JSON.stringify(value);
-  return context.body(json, 200, {
-    "Content-Type": "application/json",
-    "Content-Length": String(Buffer.byteLength(json)),
-  });
-}

@@ -2,12 +2,12 @@ import { SYNC_LIMITS } from "@sheaf/core/limits";
 import type { ChangeResult, PushResponse } from "@sheaf/core/protocol";
 import { counterSchema, idSchema } from "@sheaf/core/records";
 import { Hono } from "hono";
-import { compress } from "hono/compress";
 import { array, object } from "yup";
 import { expireAssetClaims } from "../assets/claims";
 import { requireSession, type SessionEnv } from "../http/authentication";
+import { createCompressedJsonResponse } from "../http/compressed-json";
 import { ERROR_STATUSES } from "../http/errors";
-import { createSizedJsonResponse, limitLargeBodies } from "../http/large-bodies";
+import { limitLargeBodies } from "../http/large-bodies";
 import { parseBody } from "../http/validation";
 import type { Services } from "../services";
 import { readFeedPage } from "./feed";
@@ -31,7 +31,7 @@ export function createSyncRoutes(services: Services): Hono<SessionEnv> {
   const routes = new Hono<SessionEnv>();
   routes.use(requireSession(services), limitLargeBodies(limits));
 
-  routes.get("/", compress(), async (context) => {
+  routes.get("/", async (context) => {
     const cursor = context.req.query("since") ?? "";
     const page = await database.readSnapshot((queries) =>
       readFeedPage(queries, context.var.user, cursor, limits.feedPageSize),
@@ -40,7 +40,7 @@ export function createSyncRoutes(services: Services): Hono<SessionEnv> {
     const { sessionId } = context.var;
     const hasUnsentCopies = context.req.query("hasUnsentCopies") === "true";
     await expireAssetClaims(services, { sessionId, hasUnsentCopies }, removedIds);
-    return createSizedJsonResponse(context, page);
+    return createCompressedJsonResponse(context, page);
   });
 
   routes.post("/", async (context) => {
@@ -49,9 +49,9 @@ export function createSyncRoutes(services: Services): Hono<SessionEnv> {
     return context.json({ results } satisfies PushResponse);
   });
 
-  routes.post("/pull", compress(), async (context) => {
+  routes.post("/pull", async (context) => {
     const request = await parseBody(context, pullRequestSchema);
-    return createSizedJsonResponse(
+    return createCompressedJsonResponse(
       context,
       await pullDocuments(services, context.var.user.id, request),
     );

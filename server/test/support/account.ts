@@ -33,8 +33,9 @@ export class Account {
     return new Account(url, this);
   }
 
-  request(method, path, body) {
+  request(method, path, body, headers?) {
     return sendRequest(this.serverUrl, method, path, body, {
+      ...headers,
       Authorization: `Bearer ${this.token}`,
     });
   }
