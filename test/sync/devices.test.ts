@@ -188,3 +188,16 @@ test("a long page opens from its compact copy, and edits to it sync", async () =
   await (await laptop.openEditor(pageId)).type("end");
   await expect.poll(() => readBlockTexts(phone.client, pageId)).toEqual([`${text}end`]);
 });
+
+test("typing in a page's body does not rerun the queries of the tree", async () => {
+  const { phone, pageId } = await startTwoDevices();
+  const countStale = () => phone.query("select 1 from documents where is_projection_stale").length;
+  await expect.poll(countStale).toBe(0);
+  const editor = await phone.openEditor(pageId);
+  const topics = [];
+  phone.client.subscribe((event) => topics.push(...(event.topics ?? [])));
+  await editor.type(" light");
+  await syncDevices(phone);
+  expect(topics).toContain("blocks");
+  expect(topics).not.toContain("documents");
+});

@@ -79,9 +79,7 @@ export class LocalRecord<Entity extends RecordEntity> {
   /** Takes a state from the feed or a pull. Some server-set fields change within one version. */
   receiveState(record: Records[Entity] | null): void {
     // The feed repeats each record that this device has sent, which adds up after an import.
-    if (record && stringifyCanonically(record) === stringifyCanonically(this.#base)) {
-      return this.#tx.markChanged(ENTITIES[this.#entity].topic);
-    }
+    if (record && stringifyCanonically(record) === stringifyCanonically(this.#base)) return;
     if (record) {
       if (record.version >= (this.#base?.version ?? 0)) this.#writeBase(record);
     } else if (this.#base && this.#pending.some((change) => change.isCreate)) {

@@ -43,7 +43,12 @@ function applyFeedDocument(
   if (stored?.role !== role) tx.emit({ type: "reset", documentId: record.id });
 }
 
-async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Promise<void> {
+async function applyFeedPage(
+  tx: Transaction,
+  page: FeedPage,
+  now: number,
+  isOpen: (documentId: string) => boolean,
+): Promise<void> {
   const documentIds = page.documents.map(({ record }) => record.id);
   const getRecord = await loadRecords(tx, [...documentIds, ...page.records.map(({ id }) => id)]);
   const { id, role, isDownloaded, serverRevision, needsResend } = documents;
@@ -55,8 +60,13 @@ async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Prom
 
   for (const { entity, id, record } of page.records) getRecord(entity, id).receiveState(record);
   for (const entry of page.documents) {
+    const stored = storedById.get(entry.record.id);
     getRecord("document", entry.record.id).receiveState(entry.record);
-    applyFeedDocument(tx, entry, storedById.get(entry.record.id), now);
+    applyFeedDocument(tx, entry, stored, now);
+    // The feed names a document every second while someone types. Its editor reports those edits.
+    const isEditOfOpenDocument =
+      isOpen(entry.record.id) && stored?.isDownloaded && stored.role === entry.role;
+    if (!isEditOfOpenDocument) tx.markChanged("documents");
   }
   const purgedIds = page.removedDocuments.flatMap(({ id, reason }) =>
     reason === "purged" ? id : [],
@@ -70,7 +80,10 @@ async function applyFeedPage(tx: Transaction, page: FeedPage, now: number): Prom
 }
 
 /** Fetches and applies one page. Returns whether more follow. Calls must not overlap. */
-export async function readFeedPage(context: ClientContext): Promise<boolean> {
+export async function readFeedPage(
+  context: ClientContext,
+  isOpen: (documentId: string) => boolean,
+): Promise<boolean> {
   const { store, server, clock } = context;
   await sendPendingDisplayName(context);
   const cursor = await readDeviceValue<string>(store.db, CURSOR_KEY);
@@ -82,6 +95,6 @@ export async function readFeedPage(context: ClientContext): Promise<boolean> {
   const removedIds = page.removedDocuments.map(({ id }) => id);
   if (removedIds.length > 0)
     await store.write((tx) => evictDocuments(tx, context, removedIds, "remove"));
-  await store.write((tx) => applyFeedPage(tx, page, clock.now()));
+  await store.write((tx) => applyFeedPage(tx, page, clock.now(), isOpen));
   return page.hasMore;
 }

@@ -141,7 +141,7 @@ export class SyncEngine {
   #readFeed(): Promise<void> {
     return this.#feedMutex.run(async () => {
       let hasMore = !this.#context.server.isRejected;
-      while (hasMore) hasMore = await readFeedPage(this.#context);
+      while (hasMore) hasMore = await readFeedPage(this.#context, (id) => this.hasRoom(id));
       if (!this.#context.server.isRejected) this.#pullJob.request();
     });
   }
