@@ -26,6 +26,8 @@ export async function startFaultProxy(serverUrl: string): Promise<FaultProxy> {
     const { url = "", method, headers } = request;
     if (fault === "server" || !url.startsWith(`${target.origin}/`)) return response.destroy();
     const upstream = http.request(url, { method, headers, agent: false }, (answer) => {
+      // On Node 24, `pipeline` throws if the browser has already dropped the request.
+      if (response.destroyed) return void answer.destroy();
       response.writeHead(answer.statusCode ?? 502, answer.headers);
       pipeline(answer, response, () => {});
     });
