@@ -12,7 +12,7 @@ test("a drag that rests at the edge scrolls to the end of a long, windowed tree"
   account,
 }) => {
   const titles = Array.from({ length: PAGE_COUNT }, (_, index) => `Note ${index}.`);
-  await Promise.all(titles.map((title) => account.createDocument(title)));
+  for (const title of titles) await account.createDocument(title);
   await page.goto("/");
   await expect(getTreeItem(page, titles[0])).toBeVisible();
   await waitUntilSynced(page);
@@ -30,7 +30,7 @@ test("a drag that rests at the edge scrolls to the end of a long, windowed tree"
 
 test("the sidebar scrolls to the open page", async ({ page, account }) => {
   const titles = Array.from({ length: 30 }, (_, index) => `Note ${index}.`);
-  await Promise.all(titles.map((title) => account.createDocument(title)));
+  for (const title of titles) await account.createDocument(title);
   await page.goto("/");
   await waitUntilSynced(page);
 
