@@ -176,14 +176,7 @@ describe("malformed content", () => {
     const doc = new Y.Doc();
     Y.applyUpdate(doc, Y.encodeStateAsUpdate(model.doc));
     const records = doc.getMap("blocks");
-    corrupt({
-      doc,
-      records,
-      id,
-      splitId,
-      record: records.get(id),
-      text: records.get(id).get("text"),
-    });
+    corrupt({ doc, records, id, splitId, text: records.get(id) });
     model.getBlockIds();
     model.applyUpdate(Y.encodeStateAsUpdate(doc));
     return model;
@@ -195,12 +188,20 @@ describe("malformed content", () => {
     ["a replaced record of a split", ({ records, splitId }) => records.set(splitId, "x")],
     ["a deleted record", ({ records, id }) => records.delete(id)],
     ["an invalid id", ({ records }) => records.set("a/b", new Y.Map())],
-    ["a stream that is a string", ({ record }) => record.set("text", "x")],
-    ["a type that is a number", ({ record }) => record.set("type", 7)],
-    ["a text block typed as a table", ({ record }) => record.set("type", "table")],
-    ["an invalid order key", ({ record }) => record.set("key", "z1")],
-    ["a join onto itself", ({ record, id }) => record.set("at", { after: `$${id}`, key: "a0V" })],
-    ["a prop that is a bigint", ({ record }) => record.set("p/indent", [1n])],
+    ["a stream replaced by a map", ({ records, id }) => records.set(id, new Y.Map())],
+    [
+      "a split with its own stream",
+      ({ records, splitId }) => records.set(splitId, new Y.Text("x")),
+    ],
+    ["a field named __proto__", ({ text }) => text.setAttribute("__proto__", { "p/indent": 1 })],
+    ["a type that is a number", ({ text }) => text.setAttribute("type", 7)],
+    ["a text block typed as a table", ({ text }) => text.setAttribute("type", "table")],
+    ["an invalid order key", ({ text }) => text.setAttribute("key", "z1")],
+    [
+      "a join onto itself",
+      ({ text, id }) => text.setAttribute("at", { after: `$${id}`, key: "a0V" }),
+    ],
+    ["a prop that is a bigint", ({ text }) => text.setAttribute("p/indent", [1n])],
     ["a mark with a wrong value", ({ text }) => text.format(0, 2, { link: { href: 7 } })],
     ["an embedded shared type", ({ text }) => text.insertEmbed(1, new Y.Map())],
     ["a repeated marker", ({ text, splitId }) => text.insertEmbed(1, { marker: splitId })],

@@ -14,8 +14,11 @@ export function encodeCompactState(doc: Y.Doc): Uint8Array {
   return state;
 }
 
+export function isCompactState(bytes: Uint8Array): boolean {
+  return HEADER.every((byte, index) => bytes[index] === byte);
+}
+
 export function applyUpdateOrState(doc: Y.Doc, bytes: Uint8Array): void {
-  const isCompactState = HEADER.every((byte, index) => bytes[index] === byte);
-  if (isCompactState) Y.applyUpdateV2(doc, bytes.subarray(HEADER.length));
+  if (isCompactState(bytes)) Y.applyUpdateV2(doc, bytes.subarray(HEADER.length));
   else Y.applyUpdate(doc, bytes);
 }

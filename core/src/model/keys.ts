@@ -5,6 +5,8 @@ import { generateKeyBetween } from "fractional-indexing";
 export type RandomSource = () => number;
 
 const ALPHABET = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz";
+/** Long enough for a key to serve as an id. */
+const TAG_LENGTH = 8;
 const COUNTER_LENGTH = 3;
 /** Ends every key, because a fractional key must not end in "0". */
 const TERMINATOR = "V";
@@ -69,7 +71,11 @@ export class KeyGenerator {
   createKeyBetween(low: string | undefined, high: string | undefined): string {
     let key = low && this.#sequenceEnds.delete(low) ? incrementCounter(low) : null;
     if (!key || (high && (key >= high || high.startsWith(key)))) {
-      key = createPrefix(low, high) + this.createId(4) + "0".repeat(COUNTER_LENGTH) + TERMINATOR;
+      key =
+        createPrefix(low, high) +
+        this.createId(TAG_LENGTH) +
+        "0".repeat(COUNTER_LENGTH) +
+        TERMINATOR;
     }
     this.#sequenceEnds.add(key);
     return key;

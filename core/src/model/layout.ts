@@ -1,16 +1,9 @@
 // Caches the result of the read rule. A write only invalidates; the next read rebuilds the
 // affected trees.
-import type * as Y from "yjs";
+import * as Y from "yjs";
 import { areSequencesEqual, findPartitionIndex } from "../sequences";
 import { compareOrder } from "./keys";
-import {
-  isOwnerId,
-  isRecordPresent,
-  readRecord,
-  readStream,
-  type BlockRecord,
-  type Placement,
-} from "./records";
+import { isOwnerId, isRecordPresent, readRecord, type Placement } from "./records";
 import { isSameRun, readSegments, type Segment } from "./streams";
 import { TableCache } from "./table-cache";
 import { readTableGrid } from "./table-records";
@@ -49,13 +42,15 @@ export class Layout {
 
   constructor(records: Y.Map<unknown>) {
     this.#records = records;
-    records.forEach((_record, id) => {
-      if (isOwnerId(id)) this.#readOwner(id);
+    records.forEach((record, id) => {
+      if (isOwnerId(id)) this.#readOwner(id, record);
     });
   }
 
-  /** The record was added or replaced, or its stream changed. */
+  /** The record was added, replaced or removed. */
   invalidateRecord(id: string): void {
+    const piece = this.#pieces.get(id);
+    if (piece) piece.record = readRecord(this.#records, id);
     this.invalidateStream(id);
     this.invalidateField(id, "at");
   }
@@ -65,7 +60,6 @@ export class Layout {
   }
 
   invalidateField(id: string, field: string): void {
-    if (field === "text") return this.invalidateRecord(id);
     this.tables.invalidateField(id, field);
     const piece = this.#pieces.get(id);
     if (!piece) return; // It is read in full when its stream is.
@@ -84,11 +78,10 @@ export class Layout {
     this.#refresh();
     if (this.#visibleBlocks) return this.#visibleBlocks;
     const blocks: LayoutBlock[] = [];
-    for (const tree of this.#sortedTrees) {
-      for (const block of tree.blocks) {
-        if (block.isVisible) block.index = blocks.push(block) - 1;
-      }
-    }
+    const addIfVisible = (block: LayoutBlock) => {
+      if (block.isVisible) block.index = blocks.push(block) - 1;
+    };
+    this.#sortedTrees.forEach((tree) => tree.blocks.forEach(addIfVisible));
     return (this.#visibleBlocks = blocks);
   }
 
@@ -111,7 +104,7 @@ export class Layout {
 
   #refresh(): void {
     if (this.#staleOwnerIds.size) {
-      for (const ownerId of this.#staleOwnerIds) this.#readOwner(ownerId);
+      for (const ownerId of this.#staleOwnerIds) this.#rereadOwner(ownerId);
       this.#staleOwnerIds.clear();
       for (const piece of this.#piecesMissingJoinTarget) this.#staleLinks.add(piece);
       this.#piecesMissingJoinTarget.clear();
@@ -120,23 +113,25 @@ export class Layout {
     if (this.#staleContent.size) this.#updateVisibility();
   }
 
-  #readOwner(ownerId: string): void {
+  #readOwner(ownerId: string, record: unknown): void {
+    if (!(record instanceof Y.Text)) {
+      this.#updatePiece(ownerId, null, null).lastInStream = null;
+      return;
+    }
+    let last: Piece | null = null;
+    for (const segment of readSegments(ownerId, record)) {
+      last = this.#updatePiece(segment.id, segment, last);
+    }
+    this.#pieces.get(ownerId)!.lastInStream = last;
+  }
+
+  #rereadOwner(ownerId: string): void {
     const oldSegments: Segment[] = [];
     let oldPiece = this.#pieces.get(ownerId)?.lastInStream;
     for (; oldPiece; oldPiece = oldPiece.predecessor) oldSegments.push(oldPiece.segment!);
 
-    const stream = readStream(readRecord(this.#records, ownerId));
-    if (stream) {
-      let last: Piece | null = null;
-      for (const segment of readSegments(ownerId, stream)) {
-        last = this.#updatePiece(segment.id, segment, last);
-      }
-      this.#pieces.get(ownerId)!.lastInStream = last;
-    } else if (this.#records.has(ownerId)) {
-      this.#updatePiece(ownerId, null, null).lastInStream = null;
-    } else {
-      this.#removePiece(ownerId);
-    }
+    if (this.#records.has(ownerId)) this.#readOwner(ownerId, this.#records.get(ownerId));
+    else this.#removePiece(ownerId);
     for (const segment of oldSegments) {
       if (this.#pieces.get(segment.id)?.segment === segment) this.#removePiece(segment.id);
     }
@@ -145,7 +140,8 @@ export class Layout {
   #updatePiece(id: string, segment: Segment | null, predecessor: Piece | null): Piece {
     let piece = this.#pieces.get(id);
     if (!piece) {
-      piece = { id, segment, predecessor, lastInStream: null, link: UNLINKED, block: null };
+      const record = readRecord(this.#records, id);
+      piece = { id, record, segment, predecessor, lastInStream: null, link: UNLINKED, block: null };
       this.#pieces.set(id, piece);
       this.#staleLinks.add(piece);
       return piece;
@@ -185,7 +181,7 @@ export class Layout {
         this.#staleContent.delete(piece);
         continue;
       }
-      piece.link = readLink(piece, readRecord(this.#records, piece.id), this.#pieces);
+      piece.link = readLink(piece, this.#pieces);
       if (piece.link.parent) pieces.add(piece.link.parent);
       else if (piece.link.isJoin) this.#piecesMissingJoinTarget.add(piece);
     }
@@ -203,7 +199,8 @@ export class Layout {
       if (head.block && areSequencesEqual(head.block.pieces, block.pieces)) {
         block.isVisible = head.block.isVisible;
       } else {
-        this.#staleContent.add(head);
+        block.isVisible = isBlockVisible(block);
+        for (const changes of this.#trackedChanges) changes.contentIds.add(block.id);
       }
       for (const piece of block.pieces) piece.block = block;
     }
@@ -225,7 +222,7 @@ export class Layout {
   #updateVisibility(): void {
     for (const piece of this.#staleContent) {
       const block = piece.block!;
-      const isVisible = isBlockVisible(block, readRecord(this.#records, block.id));
+      const isVisible = isBlockVisible(block);
       if (isVisible !== block.isVisible) this.#invalidateOrder();
       block.isVisible = isVisible;
       for (const changes of this.#trackedChanges) changes.contentIds.add(block.id);
@@ -240,9 +237,10 @@ export class Layout {
 }
 
 /** Text takes precedence over deletion, so words typed into a deleted block are kept. */
-function isBlockVisible({ pieces }: LayoutBlock, record: BlockRecord | null): boolean {
+function isBlockVisible({ pieces }: LayoutBlock): boolean {
+  const { record } = pieces[0]!;
   if (!record || pieces.some(({ segment }) => segment?.length)) return true;
-  if (!pieces[0]!.segment) {
+  if (!pieces[0]!.segment && record instanceof Y.Map) {
     const atomType = record.get("atom");
     if (typeof atomType !== "string") return !record.get("deleted");
     if (atomType === "whiteboard") return isRecordPresent(record) || hasVisibleElement(record);

@@ -6,7 +6,7 @@ import { readPageProps, readTitle } from "./content";
 import type { DocumentModel } from "./document-model";
 import { isSameJson } from "./json";
 import { compareStrings } from "./keys";
-import { readRecord } from "./records";
+import { readMap } from "./records";
 import { isUntouched } from "./seeds";
 
 const PREVIEW_BLOCK_COUNT = 6;
@@ -91,7 +91,7 @@ function projectElementRow(
 }
 
 function findElementRow(model: DocumentModel, boardId: string, elementId: string): BlockRow | null {
-  const isBoard = readRecord(model.store.records, boardId)?.get("atom") === "whiteboard";
+  const isBoard = readMap(model.store.records, boardId)?.get("atom") === "whiteboard";
   if (!isBoard || !model.hasBlock(boardId)) return null;
   const entry = model.getWhiteboard(boardId).findEntry(elementId);
   return entry && projectElementRow(model, boardId, entry.element);

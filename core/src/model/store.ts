@@ -1,14 +1,17 @@
 // The lowest layer of the model: reads and writes records, and keeps the layout informed.
 import * as Y from "yjs";
-import { isBlockType, isTextBlockType, type Block, type Json } from "../blocks";
+import { isBlockType, isTextBlockType, type Block, type Json, type JsonObject } from "../blocks";
 import { isJson, isSameJson } from "./json";
 import { KeyGenerator, type RandomSource } from "./keys";
 import { Layout } from "./layout";
 import {
   isRecordPresent,
   MALFORMED_TYPE,
+  readField,
+  readMap,
   readRecord,
   readStoredProps,
+  writeField,
   type BlockRecord,
 } from "./records";
 import { concatenateRuns, type Segment } from "./streams";
@@ -37,11 +40,12 @@ export class RecordStore {
 
   #invalidate(event: Y.YEvent<Y.AbstractType<unknown>>): void {
     const [id, field] = event.path.map(String);
-    const keys: string[] = event instanceof Y.YMapEvent ? [...event.keysChanged].map(String) : [];
-    if (id === undefined) keys.forEach((key) => this.#invalidateRecord(key));
-    else if (field === undefined) keys.forEach((key) => this.invalidateField(id, key));
-    else if (field === "text") this.layout.invalidateStream(id);
-    else this.invalidateField(id, field);
+    const hasKeys = event instanceof Y.YMapEvent || event instanceof Y.YTextEvent;
+    const keys = hasKeys ? Array.from(event.keysChanged, String) : [];
+    if (id === undefined) return keys.forEach((key) => this.#invalidateRecord(key));
+    if (field !== undefined) return this.invalidateField(id, field);
+    keys.forEach((key) => this.invalidateField(id, key));
+    if (event instanceof Y.YTextEvent) this.layout.invalidateStream(id);
   }
 
   #invalidateRecord(id: string): void {
@@ -67,19 +71,22 @@ export class RecordStore {
   getSegments(id: string): Segment[] {
     const cell = parseCellId(id);
     if (cell) {
-      const record = readRecord(this.records, cell.tableId);
+      const record = readMap(this.records, cell.tableId);
       return record ? readCellSegments(record, cell) : [];
     }
     const pieces = this.layout.findBlock(id)?.pieces;
     return pieces?.[0]?.segment ? pieces.map((piece) => piece.segment!) : [];
   }
 
+  /** The `id` of a block that was joined onto another reads as that one. */
   readBlock(id: string): Block {
     const { pieces } = this.getBlock(id);
-    const hasText = pieces[0]!.segment !== null;
-    const record = readRecord(this.records, id);
+    const { record, segment } = pieces[0]!;
+    const hasText = segment !== null;
     // Undoing a block's creation removes `type`, while a collaborator's text keeps it visible.
-    const storedType = hasText ? (record?.get("type") ?? "paragraph") : record?.get("atom");
+    const storedType = hasText
+      ? (readField(record, "type") ?? "paragraph")
+      : readField(record, "atom");
     const isValid =
       typeof storedType === "string" &&
       (!isBlockType(storedType) || isTextBlockType(storedType) === hasText);
@@ -89,30 +96,37 @@ export class RecordStore {
       props: readStoredProps(record),
       runs: hasText ? concatenateRuns(pieces.map((piece) => piece.segment!)) : null,
     };
-    if (record && block.type === "table") block.table = this.layout.tables.getContent(id, record);
+    if (!(record instanceof Y.Map)) return block;
+    if (block.type === "table") block.table = this.layout.tables.getContent(id, record);
     if (block.type === "whiteboard") block.elements = this.elements.getCache(id).listElements();
     return block;
   }
 
-  addRecord(id: string, fields: Record<string, unknown>): BlockRecord {
-    const record = new Y.Map<unknown>(Object.entries(fields));
+  addRecord(id: string, fields: JsonObject, record: BlockRecord = new Y.Map()): BlockRecord {
     this.records.set(id, record);
+    for (const [field, value] of Object.entries(fields)) writeField(record, field, value);
     this.layout.invalidateRecord(id);
     return record;
   }
 
   /** Replaces a value that is not a Y.Map, so that its placeholder can be moved or deleted. */
-  getWritableRecord(id: string): BlockRecord {
+  #getWritableRecord(id: string): BlockRecord {
     return readRecord(this.records, id) ?? this.addRecord(id, { key: this.getBlock(id).tree.key });
+  }
+
+  /** The record of a block without text, for writing. */
+  getMapRecord(id: string): Y.Map<unknown> {
+    const record = this.#getWritableRecord(id);
+    if (record instanceof Y.Text) throw new RangeError(`The block with id "${id}" is a text block`);
+    return record;
   }
 
   /** Null deletes. An unchanged value is not written, since it could override a concurrent one. */
   setField(id: string, field: string, value: Json): void {
-    const record = this.getWritableRecord(id);
-    const stored = record.get(field) ?? null;
+    const record = this.#getWritableRecord(id);
+    const stored = readField(record, field) ?? null;
     if (isJson(stored) && isSameJson(stored, value)) return;
-    if (value === null) record.delete(field);
-    else record.set(field, value);
+    writeField(record, field, value);
     this.layout.invalidateField(id, field);
   }
 

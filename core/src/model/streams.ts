@@ -91,32 +91,42 @@ export function replaceStreamText(stream: Y.Text, text: string, caret = text.len
 }
 
 export function readSegments(ownerId: string, stream: Y.Text): Segment[] {
-  let segment: Segment = {
-    id: ownerId,
+  const storedRuns = stream.toDelta() as StoredRun[];
+  if (storedRuns.some(isEmbed)) return divideAtMarkers(ownerId, stream, storedRuns);
+  const runs = storedRuns.map(readRun);
+  const length = runs.reduce((sum, run) => sum + getRunLength(run), 0);
+  return [{ id: ownerId, ownerId, stream, start: 0, length, runs, nextId: null }];
+}
+
+function isEmbed({ insert }: StoredRun): boolean {
+  return typeof insert !== "string";
+}
+
+function divideAtMarkers(ownerId: string, stream: Y.Text, storedRuns: StoredRun[]): Segment[] {
+  const createSegment = (id: string, start: number): Segment => ({
+    id,
     ownerId,
     stream,
-    start: 0,
+    start,
     length: 0,
     runs: [],
     nextId: null,
-  };
-  const segments = [segment];
-  let seenIds: Set<string> | undefined;
-  for (const stored of stream.toDelta() as StoredRun[]) {
+  });
+  let segment = createSegment(ownerId, 0);
+  const segmentsById = new Map([[ownerId, segment]]);
+  for (const stored of storedRuns) {
     const id = readMarkerId(stored.insert, ownerId);
-    if (id && !seenIds?.has(id)) {
-      (seenIds ??= new Set()).add(id);
+    if (id && !segmentsById.has(id)) {
       segment.nextId = id;
-      const start: number = segment.start + segment.length + 1;
-      segment = { id, ownerId, stream, start, length: 0, runs: [], nextId: null };
-      segments.push(segment);
+      segment = createSegment(id, segment.start + segment.length + 1);
+      segmentsById.set(id, segment);
     } else {
       const run = readRun(stored);
       segment.runs.push(run);
       segment.length += getRunLength(run);
     }
   }
-  return segments;
+  return [...segmentsById.values()];
 }
 
 /** Attributes are explicit so that none are inherited, and copied because Yjs mutates them. */
@@ -136,6 +146,7 @@ export function isSameRun(left: Run, right: Run): boolean {
 
 /** The runs of consecutive segments, with equally formatted text merged across their ends. */
 export function concatenateRuns(segments: readonly Segment[]): Run[] {
+  if (segments.length === 1 && segments[0]!.runs.length === 1) return segments[0]!.runs.slice();
   const runs: Run[] = [];
   for (const segment of segments) {
     for (const run of segment.runs) {

@@ -1,5 +1,5 @@
 // Splitting, joining, creating, moving and deleting blocks. None of them copies a character.
-import { getRunLength, isBlockType, type Block } from "../blocks";
+import { getRunLength, isBlockType, type Block, type JsonObject } from "../blocks";
 import { findPartitionIndex } from "../sequences";
 import { PROP_PREFIX } from "./records";
 import type { RecordStore } from "./store";
@@ -7,6 +7,9 @@ import { createStream, locateOffset } from "./streams";
 import { clearCells, fillTable } from "./table-edits";
 import { getSegmentEnd } from "./trees";
 import { Whiteboard } from "./whiteboard";
+
+/** Order keys grow where blocks are inserted again and again, and ids have a length limit. */
+const MAX_KEY_ID_LENGTH = 32;
 
 export function splitBlock(store: RecordStore, id: string, offset: number): string {
   storeInferredPlacements(store);
@@ -79,16 +82,16 @@ function createBlock(
   store: RecordStore,
   block: Block,
   key: string,
-  id: string = store.keys.createId(12),
+  id: string = key.length <= MAX_KEY_ID_LENGTH ? key : store.keys.createId(12),
 ): string {
   const { type, props, runs, table, elements } = block;
-  const fields: Record<string, unknown> = { type, key };
-  if (runs) fields.text = createStream(runs);
-  else fields.atom = type;
+  const fields: JsonObject = { type };
+  if (key !== id) fields.key = key;
+  if (!runs) fields.atom = type;
   for (const [name, value] of Object.entries(props)) {
     if (value !== null) fields[PROP_PREFIX + name] = value;
   }
-  store.addRecord(id, fields);
+  store.addRecord(id, fields, runs ? createStream(runs) : undefined);
   if (table) fillTable(store, id, table);
   if (type === "whiteboard") new Whiteboard(store, id).replaceElements(elements);
   return id;

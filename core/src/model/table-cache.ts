@@ -1,7 +1,11 @@
 import type { TableContent } from "../blocks";
-import type { BlockRecord } from "./records";
 import { concatenateRuns } from "./streams";
-import { readCellSegments, readTableContent, type CellAddress } from "./table-records";
+import {
+  readCellSegments,
+  readTableContent,
+  type CellAddress,
+  type TableRecord,
+} from "./table-records";
 
 interface CachedTable {
   content: TableContent;
@@ -11,7 +15,7 @@ interface CachedTable {
 
 function replaceCell(
   { columns, rows }: TableContent,
-  record: BlockRecord,
+  record: TableRecord,
   cell: CellAddress,
 ): TableContent {
   // A deleted line is visible only while it has text.
@@ -41,7 +45,7 @@ export class TableCache {
   }
 
   /** Callers must not mutate the result. */
-  getContent(tableId: string, record: BlockRecord): TableContent {
+  getContent(tableId: string, record: TableRecord): TableContent {
     const table = this.#tables.get(tableId);
     let content = table?.content ?? readTableContent(tableId, record);
     if (table?.staleCell) content = replaceCell(content, record, table.staleCell);

@@ -8,13 +8,13 @@ import { getCellFieldPrefix, readTableGrid, type CellAddress } from "./table-rec
 /** The random suffix keeps two concurrent first writers from overwriting each other. */
 export function addCellStream(store: RecordStore, cell: CellAddress, runs: readonly Run[]): void {
   const field = getCellFieldPrefix(cell) + store.keys.createId(6);
-  store.getWritableRecord(cell.tableId).set(field, createStream(runs));
+  store.getMapRecord(cell.tableId).set(field, createStream(runs));
   store.layout.invalidateField(cell.tableId, field);
 }
 
 /** Deletes the text in the line `lineId` or, without it, in every cell. */
 export function clearCells(store: RecordStore, tableId: string, lineId?: string): void {
-  store.getWritableRecord(tableId).forEach((value, field) => {
+  store.getMapRecord(tableId).forEach((value, field) => {
     if (!(value instanceof Y.Text) || (lineId && !field.includes(`/${lineId}/`))) return;
     value.delete(0, value.length);
     store.layout.invalidateField(tableId, field);
@@ -28,7 +28,7 @@ export function setLines(
   axis: "rows" | "columns",
   lineIds: readonly (string | undefined)[],
 ): string[] {
-  const lines = readTableGrid(store.getWritableRecord(tableId))[axis];
+  const lines = readTableGrid(store.getMapRecord(tableId))[axis];
   const unusedKeys = new Map(lines.map(({ id, key }) => [id, key]));
   const oldKeys = lineIds.map((id = "") => {
     const key = unusedKeys.get(id);

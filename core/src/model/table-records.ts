@@ -2,8 +2,9 @@
 import * as Y from "yjs";
 import type { TableContent } from "../blocks";
 import { compareOrder, isOrderKey, type Ordered } from "./keys";
-import type { BlockRecord } from "./records";
 import { concatenateRuns, readRuns, type Segment } from "./streams";
+
+export type TableRecord = Y.Map<unknown>;
 
 export interface CellAddress {
   tableId: string;
@@ -30,7 +31,7 @@ interface TableGrid {
 }
 
 /** The visible lines in order. A deleted line stays visible while it has text. */
-export function readTableGrid(record: BlockRecord): TableGrid {
+export function readTableGrid(record: TableRecord): TableGrid {
   const rows: Ordered[] = [];
   const columns: Ordered[] = [];
   const idsWithText = new Set<string>();
@@ -53,7 +54,7 @@ export function readTableGrid(record: BlockRecord): TableGrid {
 }
 
 /** A cell has several streams when several replicas wrote to it first. */
-function readSegmentsByCell(tableId: string, record: BlockRecord, prefix: string) {
+function readSegmentsByCell(tableId: string, record: TableRecord, prefix: string) {
   const segmentsByCell = new Map<string, Segment[]>();
   for (const field of [...record.keys()].filter((name) => name.startsWith(prefix)).sort()) {
     const stream = record.get(field);
@@ -80,12 +81,12 @@ export function getCellFieldPrefix({ rowId, columnId }: CellAddress): string {
   return `t/${rowId}/${columnId}/`;
 }
 
-export function readCellSegments(record: BlockRecord, cell: CellAddress): Segment[] {
+export function readCellSegments(record: TableRecord, cell: CellAddress): Segment[] {
   const segmentsByCell = readSegmentsByCell(cell.tableId, record, getCellFieldPrefix(cell));
   return segmentsByCell.get(formatCellId(cell)) ?? [];
 }
 
-function readColumn(record: BlockRecord, id: string): TableContent["columns"][number] {
+function readColumn(record: TableRecord, id: string): TableContent["columns"][number] {
   const width = record.get(`w/${id}`);
   const align = record.get(`a/${id}`);
   return {
@@ -95,7 +96,7 @@ function readColumn(record: BlockRecord, id: string): TableContent["columns"][nu
   };
 }
 
-export function readTableContent(tableId: string, record: BlockRecord): TableContent {
+export function readTableContent(tableId: string, record: TableRecord): TableContent {
   const { rows, columns } = readTableGrid(record);
   const segmentsByCell = readSegmentsByCell(tableId, record, "t/");
   const readCell = (rowId: string, columnId: string) =>

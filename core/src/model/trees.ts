@@ -1,11 +1,13 @@
 // The read rule: how pieces link into trees, and how a tree flattens into blocks.
-import { compareStrings, deriveOrderKey, isOrderKey } from "./keys";
-import { readPlacement, type BlockRecord, type Placement } from "./records";
+import { compareStrings, deriveOrderKey } from "./keys";
+import { readDefaultKey, readPlacement, type BlockRecord, type Placement } from "./records";
 import type { Segment } from "./streams";
 
 /** One segment of a stream, or one block without text. */
 export interface Piece {
   id: string;
+  /** Null when a marker arrived before its record, or the record is malformed. */
+  record: BlockRecord | null;
   segment: Segment | null;
   /** The piece before this one in its stream. */
   predecessor: Piece | null;
@@ -55,21 +57,16 @@ function findPieceEndingAt(end: string, pieces: Map<string, Piece>): Piece | nul
     : pieces.get(end)?.predecessor;
 }
 
-/** `record` is null when a marker arrived before its record, or the record is malformed. */
-export function readLink(
-  piece: Piece,
-  record: BlockRecord | null,
-  pieces: Map<string, Piece>,
-): Link {
-  const at = readPlacement(record);
+export function readLink(piece: Piece, pieces: Map<string, Piece>): Link {
+  const at = readPlacement(piece.record);
   if (typeof at === "string") return { key: at };
   if (at && at !== true && piece.segment) {
     const parent = findPieceEndingAt(at.after, pieces);
     return { parent, key: at.key, continuesBlock: Boolean(parent), isJoin: true };
   }
   if (piece.predecessor && !at) return { parent: piece.predecessor, continuesBlock: true };
-  const key = record?.get("key");
-  return isOrderKey(key) ? { key } : { parent: piece.predecessor };
+  const key = readDefaultKey(piece.record, piece.id);
+  return key ? { key } : { parent: piece.predecessor };
 }
 
 /** `pieces` must include the parent of each of its members. The result is unsorted. */
@@ -90,6 +87,7 @@ export function buildTrees(pieces: ReadonlySet<Piece>): Tree[] {
 function cutCycles(pieces: ReadonlySet<Piece>): void {
   const visitedFrom = new Map<Piece, Piece>();
   for (const start of pieces) {
+    if (!start.link.parent) continue;
     let piece = start;
     while (piece.link.parent && !visitedFrom.has(piece)) {
       visitedFrom.set(piece, start);
@@ -111,11 +109,19 @@ function compareSiblings(left: Piece, right: Piece): number {
   return rank || compareStrings(left.id, right.id);
 }
 
+function createLayoutBlock(tree: Tree, head: Piece): LayoutBlock {
+  const indexInTree = tree.blocks.length;
+  return { id: head.id, tree, indexInTree, pieces: [head], isVisible: false, index: -1 };
+}
+
 function flattenTree(root: Piece, children: Map<Piece, Piece[]>): Tree {
   const key = root.link.key ?? deriveOrderKey("a0", root.id);
   const tree: Tree = { id: root.id, key, blocks: [], inferredPlacements: [] };
+  tree.blocks = [createLayoutBlock(tree, root)];
   if (root.link.isCycleCut) tree.inferredPlacements.push([root.id, key]);
-  const stack = [root];
+  const stack = children.get(root)?.sort(compareSiblings).reverse();
+  if (!stack) return tree;
+
   let previous = root;
   for (let piece = stack.pop(); piece; piece = stack.pop()) {
     const { id, link } = piece;
@@ -126,8 +132,7 @@ function flattenTree(root: Piece, children: Map<Piece, Piece[]>): Tree {
         tree.inferredPlacements.push([id, { after, key: link.key ?? deriveOrderKey(key, id) }]);
       }
     } else {
-      const indexInTree = tree.blocks.length;
-      tree.blocks.push({ id, tree, indexInTree, pieces: [piece], isVisible: false, index: -1 });
+      tree.blocks.push(createLayoutBlock(tree, piece));
     }
     previous = piece;
     const siblings = children.get(piece)?.sort(compareSiblings);

@@ -15,6 +15,6 @@ function isPermanent({ content, parent, parentSub: field }: Y.Item): boolean {
   if (content instanceof Y.ContentType) return true; // Records and streams.
   if (content instanceof Y.ContentEmbed) return "marker" in content.embed;
   // A created block has no other position. A split-off block can follow its predecessor again.
-  if (field === "key" && parent instanceof Y.Map) return parent.has("text") || parent.has("atom");
+  if (field === "key") return !(parent instanceof Y.Map) || parent.has("atom");
   return field === "atom" || field === "initial" || /^[rc]\//.test(field ?? "");
 }

@@ -1,5 +1,6 @@
 // Opening a document from stored updates, capturing new ones and checking untrusted ones.
 import * as Y from "yjs";
+import { applyUpdateOrState, isCompactState } from "./compact-state";
 import { DocumentModel } from "./document-model";
 import type { RandomSource } from "./keys";
 import { applyAndPrune, hasDeepValue } from "./nesting";
@@ -12,9 +13,12 @@ export interface ModelOptions {
 /** No client inserts this many items, so a larger clock or length is corrupt. */
 const MAX_CLOCK = 2 ** 31;
 
-function applyBatches(batches: (readonly Uint8Array[])[]): Y.Doc {
+function applyBatches(batches: (readonly Uint8Array[])[], compactState?: Uint8Array): Y.Doc {
   // Nothing reads `guid`, and generating one takes a third of the time to open a short document.
-  const doc = new Y.Doc({ guid: "document" });
+  const doc = new Y.Doc({ guid: "document", gc: false });
+  // A compact state was already pruned and garbage-collected on this device.
+  if (compactState) applyUpdateOrState(doc, compactState);
+  doc.gc = true;
   for (const batch of batches) applyAndPrune(doc, batch);
   return doc;
 }
@@ -48,9 +52,10 @@ export function openDocumentModel(
   updates: readonly Uint8Array[],
   { clientId, random }: ModelOptions = {},
 ): DocumentModel {
+  const [first, ...rest] = updates;
   let doc: Y.Doc;
   try {
-    doc = applyBatches([updates]);
+    doc = first && isCompactState(first) ? applyBatches([rest], first) : applyBatches([updates]);
   } catch {
     doc = loadValidUpdates(updates);
   }

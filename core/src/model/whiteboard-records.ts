@@ -1,9 +1,9 @@
 // A whiteboard's record holds one Y.Map for each element, in the field "e/<element id>".
-import type * as Y from "yjs";
+import * as Y from "yjs";
 import { parseElement, type WhiteboardElement } from "../whiteboard";
 import { isJsonObject } from "./json";
 import { compareOrder, deriveOrderKey, isOrderKey, type Ordered } from "./keys";
-import { readRecord, readStream, type BlockRecord } from "./records";
+import { readMap } from "./records";
 import { readStreamText } from "./streams";
 
 export const ELEMENT_PREFIX = "e/";
@@ -13,8 +13,15 @@ export interface StoredElement extends Ordered {
   element: WhiteboardElement;
 }
 
-export function readElementRecord(board: BlockRecord | null, id: string): Y.Map<unknown> | null {
-  return board && readRecord(board, ELEMENT_PREFIX + id);
+type BoardRecord = Y.Map<unknown>;
+
+export function readElementRecord(board: BoardRecord | null, id: string): Y.Map<unknown> | null {
+  return board && readMap(board, ELEMENT_PREFIX + id);
+}
+
+export function readElementStream(record: Y.Map<unknown> | null): Y.Text | null {
+  const stream = record?.get("text");
+  return stream instanceof Y.Text ? stream : null;
 }
 
 /** The values at creation, with later changes on top. */
@@ -24,33 +31,33 @@ export function readElementFields(record: Y.Map<unknown>): Record<string, unknow
 }
 
 /** Text takes precedence over deletion, so words typed into a deleted element are kept. */
-function readElement(board: BlockRecord | null, id: string): StoredElement | null {
+function readElement(board: BoardRecord | null, id: string): StoredElement | null {
   const record = readElementRecord(board, id);
-  const stream = readStream(record);
+  const stream = readElementStream(record);
   if (!record || (!record.has("on") && !stream?.length)) return null;
   const { order, ...fields } = readElementFields(record);
   const element = parseElement({ ...fields, id, text: stream && readStreamText(stream) });
   return element && { id, key: isOrderKey(order) ? order : deriveOrderKey("a0", id), element };
 }
 
-function listElementIds(board: BlockRecord | null): string[] {
+function listElementIds(board: BoardRecord | null): string[] {
   return [...(board?.keys() ?? [])]
     .filter((field) => field.startsWith(ELEMENT_PREFIX))
     .map((field) => field.slice(ELEMENT_PREFIX.length));
 }
 
-export function hasVisibleElement(board: BlockRecord): boolean {
+export function hasVisibleElement(board: BoardRecord): boolean {
   return listElementIds(board).some((id) => readElement(board, id));
 }
 
 /** The visible elements of one whiteboard. After a change it rereads only that element. */
 export class ElementCache {
-  readonly #readBoard: () => BlockRecord | null;
+  readonly #readBoard: () => BoardRecord | null;
   readonly #entries = new Map<string, StoredElement>();
   readonly #staleIds: Set<string>;
   readonly #keyRange: { lowest?: string; highest?: string } = {};
 
-  constructor(readBoard: () => BlockRecord | null) {
+  constructor(readBoard: () => BoardRecord | null) {
     this.#readBoard = readBoard;
     this.#staleIds = new Set(listElementIds(readBoard()));
   }
@@ -112,7 +119,7 @@ export class ElementIndex {
 
   getCache(boardId: string): ElementCache {
     const cache =
-      this.#caches.get(boardId) ?? new ElementCache(() => readRecord(this.#records, boardId));
+      this.#caches.get(boardId) ?? new ElementCache(() => readMap(this.#records, boardId));
     this.#caches.set(boardId, cache);
     return cache;
   }

@@ -3,10 +3,15 @@ import { measureCommonEnds } from "../sequences";
 import { isBoxElement, parseElements } from "../whiteboard";
 import type { ElementProperties, WhiteboardElement } from "../whiteboard";
 import { isJson, isSameJson } from "./json";
-import { readRecord, readStream } from "./records";
+import { readMap } from "./records";
 import type { RecordStore } from "./store";
 import { replaceStreamText } from "./streams";
-import { ELEMENT_PREFIX, readElementFields, readElementRecord } from "./whiteboard-records";
+import {
+  ELEMENT_PREFIX,
+  readElementFields,
+  readElementRecord,
+  readElementStream,
+} from "./whiteboard-records";
 import type { ElementCache, StoredElement } from "./whiteboard-records";
 
 function getProperties(element: WhiteboardElement): ElementProperties {
@@ -36,7 +41,7 @@ export class Whiteboard {
   }
 
   findText(id: string): Y.Text | null {
-    return readStream(this.#findRecord(id));
+    return readElementStream(this.#findRecord(id));
   }
 
   /** `listener` may be called inside a transaction, so it should only note the id. */
@@ -105,7 +110,7 @@ export class Whiteboard {
   }
 
   #findRecord(id: string): Y.Map<unknown> | null {
-    return readElementRecord(readRecord(this.#store.records, this.id), id);
+    return readElementRecord(readMap(this.#store.records, this.id), id);
   }
 
   #createFrontKey(): string {
@@ -117,7 +122,7 @@ export class Whiteboard {
     const record = new Y.Map<unknown>();
     record.set("initial", { kind: element.kind, order, ...getProperties(element) });
     if (isBoxElement(element)) record.set("text", new Y.Text());
-    this.#store.getWritableRecord(this.id).set(ELEMENT_PREFIX + element.id, record);
+    this.#store.getMapRecord(this.id).set(ELEMENT_PREFIX + element.id, record);
   }
 
   #replaceText(id: string, text: string, caret?: number): void {
