@@ -49,7 +49,6 @@ export function createEditor(element: HTMLElement, send: (message: EditorMessage
     switch (message.type) {
       case "open":
         closeSession();
-        frame.scroller.scrollTop = 0;
         session = new Session(message, frame, config, sendMessage);
         return session.send({ type: "opened" });
       case "close":

@@ -70,8 +70,12 @@ export function createActionReporterPlugin(context: EditorContext): Plugin {
     reportedJson = json;
   }
 
+  /** After the next frame, which the host's rendering would otherwise delay. */
   function scheduleReport(): void {
-    frameId ||= requestAnimationFrame(sendReport);
+    frameId ||= requestAnimationFrame(() => {
+      clearTimeout(timer);
+      timer = setTimeout(sendReport);
+    });
   }
 
   function handleUpdate({ state }: EditorView, oldState: EditorState): void {

@@ -3,7 +3,7 @@ import type { Schema } from "prosemirror-model";
 import { EditorState, Selection, type Plugin, type Transaction } from "prosemirror-state";
 import { Mapping, StepMap } from "prosemirror-transform";
 import { countBlocks, type BlockEntry } from "../document/block-queries";
-import { CHUNK_SIZE, rebalanceChunks } from "../document/chunks";
+import { chooseChunkSize, rebalanceChunks } from "../document/chunks";
 import { replaceBlocks } from "../document/patch";
 import { writeEdit } from "./editor-to-model";
 import { History, type HistoryDirection } from "./history";
@@ -43,16 +43,20 @@ export class Binding {
     wrapRemoteChange: (apply) => apply(),
   };
 
-  readonly #chunkSize: number;
+  readonly #fixedChunkSize: number | undefined;
   readonly #takeModelChanges: () => LayoutChanges;
   #queuedUpdates: Uint8Array[] = [];
 
   constructor(model: DocumentModel, schema: Schema, options: BindingOptions = {}) {
     this.model = model;
     this.history = new History(model, options.undoCaptureTimeout);
-    this.#chunkSize = options.chunkSize ?? CHUNK_SIZE;
+    this.#fixedChunkSize = options.chunkSize;
     this.#takeModelChanges = model.store.layout.trackChanges();
     this.state = EditorState.create({ doc: renderDocument(model, schema, this.#chunkSize) });
+  }
+
+  get #chunkSize(): number {
+    return this.#fixedChunkSize ?? chooseChunkSize(this.model.getBlockCount());
   }
 
   setPlugins(plugins: readonly Plugin[]): void {

@@ -4,7 +4,7 @@ import { findLongestIncreasing, findRanges } from "@sheaf/core/sequences";
 import type { Node, Schema } from "prosemirror-model";
 import type { Transform } from "prosemirror-transform";
 import { findBlockById, getBlockEnd, getBlockId, listBlocks } from "../document/block-queries";
-import { groupIntoChunks, memoizeByNode } from "../document/chunks";
+import { groupDocument, memoizeByNode } from "../document/chunks";
 import { createBlockNode } from "../document/conversion";
 import { patchNode } from "../document/patch";
 
@@ -25,7 +25,7 @@ function renderBlock(model: DocumentModel, schema: Schema, id: string | null): N
 
 export function renderDocument(model: DocumentModel, schema: Schema, chunkSize: number): Node {
   const blocks = getBlockOrder(model).map(({ id }) => renderBlock(model, schema, id));
-  return schema.topNodeType.create(null, groupIntoChunks(schema, blocks, chunkSize));
+  return schema.topNodeType.create(null, groupDocument(schema, blocks, chunkSize));
 }
 
 export function applyModelChanges(

@@ -50,14 +50,16 @@ export function diffTextblocks(oldNode: Node, newNode: Node): TextMatch[] {
   const ends = measureCommonEnds(oldCodePoints, [...newText]);
   const prefix = oldCodePoints.slice(0, ends.prefix).join("").length;
   const suffix = oldCodePoints.slice(oldCodePoints.length - ends.suffix).join("").length;
-  const splitMiddle = (text: string): string[] =>
-    text.slice(prefix, text.length - suffix).match(WORD_OR_CHARACTER) ?? [];
+  const [oldWords, newWords] = [oldText, newText].map((text) =>
+    text.slice(prefix, text.length - suffix).match(WORD_OR_CHARACTER),
+  );
+  const changes =
+    oldWords && newWords && diffArrays(oldWords, newWords, { maxEditLength: MAX_EDIT_LENGTH });
 
   const matches: TextMatch[] = [{ oldOffset: 0, newOffset: 0, length: prefix }];
   let oldOffset = prefix;
   let newOffset = prefix;
-  const options = { maxEditLength: MAX_EDIT_LENGTH };
-  for (const change of diffArrays(splitMiddle(oldText), splitMiddle(newText), options) ?? []) {
+  for (const change of changes ?? []) {
     const { length } = change.value.join("");
     if (!change.added && !change.removed) matches.push({ oldOffset, newOffset, length });
     if (!change.added) oldOffset += length;

@@ -9,8 +9,7 @@ import { addControls, createBlockView } from "../blocks/block-view";
 import { setBlockAttribute } from "../commands/block-attribute";
 import type { EditorContext } from "../context";
 import { getBlockId } from "../document/block-queries";
-import { buildIconSvg } from "../overlays/icon";
-import { createButton, createElement } from "../session/elements";
+import { createButton, createElement, createIcon } from "../session/elements";
 import { openLanguagePicker } from "./language-picker";
 
 const COPY_FEEDBACK_MS = 1500;
@@ -21,11 +20,11 @@ function createCopyButton(copyCode: () => void): HTMLButtonElement {
     label: "Copy code",
     onClick() {
       copyCode();
-      button.innerHTML = `${buildIconSvg(Check)}Copied`;
+      button.replaceChildren(createIcon(Check), "Copied");
       setTimeout(resetContent, COPY_FEEDBACK_MS);
     },
   });
-  const resetContent = () => (button.innerHTML = `${buildIconSvg(Copy)}Copy`);
+  const resetContent = () => button.replaceChildren(createIcon(Copy), "Copy");
   resetContent();
   return button;
 }

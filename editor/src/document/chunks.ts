@@ -3,18 +3,37 @@
 import type { Node, Schema } from "prosemirror-model";
 import type { Transform } from "prosemirror-transform";
 
-export const CHUNK_SIZE = 32;
+export const MIN_CHUNK_SIZE = 16;
+const MAX_CHUNK_SIZE = 64;
+
+/** A key costs time for each chunk and for each rendered block. A square root balances the two. */
+export function chooseChunkSize(blockCount: number): number {
+  const size = MIN_CHUNK_SIZE * Math.round(Math.sqrt(blockCount) / 48);
+  return Math.min(Math.max(size, MIN_CHUNK_SIZE), MAX_CHUNK_SIZE);
+}
 
 export function groupIntoChunks(
   schema: Schema,
   blocks: readonly Node[],
-  size = CHUNK_SIZE,
+  size = chooseChunkSize(blocks.length),
 ): Node[] {
-  const chunks: Node[] = [];
-  for (let index = 0; index < blocks.length; index += size) {
-    chunks.push(schema.nodes.chunk!.create(null, blocks.slice(index, index + size)));
-  }
-  return chunks;
+  // Equal sizes, because the first edit would merge a small remainder and render it again.
+  const chunkCount = Math.ceil(blocks.length / size);
+  const getStart = (index: number) => Math.round((index * blocks.length) / chunkCount);
+  return Array.from({ length: chunkCount }, (_, index) =>
+    schema.nodes.chunk!.create(null, blocks.slice(getStart(index), getStart(index + 1))),
+  );
+}
+
+/** The chunks at both ends of a document are always rendered, so they start small. */
+export function groupDocument(schema: Schema, blocks: readonly Node[], size: number): Node[] {
+  if (blocks.length < 2 * size) return groupIntoChunks(schema, blocks, blocks.length);
+  const endSize = Math.ceil(size / 3);
+  return [
+    ...groupIntoChunks(schema, blocks.slice(0, size), Math.min(size, MIN_CHUNK_SIZE)),
+    ...groupIntoChunks(schema, blocks.slice(size, -endSize), size),
+    ...groupIntoChunks(schema, blocks.slice(-endSize), size),
+  ];
 }
 
 /** Merges chunks below a quarter of `size` and splits those above twice `size`. */

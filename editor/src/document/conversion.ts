@@ -30,6 +30,10 @@ export function createTextblock(
   attrs: JsonObject | null,
   runs: readonly Run[],
 ): Node {
+  const firstRun = runs[0];
+  // Most blocks have one run, and opening a document creates all of them.
+  if (runs.length === 1 && firstRun?.insert)
+    return type.create(attrs, createInlineNode(type, firstRun));
   const children = runs.filter(({ insert }) => insert).map((run) => createInlineNode(type, run));
   return type.create(attrs, children);
 }

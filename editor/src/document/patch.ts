@@ -4,7 +4,7 @@ import type { Node } from "prosemirror-model";
 import { Selection, type Transaction } from "prosemirror-state";
 import type { Transform } from "prosemirror-transform";
 import { getBlockEnd, type BlockEntry } from "./block-queries";
-import { CHUNK_SIZE } from "./chunks";
+import { MIN_CHUNK_SIZE } from "./chunks";
 import { getInlineText, isInsideCodePoint } from "./inline-text";
 
 /** Makes the inline content of `current`, which starts at `start`, equal that of `target`. */
@@ -45,7 +45,7 @@ export function patchNode(tr: Transform, pos: number, current: Node, target: Nod
 /** Replaces the block at each `pos` (ascending) with a `node` of equal size. Keeps the selection. */
 export function replaceBlocks(tr: Transaction, replacements: readonly BlockEntry[]): void {
   const { selection } = tr;
-  if (replacements.length <= CHUNK_SIZE) {
+  if (replacements.length <= MIN_CHUNK_SIZE) {
     for (const { node, pos } of replacements) patchNode(tr, pos, tr.doc.nodeAt(pos)!, node);
   } else {
     // Each step copies the list of chunks, so adjacent blocks share one.

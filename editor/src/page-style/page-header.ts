@@ -11,8 +11,8 @@ import { Plugin } from "prosemirror-state";
 import { createUploadBadge } from "../assets/upload-badge";
 import type { EditorContext } from "../context";
 import { createFixedAnchor } from "../overlays/anchors";
-import { buildIconSvg, type IconData } from "../overlays/icon";
-import { createButton, createElement } from "../session/elements";
+import type { IconData } from "../overlays/icon";
+import { createButton, createElement, createIcon } from "../session/elements";
 import { openStylePanel, type StyleTab } from "./style-panel";
 
 function createHeaderParts(
@@ -20,26 +20,33 @@ function createHeaderParts(
   { icon, cover }: PageProps,
   coverImage: HTMLImageElement | null,
 ): HTMLElement[] {
-  function createPart(tab: StyleTab, className: string, label: string, html: string): HTMLElement {
+  function createPart(
+    tab: StyleTab,
+    className: string,
+    label: string,
+    html?: string | null,
+  ): HTMLElement {
     // A fixed anchor, because each choice replaces the button and can move the title.
     const openPanel = (button: Element) =>
       openStylePanel(context, tab, createFixedAnchor(button.getBoundingClientRect()));
     const part = context.isEditable
       ? createButton({ className, label, onClick: openPanel })
       : createElement("div", className);
-    part.innerHTML = html;
+    if (html) part.innerHTML = html;
     return part;
   }
 
   function createTextButton(tab: StyleTab, buttonIcon: IconData, label: string): HTMLElement {
-    return createPart(tab, "paper-button", label, buildIconSvg(buttonIcon) + label);
+    const button = createPart(tab, "paper-button", label);
+    button.append(createIcon(buttonIcon), label);
+    return button;
   }
 
   const parts: HTMLElement[] = [];
   const buttons = createElement("div", "page-header-buttons");
   const coverSvg = getCoverSvg(cover);
   if (coverSvg || coverImage) {
-    const coverPart = createPart("cover", "page-cover", "Change cover", coverSvg ?? "");
+    const coverPart = createPart("cover", "page-cover", "Change cover", coverSvg);
     if (coverImage) coverPart.append(coverImage);
     parts.push(coverPart);
   } else {

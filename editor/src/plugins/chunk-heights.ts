@@ -2,6 +2,7 @@ import { getImageDisplaySize } from "@sheaf/core/assets";
 import { readProps } from "@sheaf/core/blocks";
 import type { Node } from "prosemirror-model";
 import { getBlockId } from "../document/block-queries";
+import type { PageFrame } from "../session/page-frame";
 
 // Approximations of the page stylesheet, in pixels. An error affects only the scrollbar.
 const CHARACTER_WIDTH = 8;
@@ -39,13 +40,17 @@ function getChunkKey({ firstChild }: Node): string | null {
 
 /** The height of chunks that are not rendered: an estimate, corrected by the last measurement. */
 export class ChunkHeights {
-  #width = 640;
+  readonly #frame: Pick<PageFrame, "bodyWidth">;
   readonly #corrections = new Map<string | null, number>();
+
+  constructor(frame: Pick<PageFrame, "bodyWidth">) {
+    this.#frame = frame;
+  }
 
   /** Returns true if the width changed, which discards all measurements. */
   setWidth(width: number): boolean {
-    if (!width || width === this.#width) return false;
-    this.#width = width;
+    if (!width || width === this.#frame.bodyWidth) return false;
+    this.#frame.bodyWidth = width;
     this.#corrections.clear();
     return true;
   }
@@ -62,6 +67,7 @@ export class ChunkHeights {
   }
 
   #estimateHeight(chunk: Node): number {
-    return chunk.children.reduce((sum, node) => sum + estimateBlockHeight(node, this.#width), 0);
+    const { bodyWidth } = this.#frame;
+    return chunk.children.reduce((sum, node) => sum + estimateBlockHeight(node, bodyWidth), 0);
   }
 }

@@ -1,8 +1,11 @@
 import type { Node } from "prosemirror-model";
 import type { Decoration, NodeView } from "prosemirror-view";
+import type { PageFrame } from "../session/page-frame";
 import { ChunkHeights } from "./chunk-heights";
 
 const VIEWPORT_MARGIN = "800px 0px";
+/** The host's bars and the title take about this much of the window. */
+const HEADER_HEIGHT = 120;
 
 /** The spec of the node decoration that makes a chunk render its blocks. */
 export const RENDERED_SPEC = { isRendered: true };
@@ -21,11 +24,12 @@ interface ChunkState {
 /** Creates the node views of chunks, and observes their size and their distance to the viewport. */
 export class ChunkViews {
   readonly #chunks = new Map<Element, ChunkState>();
-  readonly #heights = new ChunkHeights();
+  readonly #heights: ChunkHeights;
   readonly #viewportObserver: IntersectionObserver;
   readonly #sizeObserver = new ResizeObserver((entries) => this.#recordSizes(entries));
 
-  constructor(scroller: HTMLElement, onViewportChange: () => void) {
+  constructor(frame: PageFrame, onViewportChange: () => void) {
+    this.#heights = new ChunkHeights(frame);
     this.#viewportObserver = new IntersectionObserver(
       (entries) => {
         for (const { target, isIntersecting } of entries) {
@@ -34,8 +38,20 @@ export class ChunkViews {
         }
         onViewportChange();
       },
-      { root: scroller, rootMargin: VIEWPORT_MARGIN },
+      { root: frame.scroller, rootMargin: VIEWPORT_MARGIN },
     );
+  }
+
+  /** A position inside each chunk that is estimated to be visible before any scrolling. */
+  getInitialPositions(doc: Node): number[] {
+    const positions: number[] = [];
+    let remainingHeight = window.innerHeight - HEADER_HEIGHT;
+    doc.forEach((chunk, pos) => {
+      if (remainingHeight <= 0) return;
+      positions.push(pos + 1);
+      remainingHeight -= this.#heights.getHeight(chunk);
+    });
+    return positions;
   }
 
   /** The first and last position inside each chunk near the viewport, ascending. */

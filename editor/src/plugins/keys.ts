@@ -42,16 +42,17 @@ export function createHistoryPlugin(context: Pick<EditorContext, "applyHistorySt
   });
 }
 
+const KEY_HANDLERS_BY_TYPE = new Map<string, ReturnType<typeof keydownHandler>>(
+  BLOCK_TYPES.map((type) => [type, keydownHandler(BLOCK_DEFINITIONS[type].keys ?? {})]),
+);
+
 function createBlockKeysPlugin(): Plugin {
-  const handlers = new Map<string, ReturnType<typeof keydownHandler>>(
-    BLOCK_TYPES.map((type) => [type, keydownHandler(BLOCK_DEFINITIONS[type].keys ?? {})]),
-  );
   return new Plugin({
     props: {
       handleKeyDown(view, event) {
         const { $from } = view.state.selection;
         if ($from.depth < BLOCK_DEPTH) return false;
-        return handlers.get($from.node(BLOCK_DEPTH).type.name)?.(view, event);
+        return KEY_HANDLERS_BY_TYPE.get($from.node(BLOCK_DEPTH).type.name)?.(view, event);
       },
     },
   });

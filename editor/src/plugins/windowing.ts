@@ -54,7 +54,7 @@ function findRequiredIndexes({ doc, selection }: EditorState, viewportPositions:
 export function createWindowingPlugin(context: EditorContext): Plugin {
   const { binding, frame } = context;
 
-  const chunkViews = new ChunkViews(frame.scroller, () => {
+  const chunkViews = new ChunkViews(frame, () => {
     flushDomSelection();
     const positions = chunkViews.getViewportPositions();
     if (areSequencesEqual(windowingKey.getState(binding.state)?.viewportPositions, positions))
@@ -80,7 +80,7 @@ export function createWindowingPlugin(context: EditorContext): Plugin {
   return new Plugin<WindowState>({
     key: windowingKey,
     state: {
-      init: (_config, state) => computeWindow(state, []),
+      init: (_config, state) => computeWindow(state, chunkViews.getInitialPositions(state.doc)),
       apply: (tr, { viewportPositions }, _oldState, state) =>
         computeWindow(
           state,

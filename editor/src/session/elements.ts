@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "../document/chunks";
 import { buildIconSvg, type IconData } from "../overlays/icon";
 
 export function createElement<Tag extends keyof HTMLElementTagNameMap>(
@@ -9,6 +10,14 @@ export function createElement<Tag extends keyof HTMLElementTagNameMap>(
   if (className) element.className = className;
   element.append(...children);
   return element;
+}
+
+const getIconTemplate = memoizeByIdentity((icon: IconData) =>
+  document.createRange().createContextualFragment(buildIconSvg(icon)),
+);
+
+export function createIcon(icon: IconData): Node {
+  return getIconTemplate(icon).cloneNode(true);
 }
 
 interface ButtonOptions {
@@ -29,7 +38,7 @@ export function createButton({
   const button = createElement("button", className);
   button.type = "button";
   button.setAttribute("aria-label", label);
-  if (icon) button.innerHTML = buildIconSvg(icon);
+  if (icon) button.append(createIcon(icon));
   button.addEventListener("mousedown", (event) => event.preventDefault());
   button.addEventListener("click", () => onClick?.(button));
   return button;

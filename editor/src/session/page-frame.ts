@@ -17,6 +17,8 @@ export class PageFrame {
   /** Defines the stylesheet's variables and is not zoomed, so overlays belong here. */
   readonly page: HTMLElement;
   readonly paper: HTMLElement;
+  /** As last measured. The next document estimates its heights from it, before any layout. */
+  bodyWidth = 640;
   readonly #style = document.createElement("style");
 
   constructor(parent: HTMLElement) {

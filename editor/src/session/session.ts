@@ -80,6 +80,7 @@ export class Session implements EditorContext {
     this.#body = createBodyView(this);
     this.#viewReporter = new ViewStateReporter(this, this.#listeners.signal, message.viewState);
     this.#addListeners();
+    frame.scroller.scrollTop = 0;
     if (message.viewState) restoreViewState(this, message.viewState);
     focusScroller(this);
   }

@@ -26,7 +26,7 @@ import {
 class TableControls implements PluginView {
   readonly #context: EditorContext;
   readonly #view: EditorView;
-  readonly #element = createElement("div", "table-controls", createElement("div", "table-guide"));
+  readonly #element = createElement("div", "table-controls");
   readonly #listeners = new AbortController();
   readonly #resizeObserver = new ResizeObserver(() => this.#render());
   #hoveredCell: HTMLTableCellElement | null = null;
@@ -38,11 +38,6 @@ class TableControls implements PluginView {
     this.#context = context;
     this.#view = view;
     this.#element.hidden = true;
-    this.#element.append(
-      ...this.#createLineButtons("row"),
-      ...this.#createLineButtons("column"),
-      this.#createResizeHandle(),
-    );
     const { paper } = context.frame;
     const options = { signal: this.#listeners.signal, capture: true };
     paper.append(this.#element);
@@ -62,6 +57,15 @@ class TableControls implements PluginView {
     this.#listeners.abort();
     this.#resizeObserver.disconnect();
     this.#element.remove();
+  }
+
+  #addHandles(): void {
+    this.#element.append(
+      createElement("div", "table-guide"),
+      ...this.#createLineButtons("row"),
+      ...this.#createLineButtons("column"),
+      this.#createResizeHandle(),
+    );
   }
 
   #createLineButtons(axis: Axis): HTMLElement[] {
@@ -176,6 +180,7 @@ class TableControls implements PluginView {
     this.#geometry = cellElement && new TableGeometry(cellElement);
     this.#element.toggleAttribute("hidden", !this.#geometry);
     if (!this.#geometry) return;
+    if (!this.#element.hasChildNodes()) this.#addHandles();
     const { cell, frame, cellEndX, isRightToLeft } = this.#geometry;
     const paper = this.#context.frame.paper.getBoundingClientRect();
     const clampX = (x: number) => Math.min(Math.max(x - frame.left, 0), frame.width);

@@ -40,7 +40,7 @@ export function focusScroller(context: EditorContext): void {
   const owner = document.activeElement?.closest(focusOwners);
   // A list that has just been hidden keeps the focus until the next frame.
   // Older WebKit lacks `checkVisibility`.
-  const isOwnerVisible = owner && owner.checkVisibility?.({ visibilityProperty: true }) !== false;
+  const isOwnerVisible = owner && owner.checkVisibility?.({ opacityProperty: true }) !== false;
   if (isOwnerVisible || !canTakeFocus(context)) return;
   context.frame.scroller.focus({ preventScroll: true });
 }
