@@ -4,19 +4,20 @@ import {
   useIsFocused,
   useNavigationContainerRef,
 } from "@react-navigation/native";
-import { useMemo, useState, type ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { createRef, useMemo, useState, type ReactNode } from "react";
+import { Platform, View } from "react-native";
+import type { EditorHost } from "../features/editor/host/editor-host";
 import { useSession } from "../features/session/session-context";
 import { useTabs } from "../features/tabs/tabs-context";
 import { ErrorBoundary } from "../ui/error-boundary";
 import { ScreenVisibilityProvider } from "../ui/screen-visibility";
-import { useTheme } from "../ui/theme";
+import { createStyles } from "../ui/theme";
 import { BottomTabs } from "./bottom-tabs";
 import { createAppNavigation } from "./create-navigation";
 import { DESTINATIONS } from "./destinations";
 import { AppNavigationContext, type RouteParams } from "./navigation";
 import { addDocumentHistory, createLinking } from "./routing";
-import { preloadDocumentScreen, SCREENS } from "./screens";
+import { DocumentRoute, preloadDocumentScreen, SCREENS } from "./screens";
 import { ShellLayout } from "./shell-layout";
 
 const Tab = createBottomTabNavigator<RouteParams>();
@@ -27,14 +28,16 @@ function createInitialState(documentId: string | null) {
 
 /** One navigator serves both layouts, so resizing the window remounts no screen. */
 export function Navigator({ initialDocumentId }: { initialDocumentId: string | null }): ReactNode {
-  const { colors, isPhone } = useTheme();
   const { session } = useSession();
   const tabs = useTabs();
   const container = useNavigationContainerRef<RouteParams>();
-  const navigation = useMemo(() => createAppNavigation(container, tabs), [container, tabs]);
+  const [editorRef] = useState(createRef<EditorHost>);
+  const navigation = useMemo(
+    () => createAppNavigation(container, tabs, editorRef),
+    [container, tabs, editorRef],
+  );
   const [linking] = useState(() => createLinking(session.serverUrl));
   const [isEditorWarm, setIsEditorWarm] = useState(Platform.OS !== "web");
-  const sceneStyle = { backgroundColor: isPhone ? colors.canvas : colors.surface };
   return (
     <AppNavigationContext value={navigation}>
       <NavigationContainer
@@ -51,34 +54,38 @@ export function Navigator({ initialDocumentId }: { initialDocumentId: string | n
           UNSTABLE_router={addDocumentHistory}
           // A detached WebView is suspended, and the editor has to stay warm.
           detachInactiveScreens={false}
-          screenOptions={{ headerShown: false, sceneStyle }}
+          // ScreenFrame has the background, so that hiding it reveals the editor behind.
+          screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: "transparent" } }}
           tabBar={() => <BottomTabs />}
           layout={({ state, children }) => <ShellLayout state={state}>{children}</ShellLayout>}
-          screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+          screenLayout={({ route, children }) => (
+            <ScreenFrame name={route.name}>{children}</ScreenFrame>
+          )}
         >
           {DESTINATIONS.map(({ name }) => (
             <Tab.Screen key={name} name={name} component={SCREENS[name]} />
           ))}
-          <Tab.Screen
-            name="Document"
-            component={SCREENS.Document}
-            options={{ lazy: !isEditorWarm }}
-          />
+          <Tab.Screen name="Document" options={{ lazy: !isEditorWarm }}>
+            {() => <DocumentRoute editorRef={editorRef} />}
+          </Tab.Screen>
         </Tab.Navigator>
       </NavigationContainer>
     </AppNavigationContext>
   );
 }
 
-function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
+function ScreenFrame({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const isVisible = useIsFocused();
   return (
     <ScreenVisibilityProvider isVisible={isVisible}>
-      <View dataSet={{ hidden: !isVisible }} style={styles.frame}>
+      <View dataSet={{ screen: name, hidden: !isVisible }} style={styles.frame}>
         <ErrorBoundary>{children}</ErrorBoundary>
       </View>
     </ScreenVisibilityProvider>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const useStyles = createStyles(({ colors, isPhone }) => ({
+  frame: { flex: 1, backgroundColor: isPhone ? colors.canvas : colors.surface },
+}));

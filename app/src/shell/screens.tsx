@@ -1,9 +1,10 @@
 import { useRoute, type RouteProp } from "@react-navigation/native";
-import { useEffect, useState, type ComponentType, type ReactNode } from "react";
+import { useEffect, useState, type ComponentType, type ReactNode, type Ref } from "react";
 import { useRegisterActions } from "../features/actions/action-registry";
 import { DailyScreen } from "../features/daily/daily-screen";
 import { useDocument } from "../features/documents/use-document";
 import { useDocumentActions } from "../features/documents/use-document-actions";
+import type { EditorHost } from "../features/editor/host/editor-host";
 import { importDocumentScreen } from "../features/editor/import-document-screen";
 import { HomeScreen } from "../features/home/home-screen";
 import { InboxScreen } from "../features/inbox/inbox-screen";
@@ -15,9 +16,10 @@ import { TrashScreen } from "../features/trash/trash-screen";
 import { useWorkspace } from "../features/workspace/workspace-store";
 import { useIsScreenVisible } from "../ui/screen-visibility";
 import { useLazyModule } from "../ui/use-lazy-module";
+import type { DestinationName } from "./destinations";
 import type { RouteParams } from "./navigation";
 
-export const SCREENS: Record<keyof RouteParams, ComponentType> = {
+export const SCREENS: Record<DestinationName, ComponentType> = {
   Home: HomeScreen,
   Daily: DailyScreen,
   Templates: TemplatesScreen,
@@ -26,7 +28,6 @@ export const SCREENS: Record<keyof RouteParams, ComponentType> = {
   Shared: SharedScreen,
   Trash: TrashScreen,
   Settings: SettingsScreen,
-  Document: DocumentRoute,
 };
 
 /** Loads the editor once the first screen is drawn, so that a new document takes keys at once. */
@@ -37,7 +38,7 @@ export function preloadDocumentScreen(onLoaded: () => void): void {
 }
 
 /** Stays mounted while the document changes, so the phone keeps one warm editor. */
-function DocumentRoute(): ReactNode {
+export function DocumentRoute({ editorRef }: { editorRef: Ref<EditorHost> }): ReactNode {
   const { params } = useRoute<RouteProp<RouteParams, "Document">>();
   const documentId = params?.documentId ?? null;
   const focusTarget = params?.focusTarget;
@@ -47,6 +48,7 @@ function DocumentRoute(): ReactNode {
   return (
     <>
       <module.DocumentScreen
+        editorRef={editorRef}
         documentId={documentId}
         blockId={params?.block ?? null}
         focusTarget={focusTarget === "title" && !isFirstVisit ? undefined : focusTarget}

@@ -1,5 +1,5 @@
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
-import { useLayoutEffect, useMemo, type ReactNode } from "react";
+import { useDeferredValue, useLayoutEffect, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "valtio";
@@ -24,6 +24,31 @@ import { getVisitedRoute, type NavigationState } from "./routing";
 import { Sidebar } from "./sidebar";
 import { useGlobalActions } from "./use-global-actions";
 import { WindowTitle } from "./window-title";
+
+// Constant elements, so that a change of route renders only the components that read it.
+const SIDEBAR = (
+  <HiddenInFullScreen>
+    <DeferredRoute>
+      <Sidebar />
+    </DeferredRoute>
+  </HiddenInFullScreen>
+);
+const TABS_BAR = (
+  <HiddenInFullScreen>
+    <DeferredRoute>
+      <TabsBar leading={<DestinationTab />} />
+    </DeferredRoute>
+  </HiddenInFullScreen>
+);
+const EFFECTS = (
+  <>
+    <GlobalEffects />
+    <RouteEffects />
+    <WindowTitle />
+    <SyncNotices />
+    <LimitNotices />
+  </>
+);
 
 /** The frame around the screens. On the desktop it adds the sidebar and the tabs bar. */
 export function ShellLayout(props: { state: NavigationState; children: ReactNode }): ReactNode {
@@ -55,11 +80,9 @@ export function ShellLayout(props: { state: NavigationState; children: ReactNode
               !isPhone && { marginTop: top, marginBottom: bottom },
             ]}
           >
-            <HiddenInFullScreen>{hasSidebar && <Sidebar />}</HiddenInFullScreen>
+            {hasSidebar && SIDEBAR}
             <View style={[styles.column, !isPhone && !hasSidebar && styles.columnAlone]}>
-              <HiddenInFullScreen>
-                {!isPhone && <TabsBar leading={<DestinationTab />} />}
-              </HiddenInFullScreen>
+              {!isPhone && TABS_BAR}
               <View role="main" style={styles.main}>
                 <SafeAreaInsetsContext value={screenInsets}>
                   <BackGesture>{children}</BackGesture>
@@ -68,16 +91,28 @@ export function ShellLayout(props: { state: NavigationState; children: ReactNode
             </View>
           </View>
         </FullScreenProvider>
-        <ShellEffects />
-        <WindowTitle />
-        <SyncNotices />
-        <LimitNotices />
+        {EFFECTS}
       </OverlayProvider>
     </CurrentRouteContext>
   );
 }
 
-function ShellEffects(): ReactNode {
+/** Its children follow the route in a background render, so that the screen is drawn first. */
+function DeferredRoute({ children }: { children: ReactNode }): ReactNode {
+  const route = useDeferredValue(useCurrentRoute());
+  return <CurrentRouteContext value={route}>{children}</CurrentRouteContext>;
+}
+
+function GlobalEffects(): null {
+  useGlobalActions();
+  useCaptureEntryPoints();
+  useReminders();
+  usePdfEngineCaching();
+  useKeyBindings();
+  return null;
+}
+
+function RouteEffects(): null {
   const { documentId } = useCurrentRoute();
   const tabs = useTabs();
   const workspace = useWorkspace();
@@ -85,13 +120,8 @@ function ShellEffects(): ReactNode {
     workspace.state.isOnDocument = documentId !== null;
     if (documentId) tabs.openTab(documentId);
   }, [documentId, tabs, workspace]);
-  useGlobalActions();
-  useCaptureEntryPoints();
-  useReminders();
-  usePdfEngineCaching();
   useTabActions();
   useTabCleanup();
-  useKeyBindings();
   return null;
 }
 

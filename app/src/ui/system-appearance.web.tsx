@@ -21,8 +21,9 @@ export function SystemAppearance({ followsSystem }: { followsSystem: boolean }):
       [data-burnt-icon="x"] { color: ${colors.danger}; }
       [data-burnt-icon="check"] { color: ${colors.accent}; }
       [data-no-outline] { outline: none; }
-      [data-hidden="true"] { content-visibility: hidden; opacity: 0; }
-      @supports not (content-visibility: hidden) { [data-hidden="true"] { visibility: hidden; } }
+      [data-reveals-editor] [data-screen]:not([data-screen="Document"]), [data-hidden="true"] { opacity: 0; }
+      [data-hidden="true"] { visibility: hidden; }
+      [data-reveals-editor] [data-screen="Document"] { visibility: visible; opacity: 1; }
       @media (hover: hover) {
         [data-hover-group]:not(:hover, :has(:focus-visible)) [data-hover-reveal] { opacity: 0; }
         [data-hover-group]:not(:hover, :has(:focus-visible)) [data-hover-expand] { margin-left: -${SPACE[24]}px; }

@@ -1,6 +1,6 @@
 import { PAGE_STYLE_TOKENS } from "@sheaf/core/tokens";
 import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
-import type { ReactNode } from "react";
+import { useImperativeHandle, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../ui/theme";
@@ -13,15 +13,17 @@ import { SidePanelProvider } from "../toolbar/side-panel-context";
 import { SidePanelSlot } from "../toolbar/side-panel-slot";
 import { TrashNotice } from "../trash/trash-notice";
 import { HiddenInFullScreen, useIsFullScreen } from "../whiteboard/full-screen";
-import { DocumentToolbar } from "./document-toolbar";
+import { DocumentToolbar, EmptyToolbar } from "./document-toolbar";
 import { EditorContext } from "./editor-context";
 import { EditorPane } from "./editor-pane";
+import type { EditorHost } from "./host/editor-host";
 import { useEditorHost, type EditorTarget } from "./use-editor-host";
 
 // It shares the editor's renderer, so it is in this bundle.
 export { PagePreview } from "../preview/page-preview";
 
 interface DocumentScreenProps extends EditorTarget {
+  editorRef?: Ref<EditorHost>;
   breadcrumbs?: ReactNode;
   /** Above the editor. */
   header?: ReactNode;
@@ -31,9 +33,10 @@ interface DocumentScreenProps extends EditorTarget {
 
 /** Stays mounted between documents, with a null `documentId` before the first one. */
 export function DocumentScreen(props: DocumentScreenProps): ReactNode {
-  const { breadcrumbs, header, aside, ...target } = props;
+  const { editorRef, breadcrumbs, header, aside, ...target } = props;
   const { documentId } = target;
   const host = useEditorHost(target);
+  useImperativeHandle(editorRef, () => host, [host]);
   const { name: themeName, isPhone, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { data: pageStyle = DEFAULT_PAGE_PROPS.style } = useLiveQuery(
@@ -50,7 +53,9 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
         <CommentsProvider documentId={documentId}>
           <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
             <HiddenInFullScreen>
-              {documentId !== null && (
+              {documentId === null ? (
+                <EmptyToolbar />
+              ) : (
                 <DocumentToolbar documentId={documentId} breadcrumbs={breadcrumbs} />
               )}
               {isPhone && <TabsBar />}

@@ -23,6 +23,11 @@ export const DocumentToolbar = memo(function DocumentToolbar({
   );
 });
 
+/** Reserves the toolbar's space, because the first document is drawn before its toolbar. */
+export function EmptyToolbar(): ReactNode {
+  return <View style={useStyles().toolbar} />;
+}
+
 const useStyles = createStyles(({ colors, sizes, isPhone }) => ({
   toolbar: {
     flexDirection: "row",

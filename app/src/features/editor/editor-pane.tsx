@@ -30,10 +30,21 @@ const EFFECTS = (
   </>
 );
 
+function EditorCover(): ReactNode {
+  const { status } = useEditorState();
+  const styles = useStyles();
+  if (status === "open" || status === "closed") return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, status !== "loading" && styles.cover]}>
+      <EditorPlaceholder />
+    </View>
+  );
+}
+
 /** The editor of the surrounding EditorContext, or the reason why it shows no document. */
 export const EditorPane = memo(function EditorPane(): ReactNode {
   const host = useEditor();
-  const { status, saveError } = useEditorState();
+  const { saveError } = useEditorState();
   const { openDocument } = useAppNavigation();
   const styles = useStyles();
 
@@ -61,12 +72,7 @@ export const EditorPane = memo(function EditorPane(): ReactNode {
         )}
         <View style={styles.pane}>
           <EditorSurface host={host} />
-
-          {status !== "open" && (
-            <View style={[StyleSheet.absoluteFill, status !== "loading" && styles.cover]}>
-              <EditorPlaceholder />
-            </View>
-          )}
+          <EditorCover />
         </View>
       </ErrorBoundary>
     </KeyboardArea>

@@ -48,10 +48,8 @@ export function useEditorHost(target: EditorTarget): EditorHost {
     });
   }, [host, theme, layout, zoom, origin, bottomInset, rendersAllBlocks, maxBlockCount]);
 
-  useLayoutEffect(() => {
-    host.openDocument(openDocumentId);
-    return () => host.openDocument(null);
-  }, [host, openDocumentId]);
+  useLayoutEffect(() => host.openDocument(openDocumentId), [host, openDocumentId]);
+  useLayoutEffect(() => () => host.openDocument(null), [host]);
 
   useLayoutEffect(() => {
     if (blockId) host.runCommand({ name: "revealBlock", blockId });

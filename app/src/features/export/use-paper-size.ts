@@ -5,10 +5,11 @@ import { useLiveQuery } from "../session/use-live-query";
 
 const PREFERENCE_KEY = "paperSize";
 const LETTER_REGION = /-(BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)\b/;
-
-function getRegionalPaperSize(): PaperSize {
-  return LETTER_REGION.test(new Intl.DateTimeFormat().resolvedOptions().locale) ? "letter" : "a4";
-}
+const REGIONAL_PAPER_SIZE: PaperSize = LETTER_REGION.test(
+  new Intl.DateTimeFormat().resolvedOptions().locale,
+)
+  ? "letter"
+  : "a4";
 
 /** The size last chosen on this device, or else the one of the user's region. */
 export function usePaperSize(): [PaperSize, (size: PaperSize) => void] {
@@ -17,7 +18,7 @@ export function usePaperSize(): [PaperSize, (size: PaperSize) => void] {
     preferences.getLocal(PREFERENCE_KEY),
   );
   return [
-    data === "a4" || data === "letter" ? data : getRegionalPaperSize(),
+    data === "a4" || data === "letter" ? data : REGIONAL_PAPER_SIZE,
     (size) => runCommand(() => client.preferences.setLocal(PREFERENCE_KEY, size)),
   ];
 }

@@ -1,6 +1,6 @@
 import { getDisplayTitle } from "@sheaf/core/blocks";
 import { SPACE } from "@sheaf/core/tokens";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { formatCount } from "../../ui/format-count";
 import { RelativeTime } from "../../ui/relative-time";
@@ -38,19 +38,36 @@ export function TableRow(props: TreeRowProps): ReactNode {
       <View style={styles.toggle}>
         <ExpandButton {...props} />
       </View>
-      <View style={styles.name}>
-        <PageTile page={row} />
-        <Text weight={500} numberOfLines={1} style={styles.title}>
-          {getDisplayTitle(row.title)}
-        </Text>
-        {row.childCount > 0 && (
-          <Text variant="caption" color="ink3" style={styles.count}>
-            {formatCount(row.childCount, "page")}
-          </Text>
-        )}
-        <NotSyncedChip documentId={row.id} />
-      </View>
+      <NameCell row={row} />
       <RowMenuButton {...props} />
+      <DetailCells row={row} />
+    </Touchable>
+  );
+}
+
+// The cells are memoised, because a press moves the tab stop before it opens the page.
+const NameCell = memo(function NameCell({ row }: Pick<TreeRowProps, "row">): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.name}>
+      <PageTile page={row} />
+      <Text weight={500} numberOfLines={1} style={styles.title}>
+        {getDisplayTitle(row.title)}
+      </Text>
+      {row.childCount > 0 && (
+        <Text variant="caption" color="ink3" style={styles.count}>
+          {formatCount(row.childCount, "page")}
+        </Text>
+      )}
+      <NotSyncedChip documentId={row.id} />
+    </View>
+  );
+});
+
+const DetailCells = memo(function DetailCells({ row }: Pick<TreeRowProps, "row">): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
       <View style={styles.people}>
         <People
           documentId={row.id}
@@ -64,9 +81,9 @@ export function TableRow(props: TreeRowProps): ReactNode {
       <Text variant="caption" color="ink3" align="right" style={styles.edited}>
         <RelativeTime time={row.updatedAt} />
       </Text>
-    </Touchable>
+    </>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   row: {

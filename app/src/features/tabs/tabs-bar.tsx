@@ -1,7 +1,9 @@
 import { getDisplayTitle } from "@sheaf/core/blocks";
+import type { PageReference } from "@sheaf/core/editor-messages";
 import { SPACE } from "@sheaf/core/tokens";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import Plus from "lucide-react-native/icons/plus";
-import { useEffect, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { useAppNavigation, useCurrentRoute } from "../../shell/navigation";
@@ -21,18 +23,36 @@ import { useTabDrag } from "./use-tab-drag";
 import { useTabReferences } from "./use-tab-references";
 
 export function TabsBar({ leading }: { leading?: ReactNode }): ReactNode {
-  const styles = useStyles();
-  const navigation = useAppNavigation();
-  const route = useCurrentRoute();
-  const openMenu = useMenu();
-  const paletteAction = usePaletteAction();
-  const getActionsForTab = useActionsForTab();
   const { documentIds, activeId } = useSnapshot(useTabs().state);
   const references = useTabReferences().data;
   const pages = documentIds.flatMap((id) => {
     const summary = references?.find((reference) => reference.id === id)?.summary;
     return summary ? [{ ...summary, id }] : [];
   });
+  return <TabList leading={leading} pages={pages} activeId={useDeferredValue(activeId)} />;
+}
+
+interface TabListProps {
+  leading: ReactNode;
+  pages: (NonNullable<PageReference["summary"]> & { id: string })[];
+  activeId: string | null;
+}
+
+function areTabListsEqual(left: TabListProps, right: TabListProps): boolean {
+  return (
+    left.leading === right.leading &&
+    left.activeId === right.activeId &&
+    replaceEqualDeep(left.pages, right.pages) === left.pages
+  );
+}
+
+const TabList = memo(function TabList({ leading, pages, activeId }: TabListProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const route = useCurrentRoute();
+  const openMenu = useMenu();
+  const paletteAction = usePaletteAction();
+  const getActionsForTab = useActionsForTab();
 
   function openTabMenu(documentId: string, anchor: Anchor): void {
     const title = getDisplayTitle(pages.find(({ id }) => id === documentId)?.title ?? "");
@@ -97,7 +117,7 @@ export function TabsBar({ leading }: { leading?: ReactNode }): ReactNode {
       <IconButton icon={Plus} label="Open a page" onPress={paletteAction.run} />
     </View>
   );
-}
+}, areTabListsEqual);
 
 const useStyles = createStyles(({ sizes, isPhone }) => ({
   bar: {

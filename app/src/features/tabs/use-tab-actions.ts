@@ -13,8 +13,8 @@ const GROUP = "Tabs";
 export function useActionsForTab(): (documentId: string) => Action[] {
   const tabs = useTabs();
   const navigation = useAppNavigation();
-  const documentIds = [...useSnapshot(tabs.state).documentIds];
   return (documentId) => {
+    const { documentIds } = tabs.state;
     const index = documentIds.indexOf(documentId);
     const otherIds = documentIds.filter((id) => id !== documentId);
     return defineActions(GROUP, [

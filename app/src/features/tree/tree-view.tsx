@@ -1,5 +1,12 @@
 import type { Destination, TreeRow } from "@sheaf/client";
-import { useEffect, useRef, useState, type ComponentType, type ReactNode } from "react";
+import {
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { useStableCallback } from "../../ui/use-stable-callback";
 import {
@@ -92,7 +99,8 @@ export function TreeView(props: TreeViewProps): ReactNode {
   const getHandlers = useStableCallback((): TreeItemHandlers => ({
     onPress: onPressRow,
     onToggle: toggleRow,
-    onFocus: ({ id }) => setFocusedId(id),
+    // A press focuses the row first, and what it opens must not wait for the tab stop.
+    onFocus: ({ id }) => startTransition(() => setFocusedId(id)),
     onKey: handleKey,
     onOpenMenu,
   }));

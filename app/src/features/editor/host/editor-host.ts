@@ -30,6 +30,12 @@ interface ViewStateStore {
   setViewState(documentId: string, viewState: string): void;
 }
 
+interface Preload {
+  documentId: string;
+  session: EditorSession;
+  deferredReports: (() => void)[];
+}
+
 type WithoutSessionId<Message> = Message extends { sessionId: string }
   ? Omit<Message, "sessionId">
   : never;
@@ -53,6 +59,7 @@ export class EditorHost {
   /** The current session, and closed ones whose last edits may still arrive. */
   private readonly sessions = new Map<string, EditorSession>();
   private session: EditorSession | null = null;
+  private preload: Preload | null = null;
   private queuedMessages: DocumentMessage[] = [];
   private config: EditorConfig | null = null;
   private postToEditor: ((message: HostMessage) => void) | null = null;
@@ -75,31 +82,47 @@ export class EditorHost {
     this.restartSession();
   }
 
+  /**
+   * Has the editor show a document that `openDocument` is about to be called with. Until then,
+   * `state` and the listeners learn nothing of it. `onLoad` runs just before the editor gets it.
+   */
+  preloadDocument(documentId: string, onLoad: () => void): void {
+    this.cancelPreload();
+    if (!this.isEditorReady) return;
+    const session = this.createSession(documentId, () => {
+      if (session !== this.preload?.session) return;
+      this.closeSession();
+      onLoad();
+    });
+    this.preload = { documentId, session, deferredReports: [] };
+  }
+
+  cancelPreload(): void {
+    if (!this.preload) return;
+    this.preload.session.close();
+    this.preload = null;
+    if (!this.session) this.restartSession();
+  }
+
   /** Opens the current document again, from its stored bytes. */
   restartSession(): void {
-    this.session?.close();
-    this.session = null;
     const { documentId } = this.state;
+    const { preload } = this;
+    this.preload = null;
+    this.closeSession();
     this.updateState({
       status: documentId ? "loading" : "closed",
       openError: null,
       selection: null,
     });
-    if (!documentId || !this.isEditorReady || !this.postToEditor) return;
-
-    this.session = new EditorSession({
-      client: this.client,
-      documentId,
-      postMessage: (message) => this.postMessage(this.addViewState(message)),
-      onResult: (result) =>
-        this.updateState(
-          result.status === "ready" ? { isEditable: result.isEditable } : { status: result.status },
-        ),
-      onReset: () => this.restartSession(),
-      onOpenError: (openError) => this.updateState({ status: "failed", openError }),
-      onSaveError: (saveError) => this.updateState({ saveError }),
-    });
-    this.sessions.set(this.session.id, this.session);
+    if (preload?.documentId === documentId) {
+      this.session = preload.session;
+      return preload.deferredReports.forEach((report) => report());
+    }
+    preload?.session.close();
+    if (documentId && this.isEditorReady && this.postToEditor) {
+      this.session = this.createSession(documentId);
+    }
   }
 
   configureEditor(config: EditorConfig): void {
@@ -153,11 +176,44 @@ export class EditorHost {
     if (message.type === "viewState") {
       this.viewStates?.setViewState(message.documentId, message.viewState);
     }
-    if (message.sessionId !== this.session?.id) return;
-    if (message.type === "modelFailed") return this.restartSession();
-    if (message.type === "selectionStatus") this.state.selection = ref(message.status);
-    if (message.type === "opened") this.handleOpened(this.session);
-    for (const listener of this.listeners) listener(message);
+    this.reportForSession(message.sessionId, (session) => {
+      if (message.type === "modelFailed") return this.restartSession();
+      if (message.type === "selectionStatus") this.state.selection = ref(message.status);
+      if (message.type === "opened") this.handleOpened(session);
+      for (const listener of this.listeners) listener(message);
+    });
+  }
+
+  private createSession(documentId: string, onLoad?: () => void): EditorSession {
+    const reportState = (changes: Partial<EditorState>): void =>
+      this.reportForSession(session.id, () => this.updateState(changes));
+    const session: EditorSession = new EditorSession({
+      client: this.client,
+      documentId,
+      postMessage: (message) => this.postMessage(this.addViewState(message)),
+      onResult: (result) => {
+        if (result.status !== "ready") return reportState({ status: result.status });
+        reportState({ isEditable: result.isEditable });
+        onLoad?.();
+      },
+      onReset: () => this.reportForSession(session.id, () => this.restartSession()),
+      onOpenError: (openError) => reportState({ status: "failed", openError }),
+      onSaveError: (saveError) => this.updateState({ saveError }),
+    });
+    this.sessions.set(session.id, session);
+    return session;
+  }
+
+  private closeSession(): void {
+    this.session?.close();
+    this.session = null;
+  }
+
+  /** Runs `report` now for the current session, later for a preloaded one, and never for others. */
+  private reportForSession(sessionId: string, report: (session: EditorSession) => void): void {
+    if (sessionId === this.session?.id) return report(this.session);
+    if (sessionId !== this.preload?.session.id) return;
+    this.preload.deferredReports.push(() => this.reportForSession(sessionId, report));
   }
 
   private startEditor(): void {

@@ -1,0 +1,55 @@
+import { flushSync } from "react-dom";
+import type { EditorHost } from "../features/editor/host/editor-host";
+import { startKeyBuffer, stopKeyBuffer } from "../features/type-ahead/key-buffer";
+
+/** If the document takes longer to read, the press would seem to have had no effect. */
+const MAX_NAVIGATION_DELAY_MS = 100;
+
+/**
+ * Draws a document in the editor, and calls `navigate` after that frame or before any input. The
+ * screen around the editor shares its thread, and takes longer to render than most documents.
+ * Returns a function that cancels the opening, unless `navigate` has been called.
+ */
+export function openEditorFirst(
+  host: EditorHost,
+  documentId: string,
+  navigate: () => void,
+): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  function setEditorRevealed(isRevealed: boolean): void {
+    document.documentElement.toggleAttribute("data-reveals-editor", isRevealed);
+  }
+
+  function finishOpening(): void {
+    if (signal.aborted) return;
+    controller.abort();
+    flushSync(navigate);
+    setEditorRevealed(false);
+  }
+
+  function cancelOpening(): void {
+    if (signal.aborted) return;
+    controller.abort();
+    stopKeyBuffer();
+    host.cancelPreload();
+    setEditorRevealed(false);
+  }
+
+  function handleLoad(): void {
+    if (signal.aborted || document.hidden) return;
+    setEditorRevealed(true);
+    clearTimeout(timer);
+    requestAnimationFrame(() => setTimeout(finishOpening));
+  }
+
+  startKeyBuffer();
+  // A hidden page draws no frames.
+  for (const type of ["keydown", "pointerdown", "visibilitychange"]) {
+    window.addEventListener(type, finishOpening, { signal, capture: true });
+  }
+  const timer = setTimeout(finishOpening, MAX_NAVIGATION_DELAY_MS);
+  host.preloadDocument(documentId, handleLoad);
+  return cancelOpening;
+}
