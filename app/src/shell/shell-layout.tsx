@@ -1,5 +1,5 @@
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
-import { useDeferredValue, useLayoutEffect, useMemo, type ReactNode } from "react";
+import { useLayoutEffect, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "valtio";
@@ -28,16 +28,12 @@ import { WindowTitle } from "./window-title";
 // Constant elements, so that a change of route renders only the components that read it.
 const SIDEBAR = (
   <HiddenInFullScreen>
-    <DeferredRoute>
-      <Sidebar />
-    </DeferredRoute>
+    <Sidebar />
   </HiddenInFullScreen>
 );
 const TABS_BAR = (
   <HiddenInFullScreen>
-    <DeferredRoute>
-      <TabsBar leading={<DestinationTab />} />
-    </DeferredRoute>
+    <TabsBar leading={<DestinationTab />} />
   </HiddenInFullScreen>
 );
 const EFFECTS = (
@@ -95,12 +91,6 @@ export function ShellLayout(props: { state: NavigationState; children: ReactNode
       </OverlayProvider>
     </CurrentRouteContext>
   );
-}
-
-/** Its children follow the route in a background render, so that the screen is drawn first. */
-function DeferredRoute({ children }: { children: ReactNode }): ReactNode {
-  const route = useDeferredValue(useCurrentRoute());
-  return <CurrentRouteContext value={route}>{children}</CurrentRouteContext>;
 }
 
 function GlobalEffects(): null {

@@ -1,9 +1,7 @@
 import { getDisplayTitle } from "@sheaf/core/blocks";
-import type { PageReference } from "@sheaf/core/editor-messages";
 import { SPACE } from "@sheaf/core/tokens";
-import { replaceEqualDeep } from "@tanstack/react-query";
 import Plus from "lucide-react-native/icons/plus";
-import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { useAppNavigation, useCurrentRoute } from "../../shell/navigation";
@@ -23,36 +21,18 @@ import { useTabDrag } from "./use-tab-drag";
 import { useTabReferences } from "./use-tab-references";
 
 export function TabsBar({ leading }: { leading?: ReactNode }): ReactNode {
-  const { documentIds, activeId } = useSnapshot(useTabs().state);
-  const references = useTabReferences().data;
-  const pages = documentIds.flatMap((id) => {
-    const summary = references?.find((reference) => reference.id === id)?.summary;
-    return summary ? [{ ...summary, id }] : [];
-  });
-  return <TabList leading={leading} pages={pages} activeId={useDeferredValue(activeId)} />;
-}
-
-interface TabListProps {
-  leading: ReactNode;
-  pages: (NonNullable<PageReference["summary"]> & { id: string })[];
-  activeId: string | null;
-}
-
-function areTabListsEqual(left: TabListProps, right: TabListProps): boolean {
-  return (
-    left.leading === right.leading &&
-    left.activeId === right.activeId &&
-    replaceEqualDeep(left.pages, right.pages) === left.pages
-  );
-}
-
-const TabList = memo(function TabList({ leading, pages, activeId }: TabListProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const route = useCurrentRoute();
   const openMenu = useMenu();
   const paletteAction = usePaletteAction();
   const getActionsForTab = useActionsForTab();
+  const { documentIds, activeId } = useSnapshot(useTabs().state);
+  const references = useTabReferences().data;
+  const pages = documentIds.flatMap((id) => {
+    const summary = references?.find((reference) => reference.id === id)?.summary;
+    return summary ? [{ ...summary, id }] : [];
+  });
 
   function openTabMenu(documentId: string, anchor: Anchor): void {
     const title = getDisplayTitle(pages.find(({ id }) => id === documentId)?.title ?? "");
@@ -117,7 +97,7 @@ const TabList = memo(function TabList({ leading, pages, activeId }: TabListProps
       <IconButton icon={Plus} label="Open a page" onPress={paletteAction.run} />
     </View>
   );
-}, areTabListsEqual);
+}
 
 const useStyles = createStyles(({ sizes, isPhone }) => ({
   bar: {
