@@ -98,3 +98,44 @@ test("a command waits until the editor has opened the document", async () => {
     { type: "command", sessionId, command: { name: "undo" } },
   ]);
 });
+
+describe("a preloaded document", () => {
+  let sessionId, listener;
+
+  beforeEach(async () => {
+    host.openDocument(null);
+    listener = jest.fn();
+    host.subscribe(listener);
+    host.preloadDocument(documentId, () => {});
+    ({ sessionId } = await waitForMessage("open"));
+    host.receiveMessage({ type: "opened", sessionId });
+  });
+
+  test("is not reported before it is opened", () => {
+    expect(host.state).toMatchObject({ documentId: null, status: "closed" });
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test("opens at once, in the same session", () => {
+    host.openDocument(documentId);
+
+    expect(host.state).toMatchObject({ documentId, status: "open", isEditable: true });
+    expect(listener.mock.calls).toEqual([[{ type: "opened", sessionId }]]);
+  });
+
+  test("closes when another document opens", async () => {
+    host.openDocument(await createPage(client, "Recipes"));
+
+    expect(listMessages("close")).toContainEqual({ type: "close", sessionId });
+    expect((await waitForMessage("open", 1)).documentId).not.toBe(documentId);
+  });
+
+  test("keeps an edit although the preload is cancelled", async () => {
+    host.receiveMessage(createTitleEdits(listMessages("open")[0], ["Trips 2027"])[0]);
+
+    host.cancelPreload();
+
+    await waitForMessage("editStored");
+    expect((await client.content.read(documentId)).title).toBe("Trips 2027");
+  });
+});

@@ -52,6 +52,14 @@ describe("a compact state", () => {
     expect(opened.encodeState()).toEqual(model.encodeState());
   });
 
+  test("does not keep the text that a later update deletes", () => {
+    const model = openBase();
+    const state = encodeCompactState(model.doc);
+    const deletion = captureUpdate(model, () => model.deleteBlock(model.getBlockIds()[1]));
+    const bytes = openDocumentModel([state, deletion]).encodeState();
+    expect(new TextDecoder().decode(bytes)).not.toContain("three");
+  });
+
   test("merges into an open document", () => {
     const [model, replica] = [createEditedModel(), openBase()];
     replica.applyUpdate(encodeCompactState(model.doc));
@@ -64,6 +72,15 @@ describe("a compact state", () => {
 });
 
 describe("content", () => {
+  test("blocks inserted at one position stay in order, with short ids", () => {
+    const model = openBase();
+    const texts = Array.from({ length: 300 }, (_, index) => String(index));
+    for (const text of texts) insertBlocks(model, [createParagraph(text)], model.getBlockIds()[0]);
+    const reopened = openDocumentModel([model.encodeState()]);
+    expect(readTexts(reopened)).toEqual(["one two", ...texts.toReversed(), "three"]);
+    expect(reopened.getBlockIds().filter((id) => id.length > 32)).toEqual([]);
+  });
+
   test("round-trips through an update", () => {
     const runs = [
       { insert: "a", attributes: { link: { href: "tel:1" } } },

@@ -48,6 +48,16 @@ test.describe("in 10,000 blocks", () => {
   });
 });
 
+test("the first frame of a document fills a tall window", async ({ host, page }) => {
+  await page.setViewportSize({ width: 1440, height: 2000 });
+  await host.openDocument([]);
+  const firstSpacerTop = await page.evaluate(() => {
+    window.editorHost.openDocument(Array(500).fill("Short"));
+    return document.querySelector(".editor-spacer").getBoundingClientRect().top;
+  });
+  expect(firstSpacerTop).toBeGreaterThanOrEqual(2000);
+});
+
 test("the setting for screen readers renders every block", async ({ host, page }) => {
   await host.openDocument(500);
   await host.setConfig({ rendersAllBlocks: true });

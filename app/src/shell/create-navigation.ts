@@ -30,7 +30,7 @@ export function createAppNavigation(
       const editor = editorRef.current;
       // The route scrolls to a block and places the caret, so those need it in the first frame.
       const needsRoute = blockId || threadId || focusTarget;
-      if (!editor || editor.state.documentId === documentId || needsRoute) return navigate();
+      if (editor?.state.status !== "closed" || needsRoute) return navigate();
       cancelOpening = openEditorFirst(editor, documentId, navigate);
     },
     closeDocuments(documentIds) {

@@ -6,8 +6,8 @@ import { startKeyBuffer, stopKeyBuffer } from "../features/type-ahead/key-buffer
 const MAX_NAVIGATION_DELAY_MS = 100;
 
 /**
- * Draws a document in the editor, and calls `navigate` after that frame or before any input. The
- * screen around the editor shares its thread, and takes longer to render than most documents.
+ * Draws a document in the hidden editor, and calls `navigate` after that frame or before any input.
+ * Changing screens shares the editor's thread, and takes longer than drawing most documents.
  * Returns a function that cancels the opening, unless `navigate` has been called.
  */
 export function openEditorFirst(
@@ -45,7 +45,7 @@ export function openEditorFirst(
   }
 
   startKeyBuffer();
-  // A hidden page draws no frames.
+  // A page that is hidden or closing draws no frames.
   for (const type of ["keydown", "pointerdown", "visibilitychange"]) {
     window.addEventListener(type, finishOpening, { signal, capture: true });
   }

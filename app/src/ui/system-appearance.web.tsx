@@ -21,6 +21,7 @@ export function SystemAppearance({ followsSystem }: { followsSystem: boolean }):
       [data-burnt-icon="x"] { color: ${colors.danger}; }
       [data-burnt-icon="check"] { color: ${colors.accent}; }
       [data-no-outline] { outline: none; }
+      /* content-visibility would hide a screen sooner, but it slows every key in the editor. */
       [data-reveals-editor] [data-screen]:not([data-screen="Document"]), [data-hidden="true"] { opacity: 0; }
       [data-hidden="true"] { visibility: hidden; }
       [data-reveals-editor] [data-screen="Document"] { visibility: visible; opacity: 1; }

@@ -4,8 +4,8 @@ import type { PageFrame } from "../session/page-frame";
 import { ChunkHeights } from "./chunk-heights";
 
 const VIEWPORT_MARGIN = "800px 0px";
-/** The host's bars and the title take about this much of the window. */
-const HEADER_HEIGHT = 120;
+/** From the top of the editor to the first block, in the phone layout. */
+const MIN_HEADER_HEIGHT = 76;
 
 /** The spec of the node decoration that makes a chunk render its blocks. */
 export const RENDERED_SPEC = { isRendered: true };
@@ -45,7 +45,7 @@ export class ChunkViews {
   /** A position inside each chunk that is estimated to be visible before any scrolling. */
   getInitialPositions(doc: Node): number[] {
     const positions: number[] = [];
-    let remainingHeight = window.innerHeight - HEADER_HEIGHT;
+    let remainingHeight = window.innerHeight - MIN_HEADER_HEIGHT;
     doc.forEach((chunk, pos) => {
       if (remainingHeight <= 0) return;
       positions.push(pos + 1);

@@ -1,7 +1,7 @@
 // The text stays a box of its own: browsers misplace the caret in inline text beside a button.
 export const TASK_STYLES = `
-.editor-scroller .block:has(> .task-chips) { display: flex; flex-wrap: wrap; column-gap: 8px; }
-.editor-scroller .block:has(> .task-chips) > .block-text { min-width: 44px; }
+.editor-scroller [data-type="checklist"]:has(> .task-chips) { display: flex; flex-wrap: wrap; column-gap: 8px; }
+.editor-scroller [data-type="checklist"]:has(> .task-chips) > .block-text { min-width: 44px; }
 .editor-scroller .task-chips {
   display: flex;
   flex: 1 1 auto;

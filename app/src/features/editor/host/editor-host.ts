@@ -83,25 +83,19 @@ export class EditorHost {
   }
 
   /**
-   * Has the editor show a document that `openDocument` is about to be called with. Until then,
-   * `state` and the listeners learn nothing of it. `onLoad` runs just before the editor gets it.
+   * Has an editor without a document show the one that `openDocument` is about to get. Until then,
+   * `state` and the listeners learn nothing of it. `onLoad` runs just before it is shown.
    */
   preloadDocument(documentId: string, onLoad: () => void): void {
     this.cancelPreload();
     if (!this.isEditorReady) return;
-    const session = this.createSession(documentId, () => {
-      if (session !== this.preload?.session) return;
-      this.closeSession();
-      onLoad();
-    });
+    const session = this.createSession(documentId, onLoad);
     this.preload = { documentId, session, deferredReports: [] };
   }
 
   cancelPreload(): void {
-    if (!this.preload) return;
-    this.preload.session.close();
+    this.preload?.session.close();
     this.preload = null;
-    if (!this.session) this.restartSession();
   }
 
   /** Opens the current document again, from its stored bytes. */
