@@ -6,7 +6,7 @@ import type { AppNavigation, RouteParams } from "./navigation";
 import { openEditorFirst } from "./open-editor-first";
 import { getDocumentParams, removePreviousVisit, type NavigationState } from "./routing";
 
-/** `editorRef` holds the Document route's editor, once that is mounted. */
+/** `editorRef` holds the Document route's editor while that can preload a document. */
 export function createAppNavigation(
   container: NavigationContainerRef<RouteParams>,
   tabs: TabStore,

@@ -49,6 +49,7 @@ export function openEditorFirst(
   for (const type of ["keydown", "pointerdown", "visibilitychange"]) {
     window.addEventListener(type, finishOpening, { signal, capture: true });
   }
+  window.addEventListener("popstate", cancelOpening, { signal, capture: true });
   const timer = setTimeout(finishOpening, MAX_NAVIGATION_DELAY_MS);
   host.preloadDocument(documentId, handleLoad);
   return cancelOpening;

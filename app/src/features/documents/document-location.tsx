@@ -15,7 +15,6 @@ import { getAnchor } from "../../ui/anchor";
 import { Icon } from "../../ui/icon";
 import { IconButton } from "../../ui/icon-button";
 import { useMenu, type MenuItem } from "../../ui/menu";
-import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { Text } from "../../ui/text";
 import { createStyles, useTheme } from "../../ui/theme";
 import { Touchable, type TouchableProps } from "../../ui/touchable";
@@ -42,8 +41,6 @@ export function DocumentLocation({ documentId, breadcrumbs }: DocumentLocationPr
   const styles = useStyles();
   const navigation = useAppNavigation();
   const document = useDocument(documentId);
-  // The next document is drawn before this toolbar renders, and must not get this one's title.
-  const isVisible = useIsScreenVisible();
   const isNotSynced = useIsNotSynced(documentId);
   const parent = document?.path.at(-1);
   useRegisterActions(
@@ -65,7 +62,7 @@ export function DocumentLocation({ documentId, breadcrumbs }: DocumentLocationPr
         <>
           <SidebarToggle />
           <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />
-          {breadcrumbs ?? (isVisible && document && <Breadcrumbs document={document} />)}
+          {breadcrumbs ?? (document && <Breadcrumbs document={document} />)}
         </>
       )}
       {isNotSynced && <NotSyncedButton documentId={documentId} />}

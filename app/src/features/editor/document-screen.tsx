@@ -3,18 +3,21 @@ import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
 import { useImperativeHandle, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSnapshot } from "valtio";
+import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { useTheme } from "../../ui/theme";
 import { CommenterNotice } from "../comments/comments-button";
 import { CommentsProvider } from "../comments/comments-context";
 import { DailyEditorEffects } from "../daily/daily-editor-effects";
 import { useLiveQuery } from "../session/use-live-query";
 import { TabsBar } from "../tabs/tabs-bar";
-import { SidePanelProvider } from "../toolbar/side-panel-context";
+import { SidePanelProvider, useOpenPanel } from "../toolbar/side-panel-context";
 import { SidePanelSlot } from "../toolbar/side-panel-slot";
 import { TrashNotice } from "../trash/trash-notice";
 import { HiddenInFullScreen, useIsFullScreen } from "../whiteboard/full-screen";
+import { useWorkspace } from "../workspace/workspace-store";
 import { DocumentToolbar, EmptyToolbar } from "./document-toolbar";
-import { EditorContext } from "./editor-context";
+import { EditorContext, useEditor } from "./editor-context";
 import { EditorPane } from "./editor-pane";
 import type { EditorHost } from "./host/editor-host";
 import { useEditorHost, type EditorTarget } from "./use-editor-host";
@@ -23,6 +26,7 @@ import { useEditorHost, type EditorTarget } from "./use-editor-host";
 export { PagePreview } from "../preview/page-preview";
 
 interface DocumentScreenProps extends EditorTarget {
+  /** Holds the host while a preloaded document would be drawn at its final size and position. */
   editorRef?: Ref<EditorHost>;
   breadcrumbs?: ReactNode;
   /** Above the editor. */
@@ -35,8 +39,8 @@ interface DocumentScreenProps extends EditorTarget {
 export function DocumentScreen(props: DocumentScreenProps): ReactNode {
   const { editorRef, breadcrumbs, header, aside, ...target } = props;
   const { documentId } = target;
-  const host = useEditorHost(target);
-  useImperativeHandle(editorRef, () => host, [host]);
+  const { host, isZoomUniform } = useEditorHost(target);
+  const isVisible = useIsScreenVisible();
   const { name: themeName, isPhone, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { data: pageStyle = DEFAULT_PAGE_PROPS.style } = useLiveQuery(
@@ -50,6 +54,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
   return (
     <EditorContext value={host}>
       <SidePanelProvider>
+        {isZoomUniform && !isPhone && <PreloadHandle ref={editorRef} />}
         <CommentsProvider documentId={documentId}>
           <View style={[styles.screen, { backgroundColor, paddingTop: isPhone ? insets.top : 0 }]}>
             <HiddenInFullScreen>
@@ -60,7 +65,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
               )}
               {isPhone && <TabsBar />}
               {isPhone && <CommenterNotice documentId={documentId} />}
-              <TrashNotice documentId={documentId} />
+              {isVisible && <TrashNotice documentId={documentId} />}
             </HiddenInFullScreen>
             <View style={styles.columns}>
               <View style={styles.screen}>
@@ -77,6 +82,14 @@ export function DocumentScreen(props: DocumentScreenProps): ReactNode {
       </SidePanelProvider>
     </EditorContext>
   );
+}
+
+function PreloadHandle({ ref }: { ref?: Ref<EditorHost> }): null {
+  const host = useEditor();
+  const [panelName] = useOpenPanel();
+  const { isSidebarHidden } = useSnapshot(useWorkspace().state);
+  useImperativeHandle(panelName === null && !isSidebarHidden ? ref : null, () => host, [host]);
+  return null;
 }
 
 const styles = StyleSheet.create({

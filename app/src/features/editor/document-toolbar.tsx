@@ -1,6 +1,7 @@
 import { SPACE } from "@sheaf/core/tokens";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { createStyles } from "../../ui/theme";
 import { DocumentLocation, type DocumentLocationProps } from "../documents/document-location";
 import { DocumentMenuButton } from "../documents/document-menu-button";
@@ -19,9 +20,16 @@ export const DocumentToolbar = memo(function DocumentToolbar({
       {hasDocument &&
         TOOLBAR_ITEMS.map((Item, index) => <Item key={index} documentId={documentId} />)}
       <DocumentMenuButton documentId={documentId} />
+      <ToolbarCover />
     </View>
   );
 });
+
+/** A preloaded document is drawn while the screen still has the previous one's toolbar. */
+function ToolbarCover(): ReactNode {
+  const styles = useStyles();
+  return !useIsScreenVisible() && <View style={[StyleSheet.absoluteFill, styles.cover]} />;
+}
 
 /** Reserves the toolbar's space, because the first document is drawn before its toolbar. */
 export function EmptyToolbar(): ReactNode {
@@ -29,6 +37,7 @@ export function EmptyToolbar(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, sizes, isPhone }) => ({
+  cover: { backgroundColor: colors.surface },
   toolbar: {
     flexDirection: "row",
     alignItems: "center",

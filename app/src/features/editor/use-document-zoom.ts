@@ -2,8 +2,14 @@ import { useEffect, useState } from "react";
 import { useDefaultZoom } from "../settings/use-default-zoom";
 import type { EditorHost } from "./host/editor-host";
 
-/** In percent. A document keeps the zoom that the user gave it until the app closes. */
-export function useDocumentZoom(host: EditorHost, documentId: string | null): number {
+interface DocumentZoom {
+  zoomPercent: number;
+  /** Every document has `zoomPercent`. */
+  isZoomUniform: boolean;
+}
+
+/** A document keeps the zoom that the user gave it until the app closes. */
+export function useDocumentZoom(host: EditorHost, documentId: string | null): DocumentZoom {
   const defaultZoom = useDefaultZoom();
   const [zoomById, setZoomById] = useState(new Map<string | null, number | null>());
   useEffect(
@@ -14,5 +20,8 @@ export function useDocumentZoom(host: EditorHost, documentId: string | null): nu
       }),
     [host, documentId],
   );
-  return zoomById.get(documentId) ?? defaultZoom;
+  return {
+    zoomPercent: zoomById.get(documentId) ?? defaultZoom,
+    isZoomUniform: [...zoomById.values()].every((zoom) => (zoom ?? defaultZoom) === defaultZoom),
+  };
 }

@@ -22,7 +22,7 @@ export interface EditorTarget {
 }
 
 /** Creates a screen's editor host, which holds the document open while the screen is focused. */
-export function useEditorHost(target: EditorTarget): EditorHost {
+export function useEditorHost(target: EditorTarget): { host: EditorHost; isZoomUniform: boolean } {
   const { documentId, blockId, focusTarget, isSwitching = false } = target;
   const client = useClient();
   const tabs = useTabs();
@@ -31,7 +31,8 @@ export function useEditorHost(target: EditorTarget): EditorHost {
 
   const { name: theme, layout } = useTheme();
   const origin = useSession().session.serverUrl;
-  const zoom = useDocumentZoom(host, documentId) / 100;
+  const { zoomPercent, isZoomUniform } = useDocumentZoom(host, documentId);
+  const zoom = zoomPercent / 100;
   const bottomInset = useSafeAreaInsets().bottom;
   const rendersAllBlocks = useRendersAllBlocks();
   const maxBlockCount = useBlockLimit(host, documentId);
@@ -58,5 +59,5 @@ export function useEditorHost(target: EditorTarget): EditorHost {
 
   useTypeAhead(host, openDocumentId, isSwitching);
 
-  return host;
+  return { host, isZoomUniform };
 }
