@@ -75,9 +75,10 @@ export function saveSelection(model: DocumentModel, selection: Selection): Saved
     return anchorBlockId && headBlockId ? { anchorBlockId, headBlockId } : null;
   }
   if (!(selection instanceof TextSelection)) return null;
-  const [anchor, head] = [selection.$anchor, selection.$head].map(($pos) =>
-    createAnchorAt(model, $pos, $pos.pos < selection.to ? "after" : "before"),
-  );
+  const savePosition = ($pos: ResolvedPos) =>
+    createAnchorAt(model, $pos, $pos.pos < selection.to ? "after" : "before");
+  const head = savePosition(selection.$head);
+  const anchor = selection.empty ? head : savePosition(selection.$anchor);
   return anchor && head ? { anchor, head } : null;
 }
 
@@ -95,7 +96,7 @@ export function resolveSelection(
     const headBlock = findBlockById(doc, saved.headBlockId);
     return anchorBlock && headBlock && new BlockSelection(doc, anchorBlock, headBlock);
   }
-  const anchor = findAnchorPos(model, doc, saved.anchor, true);
   const head = findAnchorPos(model, doc, saved.head, true);
+  const anchor = saved.anchor === saved.head ? head : findAnchorPos(model, doc, saved.anchor, true);
   return anchor === null || head === null ? null : TextSelection.create(doc, anchor, head);
 }

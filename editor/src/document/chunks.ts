@@ -30,7 +30,7 @@ export function groupDocument(schema: Schema, blocks: readonly Node[], size: num
   if (blocks.length < 2 * size) return groupIntoChunks(schema, blocks, blocks.length);
   const endSize = Math.ceil(size / 3);
   return [
-    ...groupIntoChunks(schema, blocks.slice(0, size), Math.min(size, MIN_CHUNK_SIZE)),
+    ...groupIntoChunks(schema, blocks.slice(0, size), endSize),
     ...groupIntoChunks(schema, blocks.slice(size, -endSize), size),
     ...groupIntoChunks(schema, blocks.slice(-endSize), size),
   ];

@@ -3,7 +3,7 @@ import type { Decoration, NodeView } from "prosemirror-view";
 import type { PageFrame } from "../session/page-frame";
 import { ChunkHeights } from "./chunk-heights";
 
-const VIEWPORT_MARGIN = "800px 0px";
+const VIEWPORT_MARGIN = "600px 0px";
 /** From the top of the editor to the first block, in the phone layout. */
 const MIN_HEADER_HEIGHT = 76;
 
