@@ -1,6 +1,7 @@
 import type { User } from "@sheaf/core/records";
 import type { Clock } from "./clock";
 import type { Store } from "./database/store";
+import type { IdleMonitor } from "./idle-monitor";
 import type { Scheduler } from "./scheduler";
 import type { ServerConnection } from "./sync/server-connection";
 
@@ -12,5 +13,6 @@ export interface ClientContext {
   store: Store;
   clock: Clock;
   scheduler: Scheduler;
+  idleMonitor: IdleMonitor;
   server: ServerConnection;
 }

@@ -16,6 +16,7 @@ import { DocumentService } from "./documents/document-service";
 import { ListService } from "./documents/list-service";
 import { HistoryService } from "./history/history-service";
 import { VersionRecorder } from "./history/version-recorder";
+import { IdleMonitor } from "./idle-monitor";
 import { InboxService } from "./inbox/inbox-service";
 import { PlanService } from "./plans/plan-service";
 import { PreferenceService } from "./preferences/preference-service";
@@ -103,6 +104,7 @@ export async function createClient(options: ClientOptions): Promise<Client> {
     store,
     clock,
     scheduler,
+    idleMonitor: new IdleMonitor(scheduler),
     server,
   };
   await adoptEpoch(context, session.epoch);

@@ -23,12 +23,14 @@ const countRows = ({ database }, table) =>
   database.sqlite.prepare(`select count(*) from ${table}`).pluck().get();
 const listFilledTables = (device, tables) => tables.filter((name) => countRows(device, name) > 0);
 
-/** Runs `action` once, before the first database call that finds rows in `table`. */
+/** Runs `action` once, before the import's first database call that finds rows in `table`. */
 function runOnceFilled(device, table, action) {
   const { executeBatch } = device.database;
   return new Promise((resolve) => {
     device.database.executeBatch = async (batch) => {
-      if (countRows(device, table) > 0) {
+      // Background jobs call the database too, at any time.
+      const isImport = batch.some(({ sql }) => STAGING_TABLES.some((name) => sql.includes(name)));
+      if (isImport && countRows(device, table) > 0) {
         device.database.executeBatch = executeBatch;
         resolve(action());
       }

@@ -30,6 +30,8 @@ export class TestDevice {
   refusesSockets = false;
   interruptsFiles = () => false;
   clockOffsetMs = 0;
+  /** A timer with this delay never fires. */
+  suspendedTimerDelayMs = null;
   /** The documents whose changes `syncDevices` does not wait for. */
   listWaitingIds = async () => [];
   /** Lets a test put faults between the device and the server. */
@@ -53,7 +55,9 @@ export class TestDevice {
       clock: {
         now: () => Date.now() + this.clockOffsetMs,
         setTimeout: (callback, delayMs) =>
-          systemClock.setTimeout(callback, accelerateDelay(delayMs)),
+          delayMs === this.suspendedTimerDelayMs
+            ? () => {}
+            : systemClock.setTimeout(callback, accelerateDelay(delayMs)),
       },
       onError: (error) => this.errors.push(error),
     });
@@ -142,7 +146,9 @@ async function assertOutboxesEmpty(devices) {
 function assertProjectionsCurrent(devices) {
   for (const device of devices) {
     assert.deepEqual(device.query("select document_id from version_captures"), []);
-    const staleRows = device.query("select id from documents where is_projection_stale");
+    const staleRows = device.query(
+      "select id from documents where is_projection_stale or needs_compaction",
+    );
     assert.deepEqual(
       staleRows.filter(({ id }) => !device.openedDocumentIds.has(id)),
       [],

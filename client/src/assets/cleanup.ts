@@ -10,7 +10,7 @@ const CLEANUP_DELAY_MS = 15_000;
 const NEW_FILE_RETENTION_MS = 24 * 60 * 60_000;
 
 const hasIncompleteProjection = sql`exists (select 1 from documents where id = assets.document_id
-  and (is_projection_stale or not is_downloaded))`;
+  and (is_projection_stale or needs_compaction or not is_downloaded))`;
 // A version may name the file, so it is sent although its block was deleted.
 const awaitsUpload = sql`(${isUnsent} and due_at is not null and ${isOnDevice}
   and document_id in (select id from documents))`;

@@ -1,6 +1,7 @@
 import type { DocumentContent } from "@sheaf/core/blocks";
 import { readContent } from "@sheaf/core/model";
 import { isAllowed } from "@sheaf/core/permissions";
+import { areSequencesEqual } from "@sheaf/core/sequences";
 import { enqueueCopiedAssets } from "../assets/references";
 import type { ClientContext } from "../context";
 import { applyDraftEdit, findLatestDraft } from "../daily/drafts";
@@ -64,10 +65,10 @@ export class ContentService {
     sessionId: string;
     documentId: string;
   }): Promise<OpenResult> {
-    const { store, clock, scheduler } = this.#context;
+    const { store, clock, scheduler, idleMonitor } = this.#context;
     this.#documentIdsBySession.set(sessionId, documentId);
     this.#sync.joinRoom(documentId);
-    this.#recorder.reportActivity();
+    idleMonitor.reportActivity();
     scheduler.runInBackground(() => this.#recorder.captureUnclosed());
     // Queued as a write, so that it includes every edit that was handed in before it.
     const { document, confirmedUpdates, pendingUpdates } = await store.write((tx) =>
@@ -99,7 +100,7 @@ export class ContentService {
 
   /** Resolves once the edit and its pending change are committed. The session may be closed. */
   async applyEdit(edit: Edit): Promise<void> {
-    this.#recorder.reportActivity();
+    this.#context.idleMonitor.reportActivity();
     await this.#enqueueEdit(edit);
     this.#projector.requestRebuild(edit.documentId);
   }
@@ -139,8 +140,10 @@ export class ContentService {
     if (projection && (await changesTasks(tx.db, documentId, projection)))
       this.#announceTasksAfterPause();
     // Deltas from two editors can cross, so the projection is rebuilt once the document closes.
+    const isOnlyEditor = areSequencesEqual(this.#listSessionIds(documentId), [sessionId]);
     updateDocumentRow(tx, documentId, {
-      isProjectionStale: true,
+      isProjectionStale: document.isProjectionStale || !projection || !isOnlyEditor,
+      needsCompaction: true,
       hasOfflineEdits:
         document.hasOfflineEdits || (updates.length > 0 && !server.state.isReachable),
       updatedAt: updates.length > 0 ? clock.now() : document.updatedAt,
@@ -157,7 +160,10 @@ export class ContentService {
     if (!documentId || this.#isOpen(documentId)) return;
     this.#sync.leaveRoom(documentId);
     this.#projector.markClosed(documentId);
-    this.#context.scheduler.runInBackground(() => this.#recorder.captureClosed(documentId));
+    const { scheduler, idleMonitor } = this.#context;
+    idleMonitor.reportActivity();
+    scheduler.runInBackground(() => this.#announceEdits(documentId));
+    scheduler.runInBackground(() => this.#recorder.captureClosed(documentId));
   }
 
   /** Adds copies of `append.blocks` to the end of a document, open or not. */
@@ -170,6 +176,13 @@ export class ContentService {
     return readDocumentModel(this.#context.store.db, documentId, readContent);
   }
 
+  /** Lists show a document's preview and edit time, but typing does not rerun their queries. */
+  #announceEdits(documentId: string): Promise<void> {
+    return this.#context.store.write(async (tx) => {
+      if ((await findDocumentRow(tx.db, documentId))?.needsCompaction) tx.markChanged("documents");
+    });
+  }
+
   #announceTasksAfterPause(): void {
     const { store, scheduler } = this.#context;
     this.#cancelTaskAnnouncement?.();
@@ -180,6 +193,11 @@ export class ContentService {
   }
 
   #isOpen(documentId: string): boolean {
-    return [...this.#documentIdsBySession.values()].includes(documentId);
+    return this.#listSessionIds(documentId).length > 0;
+  }
+
+  #listSessionIds(documentId: string): string[] {
+    const sessions = [...this.#documentIdsBySession].filter(([, id]) => id === documentId);
+    return sessions.map(([sessionId]) => sessionId);
   }
 }

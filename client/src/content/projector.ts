@@ -1,5 +1,5 @@
 import { encodeCompactState, projectDocument } from "@sheaf/core/model";
-import { and, desc, eq, not, sql } from "drizzle-orm";
+import { and, desc, eq, not, sql, type SQL } from "drizzle-orm";
 import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
 import { contentUpdates, documents } from "../database/schema";
@@ -15,7 +15,8 @@ import {
   type StoredContent,
 } from "./storage";
 
-const IDLE_DELAY_MS = 100;
+/** Gathers the documents of one sync into a transaction. */
+const BATCH_DELAY_MS = 100;
 /** Edits wait while a transaction runs, so these keep it short. */
 const DOCUMENTS_PER_TRANSACTION = 100;
 const BYTES_PER_TRANSACTION = 200_000;
@@ -41,21 +42,21 @@ function projectAndCompact(
   });
 }
 
-/** The most recently edited stale documents that fit one transaction. */
-async function selectStaleIds(db: Database, skippedIds: string[]): Promise<string[]> {
+/** The most recently edited documents that match `condition` and fit one transaction. */
+async function selectBatch(db: Database, condition: SQL, skippedIds: string[]): Promise<string[]> {
   const candidates = await db
     .select({
       id: documents.id,
       size: sql<number>`(select total(length(bytes)) from content_updates where document_id = documents.id)`,
     })
     .from(documents)
-    .where(and(sql`is_projection_stale`, not(isInList(documents.id, skippedIds))))
+    .where(and(condition, not(isInList(documents.id, skippedIds))))
     .orderBy(desc(documents.updatedAt))
     .limit(DOCUMENTS_PER_TRANSACTION);
   return takeWithinSize(candidates, BYTES_PER_TRANSACTION).map(({ id }) => id);
 }
 
-/** Decodes documents whose projection is marked stale, one at a time, when the device is idle. */
+/** Projects and compacts documents: at once if their projection is stale, and otherwise when idle. */
 export class Projector {
   readonly #context: ClientContext;
   readonly #job: BackgroundJob;
@@ -69,12 +70,13 @@ export class Projector {
       if (event.type === "reset") this.markClosed(event.documentId);
       if (event.type === "updates") this.requestRebuild(event.documentId);
     });
+    context.idleMonitor.onIdle(() => this.#job.request());
     // Finishes what the previous run left stale.
-    this.#job.requestAfter(IDLE_DELAY_MS);
+    this.#job.requestAfter(BATCH_DELAY_MS);
   }
 
   requestRebuild(documentId: string): void {
-    if (!this.#isKeptCurrentByEditor.get(documentId)) this.#job.requestAfter(IDLE_DELAY_MS);
+    if (!this.#isKeptCurrentByEditor.get(documentId)) this.#job.requestAfter(BATCH_DELAY_MS);
   }
 
   markOpen(documentId: string, isProjectionStale: boolean): void {
@@ -88,23 +90,32 @@ export class Projector {
     this.requestRebuild(documentId);
   }
 
-  async #rebuildBatch(): Promise<void> {
-    const { store } = this.#context;
+  async #selectDueIds(): Promise<string[]> {
+    const { store, idleMonitor } = this.#context;
     const skippedIds = [...this.#isKeptCurrentByEditor]
       .filter(([, isCurrent]) => isCurrent)
       .map(([id]) => id);
-    const ids = await selectStaleIds(store.db, skippedIds);
+    const staleIds = await selectBatch(store.db, sql`is_projection_stale`, skippedIds);
+    if (staleIds.length > 0 || !idleMonitor.isIdle) return staleIds;
+    return selectBatch(store.db, sql`needs_compaction`, skippedIds);
+  }
+
+  async #rebuildBatch(): Promise<void> {
+    const { store } = this.#context;
+    const ids = await this.#selectDueIds();
     if (ids.length === 0) return;
 
     await store.write(async (tx) => {
       const contents = await readStoredContents(tx.db, ids);
-      const stale = [...contents].filter(([, { document }]) => document?.isProjectionStale);
+      const due = [...contents].filter(
+        ([, { document }]) => document?.isProjectionStale || document?.needsCompaction,
+      );
       await replaceProjections(
         tx,
-        stale.map(([id, content]) => projectAndCompact(tx, id, content)),
+        due.map(([id, content]) => projectAndCompact(tx, id, content)),
       );
-      for (const [id] of stale) {
-        updateDocumentRow(tx, id, { isProjectionStale: false });
+      for (const [id] of due) {
+        updateDocumentRow(tx, id, { isProjectionStale: false, needsCompaction: false });
         if (this.#isKeptCurrentByEditor.has(id)) this.#isKeptCurrentByEditor.set(id, true);
       }
       tx.markChanged("sync");

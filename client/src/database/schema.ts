@@ -110,6 +110,8 @@ export const documents = sqliteTable(
     editedSince: integer(),
     /** A version is due before the next updates from the server are merged. */
     hasOfflineEdits: flag(),
+    /** This device has added updates since the last snapshot. */
+    needsCompaction: flag(),
 
     isProjectionStale: flag(),
     title: text().notNull().default(""),
@@ -143,6 +145,9 @@ export const documents = sqliteTable(
     index("documents_stale")
       .on(table.updatedAt)
       .where(sql`is_projection_stale`),
+    index("documents_uncompacted")
+      .on(table.updatedAt)
+      .where(sql`needs_compaction`),
     index("documents_behind")
       .on(table.updatedAt)
       .where(sql`local_revision < server_revision`),

@@ -11,36 +11,28 @@ import { captureVersion, VERSION_INTERVAL_MS } from "./capture";
 import { versionCaptures } from "./schema";
 import { insertVersion } from "./versions";
 
-/** Captures are decoded once nothing has been opened or typed for this long. */
-const IDLE_DELAY_MS = 2000;
 const INTERVAL_CHECK_MS = 15_000;
 
 /** Takes the versions that no edit triggers, and decodes captures into versions when idle. */
 export class VersionRecorder {
   readonly #context: ClientContext;
   readonly #job: BackgroundJob;
-  #hasRecentActivity = false;
   #unclosedCapture: Promise<void> | null = null;
 
   constructor(context: ClientContext) {
-    const { store, scheduler, server } = context;
+    const { store, scheduler, idleMonitor, server } = context;
     this.#context = context;
     this.#job = new BackgroundJob(scheduler, () => this.#decodeWhenIdle());
     store.subscribe((event) => {
       const hasCapture = event.type === "changed" && event.topics.includes("versions");
-      if (hasCapture) this.#job.requestAfter(IDLE_DELAY_MS);
+      if (hasCapture) this.#job.request();
     });
+    idleMonitor.onIdle(() => this.#job.request());
     server.onStateChange(() => this.#markOfflineEdits());
 
-    // What the previous run left: unsent edits, documents that it never closed, and captures.
+    // The previous run may have left unsent edits.
     this.#markOfflineEdits();
-    this.#job.requestAfter(IDLE_DELAY_MS);
     this.#scheduleIntervalCheck();
-  }
-
-  /** Postpones decoding. */
-  reportActivity(): void {
-    this.#hasRecentActivity = true;
   }
 
   /**
@@ -95,13 +87,9 @@ export class VersionRecorder {
   }
 
   async #decodeWhenIdle(): Promise<void> {
+    if (!this.#context.idleMonitor.isIdle) return;
     await this.captureUnclosed();
-    if (this.#hasRecentActivity) {
-      this.#hasRecentActivity = false;
-      this.#job.requestAfter(IDLE_DELAY_MS);
-    } else if (await this.#decodeOldest()) {
-      this.#job.requestAfter(0);
-    }
+    if (await this.#decodeOldest()) this.#job.requestAfter(0);
   }
 
   /** Returns false if no capture matches `condition`. */

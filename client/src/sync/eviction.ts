@@ -106,6 +106,7 @@ function resetContent(tx: Transaction, ids: string[]): void {
         wasRefused: true,
         editedSince: null,
         hasOfflineEdits: false,
+        needsCompaction: false,
       })
       .where(isInList(documents.id, ids)),
   );

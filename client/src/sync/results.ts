@@ -74,8 +74,7 @@ function confirmContent(
     localRevision: sql`iif(local_revision = ${revision - 1}, ${revision}, local_revision)`,
     serverRevision: sql`max(server_revision, ${revision})`,
     wasRefused: false,
-    // The projector also compacts the log.
-    isProjectionStale: rows.every(isInitialContent) ? undefined : true,
+    needsCompaction: rows.every(isInitialContent) ? undefined : true,
   });
 }
 
