@@ -10,6 +10,8 @@ const MAX_ZIP_FILES = 0xffff;
 const MAX_ZIP_BYTES = 4_000_000_000;
 /** By default, a stream allocates a 2 MB hash table for each file. This makes it 64 KB. */
 const DEFLATE_OPTIONS = { mem: 3 } as const;
+/** Starting a stream takes a quarter of the time that a short page needs, and saves little. */
+const MIN_DEFLATED_BYTES = 2048;
 const CHUNK_BYTES = 512 * 1024;
 
 export interface ExportedFile {
@@ -76,13 +78,14 @@ export async function createMarkdownExport(
   async function writeFile(path: string, content: string[] | Uint8Array): Promise<void> {
     const parts = await collectWithCheckpoints(encodeInParts(content), checkpoint);
     firstFile ??= { name: path, mediaType: "text/markdown", chunks: parts };
-    for (const part of parts) byteCount += part.length;
+    const fileByteCount = parts.reduce((total, part) => total + part.length, 0);
+    byteCount += fileByteCount;
     if (++fileCount > MAX_ZIP_FILES || byteCount > MAX_ZIP_BYTES) {
       throw new Error("One export holds at most 65,535 files or 4 GB. Export pages one at a time");
     }
     // Images and most attachments are compressed already.
-    const isText = Array.isArray(content);
-    const entry = isText ? new ZipDeflate(path, DEFLATE_OPTIONS) : new ZipPassThrough(path);
+    const isDeflated = Array.isArray(content) && fileByteCount >= MIN_DEFLATED_BYTES;
+    const entry = isDeflated ? new ZipDeflate(path, DEFLATE_OPTIONS) : new ZipPassThrough(path);
     zip.add(entry);
     for (const part of parts.slice(0, -1)) {
       entry.push(part);
