@@ -1,5 +1,6 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useLayoutEffect, type ReactNode } from "react";
+import { SessionProvider, type SessionProps } from "../features/session/session-provider";
 import { useStoredSession } from "../features/session/use-stored-session";
 import {
   ThemePreferenceContext,
@@ -13,7 +14,6 @@ import { useActionToast } from "../ui/action-toast";
 import { useFontsReady } from "../ui/fonts";
 import { UiProvider } from "../ui/ui-provider";
 import { useLazyModule } from "../ui/use-lazy-module";
-import type { SessionProps } from "../features/session/session-provider";
 import { resetLocation } from "./launch";
 
 export function App(): ReactNode {
@@ -46,9 +46,10 @@ export function App(): ReactNode {
 
 const importSignedInApp = () => loadSharedChunk().then(() => import("./signed-in-app"));
 
+/** The database opens while the screens load. */
 function LazySignedInApp(props: SessionProps): ReactNode {
   const { module, fallback } = useLazyModule(importSignedInApp);
-  return module ? <module.SignedInApp {...props} /> : fallback;
+  return <SessionProvider {...props}>{module ? <module.SignedInApp /> : fallback}</SessionProvider>;
 }
 
 function UpdateOffer(): ReactNode {

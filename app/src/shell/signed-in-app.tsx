@@ -2,7 +2,6 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import type { Client } from "@sheaf/client";
 import { useState, type ReactNode } from "react";
 import { ActionRegistry, ActionRegistryContext } from "../features/actions/action-registry";
-import { SessionProvider, type SessionProps } from "../features/session/session-provider";
 import { useLiveQuery } from "../features/session/use-live-query";
 import { SyncStatusProvider } from "../features/sync/sync-status";
 import { TabStore } from "../features/tabs/tab-store";
@@ -11,14 +10,6 @@ import { WorkspaceContext, WorkspaceStore } from "../features/workspace/workspac
 import { ErrorState, LoadingState } from "../ui/states";
 import { isPlainLaunch } from "./launch";
 import { Navigator } from "./navigator";
-
-export function SignedInApp(props: SessionProps): ReactNode {
-  return (
-    <SessionProvider {...props}>
-      <RestoredApp />
-    </SessionProvider>
-  );
-}
 
 async function restoreState(client: Client) {
   const [tabs, workspace, isPlain] = await Promise.all([
@@ -31,7 +22,7 @@ async function restoreState(client: Client) {
 }
 
 /** Every store and cache is created here, so none outlives the session. */
-function RestoredApp(): ReactNode {
+export function SignedInApp(): ReactNode {
   const [registry] = useState(() => new ActionRegistry());
   // The client reports being offline as an error, so requests are never paused.
   const [queryClient] = useState(
