@@ -13,6 +13,8 @@ import {
   createContent,
   createPhoto,
   downloadAsset,
+  downloadPublicAttachment,
+  findPublicAssetUrl,
   getUploadPath,
   listStoredFiles,
   uploadAsset,
@@ -32,11 +34,6 @@ async function* generateMegabytes(count) {
 async function startWithAddress() {
   const fixture = await startWithPage("SQLite");
   return { ...fixture, address: { documentId: fixture.pageId, assetId: createId() } };
-}
-
-async function findPublicAssetUrl(server, token) {
-  const { body } = await server.request("GET", `/p/${token}`);
-  return server.url + body.match(/(?:src|href)="([^"]*\/assets\/[^"]*)"/)[1];
 }
 
 describe("uploading", () => {
@@ -141,12 +138,6 @@ describe("public pages", () => {
     await asset.deleteBlock();
     expect((await fetch(url)).status).toBe(404);
   });
-
-  async function downloadPublicAttachment(body) {
-    const { server, ada, pageId } = await startWithPage("SQLite");
-    await addAsset(ada, pageId, { kind: "file", body });
-    return fetch(await findPublicAssetUrl(server, await ada.publish(pageId)));
-  }
 
   const convertPhoto = async (format) =>
     sharp(await createPhoto())

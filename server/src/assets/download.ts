@@ -5,10 +5,12 @@ import { RequestError } from "../http/errors";
 import type { Services } from "../services";
 import { findAssetFile } from "./assets";
 import { getFileKey } from "./file-keys";
+import { createMp4MetadataEraser } from "./mp4-metadata";
 
 interface Download extends AssetAddress {
   variant: AssetVariant;
   fileName?: string;
+  erasesMp4Metadata?: boolean;
 }
 
 export function createMissingFileError(): RequestError {
@@ -21,7 +23,7 @@ export async function sendAsset(
   { database, fileStore }: Services,
   download: Download,
 ): Promise<Response> {
-  const { variant, fileName } = download;
+  const { variant, fileName, erasesMp4Metadata } = download;
   const file = await findAssetFile(database.queries, download);
   const byteCount = file?.[`${variant}Bytes`] ?? null;
   if (!file || byteCount === null) throw createMissingFileError();
@@ -34,7 +36,8 @@ export async function sendAsset(
   };
   // hono would drop the body without closing the file.
   if (context.req.method === "HEAD") return context.body(null, 200, headers);
-  const body = await fileStore.get(getFileKey(file.id, variant));
-  if (!body) throw createMissingFileError();
+  const stream = await fileStore.get(getFileKey(file.id, variant));
+  if (!stream) throw createMissingFileError();
+  const body = erasesMp4Metadata ? stream.pipeThrough(createMp4MetadataEraser(byteCount)) : stream;
   return context.body(body, 200, headers);
 }

@@ -17,6 +17,7 @@ import { createDisplayCopy } from "./display-copy";
 import { deleteSpoolFiles, getFileKey, getSpoolPath } from "./file-keys";
 import type { FileStore } from "./file-store";
 import { isImageFile } from "./image-detection";
+import { hasUnerasableLocation } from "./recording-location";
 
 interface Upload extends AssetAddress {
   kind: AssetKind;
@@ -88,13 +89,19 @@ export async function uploadAsset(services: Services, user: User, upload: Upload
     if (kind === "image" && displayBytes === null) {
       throw new RequestError("invalid", UNREADABLE_IMAGE_MESSAGE);
     }
+    const isWithheld = !isImage && (await hasUnerasableLocation(originalPath, originalBytes));
     await fileStore.put(getFileKey(fileId, "original"), originalPath);
     await store.write(async (transaction) => {
       const { queries } = transaction;
       await authorizeDocument(queries, user.id, documentId, "edit");
       await queries
         .updateTable("files")
-        .set({ originalBytes, displayBytes, isImage: isImage ? 1 : 0 })
+        .set({
+          originalBytes,
+          displayBytes,
+          isImage: isImage ? 1 : 0,
+          isWithheld: isWithheld ? 1 : 0,
+        })
         .where("id", "=", fileId)
         .execute();
       await insertAsset(transaction, upload, fileId);

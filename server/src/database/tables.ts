@@ -126,6 +126,8 @@ export interface Tables {
     displayBytes: number | null;
     /** The original can hold a photo's location, whichever type of block names it. */
     isImage: Generated<SqlBoolean>;
+    /** A recording that public links don't serve, because its location can't be erased. */
+    isWithheld: Generated<SqlBoolean>;
     expiresAt: number | null;
   };
   /** At `expiresAt`, an asset without uses is deleted. */

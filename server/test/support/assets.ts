@@ -4,6 +4,7 @@ import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
 import { createId } from "@sheaf/core/ids";
 import { captureUpdate, encodeContent, openDocumentModel, restoreContent } from "@sheaf/core/model";
 import sharp from "sharp";
+import { startWithPage } from "./server";
 
 /** A JPEG as a phone held upright saves it: sideways pixels, an orientation tag and a location. */
 export function createPhoto(width = 40, height = 30) {
@@ -57,6 +58,17 @@ export async function addAsset(account, documentId, { kind = "image", body } = {
     );
   }
   return { ...address, deleteBlock };
+}
+
+export async function findPublicAssetUrl(server, token) {
+  const { body } = await server.request("GET", `/p/${token}`);
+  return server.url + body.match(/(?:src|href)="([^"]*\/assets\/[^"]*)"/)[1];
+}
+
+export async function downloadPublicAttachment(body) {
+  const { server, ada, pageId } = await startWithPage("SQLite");
+  await addAsset(ada, pageId, { kind: "file", body });
+  return fetch(await findPublicAssetUrl(server, await ada.publish(pageId)));
 }
 
 export function listStoredFiles({ filesDirectory }) {

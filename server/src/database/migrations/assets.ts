@@ -1,5 +1,5 @@
 import type { Queries } from "../tables";
-import { belongsTo, primaryKey, required } from "./columns";
+import { belongsTo, primaryKey, required, zeroByDefault } from "./columns";
 
 export async function createAssetTables({ schema }: Queries): Promise<void> {
   await schema
@@ -61,4 +61,8 @@ export async function addImageFlag({ schema }: Queries): Promise<void> {
     .alterTable("files")
     .addColumn("isImage", "integer", (column) => column.notNull().defaultTo(1))
     .execute();
+}
+
+export async function addWithheldFlag({ schema }: Queries): Promise<void> {
+  await schema.alterTable("files").addColumn("isWithheld", "integer", zeroByDefault).execute();
 }

@@ -1,7 +1,7 @@
 import type { Database } from "../database";
 import type { Queries } from "../tables";
 import { createAccountTables } from "./accounts";
-import { addImageFlag, createAssetClaimTables, createAssetTables } from "./assets";
+import { addImageFlag, addWithheldFlag, createAssetClaimTables, createAssetTables } from "./assets";
 import { createCommentTables, createInboxTables, createPublicLinkTables } from "./collaboration";
 import { createContentTables } from "./content";
 import { createDocumentTables } from "./documents";
@@ -37,6 +37,7 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   assetClaims: createAssetClaimTables,
   imageFlag: addImageFlag,
   restores: addRestoreColumns,
+  withheldFlag: addWithheldFlag,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */
