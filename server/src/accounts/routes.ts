@@ -6,6 +6,7 @@ import {
   verifyRequestSchema,
 } from "@sheaf/core/accounts";
 import { Hono, type Context } from "hono";
+import { writeRemovalMarkers } from "../backup/removal-markers";
 import { deleteCustomer } from "../billing/subscriptions";
 import { requireSession, type SessionEnv } from "../http/authentication";
 import { getClientAddress } from "../http/client-address";
@@ -78,6 +79,7 @@ export function createAccountRoutes(services: Services): Hono<SessionEnv> {
       await revokeUserSessions(transaction, user.id);
       await deleteUser(transaction, user);
     });
+    await writeRemovalMarkers(services);
     return context.json({});
   });
 

@@ -1,4 +1,5 @@
 import type { User } from "@sheaf/core/records";
+import { queueRemovalMarker } from "../backup/removal-markers";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
 import { purgeOwnedDocuments } from "../documents/trash";
@@ -69,5 +70,6 @@ export async function deleteUser(transaction: WriteTransaction, user: User): Pro
   await purgeOwnedDocuments(transaction, user.id);
   await removeMemberships(transaction, user.email);
   await retireUserId(transaction.queries, user.id);
+  await queueRemovalMarker(transaction.queries, user);
   await transaction.queries.deleteFrom("users").where("id", "=", user.id).execute();
 }

@@ -1,4 +1,4 @@
-import { backupCommand, newEpochCommand, restoreCommand } from "./backups";
+import { backupCommand, newEpochCommand, repeatRemovalsCommand, restoreCommand } from "./backups";
 import { UsageError, type AdminCommand, type AdminContext } from "./command";
 import { listUsersCommand } from "./list-users";
 import { setPlanCommand } from "./set-plan";
@@ -7,6 +7,7 @@ const COMMANDS = new Map<string, AdminCommand>([
   ["backup", backupCommand],
   ["restore", restoreCommand],
   ["new-epoch", newEpochCommand],
+  ["repeat-removals", repeatRemovalsCommand],
   ["list-users", listUsersCommand],
   ["set-plan", setPlanCommand],
 ]);

@@ -1,4 +1,4 @@
-/** Where uploaded files are kept. A key is written once, and never holds a user's text. */
+/** Keeps uploads and removal markers. A key's content never changes, and no key holds a user's text. */
 export interface FileStore {
   /** A local directory that holds each upload until it is complete and checked. */
   spoolDirectory: string;

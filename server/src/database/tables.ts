@@ -56,6 +56,8 @@ export interface Tables {
     dueAt: number;
     expiresAt: number | null;
   };
+  /** The file store keys of the removal markers that are not written yet. */
+  pendingRemovalMarkers: { key: string };
   users: Omit<User, "hasPassword"> & { passwordHash: string | null };
   sessions: {
     id: string;

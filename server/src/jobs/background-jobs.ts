@@ -3,6 +3,7 @@ import { deleteExpiredCodes } from "../accounts/codes";
 import { revokeExpiredSessions } from "../accounts/sessions";
 import { deleteExpiredAssetClaims } from "../assets/claims";
 import { deleteExpiredAssets, deleteOrphanedFiles } from "../assets/garbage-collection";
+import { writeRemovalMarkers } from "../backup/removal-markers";
 import { settleDueSubscriptions } from "../billing/subscriptions";
 import { announceRevisions } from "../content/announce-revisions";
 import { pruneCommitLog, type Store } from "../database/store";
@@ -18,7 +19,7 @@ export async function flushFeeds(store: Store): Promise<void> {
   while (hasMore) hasMore = await store.write(announceRevisions);
 }
 
-/** Deletes everything that has expired, and sends the mail that is due. */
+/** Deletes everything that has expired, writes pending markers, and sends the mail that is due. */
 export async function runMaintenance(services: Services): Promise<void> {
   const { store } = services;
   await store.write(async (transaction) => {
@@ -33,6 +34,7 @@ export async function runMaintenance(services: Services): Promise<void> {
     let hasMore = true;
     while (hasMore) hasMore = await store.write(deleteBatch);
   }
+  await writeRemovalMarkers(services);
   await mailUnreadNotifications(services);
   await settleDueSubscriptions(services);
   await deleteOrphanedFiles(services);

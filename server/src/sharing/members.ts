@@ -1,4 +1,5 @@
 import type { MemberRole } from "@sheaf/core/protocol";
+import { queueRemovalMarker } from "../backup/removal-markers";
 import type { WriteTransaction } from "../database/store";
 import type { Queries, Tables } from "../database/tables";
 import { rewriteAccess } from "../documents/access";
@@ -93,6 +94,7 @@ export async function removeMember(
   member: MemberRow,
 ): Promise<void> {
   await transaction.queries.deleteFrom("members").where("id", "=", member.id).execute();
+  await queueRemovalMarker(transaction.queries, member);
   // Access goes first, so that the member's sockets close before the next revision is announced.
   await rewriteAccess(transaction, member.documentId);
   await announceMember(transaction, member);

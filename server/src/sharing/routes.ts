@@ -1,5 +1,6 @@
 import { inviteRequestSchema, roleRequestSchema } from "@sheaf/core/protocol";
 import { Hono } from "hono";
+import { writeRemovalMarkers } from "../backup/removal-markers";
 import { authorizeDocument, createForbiddenError } from "../documents/authorization";
 import { requireSession } from "../http/authentication";
 import { parseBody, parseIdParameter } from "../http/validation";
@@ -55,6 +56,7 @@ export function createSharingRoutes(services: Services): Hono {
         await authorizeDocument(transaction.queries, user.id, member.documentId, "share");
       await removeMember(transaction, member);
     });
+    await writeRemovalMarkers(services);
     return context.json({});
   });
 

@@ -21,7 +21,8 @@ const ERROR_LOG_LEVEL = 50;
 export async function startServer(dialect, { storage, expectsErrors, ...options } = {}) {
   storage ??= await createStorage(dialect);
   const database = openDatabase(storage);
-  const fileStore = openFileStore({ dataDirectory: createTemporaryDirectory() });
+  const fileStore =
+    options.fileStore ?? openFileStore({ dataDirectory: createTemporaryDirectory() });
   mkdirSync(fileStore.spoolDirectory, { recursive: true });
   const mails = [];
   const logEntries = [];

@@ -10,7 +10,7 @@ import { createMailTables } from "./mail";
 import { createAssistantTables, createPlanTables, createSupportTables } from "./plans";
 import { createPreferenceTables } from "./preferences";
 import { createRecordTables } from "./records";
-import { addRestoreColumns } from "./restores";
+import { addRestoreColumns, createRemovalMarkerTable } from "./restores";
 import { createServerTables } from "./server";
 import { createSharingTables } from "./sharing";
 import { createTaskTables } from "./tasks";
@@ -38,6 +38,7 @@ const MIGRATIONS: Record<string, (queries: Queries) => Promise<void>> = {
   imageFlag: addImageFlag,
   restores: addRestoreColumns,
   withheldFlag: addWithheldFlag,
+  removalMarkers: createRemovalMarkerTable,
 };
 
 /** All or nothing. Kysely's Migrator uses no transaction on SQLite, so a crash could split one. */
