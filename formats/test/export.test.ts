@@ -3,6 +3,7 @@ import { DEFAULT_PAGE_PROPS } from "@sheaf/core/blocks";
 import { createId } from "@sheaf/core/ids";
 import { strFromU8, strToU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
+import { COVER_NAMES } from "../src/covers";
 import { createMarkdownExport } from "../src/exporter";
 import { readBytes } from "../src/importer";
 import { ignoreProgress, importFiles, PNG } from "./import-fixtures";
@@ -10,7 +11,7 @@ import { block, mention } from "./notation";
 import { generateBlocks, toVisibleForm } from "./random-document";
 
 /** A page's id defaults to its index. */
-async function exportZip(pages, assets = {}) {
+async function exportPages(pages, assets = {}, isArchive = true) {
   const contents = new Map(
     pages.map((page, index) => [
       page.id ?? String(index),
@@ -23,9 +24,13 @@ async function exportZip(pages, assets = {}) {
     readAsset: async ({ assetId }) => assets[assetId],
     findLinkedPages: async () => contents,
   };
-  const options = { name: "Export", hasFrontMatter: true, checkpoint: ignoreProgress };
-  return Buffer.concat((await createMarkdownExport(source, options)).chunks);
+  const options = { name: "Export", isArchive, checkpoint: ignoreProgress };
+  const { name, chunks } = await createMarkdownExport(source, options);
+  return { name, bytes: Buffer.concat(chunks) };
 }
+
+const exportZip = async (pages, assets?) => (await exportPages(pages, assets)).bytes;
+const exportSinglePage = (page, assets?) => exportPages([page], assets, false);
 
 const exportAndImport = async (pages, assets?) =>
   importFiles({ "Export.zip": await exportZip(pages, assets) });
@@ -90,6 +95,25 @@ test("a page's dates, appearance and cover image come back", async () => {
   });
   const cover = formatAssetCover([...attachments.keys()][0]);
   expect(pages).toMatchObject([{ createdAt: 1e12, content: { page: { ...page, cover } } }]);
+});
+
+test("a single page's cover image comes back", async () => {
+  const assetId = createId();
+  const page = { ...DEFAULT_PAGE_PROPS, cover: formatAssetCover(assetId) };
+  const { name, bytes } = await exportSinglePage({ title: "A", page }, { [assetId]: PNG });
+  const { pages, attachments } = await importFiles({ [name]: bytes });
+  expect(pages[0].content.page.cover).toBe(formatAssetCover([...attachments.keys()][0]));
+});
+
+test("a single page's icon, style and bundled cover come back from one Markdown file", async () => {
+  const page = { icon: "🚋", style: "tide", cover: COVER_NAMES[0] };
+  const { bytes } = await exportSinglePage({ title: "A", page });
+  expect((await importFiles({ "A.md": bytes })).pages).toMatchObject([{ content: { page } }]);
+});
+
+test("a single page with the default appearance has no front matter", async () => {
+  const { bytes } = await exportSinglePage({ title: "A", createdAt: 1e12 });
+  expect(bytes.toString()).toBe("# A\n");
 });
 
 test.each(["notes.md", "photos.zip"])(

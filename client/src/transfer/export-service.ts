@@ -64,7 +64,7 @@ export class ExportService {
   /** One Markdown file, or a zip if there are files or sub-pages. */
   async createMarkdown(request: DocumentExportRequest): Promise<ExportResult<ExportedFile>> {
     return this.#runExport(request, async (source, checkpoint) => {
-      const options = { name: source.pages[0]?.name ?? "", hasFrontMatter: false, checkpoint };
+      const options = { name: source.pages[0]?.name ?? "", isArchive: false, checkpoint };
       return (await loadExporter()).createMarkdownExport(source, options);
     });
   }
@@ -76,7 +76,7 @@ export class ExportService {
     return this.#runExport(request, async (source, checkpoint) => {
       if (source.pages.length === 0)
         throw new ClientError("invalid", "There are no pages to export yet");
-      const options = { name: request.name, hasFrontMatter: true, checkpoint };
+      const options = { name: request.name, isArchive: true, checkpoint };
       return (await loadExporter()).createMarkdownExport(source, options);
     });
   }

@@ -102,7 +102,7 @@ export async function convertToMarkdown(
     const sources = await readSources(listInputFiles(inputPath), job);
     const conversion = await convertNotes(sources, {}, job);
     await writeMarkdownFiles(createExportSource(conversion), {
-      hasFrontMatter: true,
+      isArchive: true,
       checkpoint: ignoreProgress,
       writeFile(relativePath, content) {
         const filePath = path.join(outputDirectory, relativePath);

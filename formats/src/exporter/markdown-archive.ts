@@ -95,7 +95,7 @@ export async function createMarkdownExport(
   }
 
   await writeMarkdownFiles(source, { ...options, writeFile });
-  if (firstFile && fileCount === 1 && !options.hasFrontMatter) return firstFile;
+  if (firstFile && fileCount === 1 && !options.isArchive) return firstFile;
   zip.end();
   const chunks = buffer.finish();
   return { name: `${toSafeFileName(name)}.zip`, mediaType: "application/zip", chunks };

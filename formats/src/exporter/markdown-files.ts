@@ -27,8 +27,8 @@ import { formatRelativeUrl, PathAllocator } from "./file-names";
 import type { ExportPage, ExportSource, WriteFile } from "./types";
 
 export interface MarkdownFilesOptions {
-  /** Writes each page's dates, appearance and position as front matter. */
-  hasFrontMatter: boolean;
+  /** An archive is always a zip, and adds each page's dates and position to its front matter. */
+  isArchive: boolean;
   writeFile: WriteFile;
   checkpoint: Checkpoint;
 }
@@ -67,9 +67,8 @@ function findPositions(stems: Iterable<string>): Map<string, number> {
 }
 
 function formatFrontMatter(
-  page: ExportPage,
   props: PageProps,
-  position: number | undefined,
+  { createdAt, updatedAt, position }: { createdAt?: number; updatedAt?: number; position?: number },
 ): string {
   const formatTime = (time?: number) => (time ? new Date(time).toISOString() : undefined);
   const ownFields = {
@@ -79,8 +78,8 @@ function formatFrontMatter(
     position,
   };
   const fields = {
-    created: formatTime(page.createdAt),
-    updated: formatTime(page.updatedAt),
+    created: formatTime(createdAt),
+    updated: formatTime(updatedAt),
     sheaf: Object.values(ownFields).some(Boolean) ? ownFields : undefined,
   };
   return Object.values(fields).some(Boolean) ? `---\n${stringify(fields)}---\n\n` : "";
@@ -111,7 +110,7 @@ class MarkdownWriter {
   }
 
   async writePage(page: ExportPage): Promise<void> {
-    const { hasFrontMatter, writeFile, checkpoint } = this.#options;
+    const { isArchive, writeFile, checkpoint } = this.#options;
     const stem = this.#stems.get(page.id) ?? "";
     const path = `${stem}.md`;
     const content = await this.#source.readContent(page.id);
@@ -119,7 +118,7 @@ class MarkdownWriter {
     await checkpoint();
     await this.#indexLinkedBlocks(content);
     await checkpoint();
-    const cover = hasFrontMatter ? content.page.cover : null;
+    const { cover } = content.page;
     await this.#writeAssets(page.id, content, listAssetReferences(content.blocks, cover));
 
     const getAssetUrl = (assetId: string): string | null => {
@@ -156,10 +155,8 @@ class MarkdownWriter {
 
     const coverAssetId = getCoverAssetId(cover);
     const props = { ...content.page, cover: coverAssetId ? getAssetUrl(coverAssetId) : cover };
-    const frontMatter = hasFrontMatter
-      ? formatFrontMatter(page, props, this.#positions.get(stem))
-      : "";
-    await writeFile(path, [frontMatter, ...markdown]);
+    const archiveFields = isArchive ? { ...page, position: this.#positions.get(stem) } : {};
+    await writeFile(path, [formatFrontMatter(props, archiveFields), ...markdown]);
   }
 
   async #indexLinkedBlocks({ blocks }: DocumentContent): Promise<void> {
