@@ -104,6 +104,41 @@ test("Obsidian: an image that only a property names is kept", async () => {
   expect(getBlocks("Book").map(({ type }) => type)).toEqual(["table", "image"]);
 });
 
+describe("Obsidian: a property's wiki link", () => {
+  async function importProperty(value) {
+    const { getBlocks, getPage } = await importFiles({
+      "Trip.md": `---\nplace: "${value}"\n---\n`,
+      "Lisbon.md": "Tram",
+      "a.png": PNG,
+    });
+    const blocks = getBlocks("Trip");
+    return { blocks, runs: blocks[0].table.rows[0].cells[1], pageId: getPage("Lisbon").id };
+  }
+
+  test.each(["[[Lisbon]]", "![[Lisbon]]", "[[Lisbon|lisbon]]"])("%s is a mention", async (link) => {
+    const { runs, pageId } = await importProperty(link);
+    expect(runs).toEqual([mention(pageId)]);
+  });
+
+  test("keeps a label that differs from the page's title", async () => {
+    const { runs, pageId } = await importProperty("In [[Lisbon|town]]");
+    expect(runs).toEqual([{ insert: "In town (" }, mention(pageId), { insert: ")" }]);
+  });
+
+  test.each([
+    ["[[Porto]]", "Porto"],
+    ["[[Porto|the north]]", "the north (Porto)"],
+    ["[[a.png]]", "a.png"],
+  ])("%s, which names no page, is the text %s", async (link, expected) => {
+    expect((await importProperty(link)).runs).toEqual([{ insert: expected }]);
+  });
+
+  test("keeps an image that has a width", async () => {
+    const { blocks } = await importProperty("![[a.png|200]]");
+    expect(blocks[1]).toMatchObject({ type: "image", props: { width: 200 } });
+  });
+});
+
 test("Craft: four spaces indent in every note, and craftdocs links resolve by title", async () => {
   const { getBlocks, getPage } = await importFiles({
     "Alpha.md": "Top\n\n    **Under**\n\n        - Deeper",

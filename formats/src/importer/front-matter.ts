@@ -3,7 +3,7 @@ import { isMap, isNode, isScalar, isSeq, parseDocument } from "yaml";
 import { createCodeBlock } from "../content/blocks";
 import type { MarkdownReadOptions } from "../markdown";
 import { parseTimestamp } from "./names";
-import { createPropertyTable } from "./plain-runs";
+import { createPropertyTable } from "./property-table";
 import type { Note } from "./types";
 
 /** The first line must look like a key or a comment, since "---" is also a divider. */

@@ -1,7 +1,6 @@
-import type { Block, DocumentTarget, Run } from "@sheaf/core/blocks";
-import { createTableBlocks } from "../content/blocks";
+import type { DocumentTarget, Run } from "@sheaf/core/blocks";
 import { appendText } from "../content/runs";
-import { type MarkdownReadOptions, parseMarkdown } from "../markdown";
+import type { MarkdownReadOptions } from "../markdown";
 
 const LINK = /(\[\[[^[\]|\n]+\]\]|https?:\/\/[^\s<>]*[^\s<>.,;:!?)])/;
 
@@ -10,8 +9,11 @@ export function createMention({ documentId, blockId }: DocumentTarget): Run {
 }
 
 /** Text that has no markup apart from URLs and wiki links. */
-export function readPlainRuns(text: string, options: MarkdownReadOptions = {}): Run[] {
-  const runs: Run[] = [];
+export function appendPlainRuns(
+  runs: Run[],
+  text: string,
+  options: MarkdownReadOptions = {},
+): void {
   text.split(LINK).forEach((part, index) => {
     if (index % 2 === 0) return appendText(runs, part);
     if (part.startsWith("http")) return appendText(runs, part, { link: { href: part } });
@@ -21,16 +23,10 @@ export function readPlainRuns(text: string, options: MarkdownReadOptions = {}): 
     if (target) runs.push(createMention(target));
     else appendText(runs, part);
   });
-  return runs;
 }
 
-/** Shows metadata that pages have no field for. Each property is a name and a value. */
-export function createPropertyTable(properties: string[][], options: MarkdownReadOptions): Block[] {
-  const rows = properties.map((cells) => cells.map((cell) => readPlainRuns(cell, options)));
-  // A cell holds only text, so a file that a property links to follows the table.
-  const attachments = properties
-    .flatMap(([, value = ""]) => value.match(/\[\[[^[\]\n]+\.\w+\]\]/g) ?? [])
-    .flatMap((link) => parseMarkdown(`!${link}`, options))
-    .filter(({ type }) => type === "image" || type === "file");
-  return [...createTableBlocks({ rows, hasHeader: false }, 0), ...attachments];
+export function readPlainRuns(text: string, options: MarkdownReadOptions = {}): Run[] {
+  const runs: Run[] = [];
+  appendPlainRuns(runs, text, options);
+  return runs;
 }

@@ -13,7 +13,7 @@ import { UnreadableFileError } from "../errors";
 import { hasFormat } from "../file-kinds";
 import { createTextDecoder, decodeEmbeddedFile, detachStrings, forEachChunk } from "../input-files";
 import { parseTimestamp } from "../names";
-import { createPropertyTable } from "../plain-runs";
+import { createPropertyTable } from "../property-table";
 import type { InputFile, Note, Reader, ReaderContext } from "../types";
 import { type EnmlNote, type EnmlResource, type EnmlTask, parseEnml } from "./enml";
 
