@@ -11,6 +11,7 @@ import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { EmptyState } from "../../ui/states";
 import { TextField } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
+import { bufferKeysUntilAction, runActionWithBufferedKeys } from "../type-ahead/key-buffer";
 import { SearchResults } from "./search-results";
 import { useSearch } from "./use-search";
 import { useSubmitWhenReady } from "./use-submit-when-ready";
@@ -39,8 +40,14 @@ export function SearchScreen(): ReactNode {
   }
 
   const openFirstResult = useSubmitWhenReady(search.isCurrent, () => {
-    if (search.data?.[0]) openResult(search.data[0]);
+    const result = search.data?.[0];
+    void runActionWithBufferedKeys(() => result && openResult(result));
   });
+
+  function submitQuery(): void {
+    bufferKeysUntilAction();
+    openFirstResult();
+  }
 
   return (
     <Screen hasOwnScrolling title="Search">
@@ -57,7 +64,7 @@ export function SearchScreen(): ReactNode {
           value={query}
           onChangeText={setQuery}
           // On the phone the search key only puts the keyboard away.
-          onSubmitEditing={isPhone ? undefined : openFirstResult}
+          onSubmitEditing={isPhone ? undefined : submitQuery}
           trailing={query !== "" && <IconButton icon={X} label="Clear" onPress={clearQuery} />}
         />
       </View>

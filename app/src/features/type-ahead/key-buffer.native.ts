@@ -6,6 +6,12 @@ export function stopKeyBuffer(): string[] {
   return [];
 }
 
-export const subscribeToUnhandledKeys: (listener: (key: string) => void) => () => void = () => {
+export function bufferKeysUntilAction(): void {}
+
+export async function runActionWithBufferedKeys(action: () => unknown): Promise<unknown> {
+  return await action();
+}
+
+export const subscribeToUnhandledKeys: (listener: (keys: string[]) => void) => () => void = () => {
   return () => {};
 };

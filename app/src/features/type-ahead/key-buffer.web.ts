@@ -1,4 +1,5 @@
 // Collects the keys that are typed between asking for a document and its editor being ready.
+import { flushSync } from "react-dom";
 
 /** Ends the buffering if no document opens, so that Enter and Space reach buttons again. */
 const BUFFER_TIMEOUT_MS = 15_000;
@@ -6,13 +7,26 @@ const EDITING_KEYS = ["Enter", "Backspace"];
 const KEY_OWNER_SELECTOR = 'input, textarea, [aria-modal="true"], [role="menu"], [role="dialog"]';
 
 const bufferedKeys: string[] = [];
+const unhandledKeyListeners = new Set<(keys: string[]) => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;
+/** A document is opening, and will take the buffered keys. */
+let isDocumentOpening = false;
+/** A query has been submitted, so keys are buffered even if a field or a dialog has the focus. */
+let isActionPending = false;
 
-function isTypedOutsideFields(event: KeyboardEvent): boolean {
+function isTyping(event: KeyboardEvent): boolean {
   // Windows reports AltGr, which types characters, as Ctrl+Alt.
   const isShortcut = event.metaKey || (event.ctrlKey && !event.getModifierState("AltGraph"));
+  return !isShortcut && !event.isComposing;
+}
+
+function isTypedOutsideFields(event: KeyboardEvent): boolean {
   const owner = event.target instanceof Element && event.target.closest(KEY_OWNER_SELECTOR);
-  return !isShortcut && !event.isComposing && !owner;
+  return isTyping(event) && !owner;
+}
+
+function isDialogOpen(): boolean {
+  return document.querySelector('[aria-modal="true"]') !== null;
 }
 
 function isCharacter(key: string): boolean {
@@ -21,7 +35,8 @@ function isCharacter(key: string): boolean {
 
 function bufferKey(event: KeyboardEvent): void {
   const { key } = event;
-  if (!isTypedOutsideFields(event) || !(isCharacter(key) || EDITING_KEYS.includes(key))) return;
+  const isBufferable = isActionPending ? isTyping(event) : isTypedOutsideFields(event);
+  if (!isBufferable || !(isCharacter(key) || EDITING_KEYS.includes(key))) return;
   event.preventDefault();
   event.stopPropagation();
   // The key that opened the document may still be held down.
@@ -33,11 +48,16 @@ function preventSpaceClick(event: KeyboardEvent): void {
   if (event.key === " " && isTypedOutsideFields(event)) event.preventDefault();
 }
 
-export function startKeyBuffer(): void {
+function listenForKeys(): void {
   window.addEventListener("keyup", preventSpaceClick, { capture: true });
   window.addEventListener("keydown", bufferKey, { capture: true });
   clearTimeout(timer);
   timer = setTimeout(stopKeyBuffer, BUFFER_TIMEOUT_MS);
+}
+
+export function startKeyBuffer(): void {
+  isDocumentOpening = true;
+  listenForKeys();
 }
 
 /** Returns the buffered keys, as values of `KeyboardEvent.key`. */
@@ -45,21 +65,63 @@ export function stopKeyBuffer(): string[] {
   window.removeEventListener("keyup", preventSpaceClick, { capture: true });
   window.removeEventListener("keydown", bufferKey, { capture: true });
   clearTimeout(timer);
+  isDocumentOpening = false;
+  isActionPending = false;
   return bufferedKeys.splice(0);
 }
 
+/** Call on Enter in a query field. Buffers every key until `runActionWithBufferedKeys`. */
+export function bufferKeysUntilAction(): void {
+  isActionPending = true;
+  listenForKeys();
+}
+
+function releaseBufferedKeys(): void {
+  if (!isActionPending) return;
+  isActionPending = false;
+  const field = document.activeElement?.closest<HTMLElement>("input, textarea");
+  // A field of the previous screen would take the keys that follow.
+  if (isDocumentOpening) return field?.blur();
+
+  const keys = stopKeyBuffer();
+  if (field) {
+    // No other API edits a field as typing does. Enter is dropped: it would submit an unseen form.
+    for (const key of keys.filter((key) => key !== "Enter")) {
+      document.execCommand(key === "Backspace" ? "delete" : "insertText", false, key);
+    }
+  } else if (!isDialogOpen()) {
+    for (const listener of unhandledKeyListeners) listener(keys);
+  }
+}
+
+/** Runs `action`, and passes the buffered keys to the document or field that it leads to. */
+export async function runActionWithBufferedKeys(action: () => unknown): Promise<unknown> {
+  // The caller may be an effect, inside which React can't flush.
+  await Promise.resolve();
+  try {
+    return flushSync(action);
+  } finally {
+    // This timer follows the one in which a field that `action` focused selects its text.
+    setTimeout(releaseBufferedKeys);
+  }
+}
+
 /** Reports each character that is typed while nothing has a caret. Space still scrolls. */
-export function subscribeToUnhandledKeys(listener: (key: string) => void): () => void {
+export function subscribeToUnhandledKeys(listener: (keys: string[]) => void): () => void {
   function handleKeyDown(event: KeyboardEvent): void {
     const { key, target } = event;
     if (event.defaultPrevented || (target instanceof HTMLElement && target.isContentEditable))
       return;
     if (event.altKey || key === " " || !isCharacter(key) || !isTypedOutsideFields(event)) return;
     // The focus falls out of a dialog when its focused control is removed.
-    if (document.querySelector('[aria-modal="true"]')) return;
+    if (isDialogOpen()) return;
     event.preventDefault();
-    listener(key);
+    listener([key]);
   }
   window.addEventListener("keydown", handleKeyDown);
-  return () => window.removeEventListener("keydown", handleKeyDown);
+  unhandledKeyListeners.add(listener);
+  return () => {
+    window.removeEventListener("keydown", handleKeyDown);
+    unhandledKeyListeners.delete(listener);
+  };
 }

@@ -46,7 +46,7 @@ export function useTypeAhead(
     updateBuffer();
     const subscriptions = [
       subscribeKey(host.state, "status", updateBuffer),
-      subscribeToUnhandledKeys((key) => typeKeys([key])),
+      subscribeToUnhandledKeys(typeKeys),
     ];
     return () => {
       for (const unsubscribe of subscriptions) unsubscribe();
