@@ -128,3 +128,22 @@ test("deleting the account first lists the pages that others will lose", async (
   await expect(getEmailField(page)).toBeVisible();
   await expect(account.sendRequest("GET", "/auth/session")).rejects.toThrow("401");
 });
+
+test("signing out right after an edit sends the page's versions first", async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const id = await account.createDocument("Trips", { blocks: ["Pack"] });
+  await openDocument(page, id);
+  await waitUntilSynced(page);
+  await appendToLine(page, "Pack", " light");
+  await goTo(page, "Settings");
+  await getButton(page, "Sign out").click();
+  await expect(getEmailField(page)).toBeVisible();
+
+  const { page: otherPage } = await openDevice(account);
+  await openDocument(otherPage, id);
+  await getButton(otherPage, "Version history").click();
+  await expect(otherPage.getByText("Before editing")).toBeVisible();
+});

@@ -32,6 +32,11 @@ export class HistoryService {
     return items.filter((item, index) => item.contentHash !== items[index - 1]?.contentHash);
   }
 
+  /** Puts the versions that would wait for an idle moment in the outbox. Call before signing out. */
+  async flushVersions(): Promise<void> {
+    await this.#recorder.flushAll();
+  }
+
   /** Needs the server the first time, unless this device took the version. */
   async read(versionId: string): Promise<DocumentContent> {
     const [version] = await this.#context.store.db

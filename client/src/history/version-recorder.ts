@@ -57,6 +57,13 @@ export class VersionRecorder {
     while (hasMore) hasMore = await this.#decodeOldest(eq(versionCaptures.documentId, documentId));
   }
 
+  /** Takes a version of every edited document, open or not, and decodes all captures now. */
+  async flushAll(): Promise<void> {
+    await this.#captureEdited();
+    let hasMore = true;
+    while (hasMore) hasMore = await this.#decodeOldest();
+  }
+
   #captureEdited(condition?: SQL): Promise<void> {
     const { store, clock } = this.#context;
     return store.write(async (tx) => {

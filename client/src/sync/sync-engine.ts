@@ -1,6 +1,6 @@
 import { Mutex } from "@sheaf/core/mutex";
 import type { FeedClientMessage, FeedServerMessage } from "@sheaf/core/protocol";
-import { and, lte, max } from "drizzle-orm";
+import { and, lte, max, type SQL } from "drizzle-orm";
 import type { Projector } from "../content/projector";
 import type { ClientContext } from "../context";
 import { isInList } from "../database/expressions";
@@ -108,7 +108,7 @@ export class SyncEngine {
     request: ServerRequest,
     documentId?: string,
   ): Promise<Response> {
-    if (documentId) await this.#waitUntilSent(documentId);
+    if (documentId) await this.#waitUntilDocumentSent(documentId);
     const response = await this.#context.server.request<Response>(request);
     try {
       await this.#readFeed();
@@ -120,10 +120,15 @@ export class SyncEngine {
     return response;
   }
 
-  async #waitUntilSent(documentId: string): Promise<void> {
+  async #waitUntilDocumentSent(documentId: string): Promise<void> {
+    const { path } = await requireDocument(this.#context.store.db, documentId);
+    const queueIds = [documentId, ...path.map(({ id }) => id)];
+    await this.waitUntilSent(isInList(pendingChanges.queueId, queueIds));
+  }
+
+  /** Waits for the changes that are pending now, unless the server is unreachable or too slow. */
+  async waitUntilSent(isRelevant?: SQL): Promise<void> {
     const { store, server, scheduler } = this.#context;
-    const { path } = await requireDocument(store.db, documentId);
-    const isRelevant = isInList(pendingChanges.queueId, [documentId, ...path.map(({ id }) => id)]);
     const [newest] = await store.db
       .select({ sequence: max(pendingChanges.sequence) })
       .from(pendingChanges)
@@ -133,8 +138,8 @@ export class SyncEngine {
     this.#pusher.resume();
     for (let waitedMs = 0; waitedMs < OUTBOX_TIMEOUT_MS; waitedMs += OUTBOX_CHECK_INTERVAL_MS) {
       await new Promise<void>((resolve) => scheduler.setTimeout(resolve, OUTBOX_CHECK_INTERVAL_MS));
-      if (!server.state.isReachable || (await store.db.$count(pendingChanges, isAwaited)) === 0)
-        return;
+      if (!server.state.isReachable || server.isRejected) return;
+      if ((await store.db.$count(pendingChanges, isAwaited)) === 0) return;
     }
   }
 

@@ -109,6 +109,11 @@ export class SyncService {
     await this.#engine.receiveAll();
   }
 
+  /** Tries to send the pending changes now. `getStatus` tells whether any remain. */
+  async flushOutbox(): Promise<void> {
+    await this.#engine.waitUntilSent();
+  }
+
   /** Clears the "Not synced" that a refusal left on a document, once the user has seen it. */
   async dismissRefusal(documentId: string): Promise<void> {
     await this.#context.store.write((tx) => {

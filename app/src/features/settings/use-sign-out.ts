@@ -8,6 +8,12 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const { eraseSession } = useSession();
   return async () => {
+    // On a full disk this fails, and signing out has to remain possible.
+    const hasUnsavedVersions = await client.history.flushVersions().then(
+      () => false,
+      () => true,
+    );
+    await client.sync.flushOutbox();
     const { pendingChangeCount } = await client.sync.getStatus();
     const unsentCount = pendingChangeCount + (await client.support.listQueued()).length;
     const question = {
@@ -17,7 +23,7 @@ export function useSignOut(): () => Promise<void> {
       confirmLabel: "Sign out and lose changes",
       isDestructive: true,
     };
-    if (unsentCount > 0 && !(await confirm(question))) return;
+    if ((unsentCount > 0 || hasUnsavedVersions) && !(await confirm(question))) return;
     await client.account.signOut();
     await eraseSession();
   };
