@@ -214,3 +214,13 @@ describe("tasks", () => {
     ]);
   });
 });
+
+test("a day whose text was erased is not marked as having a note", async () => {
+  const { laptop } = await startTwoDevices();
+  const editor = await laptop.openEditor(await laptop.client.daily.createNote(TODAY));
+  await editor.edit((model) => model.placeBlocks([createParagraph("x")], null));
+  expect(await laptop.client.daily.listNoteDates(TODAY, TODAY)).toEqual([TODAY]);
+
+  await editor.edit((model) => model.deleteText(model.getBlockIds()[0], 0, 1));
+  expect(await laptop.client.daily.listNoteDates(TODAY, TODAY)).toEqual([]);
+});

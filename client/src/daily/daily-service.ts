@@ -2,7 +2,7 @@ import { getRunsText, type Block, type DocumentContent } from "@sheaf/core/block
 import { isCalendarDate, type CalendarDate } from "@sheaf/core/dates";
 import { getDailyNoteId } from "@sheaf/core/ids";
 import { readContent } from "@sheaf/core/model";
-import { and, between, eq, gt } from "drizzle-orm";
+import { and, between, eq, sql } from "drizzle-orm";
 import { ClientError } from "../api";
 import { appendBlocks } from "../content/append-blocks";
 import { readDocumentModel, readModel } from "../content/storage";
@@ -62,7 +62,8 @@ export class DailyService {
         and(
           between(documents.dailyDate, from, to),
           eq(documents.role, "owner"),
-          gt(documents.blockCount, 0),
+          sql`exists (select 1 from blocks where document_id = documents.id
+            and (text <> '' or type <> 'paragraph' or linked_document_ids <> '[]'))`,
         ),
       )
       .orderBy(documents.dailyDate);
