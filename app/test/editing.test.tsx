@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { createPage } from "@sheaf/test/support/pages";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Platform } from "react-native";
 import "../src/features/outline/outline-list";
@@ -74,6 +75,18 @@ test("a screen reader can move a section in the outline", async () => {
     name: "moveBlocks",
     move: { firstId: "#b", lastId: "c", beforeId: "a" },
   });
+});
+
+test("the outline names a link by its page's title", async () => {
+  const { client, sendMessage } = await openEditor();
+  const linkedDocumentId = await act(() => createPage(client, "Lisbon"));
+  await pressControl("button", "More actions");
+  await pressControl("menuitem", "Outline");
+  await screen.findByRole("heading", { name: "Outline" });
+  const row = { id: "a", type: "page_link", level: 0, indent: 0, text: "", linkedDocumentId };
+  await sendMessage({ type: "outline", patch: { prefixLength: 0, suffixLength: 0, rows: [row] } });
+
+  expect(await screen.findByLabelText("Drag Lisbon")).toBeOnTheScreen();
 });
 
 test.each([

@@ -52,6 +52,14 @@ test("dragging a heading in the outline moves its section", async ({ page, accou
   await expect(getBlocks(page)).toHaveText(["Two", "b", "One", "a"]);
 });
 
+test("the outline names a link by its page's title", async ({ page, account }) => {
+  const documentId = await account.createDocument("Lisbon");
+  const blocks = [{ type: "page_link", props: { documentId }, runs: null }];
+  await openDocument(page, await account.createDocument("Plan", { blocks }));
+  await page.getByRole("button", { name: "Outline" }).click();
+  await expect(page.getByRole("img", { name: "Drag Lisbon" })).toBeVisible();
+});
+
 test("a tab keeps its scroll position and caret through a switch and a relaunch", async ({
   page,
   account,

@@ -35,5 +35,5 @@ export async function openEditor(phoneOptions?) {
   );
   const sendMessage = (message) => act(async () => host.receiveMessage({ ...message, sessionId }));
   await sendMessage({ type: "opened" });
-  return { commands, sendMessage };
+  return { client, commands, sendMessage };
 }

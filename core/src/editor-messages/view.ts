@@ -9,8 +9,10 @@ export interface OutlineRow {
   /** The heading level, or 0 for any other block. */
   level: number;
   indent: number;
-  /** The start of the block's text. */
+  /** The start of the block's text, or a file's name. */
   text: string;
+  /** Only for a page link. */
+  linkedDocumentId?: string;
 }
 
 /** The new outline is `rows` between an unchanged start and end of the previous one. */

@@ -16,9 +16,13 @@ const outlineKey = new PluginKey<boolean>("outline");
 const describeBlock = memoizeByNode((node): OutlineRow[] => {
   const id = getBlockId(node);
   const type = node.type.name;
-  const text = node.textBetween(0, Math.min(node.content.size, MAX_TEXT_LENGTH), " ", " ").trim();
+  const text =
+    type === "file"
+      ? node.attrs.name
+      : node.textBetween(0, Math.min(node.content.size, MAX_TEXT_LENGTH), " ", " ").trim();
   const level = type === "heading" ? node.attrs.level : 0;
-  return id ? [{ id, type, level, indent: getIndent(node), text }] : [];
+  const linkedDocumentId = type === "page_link" ? node.attrs.documentId : undefined;
+  return id ? [{ id, type, level, indent: getIndent(node), text, linkedDocumentId }] : [];
 });
 
 const describeChunk = memoizeByNode((chunk) => chunk.children.flatMap(describeBlock));

@@ -1,3 +1,4 @@
+import { getDisplayTitle } from "@sheaf/core/blocks";
 import type { OutlineRow } from "@sheaf/core/editor-messages";
 import { RADIUS, SPACE } from "@sheaf/core/tokens";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
@@ -8,6 +9,7 @@ import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
 import { createStyles, useTheme } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
+import { useDocument } from "../documents/use-document";
 import { describeRow } from "./block-descriptions";
 
 const MAX_VISIBLE_DEPTH = 6;
@@ -35,6 +37,8 @@ export const OutlineItem = memo(function OutlineItem({
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const { label, icon } = describeRow(row);
+  const linkedDocument = useDocument(row.linkedDocumentId ?? null);
+  const text = linkedDocument ? getDisplayTitle(linkedDocument.title) : row.text;
   const isHeading = row.level > 0;
   const depth = Math.min(row.indent + (isHeading ? 0 : 1), MAX_VISIBLE_DEPTH);
 
@@ -62,13 +66,13 @@ export const OutlineItem = memo(function OutlineItem({
           numberOfLines={1}
           style={styles.text}
         >
-          {row.text.replace(/\s+/g, " ") || label}
+          {text.replace(/\s+/g, " ") || label}
         </Text>
       </Touchable>
       {onMove && (
         <View
           role="img"
-          aria-label={`Drag ${row.text || label}`}
+          aria-label={`Drag ${text || label}`}
           onStartShouldSetResponder={() => true}
           onResponderGrant={startDrag}
           style={styles.grip}
