@@ -14,8 +14,8 @@ export const WHITEBOARD_PREVIEW_STYLES = `
 .whiteboard-placeholder svg { color: var(--page-accent); }
 .whiteboard-open {
   position: absolute;
-  top: 6px;
-  right: 6px;
+  top: calc(18px - var(--checklist-row) / 2);
+  right: calc(18px - var(--checklist-row) / 2);
   display: grid;
   place-items: center;
   width: var(--checklist-row);
@@ -27,8 +27,17 @@ export const WHITEBOARD_PREVIEW_STYLES = `
   color: var(--ink3);
   cursor: pointer;
 }
-.whiteboard-open svg { width: 16px; height: 16px; }
+/* A drawing can reach into this corner. */
+.whiteboard-open svg {
+  box-sizing: content-box;
+  width: 16px;
+  height: 16px;
+  padding: 4px;
+  border-radius: var(--radius-small);
+  background: var(--surface);
+  box-shadow: 0 0 0 1px var(--line);
+}
 .whiteboard-open:focus-visible { outline: 2px solid var(--accent); }
-.whiteboard:active .whiteboard-open { background: var(--fill); }
-@media (hover: hover) { .whiteboard:hover .whiteboard-open { background: var(--fill); color: var(--ink); } }
+.whiteboard:active .whiteboard-open svg { background: var(--fill); }
+@media (hover: hover) { .whiteboard:hover .whiteboard-open svg { background: var(--fill); color: var(--ink); } }
 @media print { .whiteboard-open, .whiteboard-placeholder { display: none; } }`;
