@@ -1,6 +1,8 @@
 import { useEffect, useReducer, useState, type ReactNode } from "react";
 import { ErrorState, LoadingState } from "./states";
 
+const LOAD_FAILURE_MESSAGE = "Check your connection, then try again.";
+
 /**
  * Loads a split bundle. Render `fallback` until `module` is there. Unlike `React.lazy`, a failed
  * load can be retried, and the result is not held back by Suspense's 300 ms throttle.
@@ -9,14 +11,21 @@ export function useLazyModule<Module>(importModule: () => Promise<Module>): {
   module: Module | undefined;
   fallback: ReactNode;
 } {
-  const [{ module, error }, setState] = useState<{ module?: Module; error?: unknown }>({});
+  const [{ module, hasFailed }, setState] = useState<{ module?: Module; hasFailed?: boolean }>({});
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     importModule().then(
       (module) => setState({ module }),
-      (error: unknown) => setState({ error }),
+      (error: unknown) => {
+        console.warn(error);
+        setState({ hasFailed: true });
+      },
     );
   }, [importModule, attempt]);
-  const fallback = error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+  const fallback = hasFailed ? (
+    <ErrorState error={LOAD_FAILURE_MESSAGE} onRetry={retry} />
+  ) : (
+    <LoadingState />
+  );
   return { module, fallback };
 }

@@ -1,8 +1,13 @@
-import type { SqliteAdapter, SqlStatement, SqlValue } from "@sheaf/client/api";
+import {
+  ClientError,
+  type SqliteAdapter,
+  type SqlStatement,
+  type SqlValue,
+} from "@sheaf/client/api";
 import initSqlite, { type Database, type PreparedStatement } from "@sqlite.org/sqlite-wasm";
 import QuickLRU from "quick-lru";
 import { openAccountDirectory, retryWhileLocked } from "../../src/platform/browser/opfs";
-import { createStorageError } from "../../src/platform/browser/storage-error";
+import { createLoadError, createStorageError } from "../../src/platform/browser/storage-error";
 
 const STATEMENT_CACHE_SIZE = 200;
 const POOL_DIRECTORY = "sqlite";
@@ -72,6 +77,10 @@ function createAdapter(database: Database): SqliteAdapter {
   };
 }
 
+function loadSqlite(): ReturnType<typeof initSqlite> {
+  return initSqlite().catch(() => Promise.reject(createLoadError()));
+}
+
 export async function openDatabase(databaseName: string): Promise<BrowserDatabase> {
   try {
     const accountDirectory = await openAccountDirectory(databaseName);
@@ -80,7 +89,7 @@ export async function openDatabase(databaseName: string): Promise<BrowserDatabas
     });
     // installOpfsSAHPoolVfs deletes its directory when it fails to lock a file, so it must not
     // run, or be retried, while the previous owner's worker is still shutting down.
-    const [sqlite] = await Promise.all([initSqlite(), waitUntilUnlocked(poolDirectory)]);
+    const [sqlite] = await Promise.all([loadSqlite(), waitUntilUnlocked(poolDirectory)]);
     const pool = await sqlite.installOpfsSAHPoolVfs({
       directory: `${databaseName}/${POOL_DIRECTORY}`,
     });
@@ -96,6 +105,6 @@ export async function openDatabase(databaseName: string): Promise<BrowserDatabas
       },
     };
   } catch (error) {
-    throw createStorageError(describeOpenFailure(error));
+    throw error instanceof ClientError ? error : createStorageError(describeOpenFailure(error));
   }
 }

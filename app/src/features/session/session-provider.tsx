@@ -1,3 +1,4 @@
+import { ClientError } from "@sheaf/client/api";
 import { useEffect, useMemo, useReducer, useState, type ReactNode } from "react";
 import type { ClientConnection } from "../../platform/client-connection";
 import { connectClient } from "../../platform/connect-client";
@@ -55,8 +56,10 @@ export function SessionProvider(props: SessionProps & { children: ReactNode }): 
   }, [session, connection, storeSession]);
 
   if (error) {
+    const isOffline = error instanceof ClientError && error.code === "offline";
+    const title = isOffline ? undefined : "Sheaf can’t use this device’s storage";
     return (
-      <ErrorState title="Sheaf can’t use this device’s storage" error={error} onRetry={retry}>
+      <ErrorState title={title} error={error} onRetry={retry}>
         <Button
           variant="link"
           label="Back to sign-in"

@@ -1,4 +1,3 @@
-import { ClientError } from "@sheaf/client/api";
 import { getDatabaseName, type Session } from "../session";
 import { createWorker } from "./build";
 import { acquireLock } from "./locks";
@@ -9,6 +8,7 @@ import {
   type TabMessage,
   type WorkerMessage,
 } from "./protocol";
+import { createLoadError } from "./storage-error";
 
 interface OwnershipOptions {
   session: Session;
@@ -64,8 +64,7 @@ export class Ownership {
     this.worker.addEventListener("error", (event) => {
       // An ErrorEvent is an uncaught exception, which the worker survives.
       if (event instanceof ErrorEvent) return;
-      const message = "Sheaf didn’t finish loading. Check your connection, then reload.";
-      onError(new ClientError("offline", message));
+      onError(createLoadError());
     });
     this.postMessage({ type: "start", tabId, session, isOnline: navigator.onLine });
   }
