@@ -1,22 +1,6 @@
 import { getBody, getTitle, getTreeItem, openDocument } from "./support/app";
 import { expect, test } from "./support/fixtures";
-
-/** Runs `action` while the database worker gets no calls, so that no document can open. */
-async function runWithDatabasePaused(page, action) {
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    const calls = [];
-    Worker.prototype.postMessage = function (...parameters) {
-      calls.push(() => postMessage.apply(this, parameters));
-    };
-    window.resumeDatabase = () => {
-      Worker.prototype.postMessage = postMessage;
-      for (const sendCall of calls) sendCall();
-    };
-  });
-  await action();
-  await page.evaluate(() => window.resumeDatabase());
-}
+import { runWithDatabasePaused } from "./support/paused-database";
 
 test("keys typed right after New document reach its title and body @phone", async ({
   page,

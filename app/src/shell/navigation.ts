@@ -2,7 +2,7 @@ import { createRequiredContext } from "../ui/required-context";
 import type { DestinationName } from "./destinations";
 
 /** Where the caret starts: in the title, or in the first blank block and otherwise at the end. */
-export type FocusTarget = "title" | "blank";
+export type FocusTarget = "title" | "body" | "blank";
 
 export type RouteParams = Record<DestinationName, undefined> & {
   /** Undefined until the first document is opened. */

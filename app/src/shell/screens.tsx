@@ -51,14 +51,14 @@ export function DocumentRoute({ editorRef }: { editorRef: Ref<EditorHost> }): Re
         editorRef={editorRef}
         documentId={documentId}
         blockId={params?.block ?? null}
-        focusTarget={focusTarget === "title" && !isFirstVisit ? undefined : focusTarget}
+        focusTarget={isFirstVisit || focusTarget === "blank" ? focusTarget : undefined}
       />
       {documentId !== null && <DocumentEffects documentId={documentId} />}
     </>
   );
 }
 
-/** Going back restores a route's params, and a new page's title must not be focused again. */
+/** Going back restores a route's params, and a new page must not be focused again. */
 function useIsFirstVisit(documentId: string | null): boolean {
   const isVisible = useIsScreenVisible();
   const [leftIds] = useState(() => new Set<string | null>());

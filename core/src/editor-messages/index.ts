@@ -18,6 +18,14 @@ export * from "./requests";
 export * from "./tasks";
 export * from "./view";
 
+export interface ClipboardContent {
+  html: string;
+  text: string;
+}
+
+/** A value of `KeyboardEvent.key`, or what the paste shortcut pasted. */
+export type BufferedKey = string | ClipboardContent;
+
 export interface EditorConfig {
   theme: "light" | "dark";
   layout: "phone" | "desktop";
@@ -46,8 +54,8 @@ export type EditorCommand =
   | { name: "blur" | "closePopup" | "closeWhiteboard" | "openFind" | "openPageStyle" | "countText" }
   /** "blank" is the body's first empty line, or else its end. */
   | { name: "focus"; target: "title" | "body" | "blank" }
-  /** Values of `KeyboardEvent.key` that were typed before the editor had the focus. */
-  | { name: "typeKeys"; keys: string[] }
+  /** Keys that were typed before the editor had the focus. */
+  | { name: "typeKeys"; keys: BufferedKey[] }
   | { name: "watchOutline"; isWatched: boolean }
   | { name: "moveBlocks"; move: BlockMove }
   | { name: "setPageProps"; props: Partial<PageProps> }

@@ -1,4 +1,5 @@
 import { readIndent, type Block } from "@sheaf/core/blocks";
+import type { ClipboardContent } from "@sheaf/core/editor-messages";
 import { serializeClipboardHtml } from "@sheaf/formats/html";
 import { serializeMarkdown, type WriteOptions } from "@sheaf/formats/markdown";
 import type { Node } from "prosemirror-model";
@@ -8,7 +9,6 @@ import type { EditorContext } from "../context";
 import { BLOCK_DEPTH, getIndent, listSelectedBlocks } from "../document/block-queries";
 import { readBlockNode } from "../document/conversion";
 import { resolvePage } from "../page-links/link-views";
-import type { ClipboardContent } from "./paste";
 
 type CopyContext = Pick<EditorContext, "pages" | "config">;
 

@@ -1,4 +1,5 @@
 import { isSafeHref, parseDocumentUrl, type Block } from "@sheaf/core/blocks";
+import type { ClipboardContent } from "@sheaf/core/editor-messages";
 import { parseHtml } from "@sheaf/formats/html";
 import { parseDelimitedText, parseMarkdown } from "@sheaf/formats/markdown";
 import { TextSelection, type Transaction } from "prosemirror-state";
@@ -8,11 +9,6 @@ import { getBlockEnd, getIndent } from "../document/block-queries";
 import { createBlockNode } from "../document/conversion";
 import { replaceSelectionWithMention } from "../page-links/insert-links";
 import { fillCells, findFirstSelectedCell, type CellLocation } from "../tables/table-edits";
-
-export interface ClipboardContent {
-  text: string;
-  html: string;
-}
 
 interface PasteOptions {
   /** A link to a page under this origin becomes a mention or a page link. */

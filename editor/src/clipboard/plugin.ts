@@ -1,9 +1,10 @@
+import type { ClipboardContent } from "@sheaf/core/editor-messages";
 import { Plugin, Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
 import { deleteSelectedContent } from "../commands/delete-selection";
 import type { EditorContext } from "../context";
 import { serializeSelection } from "./copy";
-import { pasteContent, type ClipboardContent } from "./paste";
+import { pasteContent } from "./paste";
 
 function readDataTransfer(data: DataTransfer): ClipboardContent {
   // The HTML from VS Code is only its text with syntax colours.

@@ -1,14 +1,17 @@
+import type { BufferedKey, ClipboardContent } from "@sheaf/core/editor-messages";
 import { Selection } from "prosemirror-state";
 import type { EditorView } from "prosemirror-view";
+import { pasteContent } from "../clipboard/paste";
 import type { EditorContext } from "../context";
+import { pasteIntoTitle } from "../session/title-view";
 import { insertParagraph } from "./split";
 
 /** Each Backspace removes the key before it, and never text that the user had not seen yet. */
-function applyBackspaces(keys: readonly string[]): string[] {
-  const remainingKeys: string[] = [];
+function applyBackspaces(keys: readonly BufferedKey[]): BufferedKey[] {
+  const remainingKeys: BufferedKey[] = [];
   for (const key of keys) {
-    if (key === "Backspace") remainingKeys.pop();
-    else remainingKeys.push(key);
+    if (key !== "Backspace") remainingKeys.push(key);
+    else if (typeof remainingKeys.at(-1) === "string") remainingKeys.pop();
   }
   return remainingKeys;
 }
@@ -25,6 +28,11 @@ function typeKey(view: EditorView, key: string): void {
   view.dispatch(createInsertion());
 }
 
+function pasteAtCaret({ view, titleView, config }: EditorContext, content: ClipboardContent): void {
+  if (titleView.hasFocus()) pasteIntoTitle(titleView, content.text);
+  else view.dispatch(pasteContent(view.state.tr, content, config));
+}
+
 function focusEmptyLastLine(context: EditorContext): void {
   context.focusBody("end");
   const { selection, doc, tr } = context.view.state;
@@ -32,8 +40,8 @@ function focusEmptyLastLine(context: EditorContext): void {
   context.view.dispatch(insertParagraph(tr, doc.content.size - 1));
 }
 
-/** Types `keys`, which are values of `KeyboardEvent.key`, at the caret or else at the page's end. */
-export function typeKeys(context: EditorContext, keys: readonly string[]): void {
+/** Types `keys` at the caret or else at the page's end. */
+export function typeKeys(context: EditorContext, keys: readonly BufferedKey[]): void {
   const { view, titleView, isEditable } = context;
   const remainingKeys = applyBackspaces(keys);
   const hasText = remainingKeys.some((key) => key !== "Enter" && key !== " ");
@@ -46,5 +54,8 @@ export function typeKeys(context: EditorContext, keys: readonly string[]): void 
     if (isPlaced && selection.empty) context.focusBody();
     else focusEmptyLastLine(context);
   }
-  for (const key of remainingKeys) typeKey(titleView.hasFocus() ? titleView : view, key);
+  for (const key of remainingKeys) {
+    if (typeof key === "string") typeKey(titleView.hasFocus() ? titleView : view, key);
+    else pasteAtCaret(context, key);
+  }
 }

@@ -59,6 +59,11 @@ function createKeysPlugin(context: EditorContext): Plugin {
   });
 }
 
+export function pasteIntoTitle({ state, dispatch }: EditorView, text: string): void {
+  const lines = text.split(/[\r\n]+/).filter(Boolean);
+  dispatch(state.tr.insertText(lines.join(" ")));
+}
+
 /** Appends the title to the paper: a plain-text editor that is bound to the model's title. */
 export function createTitleView(context: EditorContext): EditorView {
   const { model } = context.binding;
@@ -82,10 +87,8 @@ export function createTitleView(context: EditorContext): EditorView {
       "aria-readonly": String(!context.isEditable),
       ...(!doc.content.size && { "data-placeholder": "Untitled" }),
     }),
-    handlePaste({ state, dispatch }, { clipboardData }) {
-      const text = clipboardData?.getData("text/plain") ?? "";
-      const lines = text.split(/[\r\n]+/).filter(Boolean);
-      dispatch(state.tr.insertText(lines.join(" ")));
+    handlePaste(_view, { clipboardData }) {
+      pasteIntoTitle(view, clipboardData?.getData("text/plain") ?? "");
       return true;
     },
     dispatchTransaction(tr) {

@@ -52,7 +52,7 @@ export function useDocumentCommands(): DocumentCommands {
         client.documents.create({ id, parentId, spaceId: currentSpace.id, content }),
       );
       if (parentId) workspace.expandPages([parentId]);
-      navigation.openDocument(id, { focusTarget: "title" });
+      navigation.openDocument(id, { focusTarget: title ? "body" : "title" });
     },
 
     renameDocument: ({ id, title }) =>

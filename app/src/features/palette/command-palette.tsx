@@ -23,7 +23,6 @@ import { Input } from "../../ui/text-field";
 import { createStyles, useTheme } from "../../ui/theme";
 import { useScrollIntoView } from "../../ui/use-scroll-into-view";
 import { useSubmitWhenReady } from "../search/use-submit-when-ready";
-import { bufferKeysUntilAction } from "../type-ahead/key-buffer";
 import { PaletteRow } from "./palette-row";
 import { usePaletteEntries, type PaletteEntry } from "./use-palette-entries";
 
@@ -57,11 +56,6 @@ export function CommandPalette({
     setActiveIndex((index) => (index + step + entries.length) % entries.length);
   }
 
-  function submitQuery(): void {
-    bufferKeysUntilAction();
-    runActiveEntry();
-  }
-
   function changeQuery(text: string): void {
     setQuery(text);
     setActiveIndex(0);
@@ -90,7 +84,7 @@ export function CommandPalette({
             value={query}
             onChangeText={changeQuery}
             onKeyPress={handleKeyPress}
-            onSubmitEditing={submitQuery}
+            onSubmitEditing={runActiveEntry}
           />
           {isPhone ? (
             <IconButton icon={X} label="Close" onPress={() => onClose()} />

@@ -39,9 +39,12 @@ export function usePaletteEntries(query: string): PaletteContent {
   const { createDocument } = useDocumentCommands();
   const search = useSearch(query, MAX_RESULT_COUNT);
   const recent = useLiveQuery(["documents"], (client) => client.lists.getRecent(MAX_RECENT_COUNT));
-  const [actions] = useState(() =>
-    registry.listActions().filter(({ id }) => id !== PALETTE_ACTION_ID),
+  // Actions stay listed once the palette has the focus, and a page that is still opening adds its own.
+  const [initialActions] = useState(() => registry.listActions());
+  const actionsById = new Map(
+    [...initialActions, ...registry.listActions()].map((action) => [action.id, action]),
   );
+  const actions = [...actionsById.values()].filter(({ id }) => id !== PALETTE_ACTION_ID);
 
   const recentResults = (recent.data ?? []).map((page) => ({
     document: { ...page, path: [], isInTrash: false, isSharedRoot: false },

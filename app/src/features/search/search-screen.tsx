@@ -11,7 +11,7 @@ import { useIsScreenVisible } from "../../ui/screen-visibility";
 import { EmptyState } from "../../ui/states";
 import { TextField } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
-import { bufferKeysUntilAction, runActionWithBufferedKeys } from "../type-ahead/key-buffer";
+import { runActionWithBufferedKeys } from "../type-ahead/key-buffer";
 import { SearchResults } from "./search-results";
 import { useSearch } from "./use-search";
 import { useSubmitWhenReady } from "./use-submit-when-ready";
@@ -44,11 +44,6 @@ export function SearchScreen(): ReactNode {
     void runActionWithBufferedKeys(() => result && openResult(result));
   });
 
-  function submitQuery(): void {
-    bufferKeysUntilAction();
-    openFirstResult();
-  }
-
   return (
     <Screen hasOwnScrolling title="Search">
       <View style={columnStyle}>
@@ -64,7 +59,8 @@ export function SearchScreen(): ReactNode {
           value={query}
           onChangeText={setQuery}
           // On the phone the search key only puts the keyboard away.
-          onSubmitEditing={isPhone ? undefined : submitQuery}
+          blurOnSubmit={isPhone}
+          onSubmitEditing={isPhone ? undefined : openFirstResult}
           trailing={query !== "" && <IconButton icon={X} label="Clear" onPress={clearQuery} />}
         />
       </View>

@@ -8,6 +8,8 @@ export function stopKeyBuffer(): string[] {
 
 export function bufferKeysUntilAction(): void {}
 
+export function discardQueryKeys(): void {}
+
 export async function runActionWithBufferedKeys(action: () => unknown): Promise<unknown> {
   return await action();
 }

@@ -1,3 +1,4 @@
+import type { BufferedKey } from "@sheaf/core/editor-messages";
 import { useLayoutEffect, useRef } from "react";
 import { subscribeKey } from "valtio/utils";
 import type { EditorHost } from "../editor/host/editor-host";
@@ -33,7 +34,7 @@ export function useTypeAhead(
       return;
     }
 
-    function typeKeys(keys: string[]): void {
+    function typeKeys(keys: BufferedKey[]): void {
       const isOpen = host.state.status === "open";
       if (isOpen && keys.length > 0) host.runCommand({ name: "typeKeys", keys });
     }

@@ -1,14 +1,10 @@
 // Copied elements travel as a whiteboard block, so they can also be pasted into a page.
+import type { ClipboardContent } from "@sheaf/core/editor-messages";
 import { getElementsText, type Point } from "@sheaf/core/whiteboard";
 import { parseHtml, serializeClipboardHtml } from "@sheaf/formats/html";
 import { createFreeText } from "../tools/box";
 import type { Canvas } from "./canvas";
 import { listSelectedElements, pasteElements } from "./edits";
-
-interface ClipboardContent {
-  html: string;
-  text: string;
-}
 
 /** Also keeps the elements for the Paste button, which cannot read the system's clipboard. */
 export function copySelection(canvas: Canvas): ClipboardContent {
