@@ -78,7 +78,11 @@ test.describe("signed in", () => {
     await expect(page.getByRole("menuitem").first()).toBeFocused();
     await tabTo(page, page.getByRole("menuitem", { name: "Rename" }));
     await pressKeys(page, "ArrowUp", "ArrowDown", "Enter");
-    await expect(page.getByRole("textbox", { name: "Page name" })).toBeFocused();
+    const nameField = page.getByRole("textbox", { name: "Page name" });
+    await expect(nameField).toBeFocused();
+    // React Native Web selects the text in a timer after the focus event.
+    await expect(nameField).toHaveJSProperty("selectionEnd", "Lisbon".length);
+    await expect(nameField).toHaveJSProperty("selectionStart", 0);
     await page.keyboard.type("Porto");
     await pressKeys(page, "Enter");
 
