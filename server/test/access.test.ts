@@ -2,14 +2,14 @@ import { describe, expect, test } from "vitest";
 import { CLIENT_MESSAGE_TYPES } from "../src/sockets/messages";
 import { ACCESS_TABLE, EVERYONE } from "./support/access-table";
 import { createEchoAi } from "./support/ai";
-import { DIALECTS } from "./support/databases";
+import { captureDatabase, restoreDatabase } from "./support/database-snapshot";
+import { DIALECTS, useSuiteStorage } from "./support/databases";
 import { startServer } from "./support/server";
 import { startStripeServer } from "./support/stripe";
 
 /** One account of each kind, around a page that the owner has shared. */
-async function createFixture(dialect) {
-  const { payments } = await startStripeServer();
-  const server = await startServer(dialect, { ai: createEchoAi(), payments });
+async function createTemplate(dialect) {
+  const server = await startServer(dialect);
   const accounts = {};
   for (const kind of EVERYONE) accounts[kind] = await server.signIn(kind);
   const { owner, editor, commenter, invited, removed, signedOut, anonymous } = accounts;
@@ -35,8 +35,7 @@ async function createFixture(dialect) {
 
   const members = await server.readTable("members");
   const [session] = await owner.requestOk("GET", "/account/sessions");
-  return {
-    ...accounts,
+  const identifiers = {
     pageId,
     childId,
     trashedId,
@@ -48,11 +47,27 @@ async function createFixture(dialect) {
     sessionId: session.id,
     memberIds: Object.fromEntries(members.map(({ email, id }) => [email.split("@")[0], id])),
   };
+  return { accounts, identifiers, snapshot: await captureDatabase(server.database) };
+}
+
+/** A new server whose database holds only the template's rows. */
+async function createFixture(dialect, storage, { accounts, identifiers, snapshot }) {
+  await restoreDatabase(snapshot, storage);
+  const { payments } = await startStripeServer();
+  const server = await startServer(dialect, { storage, ai: createEchoAi(), payments });
+  const fixture = { ...identifiers };
+  for (const kind of EVERYONE) fixture[kind] = accounts[kind].connectTo(server);
+  return fixture;
 }
 
 describe.each(DIALECTS)("access on %s", (dialect) => {
+  const storage = useSuiteStorage(dialect);
+  let template;
+
   test.each(ACCESS_TABLE)("$route: $name", async ({ allowed, sendAttempt }) => {
-    const fixture = await createFixture(dialect);
+    // `startServer` needs a running test, so this cannot be in `beforeAll`.
+    template ??= await createTemplate(dialect);
+    const fixture = await createFixture(dialect, storage, template);
     const granted = [];
     for (const kind of EVERYONE) {
       if (await sendAttempt(fixture[kind], fixture)) granted.push(kind);

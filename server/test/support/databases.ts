@@ -1,2 +1,6 @@
 export { DIALECTS, executeOnPostgres, POSTGRES_URL } from "@sheaf/test/support/postgres";
-export { createStorage, createTemporaryDirectory } from "@sheaf/test/support/storage";
+export {
+  createStorage,
+  createTemporaryDirectory,
+  useSuiteStorage,
+} from "@sheaf/test/support/storage";
