@@ -1,10 +1,14 @@
-import { defineConfig } from "vitest/config";
+import { defaultExclude, defineConfig } from "vitest/config";
+
+/** Files that mock modules. All others share their project's loaded modules. */
+const ISOLATED_FILES = "**/*.isolated.test.ts";
 
 const timeouts = {
   testTimeout: 300_000,
   hookTimeout: 60_000,
   expect: { poll: { timeout: 90_000, interval: 10 } },
 };
+const sharedModules = { isolate: false, exclude: [...defaultExclude, ISOLATED_FILES] };
 
 export default defineConfig({
   test: {
@@ -13,14 +17,20 @@ export default defineConfig({
       {
         test: {
           ...timeouts,
+          ...sharedModules,
           name: "headless",
           include: ["{core,formats,client,server,dev}/test/**/*.test.ts", "test/**/*.test.ts"],
-          // These workspaces have no mutable module state, so their files share loaded modules.
-          isolate: false,
         },
       },
-      // ProseMirror's registry of selection types is global.
-      { test: { ...timeouts, name: "editor", include: ["editor/test/**/*.test.ts"] } },
+      {
+        test: {
+          ...timeouts,
+          ...sharedModules,
+          name: "editor",
+          include: ["editor/test/**/*.test.ts"],
+        },
+      },
+      { test: { ...timeouts, name: "isolated", include: [ISOLATED_FILES] } },
     ],
   },
 });
