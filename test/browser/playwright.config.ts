@@ -1,9 +1,9 @@
 import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { availableParallelism, tmpdir } from "node:os";
 import path from "node:path";
 import { defineConfig } from "@playwright/test";
 import getPort from "get-port";
-import { getLaunchOptions } from "../support/chromium";
+import { getTestLaunchOptions } from "../support/chromium";
 
 function createDataDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), "sheaf-browser-"));
@@ -20,6 +20,8 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   outputDir: "../../test-results",
   fullyParallel: true,
+  // The default, half the cores, would leave one of two cores idle.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
   reporter: "list",
   timeout: 300_000,
@@ -28,7 +30,7 @@ export default defineConfig({
     baseURL,
     actionTimeout: 60_000,
     screenshot: "only-on-failure",
-    launchOptions: getLaunchOptions(),
+    launchOptions: getTestLaunchOptions(),
   },
   projects: [
     { name: "desktop", grepInvert: /@phone-only/, use: { viewport: { width: 1440, height: 900 } } },

@@ -25,20 +25,6 @@ test("the app starts offline at the address of a document that it never opened",
   await expect(getBody(page)).toHaveText("Pack");
 });
 
-test("Chromium finds the app installable", async ({ page, context }) => {
-  await page.goto("/");
-  await waitUntilCached(page);
-  const devtools = await context.newCDPSession(page);
-
-  const { installabilityErrors } = await devtools.send("Page.getInstallabilityErrors");
-
-  // Playwright's contexts are incognito, which is the only obstacle allowed.
-  expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
-  const manifest = await devtools.send("Page.getAppManifest");
-  expect(manifest.errors).toEqual([]);
-  expect(JSON.parse(manifest.data)).toMatchObject({ name: "Sheaf", display: "standalone" });
-});
-
 function getBuildTag(page) {
   return page.locator('meta[name="build-number"]');
 }

@@ -36,3 +36,15 @@ export function getLaunchOptions() {
     args: [`--disable-features=${DISABLED_FEATURES.join(",")}`],
   };
 }
+
+/** The options with the least CPU time for a test. Benchmarks use `getLaunchOptions`. */
+export function getTestLaunchOptions() {
+  const { executablePath, args } = getLaunchOptions();
+  // The headless shell, which is Playwright's default, builds no browser window for a context.
+  const headlessShellPath = which.sync("chromium-headless-shell", { nothrow: true });
+  return {
+    executablePath: process.env.CHROMIUM_PATH || headlessShellPath || executablePath,
+    // A test's page closes before optimised code saves the time of compiling it.
+    args: [...args, "--js-flags=--disable-optimizing-compilers"],
+  };
+}

@@ -8,6 +8,7 @@ const PAGE_HTML = `<!doctype html><meta name="viewport" content="width=device-wi
 const [bundle] = buildSync({
   entryPoints: [fileURLToPath(new URL("page.ts", import.meta.url))],
   bundle: true,
+  minify: true,
   write: false,
 }).outputFiles;
 
