@@ -95,9 +95,7 @@ export function WindowedList<Item>(props: WindowedListProps<Item>): ReactNode {
   }));
 
   const startIndex = Math.max(firstVisibleIndex - OVERSCAN_ROWS, 0);
-  // A list that was not scrolled needs few spare rows, and the launch waits for each of them.
-  const spareRowCount = firstVisibleIndex > 0 ? OVERSCAN_ROWS : WINDOW_STEP;
-  const endIndex = firstVisibleIndex + Math.ceil(windowHeight / rowHeight) + spareRowCount;
+  const endIndex = firstVisibleIndex + Math.ceil(windowHeight / rowHeight) + OVERSCAN_ROWS;
 
   const indexes = Array.from({ length: endIndex - startIndex }, (_, step) => startIndex + step);
   if (pinnedIndex < startIndex) indexes.unshift(pinnedIndex);
