@@ -10,11 +10,13 @@ const timeouts = {
 };
 const sharedModules = { isolate: false, exclude: [...defaultExclude, ISOLATED_FILES] };
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   test: {
     globalSetup: ["server/test/support/report-databases.ts"],
     projects: [
       {
+        // A project does not inherit `--mode`, which selects the reliability tests' size.
+        mode,
         test: {
           ...timeouts,
           ...sharedModules,
@@ -33,4 +35,4 @@ export default defineConfig({
       { test: { ...timeouts, name: "isolated", include: [ISOLATED_FILES] } },
     ],
   },
-});
+}));
